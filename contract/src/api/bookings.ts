@@ -1,0 +1,137 @@
+import { z } from "zod";
+import { byId, id, listOf, pageQuery } from "../fields";
+import { defineRoutes } from "../route";
+import { creditSchema } from "./balance";
+import {
+  bookingSource,
+  bookingStatus,
+  classSchema,
+  paidWith,
+} from "./schedule";
+
+const placeInput = z.object({ sessionId: id, creditId: id.nullish() });
+
+const held = {
+  id: z.string(),
+  memberId: z.string(),
+  sessionId: z.string(),
+  creditId: z.string().nullable(),
+  createdAt: z.string(),
+};
+
+const bookingSchema = z.object({
+  ...held,
+  status: bookingStatus,
+  source: bookingSource,
+  paidWith,
+  cancelledAt: z.string().nullable(),
+});
+export type Booking = z.infer<typeof bookingSchema>;
+
+const waitlistEntrySchema = z.object({
+  ...held,
+  status: z.enum(["waiting", "promoted", "left", "expired"]),
+  /** The live rank among those still waiting. */
+  position: z.number(),
+});
+export type WaitlistEntry = z.infer<typeof waitlistEntrySchema>;
+
+const withClass = { session: classSchema };
+const withName = { fullName: z.string() };
+
+const cancelledSchema = bookingSchema.extend({
+  refund: z.enum(["session", "same_credit", "new_credit", "none"]),
+  credit: creditSchema.nullable(),
+});
+export type CancelledBooking = z.infer<typeof cancelledSchema>;
+
+const staffById = { access: "staff", params: byId } as const;
+
+export const bookingRoutes = defineRoutes({
+  book: {
+    method: "POST",
+    url: "/bookings",
+    summary: "Book a place with a session, or with the credit given",
+    body: placeInput,
+    reply: z.object({ booking: bookingSchema }),
+  },
+  joinWaitlist: {
+    method: "POST",
+    url: "/waitlist",
+    summary: "Queue for a full class, or book it if a place has opened",
+    body: placeInput,
+    reply: z.object({
+      booking: bookingSchema.optional(),
+      waitlistEntry: waitlistEntrySchema.optional(),
+    }),
+  },
+  cancelBooking: {
+    method: "DELETE",
+    url: "/bookings/:id",
+    whenOutdated: true,
+    summary: "Cancel one of the caller's bookings",
+    params: byId,
+    reply: cancelledSchema,
+  },
+  leaveWaitlist: {
+    method: "DELETE",
+    url: "/waitlist/:id",
+    whenOutdated: true,
+    summary: "Leave a waitlist",
+    params: byId,
+    reply: waitlistEntrySchema,
+  },
+  myBookings: {
+    method: "GET",
+    url: "/me/bookings",
+    summary:
+      "The caller's bookings, latest class first, and their waitlist entries",
+    query: pageQuery.extend({ when: z.enum(["upcoming", "past"]).optional() }),
+    reply: listOf(bookingSchema.extend(withClass)).extend({
+      waitlistEntries: z.array(waitlistEntrySchema.extend(withClass)),
+    }),
+  },
+  roster: {
+    ...staffById,
+    method: "GET",
+    url: "/sessions/:id/roster",
+    summary: "Who is booked and who waits",
+    reply: z.object({
+      ...withClass,
+      published: z.boolean(),
+      bookings: z.array(bookingSchema.extend(withName)),
+      waitlistEntries: z.array(waitlistEntrySchema.extend(withName)),
+    }),
+  },
+  bookFor: {
+    ...staffById,
+    method: "POST",
+    url: "/sessions/:id/roster",
+    summary: "Book a member in, on one of their sessions",
+    body: z.object({ memberId: id }),
+    reply: bookingSchema,
+  },
+  removeBooking: {
+    ...staffById,
+    method: "POST",
+    url: "/bookings/:id/remove",
+    summary: "Take a member off a roster",
+    body: z.object({ refund: z.boolean() }),
+    reply: cancelledSchema,
+  },
+  removeWaiting: {
+    ...staffById,
+    method: "POST",
+    url: "/waitlist/:id/remove",
+    summary: "Take a member off a waitlist",
+    reply: waitlistEntrySchema,
+  },
+  markNoShow: {
+    ...staffById,
+    method: "PUT",
+    url: "/bookings/:id/no-show",
+    summary: "Mark a no-show, or take the mark back",
+    body: z.object({ noShow: z.boolean() }),
+    reply: bookingSchema,
+  },
+});

@@ -1,0 +1,201 @@
+import { z } from "zod";
+import {
+  byId,
+  day,
+  emailAddress,
+  line,
+  listOf,
+  momentSchema,
+  pageQuery,
+  requiredLine,
+  wholeNumber,
+} from "../fields";
+import { defineRoutes } from "../route";
+
+export const roleSchema = z.enum(["member", "staff"]);
+export type Role = z.infer<typeof roleSchema>;
+
+export const membershipSchema = z.object({
+  id: z.string(),
+  memberId: z.string(),
+  startDate: z.string(),
+  endDate: z.string(),
+  sessionsTotal: z.number(),
+  sessionsUsed: z.number(),
+  status: z.enum(["active", "expired", "suspended"]),
+});
+export type Membership = z.infer<typeof membershipSchema>;
+
+export const accessStateSchema = z.enum([
+  "never_signed_in",
+  "temporary",
+  "active",
+  "deactivated",
+]);
+export type AccessState = z.infer<typeof accessStateSchema>;
+
+export const memberSchema = z.object({
+  id: z.string(),
+  authSubject: z.string(),
+  email: z.string(),
+  fullName: z.string(),
+  role: roleSchema,
+  active: z.boolean(),
+  reminderMinutes: z.number(),
+  calendarSync: z.boolean(),
+  createdAt: z.string(),
+  access: accessStateSchema,
+  /** Null once the person has a password of their own. */
+  temporaryUntil: momentSchema.nullable(),
+  temporaryExpired: z.boolean(),
+  lastSignIn: momentSchema.nullable(),
+  erased: z.boolean(),
+  membership: membershipSchema.nullable(),
+});
+export type Member = z.infer<typeof memberSchema>;
+
+export const MAX_SESSIONS = 100_000;
+export const fullName = requiredLine(100);
+
+export const newMember = z.object({
+  fullName,
+  email: emailAddress,
+  temporaryPassword: z.string().optional(),
+  role: roleSchema.default("member"),
+  membership: z
+    .object({
+      startDate: day,
+      endDate: day,
+      sessionsTotal: wholeNumber(0, MAX_SESSIONS),
+    })
+    .refine((term) => term.startDate <= term.endDate, {
+      path: ["endDate"],
+      message: "The end cannot come before the start",
+    })
+    .optional(),
+});
+
+const accountActionSchema = z.enum([
+  "created",
+  "imported",
+  "reset",
+  "signed_out_everywhere",
+  "name_changed",
+  "email_changed",
+  "made_staff",
+  "made_member",
+  "deactivated",
+  "reactivated",
+  "erased",
+  "password_chosen",
+  "suspended",
+  "resumed",
+  "end_date_changed",
+]);
+export type AccountAction = z.infer<typeof accountActionSchema>;
+
+const credentialsSchema = z.object({
+  member: memberSchema,
+  /** Null only when a repeated call finds that the first password has been used. */
+  temporaryPassword: z.string().nullable(),
+});
+export type Credentials = z.infer<typeof credentialsSchema>;
+
+export const aboutMember = { access: "staff", params: byId } as const;
+export const memberAction = {
+  ...aboutMember,
+  method: "POST",
+  reply: memberSchema,
+} as const;
+
+export const memberRoutes = defineRoutes({
+  members: {
+    method: "GET",
+    url: "/members",
+    access: "staff",
+    summary: "Members and staff by name. Search ignores case and accents",
+    query: pageQuery.extend({
+      search: line(100).optional(),
+      access: accessStateSchema.optional(),
+      role: roleSchema.optional(),
+    }),
+    reply: listOf(memberSchema).extend({ activeCount: z.number() }),
+  },
+  createMember: {
+    method: "POST",
+    url: "/members",
+    access: "staff",
+    summary:
+      "Make an account. Its temporary password is shown only in this reply",
+    body: newMember,
+    reply: credentialsSchema,
+  },
+  member: {
+    ...aboutMember,
+    method: "GET",
+    url: "/members/:id",
+    summary: "One member",
+    reply: memberSchema,
+  },
+  changeMember: {
+    ...memberAction,
+    method: "PATCH",
+    url: "/members/:id",
+    summary: "Correct a name or e-mail, or change a role",
+    body: z
+      .object({ fullName, email: emailAddress, role: roleSchema })
+      .partial(),
+  },
+  resetPassword: {
+    ...memberAction,
+    url: "/members/:id/reset-password",
+    summary: "Issue a new temporary password and end every sign-in",
+    reply: credentialsSchema,
+  },
+  signOutEverywhere: {
+    ...memberAction,
+    url: "/members/:id/sign-out",
+    summary: "End every sign-in",
+  },
+  commitments: {
+    ...aboutMember,
+    method: "GET",
+    url: "/members/:id/commitments",
+    summary: "What a deactivation would cancel",
+    reply: z.object({
+      bookings: z.number(),
+      waitlistEntries: z.number(),
+      requests: z.number(),
+      devices: z.number(),
+    }),
+  },
+  deactivate: {
+    ...memberAction,
+    url: "/members/:id/deactivate",
+    summary: "Take access away at once",
+  },
+  reactivate: {
+    ...memberAction,
+    url: "/members/:id/reactivate",
+    summary: "Give access back",
+  },
+  erase: {
+    ...memberAction,
+    url: "/members/:id/erase",
+    summary: "Erase a deactivated member's personal data",
+  },
+  accountHistory: {
+    ...aboutMember,
+    method: "GET",
+    url: "/members/:id/history",
+    summary: "Who did what to this account, newest first",
+    query: pageQuery,
+    reply: listOf(
+      momentSchema.extend({
+        seq: z.number(),
+        action: accountActionSchema,
+        by: z.string().nullable(),
+      }),
+    ),
+  },
+});

@@ -1,0 +1,191 @@
+import { z } from "zod";
+import {
+  byId,
+  day,
+  id,
+  listOf,
+  momentSchema,
+  pageQuery,
+  prose,
+} from "../fields";
+import { defineRoutes } from "../route";
+import { MAX_NOTE_LENGTH } from "../rules/recovery";
+import { creditSchema, planMonths } from "./balance";
+import { memberSchema } from "./members";
+import { bookingStatus, classSchema } from "./schedule";
+
+const requestStatus = z.enum([
+  "pending",
+  "approved",
+  "rejected",
+  "withdrawn",
+  "expired",
+  "revoked",
+]);
+export type RequestStatus = z.infer<typeof requestStatus>;
+
+const requestStepSchema = momentSchema.extend({
+  status: requestStatus,
+  /** Null where time alone made the change. */
+  by: z.string().nullable(),
+  reason: z.string().nullable(),
+});
+export type RequestStep = z.infer<typeof requestStepSchema>;
+
+const common = {
+  id: z.string(),
+  memberId: z.string(),
+  memberName: z.string(),
+  status: requestStatus,
+  reason: z.string().nullable(),
+  decidedBy: z.string().nullable(),
+  createdAt: z.string(),
+  timeline: z.array(requestStepSchema),
+};
+
+const recoverySchema = z.object({
+  ...common,
+  kind: z.literal("recovery"),
+  fromDate: z.string(),
+  toDate: z.string(),
+  note: z.string(),
+  /** What the approval granted. Its dates may differ from those asked for. */
+  credit: creditSchema.nullable(),
+  /** The class that the credit has paid for, or is queued for. */
+  place: z
+    .object({
+      status: z.enum([...bookingStatus.options, "waiting"]),
+      session: classSchema,
+    })
+    .nullable(),
+});
+export type RecoveryRequest = z.infer<typeof recoverySchema>;
+
+const renewalSchema = z.object({
+  ...common,
+  kind: z.literal("renewal"),
+  months: planMonths,
+});
+export type RenewalRequest = z.infer<typeof renewalSchema>;
+
+const requestSchema = z.discriminatedUnion("kind", [
+  recoverySchema,
+  renewalSchema,
+]);
+export type MemberRequest = z.infer<typeof requestSchema>;
+
+const note = prose(MAX_NOTE_LENGTH);
+export const recoveryInput = z.object({
+  fromDate: day,
+  toDate: day,
+  note: note.default(""),
+});
+
+const grantTerms = { reason: note.optional(), sessionId: id.optional() };
+
+const factsSchema = z.object({
+  member: memberSchema,
+  unusedCredits: z.array(creditSchema),
+  lateCancels: z.number(),
+  noShows: z.number(),
+  recoveriesGranted: z.number(),
+  classesWithRoom: z.array(classSchema),
+});
+export type RecoveryFacts = z.infer<typeof factsSchema>;
+
+const staffById = { access: "staff", params: byId } as const;
+
+export const requestRoutes = defineRoutes({
+  askRecovery: {
+    method: "POST",
+    url: "/recovery-requests",
+    summary: "Ask for a recovery session",
+    body: recoveryInput,
+    reply: recoverySchema,
+  },
+  myRecoveries: {
+    method: "GET",
+    url: "/recovery-requests",
+    summary: "The caller's recovery requests, newest first",
+    query: pageQuery,
+    reply: listOf(recoverySchema),
+  },
+  withdrawRecovery: {
+    method: "DELETE",
+    url: "/recovery-requests/:id",
+    summary: "Withdraw a pending request",
+    params: byId,
+    reply: recoverySchema,
+  },
+  askRenewal: {
+    method: "POST",
+    url: "/renewal-requests",
+    summary: "Ask for a renewal. Payment happens at the gym",
+    body: z.object({ months: planMonths }),
+    reply: renewalSchema,
+  },
+  myRenewals: {
+    method: "GET",
+    url: "/renewal-requests",
+    summary: "The caller's renewal requests, newest first",
+    query: pageQuery,
+    reply: listOf(renewalSchema),
+  },
+  requests: {
+    method: "GET",
+    url: "/requests",
+    access: "staff",
+    summary:
+      "Pending requests, oldest first; with any other status, or none, the latest change first",
+    query: pageQuery.extend({
+      status: z.enum([...requestStatus.options, "closed"]).optional(),
+      kind: z.enum(["recovery", "renewal"]).optional(),
+    }),
+    reply: listOf(requestSchema).extend({ pendingCount: z.number() }),
+  },
+  request: {
+    ...staffById,
+    method: "GET",
+    url: "/requests/:id",
+    summary: "One request",
+    reply: requestSchema,
+  },
+  decide: {
+    ...staffById,
+    method: "POST",
+    url: "/requests/:id/decision",
+    summary:
+      "Approve or reject. An approval may change the dates and book a class",
+    body: z.object({
+      ...grantTerms,
+      decision: z.enum(["approve", "reject"]),
+      fromDate: day.optional(),
+      toDate: day.optional(),
+    }),
+    reply: requestSchema,
+  },
+  revoke: {
+    ...staffById,
+    method: "POST",
+    url: "/requests/:id/revoke",
+    summary: "Take back an approved recovery whose credit is unused",
+    body: z.object({ reason: note.min(1, "Give the member a reason") }),
+    reply: requestSchema,
+  },
+  recoveryFacts: {
+    ...staffById,
+    method: "GET",
+    url: "/members/:id/recovery-facts",
+    summary: "What bears on granting a member a recovery for these days",
+    query: z.object({ fromDate: day, toDate: day }),
+    reply: factsSchema,
+  },
+  grantRecovery: {
+    ...staffById,
+    method: "POST",
+    url: "/members/:id/recoveries",
+    summary: "Grant a recovery that was asked for at the desk",
+    body: z.object({ ...grantTerms, fromDate: day, toDate: day }),
+    reply: requestSchema,
+  },
+});

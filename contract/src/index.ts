@@ -1,0 +1,47 @@
+import { accessRoutes } from "./api/access";
+import { balanceRoutes } from "./api/balance";
+import { bookingRoutes } from "./api/bookings";
+import { crashRoutes, gymRoutes } from "./api/gym";
+import { memberListRoutes } from "./api/memberLists";
+import { memberRoutes } from "./api/members";
+import { noticeRoutes } from "./api/notices";
+import { releaseRoutes } from "./api/releases";
+import { requestRoutes } from "./api/requests";
+import { scheduleRoutes } from "./api/schedule";
+
+export * from "./api/access";
+export * from "./api/balance";
+export * from "./api/bookings";
+export * from "./api/gym";
+export * from "./api/memberLists";
+export * from "./api/members";
+export * from "./api/notices";
+export * from "./api/releases";
+export * from "./api/requests";
+export * from "./api/schedule";
+export * from "./collections";
+export * from "./fields";
+export * from "./refusals";
+export * from "./route";
+export * from "./rules/days";
+export * from "./rules/passwords";
+export * from "./rules/paying";
+export * from "./rules/recovery";
+export * from "./rules/scrubbing";
+export * from "./rules/versions";
+export * from "./rules/wording";
+
+/** Every route of the server, by name. */
+export const api = {
+  ...accessRoutes,
+  ...balanceRoutes,
+  ...bookingRoutes,
+  ...crashRoutes,
+  ...gymRoutes,
+  ...memberListRoutes,
+  ...memberRoutes,
+  ...noticeRoutes,
+  ...releaseRoutes,
+  ...requestRoutes,
+  ...scheduleRoutes,
+};

@@ -1,0 +1,21 @@
+import type { Role } from "../api/members";
+import { characterCount } from "../fields";
+
+export const MIN_PASSWORD_LENGTH: Record<Role, number> = {
+  member: 10,
+  staff: 15,
+};
+export const MAX_PASSWORD_LENGTH = 256;
+export const TEMPORARY_PASSWORD_DAYS = 14;
+
+export function passwordLengthProblem(
+  password: string,
+  role: Role,
+): string | undefined {
+  const length = characterCount(password.normalize("NFC"));
+  if (length < MIN_PASSWORD_LENGTH[role])
+    return `Use at least ${MIN_PASSWORD_LENGTH[role]} characters`;
+  if (length > MAX_PASSWORD_LENGTH)
+    return `Use at most ${MAX_PASSWORD_LENGTH} characters`;
+  return undefined;
+}
