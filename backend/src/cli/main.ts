@@ -1,0 +1,82 @@
+#!/usr/bin/env node
+import { join } from "node:path";
+import { storePlatform } from "@gym/contract";
+import { Command, Option } from "commander";
+import { VERSION } from "../config/environment";
+import { backUp, restore } from "./backups";
+import { listCrashReports } from "./diagnostics";
+import { release } from "./release";
+import { serve, serveDemo } from "./serving";
+import { addStaff, resetStaff } from "./staff";
+
+// The build puts the web export beside this file.
+const webDir = join(import.meta.dirname, "web");
+
+const program = new Command("gym-booking")
+  .description("Class booking for the members of one gym")
+  .version(VERSION);
+
+program
+  .command("serve")
+  .description("serve the API and the web app")
+  .action(() => serve(webDir));
+
+program
+  .command("demo")
+  .description("serve a sample gym from memory")
+  .option("--empty", "leave only the staff account", false)
+  .action((options: { empty: boolean }) => serveDemo(webDir, options.empty));
+
+const staff = program.command("staff").description("rescue access to the gym");
+staff
+  .command("add [email]")
+  .description("make a staff account and print its temporary password")
+  .option("--email <address>", "the same as the argument")
+  .option("--name <name>", "the person's full name")
+  .action(
+    (email: string | undefined, options: { email?: string; name?: string }) =>
+      addStaff(email ?? options.email, options.name),
+  );
+staff
+  .command("reset [email]")
+  .description("give a staff account a new temporary password")
+  .option("--email <address>", "the same as the argument")
+  .action((email: string | undefined, options: { email?: string }) =>
+    resetStaff(email ?? options.email),
+  );
+
+program
+  .command("release")
+  .description("announce a version of the phone app")
+  .addOption(
+    new Option("--platform <name>")
+      .choices(storePlatform.options)
+      .makeOptionMandatory(),
+  )
+  .requiredOption("--latest <version>", "the version now in the store")
+  .option("--minimum <version>", "block versions older than this")
+  .option("--store-url <address>", "the app's page in the store")
+  .option("--note <lines...>", "what is new, up to five lines")
+  .action(release);
+
+program
+  .command("backup [file]")
+  .description("write a backup, by default into DATA_DIR/backups")
+  .action(backUp);
+
+program
+  .command("restore <file>")
+  .description("check a backup, then load it")
+  .option("--force", "replace a gym that is already there", false)
+  .action((file: string, options: { force: boolean }) =>
+    restore(file, options.force),
+  );
+
+program
+  .command("diagnostics")
+  .description("list the latest crash reports")
+  .action(listCrashReports);
+
+program
+  .parseAsync()
+  .catch((error: Error) => program.error(`gym-booking: ${error.message}`));

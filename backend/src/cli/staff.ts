@@ -1,0 +1,43 @@
+import { emailAddress, newMember } from "@gym/contract";
+import { findMemberByEmail } from "../repository/members";
+import { issuePassword } from "../security/passwords";
+import { createAccount } from "../service/accounts";
+import { resetPassword } from "../service/credentials";
+import { reactivate } from "../service/deactivation";
+import { checked, printCredentials, withStore } from "./shell";
+
+export function addStaff(
+  email: string | undefined,
+  name: string | undefined,
+): Promise<void> {
+  const input = checked(newMember, {
+    email,
+    fullName: name ?? email?.split("@")[0],
+    role: "staff",
+  });
+  return withStore(async (store) => {
+    const { password, passwordHash } = await issuePassword();
+    await store.write(null, (tx) =>
+      createAccount(tx, { ...input, passwordHash }),
+    );
+    printCredentials(input.email, password);
+  });
+}
+
+/** Also reactivates, since an owner can be locked out that way too. */
+export function resetStaff(typedEmail: string | undefined): Promise<void> {
+  const email = checked(emailAddress, typedEmail);
+  return withStore(async (store) => {
+    const { password, passwordHash } = await issuePassword();
+    await store.write(null, async (tx) => {
+      const account = await findMemberByEmail(tx, email);
+      if (account?.role !== "staff")
+        throw new Error(
+          `No staff account has the address ${email}. Make one with "staff add"`,
+        );
+      await reactivate(tx, account.id);
+      await resetPassword(tx, account.id, passwordHash);
+    });
+    printCredentials(email, password);
+  });
+}

@@ -1,0 +1,29 @@
+import { balanceRoutes } from "@gym/contract";
+import { listLedger } from "../service/ledger";
+import {
+  addFixedSlot,
+  adjustSessions,
+  changeMembership,
+  listFixedSlots,
+  removeFixedSlot,
+} from "../service/memberships";
+import { readBalance } from "../service/memberViews";
+import { renewAtDesk } from "../service/renewals";
+import { endpoints } from "./routing";
+
+export const balanceEndpoints = endpoints(balanceRoutes, {
+  balance: ({ scope, caller }) => readBalance(scope, caller.memberId),
+  myFixedSlots: ({ scope, caller }) => listFixedSlots(scope, caller.memberId),
+  renew: ({ write, params, body }) =>
+    write((tx) => renewAtDesk(tx, params.id, body.months)),
+  adjustSessions: ({ write, params, body }) =>
+    write((tx) => adjustSessions(tx, params.id, body)),
+  changeMembership: ({ write, params, body }) =>
+    write((tx) => changeMembership(tx, params.id, body)),
+  ledger: ({ scope, params, query }) => listLedger(scope, params.id, query),
+  fixedSlots: ({ scope, params }) => listFixedSlots(scope, params.id),
+  addFixedSlot: ({ write, params, body }) =>
+    write((tx) => addFixedSlot(tx, params.id, body)),
+  removeFixedSlot: ({ perform, params }) =>
+    perform((tx) => removeFixedSlot(tx, params.id)),
+});

@@ -1,0 +1,55 @@
+import { bookingRoutes } from "@gym/contract";
+import {
+  book,
+  bookOrQueue,
+  cancelOwnBooking,
+  leaveOwnQueue,
+  listBookings,
+  openVenue,
+} from "../service/bookings";
+import {
+  bookAtDesk,
+  markNoShow,
+  readRoster,
+  removeFromQueue,
+  removeFromRoster,
+} from "../service/rosters";
+import { endpoints } from "./routing";
+
+export const bookingEndpoints = endpoints(bookingRoutes, {
+  book: ({
+    write,
+    caller: { memberId },
+    body: { sessionId, creditId = null },
+  }) =>
+    write(async (tx) => ({
+      booking: await book(
+        tx,
+        { memberId, creditId },
+        await openVenue(tx, sessionId),
+      ),
+    })),
+  joinWaitlist: ({
+    write,
+    caller: { memberId },
+    body: { sessionId, creditId = null },
+  }) =>
+    write(async (tx) =>
+      bookOrQueue(tx, { memberId, creditId }, await openVenue(tx, sessionId)),
+    ),
+  cancelBooking: ({ write, caller, params }) =>
+    write((tx) => cancelOwnBooking(tx, caller.memberId, params.id)),
+  leaveWaitlist: ({ write, caller, params }) =>
+    write((tx) => leaveOwnQueue(tx, caller.memberId, params.id)),
+  myBookings: ({ scope, caller, query }) =>
+    listBookings(scope, caller.memberId, query),
+  roster: ({ scope, params }) => readRoster(scope, params.id),
+  bookFor: ({ write, params, body }) =>
+    write((tx) => bookAtDesk(tx, params.id, body.memberId)),
+  removeBooking: ({ write, params, body }) =>
+    write((tx) => removeFromRoster(tx, params.id, body.refund)),
+  removeWaiting: ({ write, params }) =>
+    write((tx) => removeFromQueue(tx, params.id)),
+  markNoShow: ({ write, params, body }) =>
+    write((tx) => markNoShow(tx, params.id, body.noShow)),
+});

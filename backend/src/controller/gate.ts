@@ -1,0 +1,59 @@
+// What every request passes before its body is read.
+import { platformSchema, VERSION_PATTERN, type RouteSpec } from "@gym/contract";
+import type { FastifyInstance, FastifyRequest } from "fastify";
+import type { Scope, Store } from "../db/store";
+import { identify, temporaryHasExpired, type Caller } from "../security/tokens";
+import { refuseOutdated } from "../service/releases";
+import { noteClient, type Client } from "../service/signIns";
+import { Refusal } from "../utils/refusal";
+
+declare module "fastify" {
+  interface FastifyContextConfig {
+    spec?: RouteSpec;
+    /** For a route outside the contract that needs neither a token nor the database. */
+    open?: true;
+  }
+  interface FastifyRequest {
+    scope: Scope;
+    caller: Caller | undefined;
+  }
+}
+
+/** A header that cannot be read counts as missing. */
+export function clientOf({ headers }: FastifyRequest): Client {
+  const platform = headers["x-app-platform"];
+  const version = headers["x-app-version"];
+  return {
+    platform:
+      platformSchema.options.find((known) => known === platform) ?? null,
+    appVersion:
+      typeof version === "string" && VERSION_PATTERN.test(version)
+        ? version
+        : null,
+  };
+}
+
+/** Every route, present or future, needs a token unless it opts out. */
+export function guardRoutes(app: FastifyInstance, store: Store): void {
+  app.decorateRequest("scope").decorateRequest("caller");
+  app.addHook("onRequest", async (request) => {
+    const { spec, open } = request.routeOptions.config;
+    if (open || request.is404) return;
+    const scope = (request.scope = await store.read());
+    const client = clientOf(request);
+
+    if (spec?.access !== "public") {
+      const caller = (request.caller = await identify(
+        scope,
+        request.headers.authorization,
+      ));
+      if (spec?.access === "staff" && caller.role !== "staff")
+        throw new Refusal("STAFF_ONLY");
+      if (!spec?.whenPasswordExpired && temporaryHasExpired(caller, scope.now))
+        throw new Refusal("PASSWORD_CHANGE_REQUIRED");
+      await noteClient(store, caller, client);
+    }
+    if (spec?.method !== "GET" && !spec?.whenOutdated)
+      await refuseOutdated(scope, client);
+  });
+}

@@ -1,0 +1,18 @@
+import { crashRoutes, gymRoutes } from "@gym/contract";
+import { VERSION } from "../config/environment";
+import { storeCrashReport } from "../service/crashReports";
+import { changeSettings, publicFacts, settingsOf } from "../service/settings";
+import { endpoints } from "./routing";
+
+export const gymEndpoints = endpoints(gymRoutes, {
+  gym: async ({ scope }) => publicFacts(scope),
+  // The gate has just read the database.
+  health: async () => ({ status: "ok" as const, version: VERSION }),
+  settings: async ({ scope }) => settingsOf(scope.gym),
+  changeSettings: ({ write, body }) => write((tx) => changeSettings(tx, body)),
+});
+
+export const crashEndpoints = endpoints(crashRoutes, {
+  reportCrash: ({ perform, body }) =>
+    perform((tx) => storeCrashReport(tx, body)),
+});

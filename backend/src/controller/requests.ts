@@ -1,0 +1,39 @@
+import { requestRoutes } from "@gym/contract";
+import { decide } from "../service/decisions";
+import {
+  askForRecovery,
+  gatherFacts,
+  grantAtDesk,
+  revokeRecovery,
+  withdrawRecovery,
+} from "../service/recoveries";
+import { askForRenewal } from "../service/renewals";
+import {
+  listOwnRequests,
+  listRequests,
+  readRequest,
+} from "../service/requestViews";
+import { endpoints } from "./routing";
+
+export const requestEndpoints = endpoints(requestRoutes, {
+  askRecovery: ({ write, caller, body }) =>
+    write((tx) => askForRecovery(tx, caller.memberId, body)),
+  myRecoveries: ({ scope, caller, query }) =>
+    listOwnRequests(scope, caller.memberId, "recovery", query),
+  withdrawRecovery: ({ write, caller, params }) =>
+    write((tx) => withdrawRecovery(tx, caller.memberId, params.id)),
+  askRenewal: ({ write, caller, body }) =>
+    write((tx) => askForRenewal(tx, caller.memberId, body.months)),
+  myRenewals: ({ scope, caller, query }) =>
+    listOwnRequests(scope, caller.memberId, "renewal", query),
+  requests: ({ scope, query }) => listRequests(scope, query),
+  request: ({ scope, params }) => readRequest(scope, params.id),
+  decide: ({ write, params, body }) =>
+    write((tx) => decide(tx, params.id, body)),
+  revoke: ({ write, params, body }) =>
+    write((tx) => revokeRecovery(tx, params.id, body.reason)),
+  recoveryFacts: ({ scope, params, query }) =>
+    gatherFacts(scope, params.id, query),
+  grantRecovery: ({ write, params, body }) =>
+    write((tx) => grantAtDesk(tx, params.id, body)),
+});

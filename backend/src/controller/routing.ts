@@ -1,0 +1,166 @@
+// Turns the contract's routes and their handlers into Fastify routes.
+import {
+  MAX_IMPORT_BYTES,
+  refusalSchema,
+  type ParsedInput,
+  type ReplyOf,
+  type RouteSpec,
+} from "@gym/contract";
+import type {
+  FastifyInstance,
+  FastifyReply,
+  FastifyRequest,
+  FastifySchema,
+} from "fastify";
+import type { Scope, Store, Tx } from "../db/store";
+import { digest, type Caller } from "../security/tokens";
+import {
+  atMostOnce,
+  firstAnswer,
+  type Repeatable,
+} from "../service/idempotency";
+import type { LiveHub } from "../service/liveHub";
+import { invalidField } from "../utils/refusal";
+
+const MAX_KEY_LENGTH = 200;
+
+export interface Resources {
+  store: Store;
+  hub: LiveHub;
+  /** The folder of the web app's export. */
+  webDir: string;
+}
+
+export type Call<R extends RouteSpec> = ParsedInput<R> & {
+  resources: Resources;
+  request: FastifyRequest;
+  reply: FastifyReply;
+  scope: Scope;
+  caller: R["access"] extends "public" ? undefined : Caller;
+  /** One transaction, made at most once for an Idempotency-Key. What `work` returns is stored: keep secrets out of it. */
+  write: <T extends object>(
+    work: (tx: Tx) => Promise<T>,
+    onRepeat?: (tx: Tx, first: T) => Promise<T>,
+  ) => Promise<T>;
+  /** For a write with nothing to answer. */
+  perform: (work: (tx: Tx) => Promise<void>) => Promise<Record<string, never>>;
+  firstAnswer: () => Promise<ReplyOf<R> | undefined>;
+};
+
+/** A handler that has sent its own reply returns that. */
+type Handler<R extends RouteSpec> = (
+  call: Call<R>,
+) => Promise<ReplyOf<R> | FastifyReply>;
+
+export type Endpoint = [RouteSpec, (call: never) => Promise<unknown>];
+
+/** Pairs routes with handlers. A route without one, or a reply of the wrong shape, does not compile. */
+export function endpoints<T extends Record<string, RouteSpec>>(
+  routes: T,
+  handlers: { [K in keyof T]: Handler<T[K]> },
+): Endpoint[] {
+  return Object.entries(routes).map(([name, spec]) => [
+    spec,
+    handlers[name] as Endpoint[1],
+  ]);
+}
+
+// A fast hash of a password would be as good as the password.
+const withoutPasswords = (key: string, value: unknown): unknown =>
+  key.endsWith("Password") ? undefined : value;
+
+function repeatableOf({
+  headers,
+  method,
+  url,
+  body,
+  caller,
+}: FastifyRequest): Repeatable | undefined {
+  const key = headers["idempotency-key"];
+  if (typeof key !== "string" || key === "") return undefined;
+  if (key.length > MAX_KEY_LENGTH)
+    throw invalidField(
+      "Idempotency-Key",
+      `An Idempotency-Key has at most ${MAX_KEY_LENGTH} characters`,
+    );
+  const content = Buffer.isBuffer(body)
+    ? body.toString("latin1")
+    : JSON.stringify(body, withoutPasswords);
+  return {
+    memberId: caller?.memberId ?? "",
+    key,
+    fingerprint: digest(`${method} ${url} ${content}`),
+  };
+}
+
+function callOf(
+  resources: Resources,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): Call<Required<RouteSpec>> {
+  const { params, query, body, scope, caller } = request;
+  const write: Call<RouteSpec>["write"] = (work, onRepeat) => {
+    const repeatable = repeatableOf(request);
+    return resources.store.write(
+      caller?.memberId ?? null,
+      repeatable ? (tx) => atMostOnce(tx, repeatable, work, onRepeat) : work,
+    );
+  };
+  return {
+    params,
+    query,
+    body,
+    resources,
+    request,
+    reply,
+    scope,
+    caller: caller as Caller,
+    write,
+    perform: (work) => write((tx) => work(tx).then(() => ({}))),
+    firstAnswer: async () => {
+      const repeatable = repeatableOf(request);
+      return repeatable && firstAnswer(scope, repeatable);
+    },
+  };
+}
+
+function schemaOf(spec: RouteSpec): FastifySchema {
+  const reply = spec.produces
+    ? { content: { [spec.produces]: { schema: spec.reply } } }
+    : spec.reply;
+  return {
+    summary: spec.summary,
+    tags: [spec.access ?? "signed in"],
+    security: spec.access === "public" ? [] : [{ bearer: [] }],
+    ...(spec.params && { params: spec.params }),
+    ...(spec.query && { querystring: spec.query }),
+    ...(spec.body && { body: spec.body }),
+    ...(spec.consumes && { consumes: [spec.consumes] }),
+    response: { "2xx": reply, default: refusalSchema },
+  };
+}
+
+export function addEndpoints(
+  app: FastifyInstance,
+  resources: Resources,
+  all: Endpoint[],
+  config: object = {},
+): void {
+  for (const [spec, handler] of all) {
+    app.route({
+      method: spec.method,
+      url: spec.url,
+      schema: schemaOf(spec),
+      config: { spec, ...config },
+      exposeHeadRoute: !spec.produces,
+      ...(spec.consumes && { bodyLimit: MAX_IMPORT_BYTES }),
+      // A body whose fields are all optional may be left out.
+      preValidation: (request, _reply, done) => {
+        if (spec.body) request.body ??= {};
+        done();
+      },
+      handler: (request, reply) =>
+        handler(callOf(resources, request, reply) as never),
+    });
+  }
+}

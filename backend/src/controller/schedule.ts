@@ -1,0 +1,73 @@
+import { scheduleRoutes } from "@gym/contract";
+import {
+  addClass,
+  cancelClass,
+  changeClass,
+  dropClass,
+} from "../service/classes";
+import { classesForCredit, readMyClass, weekJson } from "../service/classViews";
+import {
+  changeClassType,
+  createClassType,
+  createWeek,
+  dropTemplateClass,
+  dropWeek,
+  listClassTypes,
+  listTemplate,
+  listWeeks,
+  saveTemplateClass,
+} from "../service/planning";
+import { publishWeek } from "../service/publishing";
+import { endpoints } from "./routing";
+
+export const scheduleEndpoints = endpoints(scheduleRoutes, {
+  weeks: ({ scope, caller, query }) =>
+    listWeeks(scope, caller.role === "staff" && query.include === "drafts"),
+  weekClasses: async ({ scope, caller, params, reply }) => {
+    const json = await weekJson(scope, caller, params.id);
+    return reply.type("application/json; charset=utf-8").send(json);
+  },
+  gymClass: ({ scope, caller, params }) =>
+    readMyClass(scope, caller, params.id),
+  creditClasses: ({ scope, caller, params }) =>
+    classesForCredit(scope, caller.memberId, params.id),
+  classTypes: ({ scope }) => listClassTypes(scope),
+  createClassType: ({ write, body }) =>
+    write((tx) => createClassType(tx, body)),
+  changeClassType: ({ write, params, body }) =>
+    write((tx) => changeClassType(tx, params.id, body)),
+  template: ({ scope }) => listTemplate(scope),
+  addTemplateClass: ({ write, body }) =>
+    write((tx) => saveTemplateClass(tx, body)),
+  changeTemplateClass: ({ write, params, body }) =>
+    write((tx) => saveTemplateClass(tx, body, params.id)),
+  dropTemplateClass: ({ perform, params }) =>
+    perform((tx) => dropTemplateClass(tx, params.id)),
+  createWeek: ({ write, body }) => write((tx) => createWeek(tx, body)),
+  dropWeek: ({ perform, params }) => perform((tx) => dropWeek(tx, params.id)),
+  // The real thing, undone, so that the preview cannot differ from it.
+  publishPreview: async ({ resources, params }) => {
+    const { enrolments } = await resources.store.rehearse((tx) =>
+      publishWeek(tx, params.id),
+    );
+    return { items: enrolments };
+  },
+  publish: ({ write, params }) =>
+    write(async (tx) => {
+      const { week, enrolments } = await publishWeek(tx, params.id);
+      const count = (wanted: string): number =>
+        enrolments.filter(({ outcome }) => outcome === wanted).length;
+      return {
+        ...week,
+        enrolled: count("enrolled"),
+        waitlisted: count("waitlisted"),
+      };
+    }),
+  addClass: ({ write, params, body }) =>
+    write((tx) => addClass(tx, params.id, body)),
+  changeClass: ({ write, params, body }) =>
+    write((tx) => changeClass(tx, params.id, body)),
+  cancelClass: ({ write, params, body }) =>
+    write((tx) => cancelClass(tx, params.id, body.changeNote)),
+  dropClass: ({ perform, params }) => perform((tx) => dropClass(tx, params.id)),
+});

@@ -1,0 +1,58 @@
+import { Kysely, PostgresDialect } from "kysely";
+import pg from "pg";
+import type { Engine } from "./engine";
+
+const GYM_LOCK = 4_961_001;
+const CHANNEL = "gym_commit";
+const RECONNECT_MS = 1000;
+
+// A lost connection also fails the query that needs it, which is where it is reported.
+const ignore = (): void => {};
+
+function listenForCommits(
+  config: pg.ClientConfig,
+  listener: () => void,
+): () => Promise<void> {
+  let client: pg.Client;
+  let retry: NodeJS.Timeout | undefined;
+  const connect = (): void => {
+    const attempt = (client = new pg.Client(config));
+    attempt.on("error", ignore).on("notification", listener);
+    attempt.once("end", () => {
+      retry = setTimeout(connect, RECONNECT_MS);
+    });
+    attempt
+      .connect()
+      .then(() => attempt.query(`listen ${CHANNEL}`))
+      .catch(() => attempt.end());
+  };
+  connect();
+  return async () => {
+    clearTimeout(retry);
+    await client.removeAllListeners("end").end();
+  };
+}
+
+export function openPostgres(connectionString: string): Engine {
+  const types = new pg.TypeOverrides();
+  types.setTypeParser(pg.types.builtins.INT8, Number);
+  const config = {
+    connectionString,
+    types,
+    connectionTimeoutMillis: 5000,
+    keepAlive: true,
+  };
+  const pool = new pg.Pool(config);
+  pool
+    .on("error", ignore)
+    .on("connect", (client) => client.on("error", ignore));
+  return {
+    db: new Kysely({ dialect: new PostgresDialect({ pool }) }),
+    dialect: "postgres",
+    // One lock for the whole gym matches SQLite's single writer and cannot deadlock.
+    begin: `begin isolation level read committed; select pg_advisory_xact_lock(${GYM_LOCK})`,
+    commit: `notify ${CHANNEL}; commit`,
+    beginSnapshot: "begin isolation level repeatable read read only",
+    onForeignCommit: (listener) => listenForCommits(config, listener),
+  };
+}

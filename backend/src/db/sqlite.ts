@@ -1,0 +1,37 @@
+import Database from "better-sqlite3";
+import { Kysely, SqliteDialect, type SqliteDatabase } from "kysely";
+import { LRUCache } from "lru-cache";
+import type { Engine } from "./engine";
+
+export const IN_MEMORY = ":memory:";
+
+export function openSqlite(file: string): Engine {
+  const connection = new Database(file);
+  connection.pragma("journal_mode = WAL");
+  // The driver's default under WAL loses acknowledged writes in a power cut.
+  connection.pragma("synchronous = FULL");
+  connection.pragma("foreign_keys = ON");
+  connection.pragma("secure_delete = ON");
+  connection.pragma("temp_store = MEMORY");
+
+  const statements = new LRUCache<string, Database.Statement>({
+    max: 500,
+    memoMethod: (text) => connection.prepare(text),
+  });
+  const database: SqliteDatabase = {
+    prepare: (text) => statements.memo(text),
+    close: () => connection.close(),
+    get inTransaction() {
+      return connection.inTransaction;
+    },
+  };
+  return {
+    db: new Kysely({ dialect: new SqliteDialect({ database }) }),
+    dialect: "sqlite",
+    // A plain "begin" fails, rather than waits, when a second process is writing.
+    begin: "begin immediate",
+    commit: "commit",
+    beginSnapshot: "begin",
+    copyInto: (target) => connection.backup(target),
+  };
+}

@@ -1,0 +1,93 @@
+import { EventEmitter } from "node:events";
+import { isoOf, type Clock } from "../utils/clock";
+import { momentAt } from "../utils/zone";
+import type { Engine, Sql } from "./engine";
+import { prepared } from "./prepared";
+import type { Row } from "./tables";
+import { Writer } from "./writer";
+
+/** The gym at one moment: what every rule is judged against. */
+export interface Scope extends Sql {
+  gym: Row<"gym">;
+  /** Changes with every commit, on any server. */
+  revision: string;
+  nowMs: number;
+  now: string;
+  today: string;
+}
+
+export interface Tx extends Scope {
+  /** Who is making the change. Null for the server itself and its command line. */
+  actorId: string | null;
+  /** Whether notices also go to the push relay. */
+  relaying: boolean;
+}
+
+const gymQuery = prepared((db) =>
+  db.selectFrom(["gym", "revision"]).selectAll(),
+);
+
+class Rehearsed extends Error {
+  constructor(readonly value: unknown) {
+    super("rehearsed");
+  }
+}
+
+/** The database and the clock. Emits "commit" after each of its own commits. */
+export class Store extends EventEmitter<{ commit: [] }> {
+  private readonly writer: Writer;
+
+  constructor(
+    readonly engine: Engine,
+    readonly clock: Clock,
+    private readonly relaying = false,
+  ) {
+    super();
+    this.writer = new Writer(engine, () => this.emit("commit"));
+  }
+
+  read(): Promise<Scope> {
+    return this.scopeOn(this.engine, null);
+  }
+
+  /** Do no other I/O inside `work`: every other write waits for it. */
+  write<T>(actorId: string | null, work: (tx: Tx) => Promise<T>): Promise<T> {
+    return this.writer.write(async (on) =>
+      work(await this.scopeOn(on, actorId)),
+    );
+  }
+
+  /** Runs a write for its result, then undoes it. */
+  async rehearse<T>(work: (tx: Tx) => Promise<T>): Promise<T> {
+    return this.write<never>(null, async (tx) => {
+      throw new Rehearsed(await work(tx));
+    }).catch((error: unknown) => {
+      if (error instanceof Rehearsed) return error.value as T;
+      throw error;
+    });
+  }
+
+  async close(): Promise<void> {
+    await this.writer.idle();
+    await this.engine.db.destroy();
+  }
+
+  private async scopeOn(on: Sql, actorId: string | null): Promise<Tx> {
+    const gym = await gymQuery.one(on, {});
+    if (!gym) throw new Error("The database has no gym row");
+    const nowMs = this.clock();
+    const now = isoOf(nowMs);
+    const today = momentAt(now, gym.timeZone).localDate;
+    return {
+      db: on.db,
+      dialect: on.dialect,
+      gym,
+      revision: gym.stamp,
+      nowMs,
+      now,
+      today,
+      actorId,
+      relaying: this.relaying,
+    };
+  }
+}

@@ -1,0 +1,180 @@
+import type { Listing, PageQuery } from "@gym/contract";
+import { sql } from "kysely";
+import type { Sql } from "../db/engine";
+import { prepared, type Slots } from "../db/prepared";
+import type { Row } from "../db/tables";
+import { pageOf } from "./paging";
+
+export type BookingRow = Row<"booking">;
+
+// Written into the query, not bound, so that SQLite can use its partial index.
+const BOOKED = sql.lit("booked" as const);
+
+const liveQuery = prepared(
+  (db, p: Slots<{ memberId: string; sessionId: string }>) =>
+    db
+      .selectFrom("booking")
+      .select("id")
+      .where("sessionId", "=", p.sessionId)
+      .where("memberId", "=", p.memberId)
+      .where("cancelledAt", "is", null),
+);
+
+export async function holdsPlace(
+  on: Sql,
+  memberId: string,
+  sessionId: string,
+): Promise<boolean> {
+  return Boolean(await liveQuery.one(on, { memberId, sessionId }));
+}
+
+const spanQuery = prepared(
+  (db, p: Slots<{ memberId: string; from: string; to: string }>) =>
+    db
+      .selectFrom("booking")
+      .select(["id", "sessionId", "status", "source", "creditId", "endsAt"])
+      .where("memberId", "=", p.memberId)
+      .where("endsAt", ">=", p.from)
+      .where("endsAt", "<=", p.to)
+      .where("status", "<>", "cancelled"),
+);
+
+/** A member's places in the classes that end between two instants. */
+export function placesEnding(
+  on: Sql,
+  memberId: string,
+  from: string,
+  to: string,
+): ReturnType<typeof spanQuery.all> {
+  return spanQuery.all(on, { memberId, from, to });
+}
+
+export function bookingsOfClass(
+  { db }: Sql,
+  sessionId: string,
+): Promise<(BookingRow & { fullName: string })[]> {
+  return db
+    .selectFrom("booking")
+    .innerJoin("member", "member.id", "booking.memberId")
+    .selectAll("booking")
+    .select("fullName")
+    .where("sessionId", "=", sessionId)
+    .where("cancelledAt", "is", null)
+    .orderBy("foldedName")
+    .execute();
+}
+
+export function unstartedBookings(
+  { db }: Sql,
+  memberId: string,
+  now: string,
+): Promise<BookingRow[]> {
+  return db
+    .selectFrom("booking")
+    .innerJoin("classSession", "classSession.id", "booking.sessionId")
+    .selectAll("booking")
+    .where("memberId", "=", memberId)
+    .where("booking.endsAt", ">", now)
+    .where("cancelledAt", "is", null)
+    .where("startsAt", ">", now)
+    .execute();
+}
+
+export async function bookingsPaidBy(
+  { db }: Sql,
+  creditIds: string[],
+): Promise<BookingRow[]> {
+  if (creditIds.length === 0) return [];
+  return db
+    .selectFrom("booking")
+    .selectAll()
+    .where("creditId", "in", creditIds)
+    .where("creditId", "is not", null)
+    .where("cancelledAt", "is", null)
+    .execute();
+}
+
+export interface BookingFilter extends PageQuery {
+  when?: "upcoming" | "past";
+}
+
+export function bookingsOfMember(
+  { db }: Sql,
+  memberId: string,
+  filter: BookingFilter,
+  now: string,
+): Promise<Listing<BookingRow>> {
+  let query = db
+    .selectFrom("booking")
+    .selectAll()
+    .where("memberId", "=", memberId);
+  if (filter.when === "past")
+    query = query.where("endsAt", "<=", now).where("status", "<>", "cancelled");
+  if (filter.when === "upcoming") {
+    query = query
+      .where("endsAt", ">", now)
+      .where((eb) =>
+        eb("status", "<>", "cancelled").or("cancelledAs", "=", "class"),
+      );
+  }
+  return pageOf(query, ["booking.endsAt", "booking.id"], "desc", filter);
+}
+
+const attendedQuery = prepared(
+  (db, p: Slots<{ memberId: string; now: string }>) =>
+    db
+      .selectFrom("booking")
+      .select((eb) => eb.fn.countAll<number>().as("count"))
+      .where("memberId", "=", p.memberId)
+      .where("endsAt", "<=", p.now)
+      .where("status", "in", ["booked", "attended"]),
+);
+
+export async function countAttended(
+  on: Sql,
+  memberId: string,
+  now: string,
+): Promise<number> {
+  return (await attendedQuery.one(on, { memberId, now }))?.count ?? 0;
+}
+
+export function missesSince(
+  { db }: Sql,
+  memberId: string,
+  since: string,
+): Promise<{ lateCancels: number; noShows: number }> {
+  return db
+    .selectFrom("booking")
+    .select(({ fn }) => [
+      fn
+        .countAll<number>()
+        .filterWhere("cancelledAs", "=", "late")
+        .as("lateCancels"),
+      fn.countAll<number>().filterWhere("status", "=", "no_show").as("noShows"),
+    ])
+    .where("memberId", "=", memberId)
+    .where("endsAt", ">=", since)
+    .executeTakeFirstOrThrow();
+}
+
+export async function moveBookingEnds(
+  { db }: Sql,
+  sessionId: string,
+  endsAt: string,
+): Promise<void> {
+  await db
+    .updateTable("booking")
+    .set({ endsAt })
+    .where("sessionId", "=", sessionId)
+    .where("cancelledAt", "is", null)
+    .execute();
+}
+
+export async function markAttended({ db }: Sql, now: string): Promise<void> {
+  await db
+    .updateTable("booking")
+    .set({ status: "attended" })
+    .where("status", "=", BOOKED)
+    .where("endsAt", "<=", now)
+    .execute();
+}

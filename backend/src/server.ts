@@ -1,0 +1,89 @@
+import { Cron } from "croner";
+import type { FastifyInstance } from "fastify";
+import type { Environment } from "./config/environment";
+import {
+  addRoutes,
+  createHttpServer,
+  type HttpOptions,
+} from "./controller/app";
+import type { Store } from "./db/store";
+import { startLiveHub } from "./service/liveHub";
+import { startPushRelay } from "./service/pushRelay";
+import { runUpkeep } from "./service/upkeep";
+
+export interface ServerOptions {
+  store: Store;
+  environment: Pick<
+    Environment,
+    "HOST" | "PORT" | "TRUST_PROXY" | "PUSH_RELAY_URL"
+  >;
+  webDir: string;
+  logTo?: HttpOptions["logTo"];
+  /** Runs before the routes are added. */
+  extend?: (app: FastifyInstance) => void;
+  /** Runs after each round of the timed job. */
+  afterUpkeep?: () => Promise<void>;
+}
+
+export interface RunningServer {
+  url: string;
+  /** Finishes the requests in hand, then closes the store. */
+  stop: () => Promise<void>;
+}
+
+function listenFailure(
+  error: NodeJS.ErrnoException,
+  { HOST, PORT }: ServerOptions["environment"],
+): Error {
+  const cause =
+    error.code === "EADDRINUSE" ? "the port is already in use" : error.message;
+  return new Error(
+    `Cannot listen on ${HOST}:${PORT}: ${cause}. Set PORT or HOST to another`,
+  );
+}
+
+/** Starts the HTTP server and what runs beside it: the live hub, the push relay and the timed job. */
+export async function startServer({
+  store,
+  environment,
+  webDir,
+  logTo = process.stderr,
+  extend,
+  afterUpkeep,
+}: ServerOptions): Promise<RunningServer> {
+  const app = createHttpServer({
+    trustedProxies: environment.TRUST_PROXY,
+    logTo,
+  });
+  const logFailure = (task: string) => (err: unknown) =>
+    app.log.error({ err }, `${task} failed`);
+
+  const hub = await startLiveHub(store, logFailure("live stream"));
+  const relay = environment.PUSH_RELAY_URL
+    ? startPushRelay(store, environment.PUSH_RELAY_URL, logFailure("push"))
+    : undefined;
+  let upkeep: Promise<void> | undefined;
+  const keepUp = (): Promise<void> =>
+    (upkeep = runUpkeep(store)
+      .then(afterUpkeep)
+      .catch(logFailure("timed job")));
+  const job = new Cron("* * * * *", { protect: true }, keepUp);
+
+  app.addHook("preClose", hub.stop);
+  const stop = async (): Promise<void> => {
+    job.stop();
+    await Promise.all([app.close(), relay?.stop(), upkeep]);
+    await store.close();
+  };
+
+  extend?.(app);
+  await addRoutes(app, { store, hub, webDir });
+  await app
+    .listen({ host: environment.HOST, port: environment.PORT, backlog: 2048 })
+    .catch(async (error: Error) => {
+      await stop();
+      throw listenFailure(error, environment);
+    });
+  void keepUp();
+  return { url: app.listeningOrigin, stop };
+}

@@ -1,0 +1,173 @@
+// Classes as one member sees them.
+import {
+  classSchema,
+  daysApart,
+  laterDay,
+  mondayOf,
+  plusDays,
+  standingSchema,
+  type api,
+  type ClassStanding,
+  type DayRange,
+  type GymClass,
+  type MyClass,
+  type ReplyOf,
+  type Week,
+} from "@gym/contract";
+import { LRUCache } from "lru-cache";
+import type { Scope } from "../db/store";
+import { placesEnding } from "../repository/bookings";
+import {
+  bookableClasses,
+  classesById,
+  classesOfWeek,
+  weeksStarting,
+} from "../repository/classes";
+import { findMembership } from "../repository/members";
+import { findRow } from "../repository/rows";
+import { entriesOfMember } from "../repository/waitlists";
+import type { Caller } from "../security/tokens";
+import { found, ownedBy, Refusal } from "../utils/refusal";
+import { bookingView } from "./places";
+
+const NO_STANDING: ClassStanding = { booking: null, waitlistEntry: null };
+
+type Span = [from: string, to: string];
+
+function spanOf(classes: GymClass[]): Span {
+  const ends = classes.map((gymClass) => gymClass.endsAt).sort();
+  return [ends[0] ?? "", ends.at(-1) ?? ""];
+}
+
+async function standingsOf(
+  scope: Scope,
+  memberId: string,
+  span: Span,
+): Promise<Map<string, ClassStanding>> {
+  const standings = new Map<string, ClassStanding>();
+  for (const row of await placesEnding(scope, memberId, ...span)) {
+    standings.set(row.sessionId, {
+      booking: bookingView(scope, row),
+      waitlistEntry: null,
+    });
+  }
+  for (const entry of await entriesOfMember(scope, memberId, scope.now)) {
+    standings.set(entry.sessionId, { booking: null, waitlistEntry: entry });
+  }
+  return standings;
+}
+
+export async function asSeenBy(
+  scope: Scope,
+  memberId: string,
+  classes: GymClass[],
+): Promise<MyClass[]> {
+  const standings = await standingsOf(scope, memberId, spanOf(classes));
+  return classes.map((gymClass) => ({
+    ...gymClass,
+    ...(standings.get(gymClass.id) ?? NO_STANDING),
+  }));
+}
+
+function refuseDraft(week: Week, caller: Caller): void {
+  if (week.status === "draft" && caller.role !== "staff")
+    throw new Refusal("NOT_FOUND");
+}
+
+export async function readClass(scope: Scope, id: string): Promise<GymClass> {
+  return found((await classesById(scope, [id]))[0]);
+}
+
+export async function readMyClass(
+  scope: Scope,
+  caller: Caller,
+  id: string,
+): Promise<MyClass> {
+  const gymClass = await readClass(scope, id);
+  refuseDraft(found(await findRow(scope, "week", gymClass.weekId)), caller);
+  return found((await asSeenBy(scope, caller.memberId, [gymClass]))[0]);
+}
+
+async function publishedWeeksIn(
+  scope: Scope,
+  { fromDate, toDate }: DayRange,
+): Promise<Week[]> {
+  return (await weeksStarting(scope, mondayOf(fromDate), toDate)).filter(
+    (week) => week.status === "published",
+  );
+}
+
+export async function classesForCredit(
+  scope: Scope,
+  memberId: string,
+  creditId: string,
+): Promise<ReplyOf<typeof api.creditClasses>> {
+  const credit = ownedBy(
+    memberId,
+    await findRow(scope, "makeupCredit", creditId),
+  );
+  const range = {
+    fromDate: laterDay(credit.validFrom, scope.today),
+    toDate: credit.expiresOn,
+  };
+  if (credit.status !== "available" || range.fromDate > range.toDate)
+    return { items: [], awaitsPublishing: false };
+
+  const lastCovered = (await findMembership(scope, memberId))?.endDate ?? "";
+  const classes = (await bookableClasses(scope, range, scope.now)).filter(
+    ({ localDate }) => localDate <= lastCovered,
+  );
+  const weeksInRange =
+    daysApart(mondayOf(range.fromDate), plusDays(mondayOf(range.toDate), 7)) /
+    7;
+  return {
+    items: await asSeenBy(scope, memberId, classes),
+    awaitsPublishing:
+      (await publishedWeeksIn(scope, range)).length < weeksInRange,
+  };
+}
+
+/** The part of a week that is the same for everyone, already checked and written as JSON. */
+interface SharedWeek {
+  week: Week;
+  span: Span;
+  classes: { id: string; openJson: string }[];
+}
+
+// Keyed by the database's revision, so a commit on any server retires every entry: no count is ever stale.
+const sharedWeeks = new LRUCache<string, SharedWeek>({ max: 16 });
+
+async function sharedWeek(scope: Scope, weekId: string): Promise<SharedWeek> {
+  const key = scope.revision + weekId;
+  const cached = sharedWeeks.get(key);
+  if (cached) return cached;
+  const week = found(await findRow(scope, "week", weekId));
+  const rows = await classesOfWeek(scope, weekId);
+  const classes = rows.map((row) => ({
+    id: row.id,
+    openJson: JSON.stringify(classSchema.parse(row)).slice(0, -1),
+  }));
+  const shared = { week, span: spanOf(rows), classes };
+  sharedWeeks.set(key, shared);
+  return shared;
+}
+
+const closingJson = (standing: ClassStanding): string =>
+  `,${JSON.stringify(standingSchema.parse(standing)).slice(1)}`;
+const NO_STANDING_JSON = closingJson(NO_STANDING);
+
+/** The reply of `GET /weeks/:id/sessions`, the busiest read. */
+export async function weekJson(
+  scope: Scope,
+  caller: Caller,
+  weekId: string,
+): Promise<string> {
+  const { week, span, classes } = await sharedWeek(scope, weekId);
+  refuseDraft(week, caller);
+  const standings = await standingsOf(scope, caller.memberId, span);
+  const items = classes.map(({ id, openJson }) => {
+    const standing = standings.get(id);
+    return openJson + (standing ? closingJson(standing) : NO_STANDING_JSON);
+  });
+  return `{"items":[${items.join()}]}`;
+}

@@ -1,0 +1,182 @@
+// What the desk can do to a membership and its fixed slots.
+import {
+  renewedEndDate,
+  sayCount,
+  sayDay,
+  sessionsLeft,
+  type api,
+  type BodyOf,
+  type FixedSlot,
+  type Listing,
+  type Member,
+  type Membership,
+  type PlanMonths,
+} from "@gym/contract";
+import type { Scope, Tx } from "../db/store";
+import { slotsOfMember } from "../repository/classes";
+import { findMembership } from "../repository/members";
+import { findRow, insertRow, newId, updateRow } from "../repository/rows";
+import { found, invalidField, Refusal } from "../utils/refusal";
+import { newMembership } from "./accounts";
+import { livingMember, recordAccountEvent } from "./credentials";
+import { moveSessions } from "./ledger";
+import { readMember } from "./memberViews";
+import { notify, signal } from "./notices";
+import { offerPlacesTo, withdrawFromClasses } from "./promotion";
+
+async function existingMembership(
+  tx: Tx,
+  memberId: string,
+): Promise<Membership> {
+  await livingMember(tx, memberId);
+  const membership = await findMembership(tx, memberId);
+  if (!membership) throw new Refusal("NO_MEMBERSHIP");
+  return membership;
+}
+
+/** An ended membership becomes active again. A suspended one stays suspended. */
+function setEndDate(
+  tx: Tx,
+  { id, status }: Membership,
+  endDate: string,
+): Promise<void> {
+  return updateRow(tx, "membership", id, {
+    endDate,
+    status: status === "expired" ? "active" : status,
+  });
+}
+
+/** Adds a plan's months and sessions, and says what it did. The caller tells the member, then offers them places. */
+export async function extendMembership(
+  tx: Tx,
+  memberId: string,
+  months: PlanMonths,
+): Promise<string> {
+  await livingMember(tx, memberId);
+  const membership = await findMembership(tx, memberId);
+  const endDate = renewedEndDate(membership?.endDate, months, tx.today);
+  if (membership) await setEndDate(tx, membership, endDate);
+  else
+    await insertRow(
+      tx,
+      "membership",
+      newMembership(memberId, {
+        startDate: tx.today,
+        endDate,
+        sessionsTotal: 0,
+      }),
+    );
+  const total = tx.gym[`plan${months}`];
+  await moveSessions(
+    tx,
+    memberId,
+    { total },
+    { reason: "renewed", note: `${months} months` },
+  );
+  return `It now runs until ${sayDay(endDate, "full")}, with ${sayCount(total, "more session")}.`;
+}
+
+export async function adjustSessions(
+  tx: Tx,
+  memberId: string,
+  { count, reason }: BodyOf<typeof api.adjustSessions>,
+): Promise<Member> {
+  const left = sessionsLeft(await existingMembership(tx, memberId));
+  if (left + count < 0)
+    throw new Refusal({
+      code: "NO_SESSIONS",
+      message: `Only ${sayCount(left, "session")} left to take`,
+    });
+  await moveSessions(
+    tx,
+    memberId,
+    { total: count },
+    { reason: "adjusted", note: reason },
+  );
+  await offerPlacesTo(tx, memberId);
+  await signal(tx, memberId, "data");
+  return readMember(tx, memberId);
+}
+
+async function setSuspended(
+  tx: Tx,
+  { id, memberId }: Membership,
+  suspended: boolean,
+): Promise<void> {
+  await updateRow(tx, "membership", id, {
+    status: suspended ? "suspended" : "active",
+  });
+  if (suspended) await withdrawFromClasses(tx, memberId);
+  await recordAccountEvent(tx, memberId, suspended ? "suspended" : "resumed");
+  await notify(tx, memberId, {
+    type: "membership_changed",
+    title: suspended
+      ? "Your membership is suspended"
+      : "Your membership has resumed",
+    body: suspended
+      ? "Your coming bookings were cancelled and refunded."
+      : "You can book classes again.",
+  });
+}
+
+export async function changeMembership(
+  tx: Tx,
+  memberId: string,
+  { endDate, suspended }: BodyOf<typeof api.changeMembership>,
+): Promise<Member> {
+  const membership = await existingMembership(tx, memberId);
+  if (endDate && endDate !== membership.endDate) {
+    if (endDate < membership.startDate)
+      throw invalidField("endDate", "The end cannot come before the start");
+    await setEndDate(tx, membership, endDate);
+    await recordAccountEvent(tx, memberId, "end_date_changed");
+  }
+  if (
+    suspended !== undefined &&
+    suspended !== (membership.status === "suspended")
+  ) {
+    await setSuspended(tx, membership, suspended);
+  }
+  await offerPlacesTo(tx, memberId);
+  await signal(tx, memberId, "data");
+  return readMember(tx, memberId);
+}
+
+export async function listFixedSlots(
+  scope: Scope,
+  memberId: string,
+): Promise<Listing<FixedSlot>> {
+  found(await findRow(scope, "member", memberId));
+  return { items: await slotsOfMember(scope, memberId) };
+}
+
+export async function addFixedSlot(
+  tx: Tx,
+  memberId: string,
+  slot: BodyOf<typeof api.addFixedSlot>,
+): Promise<FixedSlot> {
+  await livingMember(tx, memberId);
+  const { name } = found(await findRow(tx, "classType", slot.classTypeId));
+  const exists = (await slotsOfMember(tx, memberId)).some(
+    (other) =>
+      other.classTypeId === slot.classTypeId &&
+      other.weekday === slot.weekday &&
+      other.time === slot.time,
+  );
+  if (exists) throw new Refusal("SLOT_EXISTS");
+  const row = await insertRow(tx, "fixedSlot", {
+    id: newId(),
+    memberId,
+    ...slot,
+    active: 1,
+    createdAt: tx.now,
+  });
+  await signal(tx, memberId, "data");
+  return { ...row, name, active: true };
+}
+
+export async function removeFixedSlot(tx: Tx, id: string): Promise<void> {
+  const { memberId } = found(await findRow(tx, "fixedSlot", id));
+  await updateRow(tx, "fixedSlot", id, { active: 0 });
+  await signal(tx, memberId, "data");
+}

@@ -1,0 +1,53 @@
+import {
+  fieldObjection,
+  objectionText,
+  REFUSALS,
+  type Objection,
+  type RefusalBody,
+  type RefusalCode,
+} from "@gym/contract";
+
+/** An expected no. Thrown inside a write, it undoes all of that write. */
+export class Refusal extends Error {
+  readonly status: number;
+  readonly body: RefusalBody;
+
+  constructor(why: RefusalCode | Objection) {
+    const objection = typeof why === "string" ? { code: why } : why;
+    super(objectionText(objection));
+    this.status = REFUSALS[objection.code][0];
+    this.body = { ...objection, message: this.message };
+  }
+}
+
+export function refuseIf(objection: Objection | null): void {
+  if (objection) throw new Refusal(objection);
+}
+
+export function invalidField(field: string, message: string): Refusal {
+  return new Refusal(fieldObjection(field, message));
+}
+
+/** One refusal for everything wrong with an input, by field. */
+export function invalidInput(
+  problems: [field: string, message: string][],
+): Refusal {
+  const fields = Object.fromEntries(problems.toReversed());
+  const message = problems
+    .map(([field, text]) => (field ? `${field}: ${text}` : text))
+    .join("; ");
+  return new Refusal({ code: "INVALID_INPUT", message, fields });
+}
+
+export function found<T>(row: T | undefined): T {
+  if (row === undefined) throw new Refusal("NOT_FOUND");
+  return row;
+}
+
+/** Someone else's row is as good as missing. */
+export function ownedBy<T extends { memberId: string }>(
+  memberId: string,
+  row: T | undefined,
+): T {
+  return found(row?.memberId === memberId ? row : undefined);
+}

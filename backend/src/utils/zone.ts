@@ -1,0 +1,62 @@
+import { MINUTE_MS, sayDay, type GymMoment } from "@gym/contract";
+import { LRUCache } from "lru-cache";
+import { Temporal } from "temporal-polyfill";
+import { isoOf } from "./clock";
+import { invalidField } from "./refusal";
+
+// Every request needs today's date, and zones only change offset on a quarter hour.
+const QUARTER_HOUR_MS = 15 * MINUTE_MS;
+const offsets = new LRUCache<string, number>({ max: 10_000 });
+
+export function utcOffsetMinutes(ms: number, zone: string): number {
+  const key = `${zone} ${Math.floor(ms / QUARTER_HOUR_MS)}`;
+  let offset = offsets.get(key);
+  if (offset === undefined) {
+    offset =
+      Temporal.Instant.fromEpochMilliseconds(ms).toZonedDateTimeISO(zone)
+        .offsetNanoseconds / 60e9;
+    offsets.set(key, offset);
+  }
+  return offset;
+}
+
+export function momentAt(at: string, zone: string): GymMoment {
+  const ms = Date.parse(at);
+  const wall = isoOf(ms + utcOffsetMinutes(ms, zone) * MINUTE_MS);
+  return { at, localDate: wall.slice(0, 10), localTime: wall.slice(11, 16) };
+}
+
+/** The instant of a wall-clock time: the first, where clocks repeat it, and null where they skip it. */
+export function instantOf(
+  localDate: string,
+  localTime: string,
+  zone: string,
+): number | null {
+  const wall = Temporal.PlainDateTime.from(`${localDate}T${localTime}`);
+  const zoned = wall.toZonedDateTime(zone);
+  return zoned.toPlainDateTime().equals(wall) ? zoned.epochMilliseconds : null;
+}
+
+export function skippedTimeText(localDate: string, localTime: string): string {
+  return `${localTime} does not exist on ${sayDay(localDate, "full")}, because the clocks go forward for daylight saving`;
+}
+
+export function startOfDay(day: string, zone: string): string {
+  return isoOf(
+    Temporal.PlainDate.from(day).toZonedDateTime(zone).epochMilliseconds,
+  );
+}
+
+/** The zone's name in its proper letter case. */
+export function knownZone(name: string): string {
+  try {
+    if (/^[a-z]/i.test(name))
+      return Temporal.Now.zonedDateTimeISO(name).timeZoneId;
+  } catch {
+    // Refused below, like a bare offset.
+  }
+  throw invalidField(
+    "timeZone",
+    "Enter a time zone name, such as Europe/Madrid",
+  );
+}
