@@ -1,0 +1,99 @@
+import { DAY_MS, type ReplyOf, type RouteSpec } from "@gym/contract";
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
+import { QueryClient, type Query } from "@tanstack/react-query";
+import {
+  persistQueryClientRestore,
+  persistQueryClientSubscribe,
+} from "@tanstack/react-query-persist-client";
+import { personalKey } from "../device/storage";
+import { call, type CallArgs } from "./call";
+
+const KEPT_MS = 60 * DAY_MS;
+const SAVE_EVERY_MS = 250;
+
+function createCache(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      queries: {
+        staleTime: 5000,
+        gcTime: Infinity,
+        retry: false,
+        refetchOnReconnect: "always",
+        refetchOnWindowFocus: "always",
+      },
+      // By default an offline mutation waits and is sent later, which would book a class long after the tap.
+      mutations: { networkMode: "always" },
+    },
+  });
+}
+
+/** What the signed-in person can see. Emptied when they sign out. */
+export const personalCache = createCache();
+/** What anyone can see: the gym's name, clock and app versions. */
+export const publicCache = createCache();
+
+export const cacheFor = (spec: RouteSpec): QueryClient =>
+  spec.access === "public" ? publicCache : personalCache;
+
+export function routeQuery<R extends RouteSpec>(
+  spec: R,
+  ...args: CallArgs<R>
+): { queryKey: unknown[]; queryFn: () => Promise<ReplyOf<R>> } {
+  return { queryKey: [spec.url, ...args], queryFn: () => call(spec, ...args) };
+}
+
+/** Restores a cache from the device and keeps saving it there. Returns how to stop saving. */
+async function keepOnDevice(
+  queryClient: QueryClient,
+  key: string,
+  buster: string,
+): Promise<() => void> {
+  let saving = true;
+  // Saves are delayed a little, and one must not land after a sign-out has wiped the device.
+  const storage = {
+    getItem: (name: string) => AsyncStorage.getItem(name),
+    setItem: async (name: string, value: string) =>
+      saving && AsyncStorage.setItem(name, value),
+    removeItem: (name: string) => AsyncStorage.removeItem(name),
+  };
+  const options = {
+    queryClient,
+    buster,
+    persister: createAsyncStoragePersister({
+      storage,
+      key,
+      throttleTime: SAVE_EVERY_MS,
+    }),
+  };
+  // By default a query is dropped once a refetch fails, which is just when it is needed.
+  const shouldDehydrateQuery = ({ state }: Query): boolean =>
+    state.data !== undefined && Date.now() - state.dataUpdatedAt < KEPT_MS;
+  await persistQueryClientRestore({ ...options, maxAge: KEPT_MS }).catch(
+    () => {},
+  );
+  const unsubscribe = persistQueryClientSubscribe({
+    ...options,
+    dehydrateOptions: {
+      shouldDehydrateQuery,
+      shouldDehydrateMutation: () => false,
+    },
+  });
+  return () => {
+    saving = false;
+    unsubscribe();
+  };
+}
+
+export const keepPublicCache = (): Promise<() => void> =>
+  keepOnDevice(publicCache, "public-cache", "");
+
+export const keepPersonalCache = (memberId: string): Promise<() => void> =>
+  keepOnDevice(personalCache, personalKey("cache"), memberId);
+
+/** Reads again whatever is on screen. A gym's data is small, and this can never miss a screen. */
+export async function refreshScreens(): Promise<void> {
+  // A first read that is under way may predate the change, and would not be restarted.
+  await personalCache.cancelQueries();
+  await personalCache.invalidateQueries();
+}

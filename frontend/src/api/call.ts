@@ -1,0 +1,145 @@
+import {
+  api,
+  type ReplyOf,
+  type RouteInput,
+  type RouteSpec,
+  type TokenPair,
+} from "@gym/contract";
+import type { AxiosRequestConfig } from "axios";
+import { tokenVault } from "../device/tokenVault";
+import { createListeners } from "../utils/listeners";
+import { setReachable } from "./connection";
+import { failureOf, signedOutFailure, type CallFailure } from "./failure";
+import { http } from "./http";
+import { dropKey, dropKeys, keepKey, keyFor } from "./retryKeys";
+
+/** The server has ended this device's sign-in. */
+export const signInEnded = createListeners<CallFailure>();
+export const refused = createListeners<CallFailure>();
+
+interface AnyInput {
+  params?: Record<string, string>;
+  query?: object;
+  body?: unknown;
+}
+
+/** The input may be left out where the route takes none. */
+export type CallArgs<R extends RouteSpec> =
+  object extends RouteInput<R>
+    ? [input?: RouteInput<R>]
+    : [input: RouteInput<R>];
+
+/** Nothing that a member does may depend on these, so their failures do not mean "Offline". */
+const INCIDENTAL: RouteSpec[] = [api.appVersion, api.reportCrash];
+
+function requestFor(
+  spec: RouteSpec,
+  { params = {}, query, body }: AnyInput,
+): AxiosRequestConfig {
+  return {
+    method: spec.method,
+    url: spec.url.replace(/:(\w+)/g, (_, name: string) =>
+      encodeURIComponent(params[name] ?? ""),
+    ),
+    params: query,
+    data: body,
+    headers: spec.consumes && { "Content-Type": spec.consumes },
+  };
+}
+
+async function send(
+  request: AxiosRequestConfig,
+  headers: Record<string, string | undefined>,
+): Promise<unknown> {
+  try {
+    return (
+      await http.request({
+        ...request,
+        headers: { ...request.headers, ...headers },
+      })
+    ).data;
+  } catch (error) {
+    throw failureOf(error);
+  }
+}
+
+/** Only the server's own refusal ends a sign-in. A lost reply or a 5xx leaves the tokens for another try. */
+async function swapTokens(stale: TokenPair): Promise<TokenPair> {
+  const current = await tokenVault.read();
+  if (!current) throw signedOutFailure();
+  if (current.accessToken !== stale.accessToken) return current;
+  try {
+    const fresh = await call(api.refresh, {
+      body: { refreshToken: current.refreshToken },
+    });
+    await tokenVault.write(fresh);
+    return fresh;
+  } catch (error) {
+    const failure = failureOf(error);
+    if (failure.status === 401 || failure.status === 403)
+      signInEnded.emit(failure);
+    else setReachable(false);
+    throw failure;
+  }
+}
+
+let refreshing: Promise<TokenPair> | undefined;
+
+/** One refresh for all the calls that are waiting, and across tabs. */
+function renewed(stale: TokenPair): Promise<TokenPair> {
+  return (refreshing ??= tokenVault
+    .exclusively(() => swapTokens(stale))
+    .finally(() => (refreshing = undefined)));
+}
+
+async function sendSignedIn(
+  request: AxiosRequestConfig,
+  headers: Record<string, string | undefined>,
+): Promise<unknown> {
+  const withTokens = ({ accessToken }: TokenPair) =>
+    send(request, { ...headers, Authorization: `Bearer ${accessToken}` });
+  const tokens = await tokenVault.read();
+  if (!tokens) throw signedOutFailure();
+  return withTokens(tokens).catch(async (failure: CallFailure) => {
+    if (failure.status === 401 || failure.is("ACCOUNT_INACTIVE"))
+      return withTokens(await renewed(tokens));
+    throw failure;
+  });
+}
+
+/** Calls one route of the contract, and checks its reply. Rejects with a CallFailure. */
+export async function call<R extends RouteSpec>(
+  spec: R,
+  ...[input]: CallArgs<R>
+): Promise<ReplyOf<R>> {
+  const request = requestFor(spec, (input ?? {}) as AnyInput);
+  const repeatable = spec.method !== "GET" && !spec.url.startsWith("/auth/");
+  const write = repeatable
+    ? JSON.stringify([
+        request.method,
+        request.url,
+        request.params,
+        spec.consumes ? request.data.length : request.data,
+      ])
+    : undefined;
+  const key = write && keyFor(write);
+  const incidental = INCIDENTAL.includes(spec);
+  try {
+    const data = await (spec.access === "public" ? send : sendSignedIn)(
+      request,
+      { "Idempotency-Key": key },
+    );
+    const reply = spec.reply.parse(data) as ReplyOf<R>;
+    if (!incidental) setReachable(true);
+    if (write && !incidental) dropKeys();
+    return reply;
+  } catch (error) {
+    const failure = failureOf(error);
+    if (write && key && failure.unanswered) keepKey(write, key);
+    else if (write) dropKey(write);
+    if (failure.unanswered && !failure.is("SERVER_FAULT") && !incidental)
+      setReachable(false);
+    refused.emit(failure);
+    throw failure;
+  }
+}

@@ -1,0 +1,62 @@
+import {
+  REFUSALS,
+  refusalSchema,
+  type RefusalBody,
+  type RefusalCode,
+} from "@gym/contract";
+import { isAxiosError } from "axios";
+
+const LOCAL_TEXT = {
+  NO_CONNECTION: "No connection to the gym. Check your network and try again",
+  TIMED_OUT: "The gym is taking too long to answer. Try again",
+  UNEXPECTED: "Something went wrong. Try again",
+};
+
+type Code = RefusalCode | keyof typeof LOCAL_TEXT;
+
+/** Why a call failed, in words that can be shown as they are. */
+export class CallFailure extends Error {
+  constructor(
+    readonly refusal: RefusalBody,
+    /** 0 where no answer came. */
+    readonly status: number,
+  ) {
+    super(refusal.message);
+  }
+
+  is(...codes: Code[]): boolean {
+    return codes.some((code) => code === this.refusal.code);
+  }
+
+  /** The server may or may not have acted, so the call is worth repeating with the same key. */
+  get unanswered(): boolean {
+    return this.is("NO_CONNECTION", "TIMED_OUT") || this.status >= 500;
+  }
+}
+
+const local = (code: keyof typeof LOCAL_TEXT, status = 0): CallFailure =>
+  new CallFailure({ code, message: LOCAL_TEXT[code] }, status);
+
+export function signedOutFailure(): CallFailure {
+  return new CallFailure(
+    { code: "TOKEN_INVALID", message: REFUSALS.TOKEN_INVALID[1] },
+    401,
+  );
+}
+
+/** The one place where anything thrown becomes plain text. */
+export function failureOf(error: unknown): CallFailure {
+  if (error instanceof CallFailure) return error;
+  if (!isAxiosError(error)) return local("UNEXPECTED");
+  if (!error.response)
+    return local(error.code === "ETIMEDOUT" ? "TIMED_OUT" : "NO_CONNECTION");
+  const refusal = refusalSchema.safeParse(error.response.data).data;
+  // Anything else came from a proxy or a Wi-Fi sign-in page, whose 401 must not sign anyone out.
+  if (!refusal) return local("NO_CONNECTION");
+  const [only, ...more] = Object.values(refusal.fields ?? {});
+  const message =
+    only && more.length === 0 && !refusal.message.startsWith("line ")
+      ? only
+      : refusal.message;
+  return new CallFailure({ ...refusal, message }, error.response.status);
+}

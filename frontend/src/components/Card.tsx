@@ -1,0 +1,28 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View, type ViewProps } from "react-native";
+import { usePalette } from "../hooks/usePalette";
+
+type Props = ViewProps & {
+  /** With no padding, for children that reach its edges. */
+  flush?: boolean;
+};
+
+export function Card({ flush, style, ...props }: Props): ReactElement {
+  const palette = usePalette();
+  return (
+    <View
+      style={[
+        styles.card,
+        !flush && styles.padded,
+        { backgroundColor: palette.card, borderColor: palette.edge },
+        style,
+      ]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { borderRadius: 16, borderWidth: 1 },
+  padded: { borderRadius: 22, padding: 18, gap: 12 },
+});

@@ -1,0 +1,61 @@
+import { sayDay, type GymClass } from "@gym/contract";
+import type { ComponentProps, ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import { joined, sayPlaces } from "../utils/phrases";
+import { ItemCard } from "./ItemCard";
+import { Down } from "./Layout";
+import { Words } from "./Words";
+
+type Props = Omit<
+  ComponentProps<typeof ItemCard>,
+  "title" | "leading" | "struck"
+> & {
+  gymClass: GymClass;
+  /** Shows the day under the time, for a list that has no day headings. */
+  dated?: boolean;
+};
+
+export function ClassCard({
+  gymClass,
+  dated,
+  detail,
+  ...props
+}: Props): ReactElement {
+  const {
+    name,
+    localTime,
+    localDate,
+    durationMin,
+    instructor,
+    status,
+    changeNote,
+  } = gymClass;
+  const cancelled = status === "cancelled";
+  const usual = joined(
+    instructor,
+    sayPlaces(gymClass),
+    status === "changed" && "Changed",
+  );
+  return (
+    <ItemCard
+      testID={`${name} ${localDate} ${localTime}`}
+      title={name}
+      struck={cancelled}
+      detail={cancelled ? (changeNote ?? instructor) : (detail ?? usual)}
+      leading={
+        <Down gap={1} style={dated ? styles.dated : styles.time}>
+          <Words kind="time">{localTime}</Words>
+          <Words kind="small">
+            {dated ? sayDay(localDate, "short") : `${durationMin} min`}
+          </Words>
+        </Down>
+      }
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  time: { minWidth: 50 },
+  dated: { minWidth: 72 },
+});

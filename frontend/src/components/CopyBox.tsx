@@ -1,0 +1,31 @@
+import { setStringAsync } from "expo-clipboard";
+import { useState, type ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import { FieldBox, Labelled } from "./Field";
+import { RoundButton } from "./RoundButton";
+import { Words, type WordsKind } from "./Words";
+
+type Props = { label: string; text: string; kind?: WordsKind };
+
+export function CopyBox({ label, text, kind }: Props): ReactElement {
+  const [copied, setCopied] = useState(false);
+  return (
+    <Labelled label={label}>
+      <FieldBox>
+        <Words kind={kind} selectable testID={label} style={styles.text}>
+          {text}
+        </Words>
+        <RoundButton
+          bare
+          glyph={copied ? "checkmark" : "copy-outline"}
+          label={`${copied ? "Copied" : "Copy"} ${label.toLowerCase()}`}
+          onPress={() => void setStringAsync(text).then(setCopied)}
+        />
+      </FieldBox>
+    </Labelled>
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { flex: 1, minWidth: 0, paddingLeft: 13, paddingVertical: 10 },
+});

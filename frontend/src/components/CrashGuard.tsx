@@ -1,0 +1,38 @@
+import { Component, type ReactNode } from "react";
+import { reportCrash } from "../api/crashReports";
+import { Button } from "./Button";
+import { Splash } from "./Splash";
+
+type Props = { onRetry: () => void; children: ReactNode };
+
+/** Catches a screen that fails to draw, and offers a way back. */
+export class CrashGuard extends Component<Props, { crashed: boolean }> {
+  state = { crashed: false };
+
+  static getDerivedStateFromError(): { crashed: boolean } {
+    return { crashed: true };
+  }
+
+  componentDidCatch(error: unknown): void {
+    reportCrash(error);
+  }
+
+  private readonly retry = (): void => {
+    this.props.onRetry();
+    this.setState({ crashed: false });
+  };
+
+  render(): ReactNode {
+    if (!this.state.crashed) return this.props.children;
+    return (
+      <Splash
+        testID="Crashed"
+        glyph="bandage"
+        title="That went wrong"
+        subtitle="Your bookings are safe with the gym."
+      >
+        <Button label="Back to the app" onPress={this.retry} />
+      </Splash>
+    );
+  }
+}

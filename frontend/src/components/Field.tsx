@@ -1,0 +1,212 @@
+import {
+  useId,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from "react";
+import { StyleSheet, TextInput, type TextInputProps } from "react-native";
+import { MAX_TEXT_SCALE } from "../constants/layout";
+import type { FieldControl } from "../hooks/useForm";
+import { usePalette } from "../hooks/usePalette";
+import { Glyph, type GlyphName } from "./Glyph";
+import { Across, Down } from "./Layout";
+import { RoundButton } from "./RoundButton";
+import { Tappable } from "./Tappable";
+import { Words } from "./Words";
+
+type FrameProps = {
+  label?: string;
+  hint?: string;
+  error?: string;
+  noteId?: string;
+  children: ReactNode;
+};
+
+/** A control with its label above, and its error or hint below. */
+export function Labelled({
+  label,
+  hint,
+  error,
+  noteId,
+  children,
+}: FrameProps): ReactElement {
+  return (
+    <Down gap={6}>
+      {!!label && <Words kind="label">{label}</Words>}
+      {children}
+      {!!(error ?? hint) && (
+        <Words
+          kind="small"
+          id={noteId}
+          {...(error && {
+            colour: "danger",
+            role: "alert",
+            "aria-live": "polite",
+          })}
+        >
+          {error ?? hint}
+        </Words>
+      )}
+    </Down>
+  );
+}
+
+export function FieldBox({
+  invalid,
+  focused,
+  children,
+}: {
+  invalid?: boolean;
+  focused?: boolean;
+  children: ReactNode;
+}): ReactElement {
+  const palette = usePalette();
+  const borderColor = palette[invalid ? "danger" : focused ? "text" : "field"];
+  return (
+    <Across
+      gap={0}
+      style={[styles.box, { backgroundColor: palette.field, borderColor }]}
+    >
+      {children}
+    </Across>
+  );
+}
+
+export type FieldProps = FieldControl<string> &
+  Omit<TextInputProps, "value" | "onChange"> & {
+    label: string;
+    hint?: string;
+    /** The label is only read out, as for a search box. */
+    unlabelled?: boolean;
+    trailing?: ReactNode;
+    ref?: Ref<TextInput>;
+  };
+
+export function Field({
+  label,
+  hint,
+  error,
+  unlabelled,
+  trailing,
+  onChange,
+  ...props
+}: FieldProps): ReactElement {
+  const palette = usePalette();
+  const [focused, setFocused] = useState(false);
+  const noteId = useId();
+  return (
+    <Labelled
+      label={unlabelled ? undefined : label}
+      hint={hint}
+      error={error}
+      noteId={noteId}
+    >
+      <FieldBox invalid={!!error} focused={focused}>
+        <TextInput
+          aria-label={label}
+          accessibilityHint={error ?? hint}
+          {...{
+            "aria-invalid": !!error,
+            "aria-describedby": (error ?? hint) ? noteId : undefined,
+          }}
+          maxFontSizeMultiplier={MAX_TEXT_SCALE}
+          placeholderTextColor={palette.secondary}
+          onChangeText={onChange}
+          onFocus={() => setFocused(true)}
+          onBlur={() => setFocused(false)}
+          style={[
+            styles.input,
+            props.multiline && styles.tall,
+            { color: palette.text },
+          ]}
+          {...props}
+        />
+        {trailing}
+      </FieldBox>
+    </Labelled>
+  );
+}
+
+export const VERBATIM = {
+  autoCapitalize: "none",
+  autoCorrect: false,
+  spellCheck: false,
+} as const;
+
+export function PasswordField(props: FieldProps): ReactElement {
+  const [shown, setShown] = useState(false);
+  const toggle = `${shown ? "Hide" : "Show"} ${props.label.toLowerCase()}`;
+  return (
+    <Field
+      {...VERBATIM}
+      secureTextEntry={!shown}
+      trailing={
+        <RoundButton
+          bare
+          glyph={shown ? "eye-off-outline" : "eye-outline"}
+          label={toggle}
+          onPress={() => setShown(!shown)}
+        />
+      }
+      {...props}
+    />
+  );
+}
+
+type PickerProps = {
+  label: string;
+  text: string;
+  glyph: GlyphName;
+  hint?: string;
+  error?: string;
+  onPress: () => void;
+};
+
+/** Looks like a field, and opens a picker. */
+export function PickerField({
+  label,
+  text,
+  glyph,
+  hint,
+  error,
+  onPress,
+}: PickerProps): ReactElement {
+  return (
+    <Labelled label={label} hint={hint} error={error}>
+      <FieldBox invalid={!!error}>
+        <Tappable
+          aria-label={`${label}: ${text}`}
+          onPress={onPress}
+          style={styles.picker}
+        >
+          <Words style={styles.picked}>{text}</Words>
+          <Glyph name={glyph} colour="secondary" />
+        </Tappable>
+      </FieldBox>
+    </Labelled>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { borderRadius: 12, borderWidth: 1.5, minHeight: 50 },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 47,
+    paddingHorizontal: 13,
+    paddingVertical: 10,
+    fontSize: 16,
+    outlineWidth: 0,
+    outlineStyle: "solid",
+  },
+  tall: { minHeight: 84, textAlignVertical: "top" },
+  picker: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 8,
+    paddingHorizontal: 13,
+  },
+  picked: { flex: 1 },
+});

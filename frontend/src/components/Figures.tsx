@@ -1,0 +1,21 @@
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import { Across, Down } from "./Layout";
+import { Words } from "./Words";
+
+type Props = { figures: Record<string, number | string> };
+
+export function Figures({ figures }: Props): ReactElement {
+  return (
+    <Across style={styles.row}>
+      {Object.entries(figures).map(([label, value]) => (
+        <Down key={label} grow gap={2} accessible testID={label}>
+          <Words kind="label">{label}</Words>
+          <Words kind="figure">{value}</Words>
+        </Down>
+      ))}
+    </Across>
+  );
+}
+
+const styles = StyleSheet.create({ row: { alignItems: "flex-end" } });

@@ -1,0 +1,82 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View, type ViewProps } from "react-native";
+import { Card } from "./Card";
+import { Down } from "./Layout";
+import { Tappable } from "./Tappable";
+import { Words } from "./Words";
+
+type Props = {
+  title: string;
+  detail?: string;
+  struck?: boolean;
+  leading?: ReactNode;
+  /** Beside the tappable part, not inside it, so it can be a button of its own. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+  /** Makes the card one choice of several. */
+  checked?: boolean;
+} & Pick<ViewProps, "testID">;
+
+/** One entry of a list. */
+export function ItemCard({
+  title,
+  detail,
+  struck,
+  leading,
+  trailing,
+  onPress,
+  checked,
+  testID,
+}: Props): ReactElement {
+  const isChoice = checked !== undefined;
+  const content = (
+    <>
+      {leading}
+      <Down grow gap={1}>
+        <Words kind="strong" style={struck && styles.struck}>
+          {title}
+        </Words>
+        {!!detail && <Words kind="small">{detail}</Words>}
+      </Down>
+      {isChoice && trailing}
+    </>
+  );
+  return (
+    <Card flush style={styles.card} testID={testID}>
+      {onPress ? (
+        <Tappable
+          onPress={onPress}
+          style={styles.main}
+          {...(isChoice && { role: "radio", "aria-checked": checked })}
+        >
+          {content}
+        </Tappable>
+      ) : (
+        <View style={styles.main}>{content}</View>
+      )}
+      {!isChoice && !!trailing && (
+        <View style={styles.trailing}>{trailing}</View>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: "row", alignItems: "center" },
+  main: {
+    flex: 1,
+    minWidth: 0,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 14,
+    padding: 14,
+    minHeight: 68,
+  },
+  trailing: {
+    paddingRight: 14,
+    paddingVertical: 8,
+    marginLeft: -8,
+    maxWidth: "42%",
+  },
+  struck: { textDecorationLine: "line-through" },
+});

@@ -1,0 +1,75 @@
+import type { ReactElement } from "react";
+import { ScrollView, StyleSheet } from "react-native";
+import { feelSelection } from "../device/haptics";
+import type { FieldControl } from "../hooks/useForm";
+import { usePalette } from "../hooks/usePalette";
+import { Labelled } from "./Field";
+import { Across } from "./Layout";
+import { Tappable } from "./Tappable";
+import { Words } from "./Words";
+
+type Props<T> = FieldControl<T> & {
+  label: string;
+  options: readonly (readonly [value: T, text: string])[];
+  hint?: string;
+  /** One scrolling line with no visible label, above a list. */
+  filter?: boolean;
+};
+
+/** One choice of a few. */
+export function Pills<T>({
+  label,
+  options,
+  value,
+  onChange,
+  error,
+  hint,
+  filter,
+}: Props<T>): ReactElement {
+  const palette = usePalette();
+  const group = (
+    <Across wrap={!filter} role="radiogroup" aria-label={label}>
+      {options.map(([option, text]) => (
+        <Tappable
+          key={String(option)}
+          role="radio"
+          aria-checked={option === value}
+          onPress={() => {
+            feelSelection();
+            onChange(option);
+          }}
+          style={[
+            styles.pill,
+            { backgroundColor: palette[option === value ? "text" : "field"] },
+          ]}
+        >
+          <Words
+            kind="detail"
+            colour={option === value ? "inverse" : "text"}
+            centred
+          >
+            {text}
+          </Words>
+        </Tappable>
+      ))}
+    </Across>
+  );
+  return filter ? (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.line}
+    >
+      {group}
+    </ScrollView>
+  ) : (
+    <Labelled label={label} hint={hint} error={error}>
+      {group}
+    </Labelled>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: { borderRadius: 22, paddingHorizontal: 15, maxWidth: "100%" },
+  line: { flexGrow: 0 },
+});

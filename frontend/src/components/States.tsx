@@ -1,0 +1,85 @@
+import type { ReactElement, ReactNode } from "react";
+import { ActivityIndicator, StyleSheet } from "react-native";
+import { usePalette } from "../hooks/usePalette";
+import { useOnline, type Loadable } from "../hooks/useServer";
+import { Button } from "./Button";
+import { Down } from "./Layout";
+import { Words } from "./Words";
+
+export function EmptyBox({
+  text,
+  children,
+}: {
+  text: string;
+  children?: ReactNode;
+}): ReactElement {
+  return (
+    <Down gap={14} style={[styles.empty, { borderColor: usePalette().rule }]}>
+      <Words kind="detail" colour="secondary" centred>
+        {text}
+      </Words>
+      {children}
+    </Down>
+  );
+}
+
+type Props<T> = { query: Loadable<T>; children: (data: T) => ReactNode };
+
+/** Shows a query's data, however old, or else why there is none. */
+export function Loaded<T>({ query, children }: Props<T>): ReactElement {
+  const palette = usePalette();
+  const online = useOnline();
+  if (query.data !== undefined) return <>{children(query.data)}</>;
+  if (!online)
+    return (
+      <EmptyBox text="This has not been saved for offline use. It will load when you are back online." />
+    );
+  if (!query.error)
+    return (
+      <ActivityIndicator
+        aria-label="Loading"
+        color={palette.secondary}
+        style={styles.loading}
+      />
+    );
+  return (
+    <EmptyBox text={query.error.message}>
+      <Button
+        compact
+        look="outline"
+        label="Try again"
+        onPress={query.refetch}
+      />
+    </EmptyBox>
+  );
+}
+
+export function ShowMore({
+  pages,
+}: {
+  pages: { loadMore?: () => void; loadingMore: boolean };
+}): ReactElement | undefined {
+  return (
+    pages.loadMore && (
+      <Button
+        look="quiet"
+        label="Show more"
+        needsServer
+        pending={pages.loadingMore}
+        onPress={pages.loadMore}
+      />
+    )
+  );
+}
+
+const styles = StyleSheet.create({
+  empty: {
+    alignItems: "center",
+    borderRadius: 12,
+    borderWidth: 1,
+    borderStyle: "dashed",
+    paddingHorizontal: 20,
+    paddingVertical: 28,
+  },
+  loading: { paddingVertical: 40 },
+});

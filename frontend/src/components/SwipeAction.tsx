@@ -1,0 +1,64 @@
+import { useRef, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import Swipeable, {
+  type SwipeableMethods,
+} from "react-native-gesture-handler/ReanimatedSwipeable";
+import { usePalette } from "../hooks/usePalette";
+import { Words } from "./Words";
+
+type Props = {
+  label: string;
+  enabled: boolean;
+  onSwipe: () => void;
+  /** `unlessSwiping` wraps the row's own press, which a mouse swipe would also fire. */
+  children: (unlessSwiping: (press: () => void) => () => void) => ReactElement;
+};
+
+/** A swipe to the left. The row must also offer a button that does the same. */
+export function SwipeAction({
+  label,
+  enabled,
+  onSwipe,
+  children,
+}: Props): ReactElement {
+  const palette = usePalette();
+  const row = useRef<SwipeableMethods>(null);
+  const swiping = useRef(false);
+  return (
+    <Swipeable
+      ref={row}
+      enabled={enabled}
+      overshootRight={false}
+      onSwipeableOpenStartDrag={() => (swiping.current = true)}
+      onSwipeableClose={() => (swiping.current = false)}
+      onSwipeableOpen={() => {
+        row.current?.close();
+        onSwipe();
+      }}
+      renderRightActions={() => (
+        <View
+          aria-hidden
+          style={[styles.action, { backgroundColor: palette.dangerFill }]}
+        >
+          <Words kind="strong" colour="onFill">
+            {label}
+          </Words>
+        </View>
+      )}
+    >
+      {children((press) => () => swiping.current || press())}
+    </Swipeable>
+  );
+}
+
+const styles = StyleSheet.create({
+  action: {
+    width: 96,
+    marginLeft: 8,
+    marginRight: 1,
+    marginVertical: 1,
+    borderRadius: 16,
+    alignItems: "center",
+    justifyContent: "center",
+  },
+});

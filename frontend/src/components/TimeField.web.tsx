@@ -1,0 +1,36 @@
+import type { ReactElement } from "react";
+import { usePalette } from "../hooks/usePalette";
+import { FieldBox, Labelled } from "./Field";
+import type { TimeFieldProps } from "./TimeField";
+
+const STYLE = {
+  flex: 1,
+  height: 47,
+  padding: "0 13px",
+  border: 0,
+  borderRadius: 10,
+  background: "none",
+  font: "16px system-ui",
+};
+
+export function TimeField({
+  label,
+  value,
+  error,
+  onChange,
+}: TimeFieldProps): ReactElement {
+  const palette = usePalette();
+  return (
+    <Labelled label={label} error={error}>
+      <FieldBox invalid={!!error}>
+        <input
+          type="time"
+          aria-label={label}
+          value={value}
+          onChange={(event) => onChange(event.target.value)}
+          style={{ ...STYLE, color: palette.text }}
+        />
+      </FieldBox>
+    </Labelled>
+  );
+}

@@ -1,0 +1,47 @@
+// Keeps the phone's reminders and calendar in step with the bookings.
+import type { api, GymClass, Member, ReplyOf } from "@gym/contract";
+import { setBackgroundCheck } from "../device/backgroundTask";
+import { classCalendar } from "../device/classCalendar";
+import { notifier } from "../device/notifier";
+import { reconcileReminders } from "../device/reminders";
+import { tokenVault } from "../device/tokenVault";
+import { takingTurns } from "../utils/inTurn";
+
+export const UPCOMING = { query: { when: "upcoming", limit: 200 } } as const;
+
+/** Two changes to the calendar at once would add an event twice. */
+export const onDevice = takingTurns();
+
+const calendar = classCalendar.kind === "synced" ? classCalendar : undefined;
+
+export function bookedClasses(
+  bookings: ReplyOf<typeof api.myBookings>,
+): GymClass[] {
+  return bookings.items
+    .filter(({ status }) => status === "booked")
+    .map(({ session }) => session);
+}
+
+export function syncDevice(
+  member: Pick<Member, "reminderMinutes" | "calendarSync">,
+  booked: GymClass[],
+): Promise<void> {
+  return onDevice(async () => {
+    if (!(await tokenVault.read())) return;
+    // A refused permission for one must not stop the other.
+    await Promise.allSettled([
+      reconcileReminders(booked, member.reminderMinutes),
+      member.calendarSync && calendar?.reconcile(booked),
+    ]);
+  });
+}
+
+export function clearDevice(): Promise<unknown> {
+  return onDevice(() =>
+    Promise.allSettled([
+      notifier.clear(),
+      calendar?.disconnect(),
+      setBackgroundCheck(false),
+    ]),
+  );
+}

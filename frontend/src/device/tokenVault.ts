@@ -1,0 +1,30 @@
+import type { TokenPair } from "@gym/contract";
+import * as SecureStore from "expo-secure-store";
+import { takingTurns } from "../utils/inTurn";
+
+export interface TokenVault {
+  read: () => Promise<TokenPair | null>;
+  write: (tokens: TokenPair | null) => Promise<void>;
+  /** Runs a task while no other part of the app, in any tab, runs one. */
+  exclusively: <T>(task: () => Promise<T>) => Promise<T>;
+  /** Calls back when another tab signs in or out. */
+  onChangedElsewhere?: (listener: () => void) => void;
+}
+
+const KEY = "tokens";
+// Readable by the background check while the phone is locked, and never restored onto another phone.
+const OPTIONS = {
+  keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+};
+
+export const tokenVault: TokenVault = {
+  read: async () =>
+    JSON.parse(
+      (await SecureStore.getItemAsync(KEY, OPTIONS)) ?? "null",
+    ) as TokenPair | null,
+  write: (tokens) =>
+    tokens
+      ? SecureStore.setItemAsync(KEY, JSON.stringify(tokens), OPTIONS)
+      : SecureStore.deleteItemAsync(KEY, OPTIONS),
+  exclusively: takingTurns(),
+};

@@ -1,0 +1,151 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabBarProps,
+} from "@react-navigation/bottom-tabs";
+import {
+  createStaticNavigation,
+  type StaticParamList,
+} from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { useAccount } from "../context/account";
+import { useAppMode } from "../hooks/useAppMode";
+import { linked } from "./linked";
+import { Devices } from "./screens/access/Devices";
+import { PasswordExpired } from "./screens/access/PasswordExpired";
+import { Privacy } from "./screens/access/Privacy";
+import { SignIn } from "./screens/access/SignIn";
+import { UpdateRequired } from "./screens/access/UpdateRequired";
+import { Alerts } from "./screens/member/Alerts";
+import { ClassDetail } from "./screens/member/ClassDetail";
+import { FindClass } from "./screens/member/FindClass";
+import { BookingsOnly, MyBookings } from "./screens/member/MyBookings";
+import { Profile } from "./screens/member/Profile";
+import { Recovery } from "./screens/member/Recovery";
+import { Schedule } from "./screens/member/Schedule";
+import { Sessions } from "./screens/member/Sessions";
+import { Decision } from "./screens/staff/Decision";
+import { GrantRecovery } from "./screens/staff/GrantRecovery";
+import { GymSettings } from "./screens/staff/GymSettings";
+import { ImportMembers } from "./screens/staff/ImportMembers";
+import { MemberHistory } from "./screens/staff/MemberHistory";
+import { MemberPage } from "./screens/staff/MemberPage";
+import { Members } from "./screens/staff/Members";
+import { Publish } from "./screens/staff/Publish";
+import { Requests } from "./screens/staff/Requests";
+import { Roster } from "./screens/staff/Roster";
+import { Template } from "./screens/staff/Template";
+import { Versions } from "./screens/staff/Versions";
+import { Week } from "./screens/staff/Week";
+import { Shell } from "./shell/Shell";
+import { TabBar } from "./TabBar";
+
+const TABS = {
+  screenOptions: { headerShown: false },
+  tabBar: (props: BottomTabBarProps) => <TabBar {...props} />,
+};
+
+const MemberTabs = createBottomTabNavigator({
+  ...TABS,
+  screens: linked({
+    Schedule: { screen: Schedule },
+    MyBookings: { screen: MyBookings },
+    Sessions: { screen: Sessions },
+    Profile: { screen: Profile },
+  }),
+});
+
+const StaffTabs = createBottomTabNavigator({
+  ...TABS,
+  screens: linked({
+    Week: { screen: Week },
+    Members: { screen: Members },
+    Requests: { screen: Requests },
+  }),
+});
+
+const useRole = (): string | undefined =>
+  useAccount(({ member }) => member?.role);
+const useIsNobody = (): boolean => useRole() === undefined;
+const useIsMember = (): boolean => useRole() === "member";
+const useIsStaff = (): boolean => useRole() === "staff";
+
+const useSignedOutMode = (): boolean => useAppMode() === "signedOut";
+const usePasswordExpiredMode = (): boolean =>
+  useAppMode() === "passwordExpired";
+const useOutdatedMode = (): boolean => useAppMode() === "outdated";
+const useMemberMode = (): boolean => useAppMode() === "member";
+const useStaffMode = (): boolean => useAppMode() === "staff";
+
+const OWN_ACCOUNT = linked({
+  Devices: { screen: Devices },
+  Privacy: { screen: Privacy },
+});
+
+// One group exists at a time, and opens on its first screen.
+const RootStack = createNativeStackNavigator({
+  layout: ({ children, state }) => (
+    <Shell atRest={state.index === 0}>{children}</Shell>
+  ),
+  screenOptions: { headerShown: false },
+  groups: {
+    SignedOut: {
+      if: useSignedOutMode,
+      screens: linked({ SignIn: { screen: SignIn } }),
+    },
+    Locked: {
+      if: usePasswordExpiredMode,
+      screens: linked({ PasswordExpired: { screen: PasswordExpired } }),
+    },
+    Outdated: {
+      if: useOutdatedMode,
+      screens: linked({
+        UpdateRequired: { screen: UpdateRequired },
+        SignIn: { screen: SignIn, if: useIsNobody },
+        BookingsOnly: { screen: BookingsOnly, if: useIsMember },
+        Versions: { screen: Versions, if: useIsStaff },
+      }),
+    },
+    Member: {
+      if: useMemberMode,
+      screens: {
+        MemberTabs,
+        ...linked({
+          ClassDetail: { screen: ClassDetail },
+          FindClass: { screen: FindClass },
+          Recovery: { screen: Recovery },
+          Alerts: { screen: Alerts },
+        }),
+        ...OWN_ACCOUNT,
+      },
+    },
+    Staff: {
+      if: useStaffMode,
+      screens: {
+        StaffTabs,
+        ...linked({
+          Roster: { screen: Roster },
+          Publish: { screen: Publish },
+          Template: { screen: Template },
+          MemberPage: { screen: MemberPage },
+          MemberHistory: { screen: MemberHistory },
+          GrantRecovery: { screen: GrantRecovery },
+          ImportMembers: { screen: ImportMembers },
+          Decision: { screen: Decision },
+          GymSettings: { screen: GymSettings },
+          Versions: { screen: Versions },
+        }),
+        ...OWN_ACCOUNT,
+      },
+    },
+  },
+});
+
+export const Navigation = createStaticNavigation(RootStack);
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation's own extension point
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- filled in from the config above
+    interface RootParamList extends StaticParamList<typeof RootStack> {}
+  }
+}

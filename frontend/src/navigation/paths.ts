@@ -1,0 +1,32 @@
+/** Every screen, with its address in the web app. The navigator needs an entry for each, and the browser tests walk this list. */
+export const PATHS = {
+  SignIn: "sign-in",
+  PasswordExpired: "choose-password",
+  UpdateRequired: "update",
+  BookingsOnly: "update/bookings",
+  Devices: "devices",
+  Privacy: "privacy",
+
+  Schedule: "schedule",
+  MyBookings: "bookings",
+  Sessions: "sessions",
+  Profile: "profile",
+  ClassDetail: "class/:id",
+  FindClass: "make-up/:creditId",
+  Recovery: "recovery/:id",
+  Alerts: "alerts",
+
+  Week: "week",
+  Members: "members",
+  Requests: "requests",
+  Roster: "roster/:id",
+  Publish: "publish/:id",
+  Template: "template",
+  MemberPage: "member/:id",
+  MemberHistory: "member/:id/history",
+  GrantRecovery: "member/:id/recovery",
+  ImportMembers: "import",
+  Decision: "request/:id",
+  GymSettings: "settings",
+  Versions: "versions",
+} as const;

@@ -1,0 +1,60 @@
+import { api, REFUSALS, signInInput } from "@gym/contract";
+import { useRef, type ReactElement } from "react";
+import type { TextInput } from "react-native";
+import { Button } from "../../../components/Button";
+import { Callout } from "../../../components/Callout";
+import { Field, PasswordField, VERBATIM } from "../../../components/Field";
+import { Splash } from "../../../components/Splash";
+import { Words } from "../../../components/Words";
+import { signIn, useAccount } from "../../../context/account";
+import { useDeviceMemory } from "../../../device/deviceMemory";
+import { useForm } from "../../../hooks/useForm";
+import { useServer } from "../../../hooks/useServer";
+
+export function SignIn(): ReactElement {
+  const gymName = useServer(api.gym, {}).data?.name ?? " ";
+  const farewell = useAccount((account) => account.farewell);
+  const password = useRef<TextInput>(null);
+  const form = useForm({
+    initial: {
+      email: useDeviceMemory((memory) => memory.lastEmail),
+      password: "",
+    },
+    schema: signInInput,
+    submit: signIn,
+  });
+  return (
+    <Splash
+      testID="SignIn"
+      display
+      glyph="barbell"
+      title={gymName}
+      subtitle="Sign in to book your classes"
+    >
+      <Callout tone="neutral" text={!form.failure && farewell} />
+      <Field
+        label="E-mail"
+        {...VERBATIM}
+        inputMode="email"
+        autoComplete="username"
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => password.current?.focus()}
+        {...form.field("email")}
+      />
+      <PasswordField
+        ref={password}
+        label="Password"
+        autoComplete="current-password"
+        returnKeyType="go"
+        onSubmitEditing={form.submit}
+        {...form.field("password")}
+      />
+      <Callout text={form.failure?.message} />
+      <Button label="Sign in" pending={form.submitting} onPress={form.submit} />
+      <Words kind="detail" colour="secondary" centred>
+        {REFUSALS.ACCOUNT_INACTIVE[1]}
+      </Words>
+    </Splash>
+  );
+}

@@ -1,0 +1,63 @@
+import { api, saySlot } from "@gym/contract";
+import type { ReactElement } from "react";
+import { Button } from "../../../components/Button";
+import { Page } from "../../../components/Page";
+import { RequestCard } from "../../../components/RequestCard";
+import { Row, RowGroup } from "../../../components/Rows";
+import { Section } from "../../../components/Section";
+import { EmptyBox, Loaded } from "../../../components/States";
+import { openSheet } from "../../../context/sheets";
+import { useGymClock } from "../../../hooks/useGymClock";
+import { useMe } from "../../../hooks/useMe";
+import { useServer } from "../../../hooks/useServer";
+import { sayMembership } from "../../../utils/phrases";
+import { OwnAccount } from "../access/parts/OwnAccount";
+import { CalendarSection } from "./parts/CalendarControls";
+import { ReminderSection } from "./parts/ReminderRows";
+import { PAYMENT_NOTE, RenewalSheet } from "./parts/RenewalSheet";
+
+export function Profile(): ReactElement {
+  const me = useMe();
+  const { today } = useGymClock();
+  const renewal = useServer(api.myRenewals, { query: { limit: 1 } }).data
+    ?.items[0];
+  return (
+    <Page tab label={me.fullName} title="Profile">
+      <Section label="Membership" footnote={PAYMENT_NOTE}>
+        <RowGroup>
+          <Row label={sayMembership(me.membership, today)} />
+        </RowGroup>
+        {renewal && <RequestCard request={renewal} />}
+        {renewal?.status !== "pending" && (
+          <Button
+            needsServer
+            look="outline"
+            label="Ask for a renewal"
+            onPress={() => openSheet(<RenewalSheet />)}
+          />
+        )}
+      </Section>
+      <Section
+        label="Fixed slots"
+        footnote="You are booked into these when each week is published. The gym sets them."
+      >
+        <Loaded query={useServer(api.myFixedSlots, {})}>
+          {({ items }) =>
+            items.length === 0 ? (
+              <EmptyBox text="You have no fixed slots" />
+            ) : (
+              <RowGroup>
+                {items.map((slot) => (
+                  <Row key={slot.id} label={slot.name} value={saySlot(slot)} />
+                ))}
+              </RowGroup>
+            )
+          }
+        </Loaded>
+      </Section>
+      <ReminderSection />
+      <CalendarSection />
+      <OwnAccount />
+    </Page>
+  );
+}

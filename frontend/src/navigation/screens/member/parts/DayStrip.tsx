@@ -1,0 +1,81 @@
+import { daysOfWeek, sayDay } from "@gym/contract";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { Tappable } from "../../../../components/Tappable";
+import { Words } from "../../../../components/Words";
+import { feelSelection } from "../../../../device/haptics";
+import { usePalette } from "../../../../hooks/usePalette";
+
+type Props = {
+  monday: string;
+  chosen: string;
+  marked: string[];
+  onChoose: (day: string) => void;
+};
+
+export function DayStrip({
+  monday,
+  chosen,
+  marked,
+  onChoose,
+}: Props): ReactElement {
+  const palette = usePalette();
+  return (
+    <View role="radiogroup" aria-label="Show classes from" style={styles.strip}>
+      {daysOfWeek(monday).map((day) => {
+        const ink = day === chosen ? "inverse" : "text";
+        const mine = marked.includes(day);
+        return (
+          <Tappable
+            key={day}
+            role="radio"
+            aria-checked={day === chosen}
+            aria-label={`${sayDay(day, "weekdayDayMonth")}${mine ? ", you have a class" : ""}`}
+            onPress={() => {
+              feelSelection();
+              onChoose(day);
+            }}
+            style={[
+              styles.day,
+              day === chosen && { backgroundColor: palette.text },
+            ]}
+          >
+            <Words
+              kind="label"
+              colour={day === chosen ? ink : "secondary"}
+              maxFontSizeMultiplier={1.2}
+              style={styles.weekday}
+            >
+              {sayDay(day, "weekday")}
+            </Words>
+            <Words kind="time" colour={ink}>
+              {sayDay(day, "day")}
+            </Words>
+            <View
+              style={[styles.dot, mine && { backgroundColor: palette[ink] }]}
+            />
+          </Tappable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Seven full-size targets need more than a small phone has between its gutters.
+  strip: {
+    flexDirection: "row",
+    justifyContent: "space-evenly",
+    marginHorizontal: -14,
+  },
+  day: {
+    width: 44,
+    alignItems: "center",
+    gap: 2,
+    borderRadius: 14,
+    paddingTop: 8,
+    paddingBottom: 6,
+  },
+  weekday: { fontSize: 11, letterSpacing: 0.6 },
+  dot: { width: 5, height: 5, borderRadius: 3 },
+});

@@ -1,0 +1,75 @@
+import { api, sayRange, type RecoveryRequest } from "@gym/contract";
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { call } from "../../../../api/call";
+import { Button } from "../../../../components/Button";
+import { confirm } from "../../../../components/Confirmation";
+import { RequestCard } from "../../../../components/RequestCard";
+import { openSheet } from "../../../../context/sheets";
+import { stageOf } from "../../../../utils/requestStory";
+import { RecoverySheet } from "./RecoverySheet";
+
+function confirmWithdrawal(request: RecoveryRequest): void {
+  const run = () =>
+    call(api.withdrawRecovery, { params: { id: request.id } }).then(
+      () => "Request withdrawn",
+    );
+  confirm({
+    title: "Withdraw this request?",
+    intro: `The gym will no longer consider ${sayRange(request)}. You can ask again.`,
+    keep: "Keep it",
+    choices: [{ label: "Withdraw request", look: "danger", run }],
+  });
+}
+
+/** A request, with whatever the member can do about it next. */
+export function RecoveryCard({
+  request,
+}: {
+  request: RecoveryRequest;
+}): ReactElement {
+  const navigation = useNavigation();
+  const stage = stageOf(request);
+  const { credit, place } = request;
+  return (
+    <RequestCard request={request}>
+      {stage === "pending" && (
+        <Button
+          compact
+          needsServer
+          look="outline"
+          label="Withdraw"
+          onPress={() => confirmWithdrawal(request)}
+        />
+      )}
+      {credit?.status === "available" && (
+        <Button
+          compact
+          label="Find a class"
+          onPress={() =>
+            navigation.navigate("FindClass", { creditId: credit.id })
+          }
+        />
+      )}
+      {place && (
+        <Button
+          compact
+          look="outline"
+          label="View class"
+          onPress={() =>
+            navigation.navigate("ClassDetail", { id: place.session.id })
+          }
+        />
+      )}
+      {["rejected", "expired", "lapsed"].includes(stage) && (
+        <Button
+          compact
+          needsServer
+          look="outline"
+          label="Ask again"
+          onPress={() => openSheet(<RecoverySheet again={request} />)}
+        />
+      )}
+    </RequestCard>
+  );
+}

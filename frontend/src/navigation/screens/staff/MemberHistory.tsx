@@ -1,0 +1,107 @@
+import {
+  api,
+  sayClass,
+  sayCount,
+  type AccountAction,
+  type LedgerLine,
+  type LedgerReason,
+} from "@gym/contract";
+import type { StaticScreenProps } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { Page } from "../../../components/Page";
+import { Row, RowGroup } from "../../../components/Rows";
+import { Section } from "../../../components/Section";
+import { EmptyBox, Loaded, ShowMore } from "../../../components/States";
+import { useServer, useServerPages } from "../../../hooks/useServer";
+import { joined, sayStamp } from "../../../utils/phrases";
+
+const REASONS: Record<LedgerReason, string> = {
+  opening: "Opening balance",
+  booked: "Booked",
+  refunded: "Refunded",
+  late_cancel: "Late cancel",
+  renewed: "Renewed",
+  adjusted: "Changed by staff",
+  recovery_granted: "Recovery granted",
+  recovery_revoked: "Recovery revoked",
+  credit_expired: "Make-up expired",
+};
+
+const ACTIONS: Record<AccountAction, string> = {
+  created: "Account created",
+  imported: "Imported from a list",
+  reset: "Credentials reset",
+  signed_out_everywhere: "Signed out everywhere",
+  name_changed: "Name corrected",
+  email_changed: "E-mail corrected",
+  made_staff: "Made staff",
+  made_member: "Made a member",
+  deactivated: "Deactivated",
+  reactivated: "Reactivated",
+  erased: "Personal data erased",
+  password_chosen: "Chose a password",
+  suspended: "Membership suspended",
+  resumed: "Membership resumed",
+  end_date_changed: "End date corrected",
+};
+
+function sayChange({ sessions, credits }: LedgerLine): string {
+  const amount = sessions || credits;
+  return `${amount < 0 ? "−" : "+"}${sayCount(Math.abs(amount), credits ? "make-up" : "session")}`;
+}
+
+export function MemberHistory({
+  route: { params },
+}: StaticScreenProps<{ id: string }>): ReactElement {
+  const member = useServer(api.member, { params }).data;
+  const account = useServerPages(api.accountHistory, {
+    params,
+    query: { limit: 8 },
+  });
+  const ledger = useServerPages(api.ledger, { params, query: { limit: 30 } });
+  return (
+    <Page label={member?.fullName ?? "Member"} title="History">
+      <Section label="Account">
+        <Loaded query={account}>
+          {({ items }) => (
+            <RowGroup>
+              {items.map((event) => (
+                <Row
+                  key={event.seq}
+                  label={ACTIONS[event.action]}
+                  detail={sayStamp(event)}
+                />
+              ))}
+            </RowGroup>
+          )}
+        </Loaded>
+        <ShowMore pages={account} />
+      </Section>
+      <Section label="Balance">
+        <Loaded query={ledger}>
+          {({ items }) =>
+            items.length === 0 ? (
+              <EmptyBox text="No sessions yet" />
+            ) : (
+              <RowGroup>
+                {items.map((line) => (
+                  <Row
+                    key={line.seq}
+                    label={joined(
+                      REASONS[line.reason],
+                      line.session && sayClass(line.session),
+                      line.note,
+                    )}
+                    detail={sayStamp(line)}
+                    value={sayChange(line)}
+                  />
+                ))}
+              </RowGroup>
+            )
+          }
+        </Loaded>
+        <ShowMore pages={ledger} />
+      </Section>
+    </Page>
+  );
+}

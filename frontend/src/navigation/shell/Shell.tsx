@@ -1,0 +1,75 @@
+import { useEffect, type ReactElement, type ReactNode } from "react";
+import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { SheetHost } from "../../components/SheetHost";
+import { Strip } from "../../components/Strip";
+import { ToastHost } from "../../components/ToastHost";
+import { COLUMN_WIDTH } from "../../constants/layout";
+import { useAccount } from "../../context/account";
+import { closeAllSheets } from "../../context/sheets";
+import { hideToast } from "../../hooks/toasts";
+import { useAppMode } from "../../hooks/useAppMode";
+import { useOnline } from "../../hooks/useServer";
+import { AccountKeeper } from "./AccountKeeper";
+import { MemberKeeper } from "./MemberKeeper";
+import { NotificationHint } from "./NotificationHint";
+import { StaffKeeper } from "./StaffKeeper";
+import { VersionWatch } from "./VersionWatch";
+
+type Props = {
+  /** No screen is pushed, so nobody is in the middle of a task. */
+  atRest: boolean;
+  children: ReactNode;
+};
+
+/** What surrounds every screen. The banners sit above the navigator, so no screen can miss them and they cover nothing. */
+export function Shell({ atRest, children }: Props): ReactElement {
+  const { top, left, right } = useSafeAreaInsets();
+  const member = useAccount((account) => account.member);
+  const mode = useAppMode();
+  const online = useOnline();
+  useEffect(() => closeAllSheets, [mode, member?.id]);
+  useEffect(() => (member?.id ? hideToast : undefined), [member?.id]);
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[
+        styles.fill,
+        { paddingTop: top, paddingLeft: left, paddingRight: right },
+      ]}
+    >
+      <View style={styles.banners}>
+        <VersionWatch atRest={atRest && !!member} />
+        {!online && (
+          <Strip
+            testID="offline"
+            glyph="cloud-offline-outline"
+            text="Offline"
+          />
+        )}
+        {mode === "member" && <NotificationHint />}
+      </View>
+      <View role="main" style={styles.fill}>
+        {children}
+      </View>
+      {member && (
+        <View key={member.id}>
+          <AccountKeeper />
+          {member.role === "member" ? <MemberKeeper /> : <StaffKeeper />}
+        </View>
+      )}
+      <SheetHost />
+      <ToastHost />
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  banners: {
+    width: "100%",
+    maxWidth: COLUMN_WIDTH,
+    alignSelf: "center",
+    paddingHorizontal: 12,
+  },
+});
