@@ -1,0 +1,18 @@
+import { defineConfig } from "@playwright/test";
+import { launchOptions } from "../testkit/chromium";
+
+export default defineConfig({
+  fullyParallel: true,
+  workers: "75%",
+  timeout: 120_000,
+  expect: { timeout: 10_000 },
+  reporter: "list",
+  use: {
+    viewport: { width: 390, height: 844 },
+    locale: "en-GB",
+    // Far from the gym's zone, so that any time shown in the phone's own zone would be wrong.
+    timezoneId: "Pacific/Auckland",
+    actionTimeout: 15_000,
+    launchOptions: launchOptions(),
+  },
+});

@@ -1,0 +1,65 @@
+import { expect } from "@playwright/test";
+
+/** One person's window, in the words that they would use. Screens under the top one are hidden, and never match. */
+export class App {
+  constructor(page, url) {
+    Object.assign(this, { page, url });
+  }
+
+  /** The open sheet, or else the page. */
+  get top() {
+    return this.page.locator(
+      '[role="dialog"], body:not(:has([role="dialog"]))',
+    );
+  }
+
+  goto = (path = "") => this.page.goto(`${this.url}/app/${path}`);
+  button = (name, within = this.top) =>
+    within.getByRole("button", { name, exact: typeof name === "string" });
+  field = (name) => this.top.getByRole("textbox", { name, exact: true });
+  text = (text) => this.top.getByText(text).filter({ visible: true }).first();
+  part = (testId) => this.page.getByTestId(testId).filter({ visible: true });
+  card = ({ name, localDate, localTime }) =>
+    this.part(`${name} ${localDate} ${localTime}`);
+
+  tap = (name, within) => this.button(name, within).click();
+  choose = (name) =>
+    this.top
+      .getByRole("radio", { name, exact: typeof name === "string" })
+      .click();
+  tab = (name) => this.page.getByRole("tab", { name }).click();
+  fill = (name, value) => this.field(name).fill(value);
+  setTime = (value) => this.top.getByLabel("Time", { exact: true }).fill(value);
+
+  sees = (text) => expect(this.text(text)).toBeVisible();
+  isOn = (screen) => expect(this.part(screen)).toBeVisible();
+  seesToast = (text) => expect(this.part("toast")).toContainText(text);
+  seesFigure = (label, value) =>
+    expect(this.part(label)).toHaveText(`${label}${value}`);
+  seesNoSheet = () => expect(this.page.getByRole("dialog")).toHaveCount(0);
+
+  async enter({ email, password }) {
+    await this.fill("E-mail", email);
+    await this.fill("Password", password);
+    await this.tap("Sign in");
+  }
+
+  async signIn(person) {
+    await this.enter(person);
+    await expect(this.part("SignIn")).toHaveCount(0);
+  }
+
+  async signOut() {
+    await this.tab("Profile");
+    await this.tap("Sign out");
+    await this.isOn("SignIn");
+  }
+
+  async openMember(fullName) {
+    await this.tab("Members");
+    await this.tap(new RegExp(`^${fullName}`));
+    await this.isOn("MemberPage");
+  }
+
+  storage = () => this.page.evaluate(() => ({ ...localStorage }));
+}

@@ -1,0 +1,77 @@
+// Visits every screen in the navigator, on the sample gym. A screen that is added to PATHS is visited too, or fails here.
+import { PATHS } from "../../frontend/src/navigation/paths";
+import { Person } from "../../testkit/client";
+import { DEMO_PASSWORD } from "../../testkit/command";
+
+const SPECIAL = ["SignIn", "PasswordExpired", "UpdateRequired", "BookingsOnly"];
+const MEMBER = [
+  "Schedule",
+  "MyBookings",
+  "Sessions",
+  "Profile",
+  "ClassDetail",
+  "FindClass",
+  "Recovery",
+  "Alerts",
+  "Devices",
+  "Privacy",
+];
+
+export const MAYA = { email: "member@demo.test", password: DEMO_PASSWORD };
+
+async function sampleIds({ url, desk }) {
+  const maya = await new Person(url, MAYA).signIn();
+  const { waitlistEntries } = await maya.get("/me/bookings");
+  const [recovery] = (await maya.get("/recovery-requests")).items;
+  const pending = (
+    await desk.get("/requests?status=pending&kind=recovery")
+  ).items.at(-1);
+  const draft = (await desk.get("/weeks?include=drafts")).items.at(-1);
+  const { sessionId } = waitlistEntries[0];
+  return {
+    ClassDetail: sessionId,
+    Roster: sessionId,
+    FindClass: recovery.credit.id,
+    Recovery: recovery.id,
+    Publish: draft.id,
+    Decision: pending.id,
+    MemberPage: maya.id,
+    MemberHistory: maya.id,
+    GrantRecovery: maya.id,
+  };
+}
+
+export async function settled(app) {
+  await app.page
+    .getByRole("progressbar")
+    .first()
+    .waitFor({ state: "detached" });
+  await app.page.evaluate(() => document.fonts.ready);
+  await app.page.waitForTimeout(300);
+}
+
+/** Calls `look` on each screen that an app which is not blocked can show. */
+export async function tour(sample, open, options, look, meanwhile) {
+  const ids = await sampleIds(sample);
+  const visit = async (app, name) => {
+    await app.isOn(name);
+    await settled(app);
+    await look(app, name);
+  };
+  const member = await open(sample, undefined, options);
+  await visit(member, "SignIn");
+  await member.signIn(MAYA);
+  const staff = await open(sample, sample.desk, options);
+  for (const name of Object.keys(PATHS).filter(
+    (screen) => !SPECIAL.includes(screen),
+  )) {
+    const app = MEMBER.includes(name) ? member : staff;
+    await app.goto(PATHS[name].replace(/:\w+/, ids[name]));
+    await visit(app, name);
+  }
+  await meanwhile?.({ member, staff, ids });
+
+  const late = await open(sample, await sample.desk.newAccount(), options);
+  await sample.setClock(`${await sample.desk.day(15)}T12:00:00Z`);
+  await visit(late, "PasswordExpired");
+}

@@ -1,0 +1,112 @@
+// An HTTP client for tests. It uses node:http, which also works under jest-expo and can pick its source address.
+import { request } from "node:http";
+
+export function send(base, method, path, { body, headers = {}, from } = {}) {
+  const raw = typeof body === "string" || body instanceof Uint8Array;
+  const payload = raw || body === undefined ? body : JSON.stringify(body);
+  const framing = payload !== undefined && {
+    "content-type": "application/json",
+    "content-length": Buffer.byteLength(payload),
+  };
+  return new Promise((resolve, reject) => {
+    const options = {
+      method,
+      headers: { ...framing, ...headers },
+      localAddress: from,
+    };
+    const outgoing = request(base + path, options, (response) => {
+      const chunks = [];
+      response.on("data", (chunk) => chunks.push(chunk)).on("error", reject);
+      response.on("end", () => {
+        const text = Buffer.concat(chunks).toString();
+        const json = response.headers["content-type"]?.includes("json") && text;
+        resolve({
+          status: response.statusCode,
+          headers: response.headers,
+          text,
+          body: json ? JSON.parse(text) : text,
+        });
+      });
+    });
+    outgoing.on("error", reject).end(payload);
+  });
+}
+
+/** Someone who calls the API: signed in, or nobody. `get`, `post` and the rest expect success and return the body. */
+export class Person {
+  constructor(base, credentials = {}) {
+    Object.assign(this, { base, headers: {}, ...credentials });
+  }
+
+  async signIn(options) {
+    const { member, ...tokens } = await this.ok(
+      "POST",
+      "/auth/login",
+      { email: this.email, password: this.password },
+      options,
+    );
+    return Object.assign(this, tokens, {
+      id: member.id,
+      fullName: member.fullName,
+    });
+  }
+
+  /** The same person, signed in again. */
+  onAnotherDevice(options) {
+    return new Person(this.base, {
+      email: this.email,
+      password: this.password,
+    }).signIn(options);
+  }
+
+  /** One call, with no second try. */
+  raw(method, path, body, { headers, from } = {}) {
+    const authorization = this.accessToken && {
+      authorization: `Bearer ${this.accessToken}`,
+    };
+    return send(this.base, method, path, {
+      body,
+      from,
+      headers: { ...authorization, ...this.headers, ...headers },
+    });
+  }
+
+  /** Signs in again if the test has moved the clock past the token. */
+  async call(...args) {
+    const reply = await this.raw(...args);
+    if (reply.body.code !== "TOKEN_INVALID" || !this.accessToken) return reply;
+    await this.signIn();
+    return this.raw(...args);
+  }
+
+  async ok(method, path, ...rest) {
+    const { status, body, text } = await this.call(method, path, ...rest);
+    if (status >= 300)
+      throw new Error(`${method} ${path} answered ${status} ${text}`);
+    return body;
+  }
+
+  /** The status and code of a call, as in "409 CLASS_FULL", or "200". */
+  async outcome(...args) {
+    const { status, body } = await this.call(...args);
+    return [status, body.code].filter(Boolean).join(" ");
+  }
+
+  get = (path, options) => this.ok("GET", path, undefined, options);
+  post = (...args) => this.ok("POST", ...args);
+  put = (...args) => this.ok("PUT", ...args);
+  patch = (...args) => this.ok("PATCH", ...args);
+  delete = (path, options) => this.ok("DELETE", path, undefined, options);
+
+  book = async (gymClass, creditId) =>
+    (await this.post("/bookings", { sessionId: gymClass.id, creditId }))
+      .booking;
+  queue = async (gymClass, creditId) =>
+    (await this.post("/waitlist", { sessionId: gymClass.id, creditId }))
+      .waitlistEntry;
+  sees = (gymClass) => this.get(`/sessions/${gymClass.id}`);
+  balance = () => this.get("/me/sessions");
+  remaining = async () => (await this.balance()).remaining;
+  notices = async () => (await this.get("/me/notices")).items;
+  noticeTypes = async () => (await this.notices()).map(({ type }) => type);
+}
