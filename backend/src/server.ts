@@ -9,7 +9,6 @@ import {
 import type { Store } from "./db/store";
 import { startLiveHub } from "./service/liveHub";
 import { startPushRelay } from "./service/pushRelay";
-import { runUpkeep } from "./service/upkeep";
 
 export interface ServerOptions {
   store: Store;
@@ -21,8 +20,8 @@ export interface ServerOptions {
   logTo?: HttpOptions["logTo"];
   /** Runs before the routes are added. */
   extend?: (app: FastifyInstance) => void;
-  /** Runs after each round of the timed job. */
-  afterUpkeep?: () => Promise<void>;
+  /** Runs at the start, and then every minute. */
+  timedJob: () => Promise<void>;
 }
 
 export interface RunningServer {
@@ -49,7 +48,7 @@ export async function startServer({
   webDir,
   logTo = process.stderr,
   extend,
-  afterUpkeep,
+  timedJob,
 }: ServerOptions): Promise<RunningServer> {
   const app = createHttpServer({
     trustedProxies: environment.TRUST_PROXY,
@@ -64,9 +63,7 @@ export async function startServer({
     : undefined;
   let upkeep: Promise<void> | undefined;
   const keepUp = (): Promise<void> =>
-    (upkeep = runUpkeep(store)
-      .then(afterUpkeep)
-      .catch(logFailure("timed job")));
+    (upkeep = timedJob().catch(logFailure("timed job")));
   const job = new Cron("* * * * *", { protect: true }, keepUp);
 
   app.addHook("preClose", hub.stop);

@@ -7,6 +7,7 @@ import { DEMO_PASSWORD, DEMO_STAFF, startDemo } from "../demo/demoServer";
 import { DEMO_MEMBER } from "../demo/sampleGym";
 import { startServer, type RunningServer } from "../server";
 import { createFirstStaff } from "../service/accounts";
+import { runUpkeep } from "../service/upkeep";
 import { print, printCredentials } from "./shell";
 
 const DEFAULT_OWNER = "owner@gym.local";
@@ -42,12 +43,15 @@ function stopOnSignal(server: RunningServer): void {
 export async function serve(webDir: string): Promise<void> {
   const environment = readEnvironment(process.env);
   const store = await openStore(environment, Date.now);
-  const backUp = async (): Promise<void> =>
-    keepDailyBackups(
-      store.engine,
-      environment.DATA_DIR,
-      (await store.read()).today,
-    );
+  const timedJob = async (): Promise<void> => {
+    await runUpkeep(store);
+    if (!environment.DATABASE_URL)
+      await keepDailyBackups(
+        store.engine,
+        environment.DATA_DIR,
+        (await store.read()).today,
+      );
+  };
   const owner = await createFirstStaff(
     store,
     async () => environment.GYM_STAFF_EMAIL ?? askOwnerEmail(),
@@ -57,7 +61,7 @@ export async function serve(webDir: string): Promise<void> {
     store,
     environment,
     webDir,
-    afterUpkeep: environment.DATABASE_URL ? undefined : backUp,
+    timedJob,
   });
   stopOnSignal(server);
   print(`Gym Class Booking is at ${server.url}/app/`);

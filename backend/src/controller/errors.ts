@@ -45,7 +45,11 @@ export function answerError(
   const { status, body } = refusalFor(error, request);
   if (body.retryAfterSeconds)
     reply.header("retry-after", body.retryAfterSeconds);
-  reply.code(status).type("application/json").send(body);
+  reply
+    .code(status)
+    .header("cache-control", "no-store")
+    .type("application/json")
+    .send(body);
 }
 
 /** Only these are logged: a database error's other fields can quote a member's own words. */

@@ -39,14 +39,15 @@ export function guardRoutes(app: FastifyInstance, store: Store): void {
   app.addHook("onRequest", async (request) => {
     const { spec, open } = request.routeOptions.config;
     if (open || request.is404) return;
-    const scope = (request.scope = await store.read());
+    const caller =
+      spec?.access === "public"
+        ? undefined
+        : await identify(store, request.headers.authorization);
+    const scope = await store.read(caller?.revision);
+    Object.assign(request, { caller, scope });
     const client = clientOf(request);
 
-    if (spec?.access !== "public") {
-      const caller = (request.caller = await identify(
-        scope,
-        request.headers.authorization,
-      ));
+    if (caller) {
       if (spec?.access === "staff" && caller.role !== "staff")
         throw new Refusal("STAFF_ONLY");
       if (!spec?.whenPasswordExpired && temporaryHasExpired(caller, scope.now))

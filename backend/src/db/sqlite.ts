@@ -13,6 +13,9 @@ export function openSqlite(file: string): Engine {
   connection.pragma("foreign_keys = ON");
   connection.pragma("secure_delete = ON");
   connection.pragma("temp_store = MEMORY");
+  connection.pragma("cache_size = -48000");
+  // A rush changes the same index pages over and over. A longer log copies each back fewer times.
+  connection.pragma("wal_autocheckpoint = 10000");
 
   const statements = new LRUCache<string, Database.Statement>({
     max: 500,

@@ -27,6 +27,14 @@ const gymQuery = prepared((db) =>
   db.selectFrom(["gym", "revision"]).selectAll(),
 );
 
+type StampedGym = Row<"gym"> & Row<"revision">;
+
+async function readGym(on: Sql): Promise<StampedGym> {
+  const gym = await gymQuery.one(on, {});
+  if (!gym) throw new Error("The database has no gym row");
+  return gym;
+}
+
 class Rehearsed extends Error {
   constructor(readonly value: unknown) {
     super("rehearsed");
@@ -36,6 +44,7 @@ class Rehearsed extends Error {
 /** The database and the clock. Emits "commit" after each of its own commits. */
 export class Store extends EventEmitter<{ commit: [] }> {
   private readonly writer: Writer;
+  private lastRead: StampedGym | undefined;
 
   constructor(
     readonly engine: Engine,
@@ -46,14 +55,17 @@ export class Store extends EventEmitter<{ commit: [] }> {
     this.writer = new Writer(engine, () => this.emit("commit"));
   }
 
-  read(): Promise<Scope> {
-    return this.scopeOn(this.engine, null);
+  /** A caller that has just read the revision passes it, and saves a query while that revision stands. */
+  async read(revision?: string): Promise<Scope> {
+    if (!this.lastRead || this.lastRead.stamp !== revision)
+      this.lastRead = await readGym(this.engine);
+    return this.scopeOn(this.engine, this.lastRead, null);
   }
 
   /** Do no other I/O inside `work`: every other write waits for it. */
   write<T>(actorId: string | null, work: (tx: Tx) => Promise<T>): Promise<T> {
     return this.writer.write(async (on) =>
-      work(await this.scopeOn(on, actorId)),
+      work(this.scopeOn(on, await readGym(on), actorId)),
     );
   }
 
@@ -72,9 +84,7 @@ export class Store extends EventEmitter<{ commit: [] }> {
     await this.engine.db.destroy();
   }
 
-  private async scopeOn(on: Sql, actorId: string | null): Promise<Tx> {
-    const gym = await gymQuery.one(on, {});
-    if (!gym) throw new Error("The database has no gym row");
+  private scopeOn(on: Sql, gym: StampedGym, actorId: string | null): Tx {
     const nowMs = this.clock();
     const now = isoOf(nowMs);
     const today = momentAt(now, gym.timeZone).localDate;

@@ -4,6 +4,7 @@ import { CompiledQuery } from "kysely";
 import type { Engine, Sql } from "./engine";
 
 const MAX_BATCH = 256;
+const MAX_GATHER_MS = 5;
 const SAVEPOINT = CompiledQuery.raw("savepoint unit");
 const RELEASE = CompiledQuery.raw("release unit");
 const UNDO = CompiledQuery.raw("rollback to unit");
@@ -58,9 +59,19 @@ export class Writer {
     await this.draining;
   }
 
+  /** A commit costs far more than a write, so it waits, briefly, for as long as more writes keep coming. */
+  private async gather(): Promise<void> {
+    const until = performance.now() + MAX_GATHER_MS;
+    let before: number;
+    do {
+      before = this.queue.length;
+      await nextTurn();
+    } while (this.queue.length > before && performance.now() < until);
+  }
+
   private async drain(): Promise<void> {
     while (this.queue.length > 0) {
-      await nextTurn();
+      await this.gather();
       const batch = this.queue.splice(0, MAX_BATCH);
       try {
         const answers = await inTransaction(this.engine, this.engine, (tx) =>

@@ -20,7 +20,8 @@ const holders = (db: Db) =>
 
 const accessQuery = prepared((db, p: Slots<{ hash: string }>) =>
   holders(db)
-    .select(["accessUntil", "temporaryUntil"])
+    .crossJoin("revision")
+    .select(["accessUntil", "temporaryUntil", "stamp as revision"])
     .where("accessHash", "=", p.hash),
 );
 

@@ -72,8 +72,8 @@ async function weaknessOf(
 ): Promise<string | undefined> {
   const lengthProblem = passwordLengthProblem(password, owner.role);
   if (lengthProblem) return lengthProblem;
-  const { dictionary } = await import("@zxcvbn-ts/language-common");
-  if (dictionary["passwords-common"].includes(password.toLowerCase())) {
+  const { COMMON_PASSWORDS } = await import("./commonPasswords");
+  if (COMMON_PASSWORDS.has(password.toLowerCase())) {
     return "That is one of the most common passwords. Choose another";
   }
   const personal = [owner.fullName, owner.email];

@@ -7,7 +7,7 @@ import {
   type Role,
   type TokenPair,
 } from "@gym/contract";
-import type { Scope, Tx } from "../db/store";
+import type { Store, Tx } from "../db/store";
 import type { Row, SignInEnd } from "../db/tables";
 import { insertRow } from "../repository/rows";
 import { findByAccessHash } from "../repository/signIns";
@@ -96,17 +96,20 @@ export interface Caller {
   appVersion: string | null;
   accessUntil: string;
   temporaryUntil: string | null;
+  /** The database's revision when this was read. */
+  revision: string;
 }
 
 /** Reads the account afresh on every call, so that a change bites at once on every server. */
 export async function identify(
-  scope: Scope,
+  { engine, clock }: Store,
   authorization: string | undefined,
 ): Promise<Caller> {
   const token = /^Bearer (\S+)$/i.exec(authorization ?? "")?.[1];
   if (!token) throw new Refusal("TOKEN_INVALID");
-  const caller = stillSignedIn(await findByAccessHash(scope, digest(token)));
-  if (caller.accessUntil <= scope.now) throw new Refusal("TOKEN_INVALID");
+  const caller = stillSignedIn(await findByAccessHash(engine, digest(token)));
+  if (Date.parse(caller.accessUntil) <= clock())
+    throw new Refusal("TOKEN_INVALID");
   return caller;
 }
 

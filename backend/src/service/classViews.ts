@@ -14,7 +14,7 @@ import {
   type ReplyOf,
   type Week,
 } from "@gym/contract";
-import { LRUCache } from "lru-cache";
+import { perRevision } from "../db/perRevision";
 import type { Scope } from "../db/store";
 import { placesEnding } from "../repository/bookings";
 import {
@@ -134,23 +134,17 @@ interface SharedWeek {
   classes: { id: string; openJson: string }[];
 }
 
-// Keyed by the database's revision, so a commit on any server retires every entry: no count is ever stale.
-const sharedWeeks = new LRUCache<string, SharedWeek>({ max: 16 });
-
-async function sharedWeek(scope: Scope, weekId: string): Promise<SharedWeek> {
-  const key = scope.revision + weekId;
-  const cached = sharedWeeks.get(key);
-  if (cached) return cached;
-  const week = found(await findRow(scope, "week", weekId));
-  const rows = await classesOfWeek(scope, weekId);
-  const classes = rows.map((row) => ({
-    id: row.id,
-    openJson: JSON.stringify(classSchema.parse(row)).slice(0, -1),
-  }));
-  const shared = { week, span: spanOf(rows), classes };
-  sharedWeeks.set(key, shared);
-  return shared;
-}
+const sharedWeek = perRevision(
+  async (scope, weekId: string): Promise<SharedWeek> => {
+    const week = found(await findRow(scope, "week", weekId));
+    const rows = await classesOfWeek(scope, weekId);
+    const classes = rows.map((row) => ({
+      id: row.id,
+      openJson: JSON.stringify(classSchema.parse(row)).slice(0, -1),
+    }));
+    return { week, span: spanOf(rows), classes };
+  },
+);
 
 const closingJson = (standing: ClassStanding): string =>
   `,${JSON.stringify(standingSchema.parse(standing)).slice(1)}`;

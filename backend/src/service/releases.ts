@@ -6,6 +6,7 @@ import {
   type ReleaseReport,
   type StorePlatform,
 } from "@gym/contract";
+import { perRevision } from "../db/perRevision";
 import type { Scope, Tx } from "../db/store";
 import type { Row } from "../db/tables";
 import { releaseChanges } from "../repository/releases";
@@ -44,14 +45,17 @@ export async function currentRelease(
   return releaseOf((await releaseChanges(scope, platform, 1))[0]);
 }
 
+const minimumVersion = perRevision(
+  async (scope, platform: StorePlatform) =>
+    (await currentRelease(scope, platform)).minimum,
+);
+
 export async function refuseOutdated(
   scope: Scope,
   { platform, appVersion }: Client,
 ): Promise<void> {
   if (!appVersion || !platform || platform === "web") return;
-  if (
-    isOlderVersion(appVersion, (await currentRelease(scope, platform)).minimum)
-  )
+  if (isOlderVersion(appVersion, await minimumVersion(scope, platform)))
     throw new Refusal("UPDATE_REQUIRED");
 }
 

@@ -6,9 +6,12 @@ const KEPT_MS = 10 * MINUTE_MS;
 
 const unanswered = new Map<string, { key: string; until: number }>();
 
+// The time comes first, so that keys land side by side in the server's index.
+const newKey = (): string => `${Date.now().toString(36)}-${randomUUID()}`;
+
 export function keyFor(write: string): string {
   const kept = unanswered.get(write);
-  return kept && kept.until > Date.now() ? kept.key : randomUUID();
+  return kept && kept.until > Date.now() ? kept.key : newKey();
 }
 
 export function keepKey(write: string, key: string): void {

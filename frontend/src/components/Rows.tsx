@@ -129,7 +129,7 @@ const styles = StyleSheet.create({
     paddingVertical: 8,
   },
   text: { flexGrow: 1, flexShrink: 1, minWidth: 72 },
-  value: { flexShrink: 1, minWidth: 0, maxWidth: "65%", textAlign: "right" },
+  value: { flexShrink: 0, maxWidth: "60%", textAlign: "right" },
   track: { width: 50, height: 30, borderRadius: 15, padding: 2 },
   thumb: { width: 26, height: 26, borderRadius: 13 },
   on: { alignSelf: "flex-end" },

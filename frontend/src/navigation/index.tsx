@@ -7,6 +7,7 @@ import {
   type StaticParamList,
 } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { enableScreens } from "react-native-screens";
 import { useAccount } from "../context/account";
 import { useAppMode } from "../hooks/useAppMode";
 import { linked } from "./linked";
@@ -38,6 +39,9 @@ import { Versions } from "./screens/staff/Versions";
 import { Week } from "./screens/staff/Week";
 import { Shell } from "./shell/Shell";
 import { TabBar } from "./TabBar";
+
+// Off by default in a browser, where a hidden tab would then stay within reach of the keyboard.
+enableScreens();
 
 const TABS = {
   screenOptions: { headerShown: false },

@@ -10,7 +10,7 @@ import { EmptyBox, Loaded, ShowMore } from "../../../components/States";
 import { Tag } from "../../../components/Tag";
 import { useGymClock } from "../../../hooks/useGymClock";
 import { useServerPages } from "../../../hooks/useServer";
-import { joined, sayDaysAgo, sayStamp } from "../../../utils/phrases";
+import { sayDaysAgo, sayStamp } from "../../../utils/phrases";
 import { requestTitle } from "../../../utils/requestStory";
 import { SettingsButton } from "./parts/SettingsButton";
 
@@ -60,10 +60,7 @@ function Entry({
   return (
     <ItemCard
       {...card}
-      detail={joined(
-        what,
-        last && `asked ${sayDaysAgo(last.localDate, today)}`,
-      )}
+      detail={`${what}\nAsked ${sayDaysAgo(last?.localDate ?? today, today)}`}
       trailing={ending && <Tag tone="danger" label={ending} />}
     />
   );
