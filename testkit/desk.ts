@@ -1,6 +1,6 @@
 // Sets up a gym the way staff would, through the API. The gym's zone is UTC unless a test changes it.
 import { mondayOf, plusDays } from "@gym/contract";
-import { Person } from "./client";
+import { Person } from "./person";
 
 export const PASSWORD = "violet-kettle-window";
 

@@ -1,36 +1,4 @@
-// An HTTP client for tests. It uses node:http, which also works under jest-expo and can pick its source address.
-import { request } from "node:http";
-
-export function send(base, method, path, { body, headers = {}, from } = {}) {
-  const raw = typeof body === "string" || body instanceof Uint8Array;
-  const payload = raw || body === undefined ? body : JSON.stringify(body);
-  const framing = payload !== undefined && {
-    "content-type": "application/json",
-    "content-length": Buffer.byteLength(payload),
-  };
-  return new Promise((resolve, reject) => {
-    const options = {
-      method,
-      headers: { ...framing, ...headers },
-      localAddress: from,
-    };
-    const outgoing = request(base + path, options, (response) => {
-      const chunks = [];
-      response.on("data", (chunk) => chunks.push(chunk)).on("error", reject);
-      response.on("end", () => {
-        const text = Buffer.concat(chunks).toString();
-        const json = response.headers["content-type"]?.includes("json") && text;
-        resolve({
-          status: response.statusCode,
-          headers: response.headers,
-          text,
-          body: json ? JSON.parse(text) : text,
-        });
-      });
-    });
-    outgoing.on("error", reject).end(payload);
-  });
-}
+import { openStream, send } from "./http";
 
 /** Someone who calls the API: signed in, or nobody. `get`, `post` and the rest expect success and return the body. */
 export class Person {
@@ -105,6 +73,7 @@ export class Person {
     (await this.post("/waitlist", { sessionId: gymClass.id, creditId }))
       .waitlistEntry;
   sees = (gymClass) => this.get(`/sessions/${gymClass.id}`);
+  stream = () => openStream(this.base, this.accessToken);
   balance = () => this.get("/me/sessions");
   remaining = async () => (await this.balance()).remaining;
   notices = async () => (await this.get("/me/notices")).items;

@@ -1,0 +1,167 @@
+import { isOlderVersion } from "@gym/contract";
+import { describe, expect, it } from "vitest";
+import manifest from "../../package.json";
+import { PASSWORD } from "../../testkit/desk";
+import { DAY, openGym } from "./support/gym";
+
+const release = (latest, minimum, more) => ({
+  latest,
+  minimum,
+  storeUrl: "https://example.com/app",
+  notes: [],
+  ...more,
+});
+const running = (version, platform = "ios") => ({
+  "x-app-platform": platform,
+  "x-app-version": version,
+});
+
+it.each([
+  ["1.9.0", "1.10.0", true],
+  ["1.10.0", "1.9.0", false],
+  ["1.0", "1.0.0", false],
+  ["1.0.0", "1.0", false],
+  ["1.0", "1.0.2", true],
+  ["1.2.0+45", "1.2.0", false],
+  ["1.2.0-beta.1", "1.2.0", false],
+  ["1.2.0 (45)", "1.2.1", true],
+  ["nonsense 1", "2.0.0", false],
+  [null, "2.0.0", false],
+])("%s older than %s: %s", (version, than, older) =>
+  expect(isOlderVersion(version, than)).toBe(older),
+);
+
+describe("the version settings", () => {
+  it("announce nothing until set, then answer for each platform without a sign-in", async () => {
+    const { desk, nobody } = await openGym();
+    const stream = await (await desk.member()).stream();
+    expect(await nobody.get("/app-version")).toEqual({
+      minimum: "0.0.0",
+      latest: "0.0.0",
+      storeUrl: null,
+      notes: [],
+    });
+    await desk.put(
+      "/app-version/android",
+      release("2.0", "1.0", {
+        storeUrl: "market://details?id=a.b",
+        notes: ["Faster"],
+      }),
+    );
+    await expect.poll(() => stream.topics).toContain("app-version");
+    expect(
+      await nobody.get("/app-version", { headers: running("1.0", "android") }),
+    ).toMatchObject({ latest: "2.0", notes: ["Faster"] });
+    expect((await nobody.get("/app-version")).latest).toBe("0.0.0");
+    expect((await nobody.get("/app-version?platform=web")).latest).toBe(
+      manifest.version,
+    );
+  });
+
+  it.each([
+    ["minimum", release("1.9", "1.10")],
+    ["latest", release("soon", "1.0")],
+    ["storeUrl", release("1.1", "1.0", { storeUrl: "http://example.com" })],
+    ["storeUrl", release("1.1", "1.0", { storeUrl: "javascript:alert(1)" })],
+    ["notes", release("1.1", "1.0", { notes: [..."abcdef"] })],
+  ])("refuse a bad %s", async (field, body) => {
+    const { desk } = await openGym();
+    expect(
+      Object.keys(
+        (await desk.raw("PUT", "/app-version/ios", body)).body.fields,
+      ),
+    ).toEqual([field]);
+  });
+
+  it("record each change, and restore the one before", async () => {
+    const { desk } = await openGym();
+    expect(await desk.outcome("POST", "/app-version/ios/restore")).toBe(
+      "409 NOTHING_TO_RESTORE",
+    );
+    await desk.put("/app-version/ios", release("1.1", "1.0"));
+    await desk.put("/app-version/ios", release("9.0", "9.0"));
+    expect(await desk.post("/app-version/ios/restore")).toEqual(
+      release("1.1", "1.0"),
+    );
+    expect((await desk.get("/app-version/ios")).changes).toMatchObject([
+      { latest: "1.1", by: "Gym owner", localDate: "2027-03-01" },
+      { latest: "9.0" },
+      { latest: "1.1" },
+    ]);
+  });
+
+  it("count the devices active in the last 30 days by the version that they now run", async () => {
+    const { desk, pass } = await openGym();
+    const member = await desk.member();
+    const device = (...as) =>
+      member.onAnotherDevice({ headers: running(...as) });
+    await device("0.9.0");
+    pass(31 * DAY);
+    const [updated] = [
+      await device("1.9.0"),
+      await device("1.9.0"),
+      await device("1.9.0"),
+      await device("1.9.0", "android"),
+    ];
+    await updated.get("/me", { headers: running("1.10.0") });
+    expect((await desk.get("/app-version/ios")).devices).toEqual([
+      { version: "1.10.0", count: 1 },
+      { version: "1.9.0", count: 2 },
+    ]);
+  });
+});
+
+describe("an app below the minimum", () => {
+  it("cannot book, but can read, sign in, cancel, leave, choose a password and mend the minimum", async () => {
+    const { desk } = await openGym();
+    const [open, full, member] = [
+      await desk.gymClass(),
+      await desk.fullClass(),
+      await desk.member(),
+    ];
+    const [booking, entry] = [
+      await member.book(open),
+      await member.queue(full.gymClass),
+    ];
+    await desk.put("/app-version/ios", release("2.0", "2.0"));
+    member.headers = desk.headers = running("1.9.9");
+    const book = ["POST", "/bookings", { sessionId: open.id }];
+
+    expect([
+      await member.outcome(...book),
+      await desk.outcome("POST", "/weeks", {}),
+    ]).toEqual(["426 UPDATE_REQUIRED", "426 UPDATE_REQUIRED"]);
+    for (const request of [
+      ["GET", "/me/bookings"],
+      ["DELETE", `/bookings/${booking.id}`],
+      ["DELETE", `/waitlist/${entry.id}`],
+      ["POST", "/auth/login", { email: member.email, password: PASSWORD }],
+      ["POST", "/auth/refresh", { refreshToken: member.refreshToken }],
+      ["POST", "/auth/logout", { refreshToken: "unknown" }],
+      [
+        "PUT",
+        "/me/password",
+        { currentPassword: PASSWORD, newPassword: "seven-green-lanterns" },
+      ],
+    ]) {
+      expect(await member.outcome(...request), request[1]).toBe("200");
+    }
+    await desk.put("/app-version/ios", release("2.0", "1.0"));
+    expect(await member.outcome(...book)).toBe("200");
+  });
+
+  it("is never assumed from a missing or unreadable header", async () => {
+    const { desk } = await openGym();
+    await desk.put("/app-version/ios", release("2.0", "2.0"));
+    for (const headers of [
+      {},
+      { "x-app-version": "1.0" },
+      { "x-app-platform": "ios" },
+      running("banana"),
+      running("1.0", "palm"),
+      running("1.0", "android"),
+    ]) {
+      expect(await desk.outcome("PATCH", "/me", {}, { headers })).toBe("200");
+    }
+  });
+});
