@@ -61,5 +61,23 @@ export class App {
     await this.isOn("MemberPage");
   }
 
+  /** Waits until the app's files, and its copy of a class's week, are on the device. */
+  async keptForOffline({ weekId }) {
+    await this.page.evaluate(() => navigator.serviceWorker.ready);
+    await expect
+      .poll(async () => (await this.storage())["personal:cache"])
+      .toContain(`"weekId":"${weekId}"`);
+    await this.page.waitForTimeout(600);
+  }
+
+  /** Lets the server act on the next matching call, but loses its reply. */
+  loseNextReply(path) {
+    return this.page.route(
+      this.url + path,
+      (route) => route.fetch().then(() => route.abort()),
+      { times: 1 },
+    );
+  }
+
   storage = () => this.page.evaluate(() => ({ ...localStorage }));
 }

@@ -1,10 +1,7 @@
 import { rmSync } from "node:fs";
 import { test as base, expect } from "@playwright/test";
-import {
-  scratchFolder,
-  startDemoGym,
-  startNewGym,
-} from "../../testkit/command";
+import { startDemoGym, startNewGym } from "../../testkit/gyms";
+import { scratchFolder } from "../../testkit/process";
 import { App } from "./app";
 
 export { expect };
@@ -39,20 +36,25 @@ export const test = base.extend({
   open: async ({ browser }, provide) => {
     const [contexts, errors] = [[], []];
     await provide(
-      async ({ url }, person, { phone, before, ...options } = {}) => {
+      async (
+        { url },
+        person,
+        { phone, before, expectsErrors, ...options } = {},
+      ) => {
         const context = await browser.newContext({
           permissions: ["notifications", "clipboard-read", "clipboard-write"],
           ...options,
         });
         contexts.push(context);
-        context.on("weberror", (error) => errors.push(error.error().message));
+        const noteError = (text) => expectsErrors || errors.push(text);
+        context.on("weberror", (error) => noteError(error.error().message));
         // The browser itself logs every refusal and every lost connection.
         context.on(
           "console",
           (line) =>
             line.type() === "error" &&
             !line.text().startsWith("Failed to load resource") &&
-            errors.push(line.text()),
+            noteError(line.text()),
         );
         const app = new App(await context.newPage(), url);
         await before?.(app.page);

@@ -1,7 +1,7 @@
 // Visits every screen in the navigator, on the sample gym. A screen that is added to PATHS is visited too, or fails here.
 import { PATHS } from "../../frontend/src/navigation/paths";
-import { Person } from "../../testkit/client";
-import { DEMO_PASSWORD } from "../../testkit/command";
+import { Person } from "../../testkit/person";
+import { DEMO_PASSWORD } from "../../testkit/gyms";
 
 const SPECIAL = ["SignIn", "PasswordExpired", "UpdateRequired", "BookingsOnly"];
 const MEMBER = [
