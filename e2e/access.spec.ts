@@ -291,3 +291,24 @@ test("the web app loads nothing from anywhere else", async ({ gym, open }) => {
   for (const tab of ["My Bookings", "Sessions", "Profile"]) await app.tab(tab);
   expect([...origins]).toEqual([gym.url]);
 });
+
+test("sign-in masks the password, can reveal it, and takes a paste or a password manager", async ({
+  gym,
+  open,
+}) => {
+  const app = await open(gym);
+  await expect(app.field("E-mail")).toHaveAttribute("autocomplete", "username");
+  await expect(app.field("Password")).toHaveAttribute(
+    "autocomplete",
+    "current-password",
+  );
+  await expect(app.field("Password")).toHaveAttribute("type", "password");
+  await app.page.evaluate(
+    (text) => navigator.clipboard.writeText(text),
+    PASSWORD,
+  );
+  await app.field("Password").press("ControlOrMeta+v");
+  await app.tap("Show password");
+  await expect(app.field("Password")).not.toHaveAttribute("type", "password");
+  await expect(app.field("Password")).toHaveValue(PASSWORD);
+});

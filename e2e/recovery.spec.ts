@@ -26,6 +26,8 @@ test("reject, then ask again with the form filled in", async ({
   await staff.sees(NOTE);
   await staff.fill("Reason", "That week is full");
   await staff.tap("Reject");
+  await expect(staff.field("Reason")).toHaveValue("That week is full");
+  await staff.tap("Reject request");
   await staff.sees(/Sam Sample · 1 March 2027, 09:00\s+“That week is full”/);
   await app.tap("View");
   await app.isOn("Recovery");

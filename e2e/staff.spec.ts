@@ -216,7 +216,7 @@ test("a list of 250 shows its progress, and the Members list pages through them"
     timeout: 90_000,
   });
   await staff.goto("members");
-  await staff.sees("250 active");
+  await staff.sees("250 members");
   await staff.page.mouse.move(200, 500);
   await expect(async () => {
     await staff.page.mouse.wheel(0, 2500);

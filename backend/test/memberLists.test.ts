@@ -50,6 +50,7 @@ describe("reading a member list", () => {
         'Muñoz,Inés,mum@example.com,ines@example.com,"Gold, 6 months",3,2028-01-25,7',
         "O’Hara,Björn,,bjorn@example.com,Basic,9,2028-06-02,0.00",
       ].join("\n"),
+      "scientific numbers": CLEAN.replace(",7", ",7.0E+00"),
       "the day first": dated("25.01.2028", "2.6.28"),
       "the month first": dated("1/25/2028", "6/2/2028 12:00 AM"),
       "named months": dated("25-Jan-28", '"Friday, June 2nd, 2028"'),
@@ -75,6 +76,8 @@ describe("reading a member list", () => {
 
   it.each([
     [dated("25/01/2028", "01/25/2028"), "Line 2 puts the day first"],
+    [CLEAN.replace(",7", ",1.000"), "not a whole number"],
+    [CLEAN.replace(",7", ",7.5"), "not a whole number"],
     [
       CLEAN.replace(",7", ",unlimited"),
       'line 2: "unlimited" is not a whole number',

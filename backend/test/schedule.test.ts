@@ -321,6 +321,25 @@ describe("a published class", () => {
     ]);
   });
 
+  it("lets the desk spend a member's make-up, but only when told to", async () => {
+    const { desk } = await openGym();
+    const [gymClass, member] = [
+      await desk.gymClass(),
+      await desk.member({ sessions: 0 }),
+    ];
+    const booking = (withCredit) =>
+      desk.outcome("POST", `/sessions/${gymClass.id}/roster`, {
+        memberId: member.id,
+        withCredit,
+      });
+    expect(await booking(true)).toBe("409 CREDIT_NOT_VALID");
+    await desk.grant(member);
+    expect([await booking(false), await booking(true)]).toEqual([
+      "409 NO_SESSIONS",
+      "200",
+    ]);
+  });
+
   it("takes a no-show only after the start. It earns nothing and still holds its place", async () => {
     const { desk, gymClass, booking, holder, pass, runJob } = await busy();
     const mark = ["PUT", `/bookings/${booking.id}/no-show`, { noShow: true }];

@@ -128,6 +128,7 @@ describe("choosing a password", () => {
     ["member", "nine char", "at least 10"],
     ["staff", "fourteen chars", "at least 15"],
     ["member", "x".repeat(257), "at most 256"],
+    ["staff", "zzzzzzzzzzzzzzzzz", "over and over"],
     ["member", "Password123", "most common"],
     ["member", "ZoeMuller-2027", "your name"],
     ["member", "northside gym 1!", "gym's name"],

@@ -4,7 +4,7 @@ export function characterCount(text: string): number {
   return [...text].length;
 }
 
-function boundedText(max: number, forbidden: RegExp) {
+function boundedText(max: number, forbidden: RegExp): z.ZodString {
   return z
     .string("Enter some text")
     .trim()
@@ -16,14 +16,16 @@ function boundedText(max: number, forbidden: RegExp) {
 }
 
 /** One line of text, which may be empty. */
-export const line = (max: number) => boundedText(max, /\p{Cc}/u);
+export const line = (max: number): z.ZodString => boundedText(max, /\p{Cc}/u);
 
-export const requiredLine = (max: number) => line(max).min(1, "Fill this in");
+export const requiredLine = (max: number): z.ZodString =>
+  line(max).min(1, "Fill this in");
 
 /** Text that may run over several lines. */
-export const prose = (max: number) => boundedText(max, /[^\P{Cc}\n\r\t]/u);
+export const prose = (max: number): z.ZodString =>
+  boundedText(max, /[^\P{Cc}\n\r\t]/u);
 
-export function wholeNumber(min: number, max: number) {
+export function wholeNumber(min: number, max: number): z.ZodInt {
   const message = `Enter a whole number from ${min} to ${max}`;
   return z.int(message).min(min, message).max(max, message);
 }
@@ -63,7 +65,12 @@ export const pageQuery = z.object({
 });
 export type PageQuery = z.output<typeof pageQuery>;
 
-export function listOf<T extends z.ZodType>(item: T) {
+export function listOf<T extends z.ZodType>(
+  item: T,
+): z.ZodObject<{
+  items: z.ZodArray<T>;
+  nextCursor: z.ZodOptional<z.ZodString>;
+}> {
   return z.object({ items: z.array(item), nextCursor: z.string().optional() });
 }
 

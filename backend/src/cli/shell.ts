@@ -26,8 +26,8 @@ export function checked<T extends z.ZodType>(
 
 /** Safe beside a running server: writes take the same lock as its own. */
 export async function withStore(
-  use: (store: Store) => Promise<void>,
+  work: (store: Store) => Promise<void>,
 ): Promise<void> {
   const store = await openExistingStore(readEnvironment(process.env), Date.now);
-  await use(store).finally(() => store.close());
+  await work(store).finally(() => store.close());
 }

@@ -45,7 +45,7 @@ export const bookingEndpoints = endpoints(bookingRoutes, {
     listBookings(scope, caller.memberId, query),
   roster: ({ scope, params }) => readRoster(scope, params.id),
   bookFor: ({ write, params, body }) =>
-    write((tx) => bookAtDesk(tx, params.id, body.memberId)),
+    write((tx) => bookAtDesk(tx, params.id, body)),
   removeBooking: ({ write, params, body }) =>
     write((tx) => removeFromRoster(tx, params.id, body.refund)),
   removeWaiting: ({ write, params }) =>

@@ -76,10 +76,10 @@ async function checkedCopy(file: string): Promise<Engine> {
   return copy;
 }
 
-/** Checks a backup and brings a private copy of it up to date. `use` gets a function that loads it into a write. */
+/** Checks a backup and brings a private copy of it up to date. `work` gets a function that loads it into a write. */
 export async function withSnapshot(
   file: string,
-  use: (load: (tx: Sql) => Promise<void>) => Promise<void>,
+  work: (load: (tx: Sql) => Promise<void>) => Promise<void>,
 ): Promise<void> {
   const folder = await mkdtemp(join(tmpdir(), "gym-restore-"));
   try {
@@ -88,7 +88,7 @@ export async function withSnapshot(
       .catch((error: Error) =>
         Promise.reject(new Error(`Cannot restore ${file}: ${error.message}`)),
       );
-    await use((tx) => copyTables(copy, tx)).finally(() => copy.db.destroy());
+    await work((tx) => copyTables(copy, tx)).finally(() => copy.db.destroy());
   } finally {
     await rm(folder, { recursive: true });
   }

@@ -47,6 +47,7 @@ export async function issuePassword(
   return { password, passwordHash: await hashPassword(password) };
 }
 
+const SHORT_REPEAT = /^(?=.{0,31}$)(.{1,3})\1+$/u;
 const MIN_OWN_LETTERS = 4;
 
 /** True when, with the words of these names taken out, hardly a letter is left. */
@@ -76,6 +77,8 @@ async function weaknessOf(
   if (COMMON_PASSWORDS.has(password.toLowerCase())) {
     return "That is one of the most common passwords. Choose another";
   }
+  if (SHORT_REPEAT.test(password))
+    return "A few characters over and over are easy to guess";
   const personal = [owner.fullName, owner.email];
   if (isMadeOf(password, personal))
     return "A password made of your name or e-mail is easy to guess";

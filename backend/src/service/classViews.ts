@@ -2,6 +2,7 @@
 import {
   classSchema,
   daysApart,
+  earlierDay,
   laterDay,
   mondayOf,
   plusDays,
@@ -106,17 +107,15 @@ export async function classesForCredit(
     memberId,
     await findRow(scope, "makeupCredit", creditId),
   );
+  const lastCovered = (await findMembership(scope, memberId))?.endDate ?? "";
   const range = {
     fromDate: laterDay(credit.validFrom, scope.today),
-    toDate: credit.expiresOn,
+    toDate: earlierDay(credit.expiresOn, lastCovered),
   };
   if (credit.status !== "available" || range.fromDate > range.toDate)
     return { items: [], awaitsPublishing: false };
 
-  const lastCovered = (await findMembership(scope, memberId))?.endDate ?? "";
-  const classes = (await bookableClasses(scope, range, scope.now)).filter(
-    ({ localDate }) => localDate <= lastCovered,
-  );
+  const classes = await bookableClasses(scope, range, scope.now);
   const weeksInRange =
     daysApart(mondayOf(range.fromDate), plusDays(mondayOf(range.toDate), 7)) /
     7;

@@ -1,5 +1,7 @@
 import {
+  bestCredit,
   sayClass,
+  type BodyOf,
   type api,
   type Booking,
   type CancelledBooking,
@@ -14,6 +16,7 @@ import { queueOfClass } from "../repository/waitlists";
 import { found, Refusal } from "../utils/refusal";
 import { book, leaveQueue } from "./bookings";
 import { readClass } from "./classViews";
+import { listCredits } from "./credits";
 import { notify, signal } from "./notices";
 import { bookingView, releasePlace } from "./places";
 import { fillPlaces, offerPlacesTo } from "./promotion";
@@ -40,14 +43,26 @@ export async function readRoster(
 export async function bookAtDesk(
   tx: Tx,
   sessionId: string,
-  memberId: string,
+  { memberId, withCredit }: BodyOf<typeof api.bookFor>,
 ): Promise<Booking> {
   const venue = found(await findVenue(tx, sessionId));
   found(await findRow(tx, "member", memberId));
   if (venue.weekStatus === "draft") throw new Refusal("WEEK_NOT_PUBLISHED");
   if (venue.status === "cancelled") throw new Refusal("CLASS_CANCELLED");
   if (venue.endsAt <= tx.now) throw new Refusal("CLASS_ENDED");
-  const booking = await book(tx, { memberId, creditId: null }, venue);
+  const credit = withCredit
+    ? bestCredit(await listCredits(tx, memberId, tx.today), venue.localDate)
+    : undefined;
+  if (withCredit && !credit)
+    throw new Refusal({
+      code: "CREDIT_NOT_VALID",
+      message: "No make-up of theirs fits this class",
+    });
+  const booking = await book(
+    tx,
+    { memberId, creditId: credit?.id ?? null },
+    venue,
+  );
   await notify(tx, memberId, {
     type: "booked_by_staff",
     title: "The gym booked you in",

@@ -107,8 +107,8 @@ export const bookingRoutes = defineRoutes({
     ...staffById,
     method: "POST",
     url: "/sessions/:id/roster",
-    summary: "Book a member in, on one of their sessions",
-    body: z.object({ memberId: id }),
+    summary: "Book a member in, on a session or on the make-up that ends first",
+    body: z.object({ memberId: id, withCredit: z.boolean().default(false) }),
     reply: bookingSchema,
   },
   removeBooking: {

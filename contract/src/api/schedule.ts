@@ -41,7 +41,7 @@ const placement = {
   instructor: instructor.default(""),
   room: room.default(""),
 };
-export const templateInput = z.object({
+export const templateClassFields = z.object({
   ...placement,
   weekday,
   time: clockTime,
@@ -199,7 +199,7 @@ export const scheduleRoutes = defineRoutes({
     method: "POST",
     url: "/template",
     summary: "Add a class to the template",
-    body: templateInput,
+    body: templateClassFields,
     reply: templateClassSchema,
   },
   changeTemplateClass: {
@@ -207,7 +207,7 @@ export const scheduleRoutes = defineRoutes({
     method: "PUT",
     url: "/template/:id",
     summary: "Change a class of the template",
-    body: templateInput,
+    body: templateClassFields,
     reply: templateClassSchema,
   },
   dropTemplateClass: {

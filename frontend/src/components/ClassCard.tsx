@@ -1,6 +1,7 @@
 import { sayDay, type GymClass } from "@gym/contract";
 import type { ComponentProps, ReactElement } from "react";
 import { StyleSheet } from "react-native";
+import { useCramped } from "../hooks/useCramped";
 import { joined, sayPlaces } from "../utils/phrases";
 import { ItemCard } from "./ItemCard";
 import { Down } from "./Layout";
@@ -30,6 +31,7 @@ export function ClassCard({
     status,
     changeNote,
   } = gymClass;
+  const cramped = useCramped();
   const cancelled = status === "cancelled";
   const usual = joined(
     instructor,
@@ -43,7 +45,10 @@ export function ClassCard({
       struck={cancelled}
       detail={cancelled ? (changeNote ?? instructor) : (detail ?? usual)}
       leading={
-        <Down gap={1} style={dated ? styles.dated : styles.time}>
+        <Down
+          gap={1}
+          style={cramped ? styles.line : dated ? styles.dated : styles.time}
+        >
           <Words kind="time">{localTime}</Words>
           <Words kind="small">
             {dated ? sayDay(localDate, "short") : `${durationMin} min`}
@@ -58,4 +63,10 @@ export function ClassCard({
 const styles = StyleSheet.create({
   time: { minWidth: 50 },
   dated: { minWidth: 72 },
+  line: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "baseline",
+    columnGap: 8,
+  },
 });

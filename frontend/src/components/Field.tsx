@@ -1,19 +1,26 @@
 import {
+  createContext,
+  useContext,
+  useEffect,
   useId,
+  useRef,
   useState,
   type ReactElement,
   type ReactNode,
   type Ref,
 } from "react";
-import { StyleSheet, TextInput, type TextInputProps } from "react-native";
+import { StyleSheet, TextInput, View, type TextInputProps } from "react-native";
 import { MAX_TEXT_SCALE } from "../constants/layout";
 import type { FieldControl } from "../hooks/useForm";
 import { usePalette } from "../hooks/usePalette";
 import { Glyph, type GlyphName } from "./Glyph";
-import { Across, Down } from "./Layout";
+import { Across } from "./Layout";
 import { RoundButton } from "./RoundButton";
 import { Tappable } from "./Tappable";
 import { Words } from "./Words";
+
+/** Scrolls a field into view. Of several at once, the highest wins. */
+export const RevealContext = createContext<(field: View) => void>(() => {});
 
 type FrameProps = {
   label?: string;
@@ -31,8 +38,13 @@ export function Labelled({
   noteId,
   children,
 }: FrameProps): ReactElement {
+  const frame = useRef<View>(null);
+  const reveal = useContext(RevealContext);
+  useEffect(() => {
+    if (error && frame.current) reveal(frame.current);
+  }, [error, reveal]);
   return (
-    <Down gap={6}>
+    <View ref={frame} collapsable={false} style={styles.frame}>
       {!!label && <Words kind="label">{label}</Words>}
       {children}
       {!!(error ?? hint) && (
@@ -48,7 +60,7 @@ export function Labelled({
           {error ?? hint}
         </Words>
       )}
-    </Down>
+    </View>
   );
 }
 
@@ -189,6 +201,7 @@ export function PickerField({
 }
 
 const styles = StyleSheet.create({
+  frame: { gap: 6 },
   box: { borderRadius: 12, borderWidth: 1.5, minHeight: 50 },
   input: {
     flex: 1,

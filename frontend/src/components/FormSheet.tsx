@@ -6,6 +6,7 @@ import {
   type ReactNode,
 } from "react";
 import { guardSheet, SheetIdContext, useCloseSheet } from "../context/sheets";
+import { appEvents } from "../device/appEvents";
 import type { FormState } from "../hooks/useForm";
 import { Button, type ButtonLook } from "./Button";
 import { Callout } from "./Callout";
@@ -16,10 +17,10 @@ import { Sheet } from "./Sheet";
 export function useSheetGuard(active: boolean, instead: () => void): void {
   const id = useContext(SheetIdContext);
   const guard = useEffectEvent(instead);
-  useEffect(
-    () => guardSheet(id, active ? () => guard() : undefined),
-    [id, active],
-  );
+  useEffect(() => {
+    guardSheet(id, active ? () => guard() : undefined);
+    return active ? appEvents.askBeforeUnload?.() : undefined;
+  }, [id, active]);
 }
 
 type Props = {
@@ -60,7 +61,11 @@ export function FormSheet({
         onPress={form.submit}
       />
       {extra}
-      <Button look="quiet" label={cancel} onPress={close} />
+      <Button
+        look="quiet"
+        label={cancel}
+        onPress={form.dirty ? () => confirmDiscard(close) : close}
+      />
     </>
   );
   return (

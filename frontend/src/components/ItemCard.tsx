@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View, type ViewProps } from "react-native";
+import { useCramped } from "../hooks/useCramped";
 import { Card } from "./Card";
 import { Down } from "./Layout";
 import { Tappable } from "./Tappable";
@@ -28,11 +29,13 @@ export function ItemCard({
   checked,
   testID,
 }: Props): ReactElement {
+  const cramped = useCramped();
   const isChoice = checked !== undefined;
   const content = (
     <>
-      {leading}
+      {!cramped && leading}
       <Down grow gap={1}>
+        {cramped && leading}
         <Words kind="strong" style={struck && styles.struck}>
           {title}
         </Words>

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
-import { ScrollView, StyleSheet } from "react-native";
+import { ScrollView, StyleSheet, useWindowDimensions } from "react-native";
+import { COLUMN_WIDTH } from "../constants/layout";
 import { feelSelection } from "../device/haptics";
 import type { FieldControl } from "../hooks/useForm";
 import { usePalette } from "../hooks/usePalette";
@@ -27,8 +28,10 @@ export function Pills<T>({
   filter,
 }: Props<T>): ReactElement {
   const palette = usePalette();
+  // A mouse cannot drag a line sideways, so in a wide window it wraps.
+  const scrolls = useWindowDimensions().width < COLUMN_WIDTH && filter;
   const group = (
-    <Across wrap={!filter} role="radiogroup" aria-label={label}>
+    <Across wrap={!scrolls} role="radiogroup" aria-label={label}>
       {options.map(([option, text]) => (
         <Tappable
           key={String(option)}
@@ -54,7 +57,7 @@ export function Pills<T>({
       ))}
     </Across>
   );
-  return filter ? (
+  return scrolls ? (
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
@@ -63,7 +66,7 @@ export function Pills<T>({
       {group}
     </ScrollView>
   ) : (
-    <Labelled label={label} hint={hint} error={error}>
+    <Labelled label={filter ? undefined : label} hint={hint} error={error}>
       {group}
     </Labelled>
   );

@@ -1,8 +1,11 @@
-import type { ReactElement, ReactNode } from "react";
-import { ScrollView, StyleSheet } from "react-native";
+import { useCallback, useRef, type ReactElement, type ReactNode } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { GUTTER } from "../constants/layout";
+import { RevealContext } from "./Field";
 import { Down } from "./Layout";
 import { Words } from "./Words";
+
+const ROOM_ABOVE_FIELD = 120;
 
 type Props = {
   title: string;
@@ -13,21 +16,36 @@ type Props = {
 
 /** The inside of a sheet. Its footer stays in view while the rest scrolls. */
 export function Sheet({ title, intro, footer, children }: Props): ReactElement {
+  const scroller = useRef<ScrollView>(null);
+  const content = useRef<View>(null);
+  const highest = useRef(Infinity);
+  const reveal = useCallback((field: View) => {
+    if (!content.current) return;
+    highest.current = Infinity;
+    field.measureLayout(content.current, (_x, y) => {
+      highest.current = Math.min(highest.current, y);
+      scroller.current?.scrollTo({
+        y: Math.max(highest.current - ROOM_ABOVE_FIELD, 0),
+      });
+    });
+  }, []);
   return (
     <>
       <ScrollView
+        ref={scroller}
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
         style={styles.scroll}
-        contentContainerStyle={styles.content}
       >
-        <Down gap={6}>
-          <Words kind="sheetTitle" level={1}>
-            {title}
-          </Words>
-          {!!intro && <Words colour="secondary">{intro}</Words>}
-        </Down>
-        {children}
+        <View ref={content} collapsable={false} style={styles.content}>
+          <Down gap={6}>
+            <Words kind="sheetTitle" level={1}>
+              {title}
+            </Words>
+            {!!intro && <Words colour="secondary">{intro}</Words>}
+          </Down>
+          <RevealContext value={reveal}>{children}</RevealContext>
+        </View>
       </ScrollView>
       {!!footer && <Down style={styles.footer}>{footer}</Down>}
     </>

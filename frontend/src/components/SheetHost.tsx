@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from "react";
+import { useEffect, useState, type ReactElement } from "react";
 import { KeyboardAvoidingView, Modal, StyleSheet, View } from "react-native";
 import {
   Gesture,
@@ -22,6 +22,8 @@ import { usePalette } from "../hooks/usePalette";
 
 const RISE = 48;
 const DRAG_TO_CLOSE = 80;
+/** A new sheet takes no tap for this long, or the second half of a double tap would confirm it. */
+const DOUBLE_TAP_MS = 400;
 
 const dismiss = (sheet: OpenSheet): void =>
   sheet.guard ? sheet.guard() : closeSheet(sheet.id);
@@ -78,6 +80,12 @@ export function SheetHost(): ReactElement | null {
   const insets = useSafeAreaInsets();
   const stack = useSheets((state) => state.stack);
   const top = stack.at(-1);
+  const [settledId, setSettledId] = useState<number>();
+  const topId = top?.id;
+  useEffect(() => {
+    const timer = setTimeout(setSettledId, DOUBLE_TAP_MS, topId);
+    return () => clearTimeout(timer);
+  }, [topId]);
   if (!top) return null;
   return (
     <Modal
@@ -95,7 +103,11 @@ export function SheetHost(): ReactElement | null {
       >
         <KeyboardAvoidingView
           behavior="padding"
-          style={[styles.fill, top.popup ? styles.middle : styles.bottom]}
+          style={[
+            styles.fill,
+            top.popup ? styles.middle : styles.bottom,
+            settledId !== topId && styles.settling,
+          ]}
         >
           <View
             style={StyleSheet.absoluteFill}
@@ -128,6 +140,7 @@ const styles = StyleSheet.create({
     borderBottomWidth: 0,
   },
   popup: { maxWidth: 400, borderRadius: 28, marginBottom: 24 },
+  settling: { pointerEvents: "none" },
   covered: { display: "none" },
   grip: { height: 30, alignItems: "center", paddingTop: 8 },
   grabber: { width: 40, height: 5, borderRadius: 3 },

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import {
   Pressable,
   StyleSheet,
+  type GestureResponderEvent,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
@@ -21,11 +22,20 @@ export function Tappable({
   onPress,
   ...props
 }: Props): ReactElement {
+  // In a browser, Pressable takes the space bar only for a button, not for a tab, a radio or a switch.
+  const pressOnSpace = (
+    event: GestureResponderEvent & { key?: string },
+  ): void => {
+    if (event.key !== " ") return;
+    event.preventDefault();
+    onPress?.(event);
+  };
   return (
     <Pressable
       role="button"
       disabled={disabled}
       aria-busy={busy}
+      {...(props.role && { onKeyDown: pressOnSpace })}
       onPress={busy ? undefined : onPress}
       style={({ pressed }) => [
         styles.target,

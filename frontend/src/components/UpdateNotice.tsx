@@ -70,27 +70,34 @@ export function UpdateCard({
 }: CardProps): ReactElement {
   const palette = usePalette();
   return (
-    <ScrollView style={styles.scroll} contentContainerStyle={styles.card}>
-      <View style={[styles.hero, { backgroundColor: palette.newsGround }]}>
-        <Glyph name="sparkles" size={46} colour="newsFill" />
-      </View>
-      <Down gap={4}>
-        <Words kind="sheetTitle" level={2}>
-          Version {short(latest)} is here
-        </Words>
-        {!!installed && <Words kind="small">You have {installed}</Words>}
-      </Down>
-      {notes.length > 0 && <NewThings notes={notes} />}
-      <Down gap={4}>
+    <>
+      <ScrollView
+        tabIndex={0}
+        style={styles.scroll}
+        contentContainerStyle={styles.card}
+      >
+        <View style={[styles.hero, { backgroundColor: palette.newsGround }]}>
+          <Glyph name="sparkles" size={46} colour="newsFill" />
+        </View>
+        <Down gap={4}>
+          <Words kind="sheetTitle" level={2}>
+            Version {short(latest)} is here
+          </Words>
+          {!!installed && <Words kind="small">You have {installed}</Words>}
+        </Down>
+        {notes.length > 0 && <NewThings notes={notes} />}
+      </ScrollView>
+      <Down gap={4} style={styles.buttons}>
         <Button look="news" label="Update" onPress={onUpdate} />
         <Button look="quiet" label="Not now" onPress={onLater} />
       </Down>
-    </ScrollView>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  scroll: { flexGrow: 0 },
+  scroll: { flexGrow: 0, flexShrink: 1 },
+  buttons: { paddingHorizontal: 26, paddingTop: 6, paddingBottom: 14 },
   card: { gap: 20, paddingHorizontal: 26, paddingTop: 28, paddingBottom: 14 },
   hero: {
     width: 96,

@@ -30,6 +30,9 @@ export const closeSheet = (id: number): void =>
 
 export const closeAllSheets = (): void => change(() => []);
 
+export const closeUnguardedSheets = (): void =>
+  change((stack) => stack.filter(({ guard }) => guard));
+
 export function guardSheet(id: number, guard: OpenSheet["guard"]): void {
   change((stack) =>
     stack.map((sheet) => (sheet.id === id ? { ...sheet, guard } : sheet)),

@@ -1,5 +1,7 @@
 export interface AppEvents {
   onUncaught: (listener: (error: unknown) => void) => void;
+  /** Where a page can be reloaded or closed, has the browser ask first. Returns how to stop. */
+  askBeforeUnload?: () => () => void;
   /** Where a screen can be left open on a shared desk. Returns how to stop watching. */
   onUntouchedFor?: (ms: number, listener: () => void) => () => void;
 }

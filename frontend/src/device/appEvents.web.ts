@@ -8,6 +8,11 @@ const TOUCHED = personalKey("touchedAt");
 export const appEvents: AppEvents = {
   onUncaught: (listener) =>
     addEventListener("error", (event) => event.error && listener(event.error)),
+  askBeforeUnload: () => {
+    const ask = (event: Event): void => event.preventDefault();
+    addEventListener("beforeunload", ask);
+    return () => removeEventListener("beforeunload", ask);
+  },
   onUntouchedFor: (ms, listener) => {
     const lapsed = (): boolean =>
       Date.now() - Number(localStorage.getItem(TOUCHED) ?? Date.now()) >= ms;

@@ -1,4 +1,5 @@
 import { useMutation } from "@tanstack/react-query";
+import { useRef } from "react";
 import { refreshScreens } from "../api/caches";
 import { failureOf } from "../api/failure";
 import { feelRefusal, feelSuccess } from "../device/haptics";
@@ -36,7 +37,10 @@ export interface Write<A> {
 export function useWrite<A = void>(
   change: (argument: A) => Promise<Outcome>,
 ): Write<A> {
+  // Set at once, unlike the pending state, so that a double tap sends one call.
+  const inFlight = useRef(new Set<A>());
   const mutation = useMutation({
+    onSettled: (_data, _error, argument) => inFlight.current.delete(argument),
     mutationFn: async (argument: A) =>
       (await makeChange(() => change(argument))).refreshed,
     onError: (error, argument) => {
@@ -53,7 +57,11 @@ export function useWrite<A = void>(
     },
   });
   return {
-    run: mutation.mutate,
+    run: (argument) => {
+      if (inFlight.current.has(argument)) return;
+      inFlight.current.add(argument);
+      mutation.mutate(argument);
+    },
     pending: mutation.isPending,
     pendingWith: mutation.isPending ? mutation.variables : undefined,
   };

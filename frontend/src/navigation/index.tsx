@@ -7,6 +7,7 @@ import {
   type StaticParamList,
 } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { Platform } from "react-native";
 import { enableScreens } from "react-native-screens";
 import { useAccount } from "../context/account";
 import { useAppMode } from "../hooks/useAppMode";
@@ -41,7 +42,7 @@ import { Shell } from "./shell/Shell";
 import { TabBar } from "./TabBar";
 
 // Off by default in a browser, where a hidden tab would then stay within reach of the keyboard.
-enableScreens();
+if (Platform.OS === "web") enableScreens();
 
 const TABS = {
   screenOptions: { headerShown: false },
@@ -87,9 +88,7 @@ const OWN_ACCOUNT = linked({
 
 // One group exists at a time, and opens on its first screen.
 const RootStack = createNativeStackNavigator({
-  layout: ({ children, state }) => (
-    <Shell atRest={state.index === 0}>{children}</Shell>
-  ),
+  layout: ({ children, state }) => <Shell state={state}>{children}</Shell>,
   screenOptions: { headerShown: false },
   groups: {
     SignedOut: {

@@ -16,8 +16,9 @@ export const PLAN_OPTIONS = PLAN_MONTHS.map(
   (months) => [months, `${months} months`] as const,
 );
 
+/** Passes over a title or an initial, and the "Lee," of "Lee, Sam". */
 export function firstName(fullName: string): string {
-  return fullName.split(" ")[0] ?? fullName;
+  return fullName.split(" ").find((word) => !/[.,]$/.test(word)) ?? fullName;
 }
 
 export function joined(

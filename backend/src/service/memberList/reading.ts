@@ -20,6 +20,9 @@ const MAX_LINE_LENGTH = 10_000;
 const MAX_CELL_LENGTH = 300;
 const PROBLEMS_LISTED = 20;
 const BLANK = /^(|[-–—]+|n\/?a|#n\/a|none|null)$/i;
+// Three digits after a point or comma could be thousands or decimals, so they are refused.
+const SESSION_COUNT =
+  /^\+?(\d+([.,]\d{1,2})?|\d(\.\d+)?e\+\d+) ?(sessions?|credits?|class(es)?|visits?)?$/i;
 const FOOTER =
   /^\W*((grand |sub)?totals?|sum|count|average|generated|exported|printed|created|source|notes?|page \d|end of|\d+ (rows?|records?|members?|clients?))\b|^#/i;
 
@@ -128,11 +131,12 @@ function readPerson(
 
   const counted = !BLANK.test(entry.sessionsLeft);
   const count = Number(
-    /^\+?(\d+)([.,]0{1,2})? ?(sessions?|credits?|class(es)?|visits?)?$/i.exec(
-      entry.sessionsLeft,
-    )?.[1],
+    SESSION_COUNT.exec(entry.sessionsLeft.normalize("NFKC"))?.[1]?.replace(
+      ",",
+      ".",
+    ),
   );
-  if (counted && !(count <= MAX_SESSIONS))
+  if (counted && !(Number.isInteger(count) && count <= MAX_SESSIONS))
     complain(`"${entry.sessionsLeft}" is not a whole number of sessions`);
 
   return {

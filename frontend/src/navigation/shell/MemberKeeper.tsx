@@ -2,7 +2,7 @@ import { api, MINUTE_MS, mondayOf, type PushedNotice } from "@gym/contract";
 import { useQueries } from "@tanstack/react-query";
 import { useContext, useEffect, useEffectEvent } from "react";
 import { registerForPush } from "../../api/alerts";
-import { refreshScreens, routeQuery } from "../../api/caches";
+import { personalCache, routeQuery } from "../../api/caches";
 import { bookedClasses, syncDevice, UPCOMING } from "../../context/deviceSync";
 import { GatewayContext } from "../../context/gateway";
 import { setBackgroundCheck } from "../../device/backgroundTask";
@@ -56,7 +56,10 @@ function useAlerts(): void {
       gateway.onReceive((notice) => {
         if (together++ === 0) {
           setTimeout(() => (together = 0));
-          void refreshScreens();
+          // The live stream has usually begun this already.
+          void personalCache.invalidateQueries(undefined, {
+            cancelRefetch: false,
+          });
         }
         const shown =
           together > 1

@@ -1,3 +1,4 @@
+import type { NavigationState } from "@react-navigation/native";
 import { useEffect, type ReactElement, type ReactNode } from "react";
 import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -6,7 +7,7 @@ import { Strip } from "../../components/Strip";
 import { ToastHost } from "../../components/ToastHost";
 import { COLUMN_WIDTH } from "../../constants/layout";
 import { useAccount } from "../../context/account";
-import { closeAllSheets } from "../../context/sheets";
+import { closeAllSheets, closeUnguardedSheets } from "../../context/sheets";
 import { hideToast } from "../../hooks/toasts";
 import { useAppMode } from "../../hooks/useAppMode";
 import { useOnline } from "../../hooks/useServer";
@@ -17,29 +18,35 @@ import { StaffKeeper } from "./StaffKeeper";
 import { VersionWatch } from "./VersionWatch";
 
 type Props = {
-  /** No screen is pushed, so nobody is in the middle of a task. */
-  atRest: boolean;
+  state: NavigationState;
   children: ReactNode;
 };
 
 /** What surrounds every screen. The banners sit above the navigator, so no screen can miss them and they cover nothing. */
-export function Shell({ atRest, children }: Props): ReactElement {
-  const { top, left, right } = useSafeAreaInsets();
+export function Shell({ state, children }: Props): ReactElement {
+  const insets = useSafeAreaInsets();
   const member = useAccount((account) => account.member);
   const mode = useAppMode();
   const online = useOnline();
   useEffect(() => closeAllSheets, [mode, member?.id]);
+  // A browser's Back button changes the screen under a sheet.
+  const top = state.routes[state.index];
+  useEffect(() => closeUnguardedSheets, [top?.key, top?.state?.index]);
   useEffect(() => (member?.id ? hideToast : undefined), [member?.id]);
   return (
     <KeyboardAvoidingView
       behavior="padding"
       style={[
         styles.fill,
-        { paddingTop: top, paddingLeft: left, paddingRight: right },
+        {
+          paddingTop: insets.top,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+        },
       ]}
     >
       <View style={styles.banners}>
-        <VersionWatch atRest={atRest && !!member} />
+        <VersionWatch atRest={state.index === 0 && !!member} />
         {!online && (
           <Strip
             testID="offline"

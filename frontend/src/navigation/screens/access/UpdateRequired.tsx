@@ -31,11 +31,6 @@ export function UpdateRequired(): ReactElement {
       title="Update to continue"
       subtitle={`Version ${installedApp.version} can no longer book classes. Your bookings and sessions are safe.`}
     >
-      {!!release?.notes.length && (
-        <Card>
-          <NewThings notes={release.notes} />
-        </Card>
-      )}
       <Button look="news" label="Update" onPress={() => startUpdate(release)} />
       <Button
         look="outline"
@@ -68,6 +63,11 @@ export function UpdateRequired(): ReactElement {
           />
         )}
       </Across>
+      {!!release?.notes.length && (
+        <Card>
+          <NewThings notes={release.notes} />
+        </Card>
+      )}
     </Splash>
   );
 }

@@ -15,7 +15,6 @@ import { useState, type ReactElement, type ReactNode } from "react";
 import { call } from "../../../api/call";
 import { Button } from "../../../components/Button";
 import { Card } from "../../../components/Card";
-import { FormSheet } from "../../../components/FormSheet";
 import { Across, Down } from "../../../components/Layout";
 import { Page } from "../../../components/Page";
 import { chooseRange } from "../../../components/RangeField";
@@ -23,8 +22,7 @@ import { Quoted, RequestCard } from "../../../components/RequestCard";
 import { RoundButton } from "../../../components/RoundButton";
 import { Loaded } from "../../../components/States";
 import { Words } from "../../../components/Words";
-import { openSheet, useCloseSheet } from "../../../context/sheets";
-import { useForm } from "../../../hooks/useForm";
+import { openSheet } from "../../../context/sheets";
 import { useGymClock } from "../../../hooks/useGymClock";
 import { useServer } from "../../../hooks/useServer";
 import { useWrite } from "../../../hooks/useWrite";
@@ -33,6 +31,7 @@ import { restOfRange } from "../../../utils/recoveryRanges";
 import { requestTitle } from "../../../utils/requestStory";
 import { RenewalResult } from "./parts/MembershipSheets";
 import { ReasonField } from "./parts/ReasonField";
+import { RejectSheet, RevokeSheet } from "./parts/RefusalSheets";
 import { useGrant } from "./parts/useGrant";
 import { useLeaveGuard } from "./parts/useLeaveGuard";
 
@@ -86,26 +85,41 @@ function Pending({
 }: PendingProps): ReactElement {
   const [reason, setReason] = useState("");
   const leave = useLeaveGuard(reason !== "");
-  const decide = useWrite(async (decision: Verdict["decision"]) => {
-    await call(api.decide, {
-      params: { id: request.id },
-      body: { decision, reason, ...(decision === "approve" && terms) },
-    });
+  const send = async (body: Verdict): Promise<string> => {
+    await call(api.decide, { params: { id: request.id }, body });
     leave();
-    return `${decision === "approve" ? "Approved" : "Rejected"}. ${firstName(request.memberName)} has been told`;
-  });
-  const button = (decision: Verdict["decision"]) => ({
-    grow: true,
-    needsServer: true,
-    pending: decide.pendingWith === decision,
-    onPress: () => decide.pending || decide.run(decision),
-  });
+    return `${body.decision === "approve" ? "Approved" : "Rejected"}. ${firstName(request.memberName)} has been told`;
+  };
+  const approve = useWrite(() =>
+    send({ ...terms, decision: "approve", reason }),
+  );
+  const reject = (): void =>
+    openSheet(
+      <RejectSheet
+        reason={reason}
+        send={(why) => send({ decision: "reject", reason: why })}
+      />,
+    );
   const footer = (
     <>
       {summary}
       <Across>
-        <Button look="outline" label="Reject" {...button("reject")} />
-        <Button label="Approve" disabled={!possible} {...button("approve")} />
+        <Button
+          grow
+          needsServer
+          look="outline"
+          label="Reject"
+          disabled={approve.pending}
+          onPress={reject}
+        />
+        <Button
+          grow
+          needsServer
+          label="Approve"
+          disabled={!possible}
+          pending={approve.pending}
+          onPress={() => approve.run()}
+        />
       </Across>
     </>
   );
@@ -186,30 +200,6 @@ function PendingRenewal({
         )}
       </Loaded>
     </Pending>
-  );
-}
-
-function RevokeSheet({ id }: { id: string }): ReactElement {
-  const close = useCloseSheet();
-  const form = useForm({
-    initial: { reason: "" },
-    schema: api.revoke.body,
-    submit: (body) =>
-      call(api.revoke, { params: { id }, body })
-        .then(close)
-        .then(() => "Approval revoked"),
-  });
-  return (
-    <FormSheet
-      form={form}
-      title="Revoke this approval?"
-      intro="The member loses the extra session, and is told."
-      action="Revoke"
-      look="danger"
-      cancel="Keep it"
-    >
-      <ReasonField required {...form.field("reason")} />
-    </FormSheet>
   );
 }
 

@@ -1,8 +1,10 @@
-import { api, type AccessState } from "@gym/contract";
+import { api, sayCount, type AccessState } from "@gym/contract";
 import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactElement } from "react";
 import { FlatList, StyleSheet } from "react-native";
+import { Button } from "../../../components/Button";
 import { ItemCard } from "../../../components/ItemCard";
+import { Across, Down } from "../../../components/Layout";
 import { columnStyle, Page } from "../../../components/Page";
 import { Pills } from "../../../components/Pills";
 import { RoundButton } from "../../../components/RoundButton";
@@ -36,18 +38,12 @@ export function Members(): ReactElement {
     <Page
       tab
       still
-      label={members.data ? `${members.data.activeCount} active` : "Everyone"}
+      label={
+        members.data ? sayCount(members.data.activeCount, "member") : "Everyone"
+      }
       title="Members"
       actions={
         <>
-          <RoundButton
-            glyph="add"
-            label="New member"
-            onPress={
-              settings &&
-              (() => openSheet(<NewMemberSheet settings={settings} />))
-            }
-          />
           <RoundButton
             glyph="document-text-outline"
             label="Import or export"
@@ -58,7 +54,18 @@ export function Members(): ReactElement {
       }
       pinned={
         <>
-          {box}
+          <Across>
+            <Down grow>{box}</Down>
+            <Button
+              compact
+              label="New"
+              spoken="New member"
+              disabled={!settings}
+              onPress={() =>
+                settings && openSheet(<NewMemberSheet settings={settings} />)
+              }
+            />
+          </Across>
           <Pills
             filter
             label="Show"
@@ -79,7 +86,20 @@ export function Members(): ReactElement {
             {() => <EmptyBox text="Nobody matches" />}
           </Loaded>
         }
-        ListFooterComponent={<ShowMore pages={members} />}
+        ListFooterComponent={
+          members.data?.activeCount === 0 ? (
+            <EmptyBox text="Add members one at a time with New, or all at once from a spreadsheet">
+              <Button
+                compact
+                look="outline"
+                label="Import a list"
+                onPress={() => navigation.navigate("ImportMembers")}
+              />
+            </EmptyBox>
+          ) : (
+            <ShowMore pages={members} />
+          )
+        }
         renderItem={({ item }) => (
           <ItemCard
             title={item.fullName}

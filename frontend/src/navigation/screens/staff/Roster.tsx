@@ -1,12 +1,5 @@
-import {
-  api,
-  mondayOf,
-  sayWhen,
-  type Member,
-  type ReplyOf,
-} from "@gym/contract";
+import { api, mondayOf, sayWhen, type ReplyOf } from "@gym/contract";
 import type { StaticScreenProps } from "@react-navigation/native";
-import { useMutation } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { call } from "../../../api/call";
 import { Button } from "../../../components/Button";
@@ -16,16 +9,14 @@ import { Figures } from "../../../components/Figures";
 import { Page } from "../../../components/Page";
 import { Row, RowGroup } from "../../../components/Rows";
 import { Section } from "../../../components/Section";
-import { Sheet } from "../../../components/Sheet";
 import { EmptyBox, Loaded } from "../../../components/States";
-import { openSheet, useCloseSheet } from "../../../context/sheets";
+import { openSheet } from "../../../context/sheets";
 import { useGoBack } from "../../../hooks/useGoBack";
 import { useGymClock } from "../../../hooks/useGymClock";
 import { useServer } from "../../../hooks/useServer";
-import { makeChange } from "../../../hooks/useWrite";
-import { joined, sayMemberLine } from "../../../utils/phrases";
+import { joined } from "../../../utils/phrases";
+import { BookSomeoneSheet } from "./parts/BookSomeoneSheet";
 import { CancelClassSheet, ClassSheet } from "./parts/ClassSheet";
-import { useMemberSearch } from "./parts/useMemberSearch";
 
 type RosterData = ReplyOf<typeof api.roster>;
 
@@ -41,53 +32,6 @@ const SOURCE_WORDS = {
   fixed: "Fixed slot",
   waitlist: "From the waitlist",
 };
-
-function BookSomeoneSheet({ id }: { id: string }): ReactElement {
-  const close = useCloseSheet();
-  const { box, members } = useMemberSearch({ role: "member", limit: 6 });
-  const book = useMutation({
-    mutationFn: (member: Member) =>
-      makeChange(() =>
-        call(api.bookFor, {
-          params: { id },
-          body: { memberId: member.id },
-        }).then(() => `${member.fullName} is booked`),
-      ),
-    onSuccess: close,
-  });
-  return (
-    <Sheet
-      title="Book someone"
-      intro="It spends one of their sessions, and they are told."
-      footer={<Button look="quiet" label="Cancel" onPress={close} />}
-    >
-      {box}
-      <Callout text={book.error?.message} />
-      <Loaded query={members}>
-        {({ items }) =>
-          items.length === 0 ? (
-            <EmptyBox text="No member matches" />
-          ) : (
-            <RowGroup>
-              {items.map((member) => (
-                <Row
-                  key={member.id}
-                  label={member.fullName}
-                  detail={
-                    book.isPending && book.variables.id === member.id
-                      ? "Booking…"
-                      : sayMemberLine(member)
-                  }
-                  onPress={() => book.isPending || book.mutate(member)}
-                />
-              ))}
-            </RowGroup>
-          )
-        }
-      </Loaded>
-    </Sheet>
-  );
-}
 
 function offerForBooking(
   { id, fullName, status, paidWith }: RosterData["bookings"][number],

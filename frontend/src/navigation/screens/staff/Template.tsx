@@ -1,7 +1,7 @@
 import {
   api,
   groupedBy,
-  templateInput,
+  templateClassFields,
   WEEKDAY_NAMES,
   type TemplateClass,
 } from "@gym/contract";
@@ -45,7 +45,7 @@ function TemplateClassSheet({
       time: like?.time ?? "18:00",
       ...detailsOf(like),
     },
-    schema: templateInput,
+    schema: templateClassFields,
     toInput: (values) => ({
       ...values,
       capacity: typedNumber(values.capacity),

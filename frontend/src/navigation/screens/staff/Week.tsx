@@ -85,19 +85,36 @@ function classTag({ status, waiting }: GymClass): ReactElement | false {
   return waiting > 0 && <Tag label={`${waiting} waiting`} />;
 }
 
-function Planned({ week }: { week: GymWeek }): ReactElement {
+function Planned({
+  week,
+  today,
+}: {
+  week: GymWeek;
+  today: string;
+}): ReactElement {
   const navigation = useNavigation();
+  const [showsEarlier, setShowsEarlier] = useState(false);
   const params = { id: week.id };
+  const classes = useServer(
+    api.weekClasses,
+    { params },
+    { refetchInterval: MINUTE_MS },
+  );
   const draft = week.status === "draft";
-  const discard = (): void => {
-    const run = () =>
-      call(api.dropWeek, { params }).then(() => "Draft discarded");
+  const all = classes.data?.items ?? [];
+  const shown =
+    showsEarlier || mondayOf(today) !== week.startDate
+      ? all
+      : all.filter(({ localDate }) => localDate >= today);
+
+  const drop = () =>
+    call(api.dropWeek, { params }).then(() => "Draft discarded");
+  const discard = (): void =>
     confirm({
       title: "Discard this draft?",
       intro: "Its classes are deleted. The template stays.",
-      choices: [{ label: "Discard draft", look: "danger", run }],
+      choices: [{ label: "Discard draft", look: "danger", run: drop }],
     });
-  };
   return (
     <>
       <Across>
@@ -123,22 +140,30 @@ function Planned({ week }: { week: GymWeek }): ReactElement {
             compact
             needsServer
             label="Publish"
+            disabled={all.length === 0}
             onPress={() => navigation.navigate("Publish", params)}
           />
         )}
       </Across>
-      <Loaded
-        query={useServer(
-          api.weekClasses,
-          { params },
-          { refetchInterval: MINUTE_MS },
-        )}
-      >
-        {({ items }) =>
-          items.length === 0 ? (
-            <EmptyBox text="No classes in this week yet" />
+      {shown.length < all.length && (
+        <Button
+          look="quiet"
+          label="Show earlier days"
+          onPress={() => setShowsEarlier(true)}
+        />
+      )}
+      <Loaded query={classes}>
+        {() =>
+          all.length === 0 ? (
+            <EmptyBox
+              text={
+                draft
+                  ? "No classes yet. Add some, or discard this draft and build it from the template."
+                  : "No classes in this week"
+              }
+            />
           ) : (
-            <ClassesByDay classes={items}>
+            <ClassesByDay classes={shown}>
               {(gymClass) => (
                 <ClassCard
                   gymClass={gymClass}
@@ -209,7 +234,9 @@ export function Week(): ReactElement {
       <Loaded query={weeks}>
         {() =>
           week ? (
-            <Planned week={week} />
+            <Planned week={week} today={today} />
+          ) : shift < 0 ? (
+            <EmptyBox text="Nothing was planned for this week" />
           ) : (
             <Unplanned monday={monday} onLeftOut={setLeftOut} />
           )

@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
-import { useRef } from "react";
+import { useEffect, useRef } from "react";
 import { confirmDiscard } from "../../../../components/Confirmation";
+import { appEvents } from "../../../../device/appEvents";
 import { useGoBack } from "../../../../hooks/useGoBack";
 
 /** While `active`, asks before the screen is left. Returns a way to leave without the question. */
@@ -11,6 +12,10 @@ export function useLeaveGuard(
   const navigation = useNavigation();
   const goBack = useGoBack();
   const finished = useRef(false);
+  useEffect(
+    () => (active ? appEvents.askBeforeUnload?.() : undefined),
+    [active],
+  );
   usePreventRemove(active, ({ data }) => {
     const leave = (): void => navigation.dispatch(data.action);
     if (finished.current) leave();
