@@ -1,0 +1,165 @@
+// The phone's own services, faked after the installed libraries' types and source. `phone` is their state.
+import { Platform } from "react-native";
+
+const fresh = () => ({
+  keychain: new Map(),
+  opened: [],
+  storeOpens: true,
+  intents: [],
+  haptics: [],
+  tasks: new Set(),
+  pushToken: "device-token",
+  notifications: {
+    answer: "granted",
+    status: "undetermined",
+    prompts: 0,
+    channels: [],
+    scheduled: new Map(),
+    shown: [],
+    tapped: null,
+    registered: false,
+  },
+  calendar: {
+    answer: "granted",
+    status: "undetermined",
+    prompts: 0,
+    iCloud: false,
+    calendars: new Map(),
+    events: new Map(),
+    lastId: 0,
+  },
+});
+
+export const phone = {
+  ...fresh(),
+  definedTasks: new Map(),
+  onTap: new Set(),
+  reset: () => Object.assign(phone, fresh()),
+};
+
+const permission = ({ status }) => ({
+  status,
+  granted: status === "granted",
+  canAskAgain: status !== "denied",
+  expires: "never",
+});
+
+function prompt(service) {
+  if (service.status === "undetermined")
+    Object.assign(service, {
+      status: service.answer,
+      prompts: service.prompts + 1,
+    });
+  return permission(service);
+}
+
+export const notificationsModule = {
+  AndroidImportance: { HIGH: 6 },
+  SchedulableTriggerInputTypes: { DATE: "date" },
+  setNotificationHandler: () => {},
+  setNotificationChannelAsync: async (id) =>
+    phone.notifications.channels.push(id),
+  getPermissionsAsync: async () => permission(phone.notifications),
+  // Android 13 shows no prompt until a channel exists.
+  requestPermissionsAsync: async () =>
+    (Platform.OS === "android" && phone.notifications.channels.length === 0
+      ? permission
+      : prompt)(phone.notifications),
+  getDevicePushTokenAsync: async () => {
+    if (!phone.pushToken) throw new Error("This build has no push set-up");
+    phone.notifications.registered = true;
+    return { type: Platform.OS, data: phone.pushToken };
+  },
+  unregisterForNotificationsAsync: async () =>
+    (phone.notifications.registered = false),
+  scheduleNotificationAsync: async (request) => {
+    if (request.trigger?.type === "date")
+      phone.notifications.scheduled.set(request.identifier, request);
+    else phone.notifications.shown.push(request);
+    return request.identifier;
+  },
+  getAllScheduledNotificationsAsync: async () => [
+    ...phone.notifications.scheduled.values(),
+  ],
+  cancelScheduledNotificationAsync: async (id) =>
+    void phone.notifications.scheduled.delete(id),
+  cancelAllScheduledNotificationsAsync: async () =>
+    phone.notifications.scheduled.clear(),
+  dismissAllNotificationsAsync: async () => (phone.notifications.shown = []),
+  getLastNotificationResponse: () =>
+    phone.notifications.tapped && {
+      notification: { request: phone.notifications.tapped },
+    },
+  clearLastNotificationResponse: () => (phone.notifications.tapped = null),
+  addNotificationReceivedListener: () => ({ remove: () => {} }),
+  addNotificationResponseReceivedListener: (listener) => {
+    phone.onTap.add(listener);
+    return { remove: () => phone.onTap.delete(listener) };
+  },
+};
+
+const LOCAL = { id: "local", type: "local", name: "On My iPhone" };
+const ICLOUD = { id: "icloud", type: "caldav", name: "iCloud" };
+
+function calendarState() {
+  if (phone.calendar.status !== "granted")
+    throw new Error("Missing calendar permission");
+  return phone.calendar;
+}
+
+function stored(collection, fields) {
+  const id = String(++calendarState().lastId);
+  const item = {
+    ...fields,
+    id,
+    update: async (changes) => void Object.assign(item, changes),
+    delete: async () => void collection.delete(id),
+  };
+  collection.set(id, item);
+  return item;
+}
+
+function addCalendar(fields) {
+  const createEvent = async (details) =>
+    stored(calendarState().events, { ...details, source: fields.source });
+  return stored(calendarState().calendars, {
+    ...fields,
+    allowsModifications: true,
+    createEvent,
+  });
+}
+
+export const calendarModule = {
+  EntityTypes: { EVENT: "event" },
+  SourceType: { LOCAL: "local" },
+  CalendarAccessLevel: { OWNER: "owner" },
+  getCalendarPermissions: async () => permission(phone.calendar),
+  requestCalendarPermissions: async () => prompt(phone.calendar),
+  getSourcesSync: () => {
+    if (Platform.OS !== "ios") throw new Error("Not available on Android");
+    return [ICLOUD, LOCAL];
+  },
+  // iOS falls back to iCloud without a source, and hides local calendars while iCloud is on.
+  createCalendar: async ({ sourceId, source, ...fields }) =>
+    addCalendar({
+      ...fields,
+      source: source ?? (sourceId === LOCAL.id ? LOCAL : ICLOUD),
+    }),
+  getCalendars: async (entityType) => {
+    if (entityType !== "event") throw new Error("Missing reminders permission");
+    const { iCloud, calendars } = calendarState();
+    if (
+      iCloud &&
+      ![...calendars.values()].some(({ title }) => title === "Home")
+    )
+      addCalendar({ title: "Home", source: ICLOUD });
+    return [...calendars.values()].filter(
+      ({ source }) => !iCloud || source !== LOCAL,
+    );
+  },
+  ExpoCalendarEvent: {
+    get: async (id) =>
+      calendarState().events.get(id) ??
+      Promise.reject(new Error("Event not found")),
+  },
+};
