@@ -94,6 +94,7 @@ export default defineConfig(
   {
     // Jest's mocks are loaded with require, and Playwright finds a fixture's needs in its {} pattern.
     files: [...TESTS, "**/*.js"],
+    languageOptions: { globals: { __dirname: "readonly" } },
     rules: {
       "@typescript-eslint/no-require-imports": "off",
       "no-empty-pattern": "off",

@@ -117,6 +117,7 @@ await whenChanged(
     "frontend/public",
     "frontend/index.tsx",
     "frontend/app.config.ts",
+    "frontend/metro.config.js",
   ],
   buildWeb,
 );

@@ -125,6 +125,11 @@ describe("on SQLite, the server", () => {
   it("keeps a week of daily backups", async () => {
     const place = sqlitePlace();
     const { engine } = await storeAt(place);
+    await keepDailyBackups(engine, place.DATA_DIR, "2027-03-09");
+    writeFileSync(
+      join(place.DATA_DIR, "backups", "daily-2027-03-18.db.1.partial"),
+      "",
+    );
     for (let day = 10; day < 20; day++)
       await keepDailyBackups(engine, place.DATA_DIR, `2027-03-${day}`);
     expect(readdirSync(join(place.DATA_DIR, "backups"))).toEqual(

@@ -35,9 +35,15 @@ export async function keepDailyBackups(
   today: string,
 ): Promise<void> {
   await keepBackup(engine, dataDir, `daily-${today}`);
-  const dailies = (await readdir(backupFolder(dataDir)))
-    .filter((name) => /^daily-[\d-]+\.db$/.test(name))
+  const names = (await readdir(backupFolder(dataDir)))
+    .filter((name) => name.startsWith("daily-"))
     .sort();
-  for (const name of dailies.slice(0, -DAILY_BACKUPS_KEPT))
-    await rm(join(backupFolder(dataDir), name));
+  const kept = names
+    .filter((name) => name.endsWith(".db"))
+    .slice(-DAILY_BACKUPS_KEPT);
+  // This also clears what a server that was killed left half written on an earlier day.
+  for (const name of names) {
+    if (!kept.includes(name) && !name.includes(today))
+      await rm(join(backupFolder(dataDir), name), { force: true });
+  }
 }

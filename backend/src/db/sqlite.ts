@@ -5,6 +5,23 @@ import type { Engine } from "./engine";
 
 export const IN_MEMORY = ":memory:";
 
+const PAGES_A_STEP = 100;
+
+/** A write by another process sends SQLite's copy back to its start. Then it takes the rest in one step, or it might never end. */
+function copyInSteps(
+  connection: Database.Database,
+  target: string,
+): Promise<unknown> {
+  let pagesLeft = Infinity;
+  return connection.backup(target, {
+    progress: ({ totalPages, remainingPages }) => {
+      const restarted = remainingPages >= pagesLeft;
+      pagesLeft = remainingPages;
+      return restarted ? 2 * totalPages : PAGES_A_STEP;
+    },
+  });
+}
+
 export function openSqlite(file: string): Engine {
   const connection = new Database(file);
   connection.pragma("journal_mode = WAL");
@@ -35,6 +52,6 @@ export function openSqlite(file: string): Engine {
     begin: "begin immediate",
     commit: "commit",
     beginSnapshot: "begin",
-    copyInto: (target) => connection.backup(target),
+    copyInto: (target) => copyInSteps(connection, target),
   };
 }

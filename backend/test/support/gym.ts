@@ -21,7 +21,7 @@ export {
 } from "@gym/contract";
 
 /** Every test starts on Monday 1 March 2027, at 09:00 UTC. */
-export const START = "2027-03-01T09:00:00.000Z";
+const START = "2027-03-01T09:00:00.000Z";
 
 /** The real server and a real database, on a clock that only the test moves. The timed job runs only when asked. */
 export async function openGym(settings = {}) {

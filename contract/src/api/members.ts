@@ -12,7 +12,7 @@ import {
 } from "../fields";
 import { defineRoutes } from "../route";
 
-export const roleSchema = z.enum(["member", "staff"]);
+const roleSchema = z.enum(["member", "staff"]);
 export type Role = z.infer<typeof roleSchema>;
 
 export const membershipSchema = z.object({
@@ -26,7 +26,7 @@ export const membershipSchema = z.object({
 });
 export type Membership = z.infer<typeof membershipSchema>;
 
-export const accessStateSchema = z.enum([
+const accessStateSchema = z.enum([
   "never_signed_in",
   "temporary",
   "active",

@@ -5,7 +5,7 @@ export const MIN_PASSWORD_LENGTH: Record<Role, number> = {
   member: 10,
   staff: 15,
 };
-export const MAX_PASSWORD_LENGTH = 256;
+const MAX_PASSWORD_LENGTH = 256;
 export const TEMPORARY_PASSWORD_DAYS = 14;
 
 export function passwordLengthProblem(

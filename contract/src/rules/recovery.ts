@@ -5,7 +5,7 @@ import { daysApart, rangesOverlap, type DayRange } from "./days";
 import { coverObjection } from "./paying";
 
 export const MAX_RECOVERY_DAYS = 31;
-export const MAX_PENDING_RECOVERIES = 3;
+const MAX_PENDING_RECOVERIES = 3;
 export const MAX_NOTE_LENGTH = 500;
 
 /** The only changes of state that a request can make. */

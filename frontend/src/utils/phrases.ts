@@ -34,7 +34,7 @@ export function sayPlaces({ freePlaces, capacity }: GymClass): string {
 }
 
 /** The year is left out only where it is this year. */
-export function sayDate(day: string, today: string): string {
+function sayDate(day: string, today: string): string {
   return sayDay(
     day,
     day.slice(0, 4) === today.slice(0, 4) ? "dayMonth" : "full",

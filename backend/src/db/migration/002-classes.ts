@@ -100,7 +100,8 @@ create index credit_by_status on "makeupCredit" (status, "expiresOn");
 create table booking (
   id text primary key,
   "memberId" text not null references member (id),
-  "sessionId" text not null references "classSession" (id),
+  -- No foreign key: with only a partial index here, dropping a draft's class would scan every booking.
+  "sessionId" text not null,
   status text not null,
   source text not null,
   "creditId" text references "makeupCredit" (id),

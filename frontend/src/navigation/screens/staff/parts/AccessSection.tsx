@@ -6,7 +6,7 @@ import {
   Confirmation,
   type Choice,
 } from "../../../../components/Confirmation";
-import { Field, VERBATIM } from "../../../../components/Field";
+import { Field } from "../../../../components/Field";
 import { FormSheet } from "../../../../components/FormSheet";
 import { Row, RowGroup } from "../../../../components/Rows";
 import { Section } from "../../../../components/Section";
@@ -17,6 +17,7 @@ import { useMe } from "../../../../hooks/useMe";
 import { useServer } from "../../../../hooks/useServer";
 import { firstName, sayAccess } from "../../../../utils/phrases";
 import { HandoverSheet } from "./HandoverSheet";
+import { EMAIL_FIELD, NAME_FIELD } from "./personFields";
 
 type Props = { member: Member };
 
@@ -34,17 +35,9 @@ function DetailsSheet({
   });
   return (
     <FormSheet form={form} title="Name and e-mail" action="Save">
+      <Field {...NAME_FIELD} {...form.field("fullName")} />
       <Field
-        label="Full name"
-        autoCapitalize="words"
-        autoComplete="off"
-        {...form.field("fullName")}
-      />
-      <Field
-        label="E-mail"
-        {...VERBATIM}
-        inputMode="email"
-        autoComplete="off"
+        {...EMAIL_FIELD}
         hint="They sign in with this."
         {...form.field("email")}
       />

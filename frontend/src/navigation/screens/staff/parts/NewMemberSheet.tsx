@@ -19,6 +19,7 @@ import { typedNumber, useForm } from "../../../../hooks/useForm";
 import { useGymClock } from "../../../../hooks/useGymClock";
 import { PLAN_OPTIONS } from "../../../../utils/phrases";
 import { HandoverSheet } from "./HandoverSheet";
+import { EMAIL_FIELD, NAME_FIELD } from "./personFields";
 
 const ROLES = [
   ["member", "Member"],
@@ -75,18 +76,9 @@ export function NewMemberSheet({
       title={role === "staff" ? "New staff account" : "New member"}
       action="Create and show password"
     >
+      <Field {...NAME_FIELD} autoFocus {...form.field("fullName")} />
       <Field
-        label="Full name"
-        autoFocus
-        autoCapitalize="words"
-        autoComplete="off"
-        {...form.field("fullName")}
-      />
-      <Field
-        label="E-mail"
-        {...VERBATIM}
-        inputMode="email"
-        autoComplete="off"
+        {...EMAIL_FIELD}
         onSubmitEditing={form.submit}
         {...form.field("email")}
       />
