@@ -46,7 +46,7 @@ export function ClassCard({
       detail={cancelled ? (changeNote ?? instructor) : (detail ?? usual)}
       leading={
         <Down
-          gap={1}
+          gap={cramped ? 6 : 1}
           style={cramped ? styles.line : dated ? styles.dated : styles.time}
         >
           <Words kind="time">{localTime}</Words>
@@ -67,6 +67,5 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "baseline",
-    columnGap: 8,
   },
 });

@@ -44,8 +44,8 @@ function Facts({
       <Figures
         figures={{
           Remaining: sessionsLeft(member.membership),
-          "Missed, 30 d": lateCancels + noShows,
-          "Granted, 90 d": recoveriesGranted,
+          "Missed, 30\u00a0d": lateCancels + noShows,
+          "Granted, 90\u00a0d": recoveriesGranted,
         }}
       />
       <RowGroup>
