@@ -39,6 +39,8 @@ function leaveScreens(farewell: string | null): void {
 }
 
 async function wipe(): Promise<void> {
+  // First, so that if the app is killed from here on, its next launch finishes the job.
+  await storedMember.remove();
   // Waits for a refresh that is under way, which would otherwise write its tokens back.
   const tokens = await tokenVault.exclusively(async () => {
     const held = await tokenVault.read();

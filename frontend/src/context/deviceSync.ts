@@ -2,6 +2,7 @@
 import type { api, GymClass, Member, ReplyOf } from "@gym/contract";
 import { setBackgroundCheck } from "../device/backgroundTask";
 import { classCalendar } from "../device/classCalendar";
+import { files } from "../device/files";
 import { notifier } from "../device/notifier";
 import { reconcileReminders } from "../device/reminders";
 import { tokenVault } from "../device/tokenVault";
@@ -42,6 +43,7 @@ export function clearDevice(): Promise<unknown> {
       notifier.clear(),
       calendar?.disconnect(),
       setBackgroundCheck(false),
+      files.forgetSaved?.(),
     ]),
   );
 }

@@ -1,4 +1,4 @@
-import { File, Paths } from "expo-file-system";
+import { Directory, File, Paths } from "expo-file-system";
 import { printAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
 import { Share } from "react-native";
@@ -11,10 +11,14 @@ export interface PickedFile {
 export interface Files {
   pick: () => Promise<PickedFile | null>;
   save: (name: string, mimeType: string, text: string) => Promise<void>;
+  /** Where saving leaves a copy behind, such as of slips with passwords. */
+  forgetSaved?: () => Promise<void>;
   print: (html: string) => Promise<void>;
   /** Missing where the system has no share sheet. */
   shareText?: (text: string) => Promise<unknown>;
 }
+
+const sharedFolder = (): Directory => new Directory(Paths.cache, "shared");
 
 export const files: Files = {
   // Any type, because mail and cloud apps label CSV files in many ways.
@@ -23,9 +27,13 @@ export const files: Files = {
     return result && { name: result.name, bytes: await result.bytes() };
   },
   save: async (name, mimeType, text) => {
-    const file = new File(Paths.cache, name);
-    await file.write(text);
+    sharedFolder().create({ idempotent: true });
+    const file = new File(sharedFolder(), name);
+    file.write(text);
     await shareAsync(file.uri, { mimeType });
+  },
+  forgetSaved: async () => {
+    if (sharedFolder().exists) sharedFolder().delete();
   },
   print: (html) => printAsync({ html }),
   shareText: (message) => Share.share({ message }),
