@@ -14,6 +14,8 @@ export interface RouteSpec {
   /** The media type of a body or reply that is not JSON. */
   consumes?: "text/csv";
   produces?: "text/csv" | "text/event-stream";
+  /** May answer 202, and go on working. */
+  startsJob?: true;
   /** A write that an app below the minimum version may still make. */
   whenOutdated?: true;
   /** Open to a device whose temporary password has run out. */

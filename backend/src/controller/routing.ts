@@ -136,7 +136,11 @@ function schemaOf(spec: RouteSpec): FastifySchema {
     ...(spec.query && { querystring: spec.query }),
     ...(spec.body && { body: spec.body }),
     ...(spec.consumes && { consumes: [spec.consumes] }),
-    response: { "2xx": reply, default: refusalSchema },
+    response: {
+      200: reply,
+      ...(spec.startsJob && { 202: reply }),
+      default: refusalSchema,
+    },
   };
 }
 

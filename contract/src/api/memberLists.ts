@@ -49,6 +49,7 @@ export const memberListRoutes = defineRoutes({
       ),
     }),
     consumes: "text/csv",
+    startsJob: true,
     body: z.custom<Uint8Array>(
       (body) => body instanceof Uint8Array,
       "Send the file's bytes as text/csv",
