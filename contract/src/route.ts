@@ -1,4 +1,5 @@
 import type { z } from "zod";
+import { byId } from "./fields";
 
 /** One HTTP route. The server, its OpenAPI document and the app all read this. */
 export interface RouteSpec {
@@ -38,6 +39,8 @@ export type ParsedInput<R extends RouteSpec> = {
 export type ReplyOf<R extends RouteSpec> = z.output<R["reply"]>;
 
 export type BodyOf<R extends RouteSpec> = z.output<R["body"]>;
+
+export const staffById = { access: "staff", params: byId } as const;
 
 export function defineRoutes<const T extends Record<string, RouteSpec>>(
   routes: T,

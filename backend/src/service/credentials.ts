@@ -1,6 +1,7 @@
 // Passwords being issued by the gym and chosen by their owners.
 import {
   DAY_MS,
+  REFUSALS,
   TEMPORARY_PASSWORD_DAYS,
   type AccountAction,
   type api,
@@ -111,7 +112,7 @@ async function proveCurrentPassword(
   if (!right)
     throw new Refusal({
       code: "WRONG_PASSWORD",
-      fields: { currentPassword: "That is not your current password" },
+      fields: { currentPassword: REFUSALS.WRONG_PASSWORD[1] },
     });
 }
 

@@ -11,8 +11,8 @@ import {
   weekday,
   wholeNumber,
 } from "../fields";
-import { defineRoutes } from "../route";
-import { aboutMember, memberAction, membershipSchema } from "./members";
+import { defineRoutes, staffById } from "../route";
+import { memberAction, membershipSchema } from "./members";
 
 export const creditSchema = z.object({
   id: z.string(),
@@ -116,7 +116,7 @@ export const balanceRoutes = defineRoutes({
     body: z.object({ endDate: day, suspended: z.boolean() }).partial(),
   },
   ledger: {
-    ...aboutMember,
+    ...staffById,
     method: "GET",
     url: "/members/:id/ledger",
     summary: "Every change to a balance, newest first",
@@ -124,7 +124,7 @@ export const balanceRoutes = defineRoutes({
     reply: listOf(ledgerLineSchema),
   },
   fixedSlots: {
-    ...aboutMember,
+    ...staffById,
     method: "GET",
     url: "/members/:id/fixed-slots",
     summary: "A member's fixed slots",
@@ -138,7 +138,7 @@ export const balanceRoutes = defineRoutes({
     reply: fixedSlotSchema,
   },
   removeFixedSlot: {
-    ...aboutMember,
+    ...staffById,
     method: "DELETE",
     url: "/fixed-slots/:id",
     summary: "Remove a fixed slot. Its bookings stand",

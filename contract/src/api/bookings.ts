@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { byId, id, listOf, pageQuery } from "../fields";
-import { defineRoutes } from "../route";
+import { defineRoutes, staffById } from "../route";
 import { creditSchema } from "./balance";
 import {
   bookingSource,
@@ -44,8 +44,6 @@ const cancelledSchema = bookingSchema.extend({
   credit: creditSchema.nullable(),
 });
 export type CancelledBooking = z.infer<typeof cancelledSchema>;
-
-const staffById = { access: "staff", params: byId } as const;
 
 export const bookingRoutes = defineRoutes({
   book: {

@@ -1,6 +1,5 @@
 import { z } from "zod";
 import {
-  byId,
   day,
   emailAddress,
   line,
@@ -10,7 +9,7 @@ import {
   requiredLine,
   wholeNumber,
 } from "../fields";
-import { defineRoutes } from "../route";
+import { defineRoutes, staffById } from "../route";
 
 const roleSchema = z.enum(["member", "staff"]);
 export type Role = z.infer<typeof roleSchema>;
@@ -101,9 +100,8 @@ const credentialsSchema = z.object({
 });
 export type Credentials = z.infer<typeof credentialsSchema>;
 
-export const aboutMember = { access: "staff", params: byId } as const;
 export const memberAction = {
-  ...aboutMember,
+  ...staffById,
   method: "POST",
   reply: memberSchema,
 } as const;
@@ -131,7 +129,7 @@ export const memberRoutes = defineRoutes({
     reply: credentialsSchema,
   },
   member: {
-    ...aboutMember,
+    ...staffById,
     method: "GET",
     url: "/members/:id",
     summary: "One member",
@@ -158,7 +156,7 @@ export const memberRoutes = defineRoutes({
     summary: "End every sign-in",
   },
   commitments: {
-    ...aboutMember,
+    ...staffById,
     method: "GET",
     url: "/members/:id/commitments",
     summary: "What a deactivation would cancel",
@@ -185,7 +183,7 @@ export const memberRoutes = defineRoutes({
     summary: "Erase a deactivated member's personal data",
   },
   accountHistory: {
-    ...aboutMember,
+    ...staffById,
     method: "GET",
     url: "/members/:id/history",
     summary: "Who did what to this account, newest first",

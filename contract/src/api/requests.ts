@@ -8,7 +8,7 @@ import {
   pageQuery,
   prose,
 } from "../fields";
-import { defineRoutes } from "../route";
+import { defineRoutes, staffById } from "../route";
 import { MAX_NOTE_LENGTH } from "../rules/recovery";
 import { creditSchema, planMonths } from "./balance";
 import { memberSchema } from "./members";
@@ -92,8 +92,6 @@ const factsSchema = z.object({
   classesWithRoom: z.array(classSchema),
 });
 export type RecoveryFacts = z.infer<typeof factsSchema>;
-
-const staffById = { access: "staff", params: byId } as const;
 
 export const requestRoutes = defineRoutes({
   askRecovery: {

@@ -11,7 +11,7 @@ import {
   weekday,
   wholeNumber,
 } from "../fields";
-import { defineRoutes } from "../route";
+import { defineRoutes, staffById } from "../route";
 
 const capacity = wholeNumber(1, 10_000);
 const instructor = line(60);
@@ -131,7 +131,6 @@ const enrolmentSchema = z.object({
 export type Enrolment = z.infer<typeof enrolmentSchema>;
 
 const staff = { access: "staff" } as const;
-const staffById = { ...staff, params: byId } as const;
 
 export const scheduleRoutes = defineRoutes({
   weeks: {

@@ -14,9 +14,10 @@ import { useGymClock } from "../../../hooks/useGymClock";
 import { useMyClass } from "../../../hooks/useMyClass";
 import { useServer } from "../../../hooks/useServer";
 import { useTakePlace } from "../../../hooks/useTakePlace";
+import { hasStarted } from "../../../utils/classTimes";
 import { joined, sayCreditOrigin, sayPlaces } from "../../../utils/phrases";
 import { AddToCalendar } from "./parts/CalendarControls";
-import { hasStarted, standingTag } from "./parts/standing";
+import { standingTag } from "./parts/standing";
 import { useGiveUpPlace } from "./parts/useGiveUpPlace";
 
 function Actions({ gymClass }: { gymClass: MyClass }): ReactElement {

@@ -12,8 +12,9 @@ import { Tag } from "../../../components/Tag";
 import { UPCOMING } from "../../../context/deviceSync";
 import { useGymClock } from "../../../hooks/useGymClock";
 import { useOnline, useServer, useServerPages } from "../../../hooks/useServer";
+import { hasStarted } from "../../../utils/classTimes";
 import { joined } from "../../../utils/phrases";
-import { BOOKING_TAGS, hasStarted } from "./parts/standing";
+import { BOOKING_TAGS } from "./parts/standing";
 import { useGiveUpPlace } from "./parts/useGiveUpPlace";
 
 type Open = ((gymClass: GymClass) => () => void) | undefined;

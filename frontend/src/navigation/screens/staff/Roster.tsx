@@ -14,6 +14,7 @@ import { openSheet } from "../../../context/sheets";
 import { useGoBack } from "../../../hooks/useGoBack";
 import { useGymClock } from "../../../hooks/useGymClock";
 import { useServer } from "../../../hooks/useServer";
+import { hasEnded, hasStarted } from "../../../utils/classTimes";
 import { joined } from "../../../utils/phrases";
 import { BookSomeoneSheet } from "./parts/BookSomeoneSheet";
 import { CancelClassSheet, ClassSheet } from "./parts/ClassSheet";
@@ -83,8 +84,8 @@ function People({
   waitlistEntries,
   nowMs,
 }: RosterData & { nowMs: number }): ReactElement {
-  const started = Date.parse(session.startsAt) <= nowMs;
-  const hasRoom = session.freePlaces > 0 && Date.parse(session.endsAt) > nowMs;
+  const started = hasStarted(session, nowMs);
+  const hasRoom = session.freePlaces > 0 && !hasEnded(session, nowMs);
   return (
     <>
       <Section label="Booked">
@@ -208,7 +209,7 @@ export function Roster({
                   Waiting: data.waitlistEntries.length,
                 }}
               />
-              {(!data.published || Date.parse(data.session.endsAt) > nowMs) && (
+              {(!data.published || !hasEnded(data.session, nowMs)) && (
                 <ClassActions {...data} />
               )}
               {data.published && <People {...data} nowMs={nowMs} />}

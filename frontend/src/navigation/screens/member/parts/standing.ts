@@ -1,5 +1,6 @@
-import type { Booking, GymClass, MyClass } from "@gym/contract";
+import type { Booking, MyClass } from "@gym/contract";
 import type { TagProps } from "../../../../components/Tag";
+import { hasEnded, hasStarted } from "../../../../utils/classTimes";
 
 export const BOOKING_TAGS: Record<Booking["status"], TagProps> = {
   booked: { label: "Booked", tone: "good", glyph: "checkmark" },
@@ -7,9 +8,6 @@ export const BOOKING_TAGS: Record<Booking["status"], TagProps> = {
   no_show: { label: "No-show" },
   cancelled: { label: "Cancelled by gym", tone: "danger" },
 };
-
-export const hasStarted = (gymClass: GymClass, nowMs: number): boolean =>
-  Date.parse(gymClass.startsAt) <= nowMs;
 
 /** Where the member stands in a class. Undefined where they are free to book it. */
 export function standingTag(
@@ -20,7 +18,7 @@ export function standingTag(
   if (gymClass.booking) return BOOKING_TAGS[gymClass.booking.status];
   if (hasStarted(gymClass, nowMs))
     return {
-      label: Date.parse(gymClass.endsAt) <= nowMs ? "Ended" : "Started",
+      label: hasEnded(gymClass, nowMs) ? "Ended" : "Started",
     };
   return gymClass.waitlistEntry
     ? { label: `Waitlisted #${gymClass.waitlistEntry.position}` }
