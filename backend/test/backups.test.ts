@@ -6,12 +6,12 @@ import {
 } from "node:fs";
 import { join } from "node:path";
 import Database from "better-sqlite3";
+import { sql } from "kysely";
 import { describe, expect, it } from "vitest";
 import { PASSWORD } from "../../testkit/desk";
 import { Person } from "../../testkit/person";
 import { runCommand } from "../../testkit/process";
 import { keepDailyBackups } from "../src/db/backups";
-import { openStore } from "../src/db/open";
 import { emptyPlace, sqlitePlace } from "./support/database";
 import { dump, keyed, openGym, serveProcess, storeAt } from "./support/gym";
 import { expectSoundTables, readTables } from "./support/invariants";
@@ -139,25 +139,28 @@ describe("on SQLite, the server", () => {
 
   it("makes a backup before it migrates", async () => {
     const place = sqlitePlace();
-    await (await openStore(place, Date.now)).close();
-    const older = new Database(join(place.DATA_DIR, "gym.db"));
-    older.exec("delete from migration where version >= 3");
-    for (const table of [
-      "pushJob",
-      "notice",
-      "signal",
-      "deviceToken",
-      "appRelease",
-      "importJob",
-      "crashReport",
-    ])
-      older.exec(`drop table ${table}`);
-    older.close();
-    expect((await dump((await storeAt(place)).engine.db)).notice).toEqual([]);
+    copyFileSync(join(FIXTURES, "format-3.db"), join(place.DATA_DIR, "gym.db"));
+    await storeAt(place);
     expect(readdirSync(join(place.DATA_DIR, "backups"))).toEqual([
       expect.stringMatching(/^before-format-/),
     ]);
   });
+});
+
+it("works out format 4's tallies from the rows of format 3", async () => {
+  const { db, place, saved, stop } = await backedUp();
+  for (const statement of [
+    'alter table ledger drop column "previousSeq"',
+    'alter table membership drop column "lastLedgerSeq"',
+    'alter table membership drop column "placesHeld"',
+    "drop index ledger_notes",
+    'create index ledger_by_member on ledger ("memberId", seq)',
+    'create index booking_to_settle on booking ("endsAt")',
+    "delete from migration where version > 3",
+  ])
+    await sql.raw(statement).execute(db);
+  await stop();
+  expect(await dump((await storeAt(place)).engine.db)).toEqual(saved);
 });
 
 it("refuses a database from a newer version", async () => {
@@ -201,6 +204,7 @@ it.each(readdirSync(FIXTURES).filter((name) => name.endsWith(".db")))(
           ),
         );
       }
+      expectSoundTables(await readTables(db), "2100-01-01");
       const member = await new Person((await serveProcess(place)).url, {
         email: "member@demo.test",
         password: "demo-gym-open-door",

@@ -153,6 +153,22 @@ describe("booking", () => {
     }
   });
 
+  it("keeps the count of attended classes true through no-shows and removals", async () => {
+    const { desk, setClock } = await openGym();
+    const [past, member] = [await desk.gymClass(), await desk.member()];
+    const { id } = await member.book(past);
+    await member.book(await desk.gymClass({ inDays: 4 }));
+    setClock(past.endsAt);
+    const counts = [];
+    for (const noShow of [true, true, false, false, true]) {
+      await desk.put(`/bookings/${id}/no-show`, { noShow });
+      counts.push((await member.balance()).attended);
+    }
+    await desk.post(`/bookings/${id}/remove`, { refund: false });
+    counts.push((await member.balance()).attended);
+    expect(counts).toEqual([0, 0, 1, 1, 0, 0]);
+  });
+
   it("pages past attendance, latest first, with no gap or repeat", async () => {
     const { desk, pass } = await openGym();
     const member = await desk.member();

@@ -1,4 +1,4 @@
-import type { Kysely } from "kysely";
+import type { CompiledQuery, Kysely } from "kysely";
 import type { Tables } from "./tables";
 
 export type Db = Kysely<Tables>;
@@ -7,10 +7,19 @@ export type Db = Kysely<Tables>;
 export interface Sql {
   db: Db;
   dialect: "sqlite" | "postgres";
+  /** Runs a query that is already built, by the shortest way that the driver has. */
+  run: <R>(query: CompiledQuery<R>, parameters: unknown[]) => Promise<R[]>;
+}
+
+export function runOn(db: Db): Sql["run"] {
+  return async <R>(query: CompiledQuery<R>, parameters: unknown[]) =>
+    (await db.executeQuery<R>({ ...query, parameters })).rows;
 }
 
 /** All that differs between the two databases. */
 export interface Engine extends Sql {
+  /** What the queries of a transaction run on, given its connection. */
+  within: (connection: Db) => Sql;
   /** Opens a transaction that no other writer can overlap. */
   begin: string;
   commit: string;

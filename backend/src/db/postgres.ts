@@ -1,6 +1,6 @@
 import { Kysely, PostgresDialect } from "kysely";
 import pg from "pg";
-import type { Engine } from "./engine";
+import { runOn, type Db, type Engine, type Sql } from "./engine";
 
 const GYM_LOCK = 4_961_001;
 const CHANNEL = "gym_commit";
@@ -46,9 +46,10 @@ export function openPostgres(connectionString: string): Engine {
   pool
     .on("error", ignore)
     .on("connect", (client) => client.on("error", ignore));
+  const within = (db: Db): Sql => ({ db, dialect: "postgres", run: runOn(db) });
   return {
-    db: new Kysely({ dialect: new PostgresDialect({ pool }) }),
-    dialect: "postgres",
+    ...within(new Kysely({ dialect: new PostgresDialect({ pool }) })),
+    within,
     // One lock for the whole gym matches SQLite's single writer and cannot deadlock.
     begin: `begin isolation level read committed; select pg_advisory_xact_lock(${GYM_LOCK})`,
     commit: `notify ${CHANNEL}; commit`,

@@ -27,7 +27,7 @@ export function prepared<P extends object, R>(
   build: (db: Db, slots: Slots<P>) => Compilable<R>,
 ): Prepared<P, R> {
   const compiled: Partial<Record<Sql["dialect"], CompiledQuery<R>>> = {};
-  const run = (on: Sql, values: P) => {
+  const all = (on: Sql, values: P): Promise<R[]> => {
     const query = (compiled[on.dialect] ??= build(
       on.db,
       slots as Slots<P>,
@@ -35,10 +35,7 @@ export function prepared<P extends object, R>(
     const parameters = query.parameters.map((value) =>
       value instanceof Slot ? values[value.name as keyof P] : value,
     );
-    return on.db.executeQuery<R>({ ...query, parameters });
+    return on.run(query, parameters);
   };
-  return {
-    all: async (on, values) => (await run(on, values)).rows,
-    one: async (on, values) => (await run(on, values)).rows[0],
-  };
+  return { all, one: async (on, values) => (await all(on, values))[0] };
 }

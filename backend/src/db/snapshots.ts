@@ -8,7 +8,8 @@ import type { Engine, Sql } from "./engine";
 import { migrate, schemaVersion } from "./migration";
 import { openSqlite } from "./sqlite";
 import { DATA_TABLES } from "./tables";
-import { inTransaction, Writer } from "./writer";
+import { inTransaction } from "./transaction";
+import { Writer } from "./writer";
 
 const ROWS_PER_INSERT = 500;
 

@@ -1,7 +1,12 @@
 import Database from "better-sqlite3";
-import { Kysely, SqliteDialect, type SqliteDatabase } from "kysely";
+import {
+  Kysely,
+  SqliteDialect,
+  type SqliteDatabase,
+  type SqliteStatement,
+} from "kysely";
 import { LRUCache } from "lru-cache";
-import type { Engine } from "./engine";
+import { runOn, type Db, type Engine, type Sql } from "./engine";
 
 export const IN_MEMORY = ":memory:";
 
@@ -22,6 +27,28 @@ function copyInSteps(
   });
 }
 
+/** The driver is slow to make row objects, so it gives arrays, which are named here. */
+function withFastRows(statement: Database.Statement): SqliteStatement {
+  const { reader } = statement;
+  const names = reader ? statement.columns().map(({ name }) => name) : [];
+  const named = (values: unknown): unknown => {
+    const row: Record<string, unknown> = {};
+    for (let n = 0; n < names.length; n++)
+      row[names[n] as string] = (values as unknown[])[n];
+    return row;
+  };
+  if (reader) statement.raw();
+  return {
+    reader,
+    run: (parameters) => statement.run(...parameters),
+    all: (parameters) => statement.all(...parameters).map(named),
+    *iterate(parameters) {
+      for (const values of statement.iterate(...parameters))
+        yield named(values);
+    },
+  };
+}
+
 export function openSqlite(file: string): Engine {
   const connection = new Database(file);
   connection.pragma("journal_mode = WAL");
@@ -30,24 +57,40 @@ export function openSqlite(file: string): Engine {
   connection.pragma("foreign_keys = ON");
   connection.pragma("secure_delete = ON");
   connection.pragma("temp_store = MEMORY");
-  connection.pragma("cache_size = -48000");
   // A rush changes the same index pages over and over. A longer log copies each back fewer times.
-  connection.pragma("wal_autocheckpoint = 10000");
+  connection.pragma("wal_autocheckpoint = 20000");
 
-  const statements = new LRUCache<string, Database.Statement>({
-    max: 500,
-    memoMethod: (text) => connection.prepare(text),
-  });
+  const statements = new LRUCache<string, SqliteStatement>({ max: 500 });
+  const prepare = (text: string): SqliteStatement => {
+    let statement = statements.get(text);
+    if (!statement) {
+      statement = withFastRows(connection.prepare(text));
+      statements.set(text, statement);
+    }
+    return statement;
+  };
   const database: SqliteDatabase = {
-    prepare: (text) => statements.memo(text),
+    prepare,
     close: () => connection.close(),
     get inTransaction() {
       return connection.inTransaction;
     },
   };
+  const db: Db = new Kysely({ dialect: new SqliteDialect({ database }) });
+  const runAtOnce = (async ({ sql }, parameters) => {
+    const statement = prepare(sql);
+    if (statement.reader) return statement.all(parameters);
+    statement.run(parameters);
+    return [];
+  }) as Sql["run"];
+  const runInTurn = runOn(db);
   return {
-    db: new Kysely({ dialect: new SqliteDialect({ database }) }),
+    db,
     dialect: "sqlite",
+    // There is one connection, so a read waits for an open write, or it would see what may yet be undone.
+    run: (query, parameters) =>
+      (connection.inTransaction ? runInTurn : runAtOnce)(query, parameters),
+    within: (open) => ({ db: open, dialect: "sqlite", run: runAtOnce }),
     // A plain "begin" fails, rather than waits, when a second process is writing.
     begin: "begin immediate",
     commit: "commit",

@@ -2,6 +2,7 @@ import { EventEmitter } from "node:events";
 import { isoOf, type Clock } from "../utils/clock";
 import { momentAt } from "../utils/zone";
 import type { Engine, Sql } from "./engine";
+import { perRevision } from "./perRevision";
 import { prepared } from "./prepared";
 import type { Row } from "./tables";
 import { Writer } from "./writer";
@@ -29,6 +30,8 @@ const gymQuery = prepared((db) =>
 
 type StampedGym = Row<"gym"> & Row<"revision">;
 
+type GymTime = Pick<Scope, "nowMs" | "now" | "today"> & { zone: string };
+
 async function readGym(on: Sql): Promise<StampedGym> {
   const gym = await gymQuery.one(on, {});
   if (!gym) throw new Error("The database has no gym row");
@@ -44,7 +47,9 @@ class Rehearsed extends Error {
 /** The database and the clock. Emits "commit" after each of its own commits. */
 export class Store extends EventEmitter<{ commit: [] }> {
   private readonly writer: Writer;
-  private lastRead: StampedGym | undefined;
+  private readonly gymAt = perRevision(() => readGym(this.engine));
+  private lastWritten: { on: Sql; gym: StampedGym } | undefined;
+  private lastTime: GymTime | undefined;
 
   constructor(
     readonly engine: Engine,
@@ -57,16 +62,20 @@ export class Store extends EventEmitter<{ commit: [] }> {
 
   /** A caller that has just read the revision passes it, and saves a query while that revision stands. */
   async read(revision?: string): Promise<Scope> {
-    if (!this.lastRead || this.lastRead.stamp !== revision)
-      this.lastRead = await readGym(this.engine);
-    return this.scopeOn(this.engine, this.lastRead, null);
+    const gym = await (revision
+      ? this.gymAt({ revision }, "")
+      : readGym(this.engine));
+    return this.scopeOn(this.engine, gym, null);
   }
 
-  /** Do no other I/O inside `work`: every other write waits for it. */
+  /** Do no other I/O inside `work`: every other write waits for it, and it may run twice. */
   write<T>(actorId: string | null, work: (tx: Tx) => Promise<T>): Promise<T> {
-    return this.writer.write(async (on) =>
-      work(this.scopeOn(on, await readGym(on), actorId)),
-    );
+    return this.writer.write(async (on) => {
+      // Writes that share a transaction share this row, which `updateGym` keeps current.
+      if (this.lastWritten?.on !== on)
+        this.lastWritten = { on, gym: await readGym(on) };
+      return work(this.scopeOn(on, this.lastWritten.gym, actorId));
+    });
   }
 
   /** Runs a write for its result, then undoes it. */
@@ -84,13 +93,28 @@ export class Store extends EventEmitter<{ commit: [] }> {
     await this.engine.db.destroy();
   }
 
-  private scopeOn(on: Sql, gym: StampedGym, actorId: string | null): Tx {
+  /** In a rush, many calls share a millisecond. */
+  private timeIn(zone: string): GymTime {
     const nowMs = this.clock();
-    const now = isoOf(nowMs);
-    const today = momentAt(now, gym.timeZone).localDate;
+    if (this.lastTime?.nowMs !== nowMs || this.lastTime.zone !== zone) {
+      const now = isoOf(nowMs);
+      this.lastTime = {
+        zone,
+        nowMs,
+        now,
+        today: momentAt(now, zone).localDate,
+      };
+    }
+    return this.lastTime;
+  }
+
+  private scopeOn(on: Sql, gym: StampedGym, actorId: string | null): Tx {
+    const { nowMs, now, today } = this.timeIn(gym.timeZone);
+
     return {
       db: on.db,
       dialect: on.dialect,
+      run: on.run,
       gym,
       revision: gym.stamp,
       nowMs,

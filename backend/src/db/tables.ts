@@ -92,7 +92,11 @@ export interface Tables {
     accessUntil: string;
   };
   throttle: { id: string; failures: number; lastFailureAt: string };
-  membership: Membership;
+  membership: Membership & {
+    lastLedgerSeq: number | null;
+    /** Its bookings, past and coming, that are neither cancelled nor no-shows. */
+    placesHeld: number;
+  };
   classType: ClassType;
   templateClass: Omit<TemplateClass, "name">;
   week: Week;
@@ -144,6 +148,8 @@ export interface Tables {
   waitlistEntry: WaitlistEntry;
   ledger: {
     seq: Generated<number>;
+    /** The same member's line before this one. */
+    previousSeq: number | null;
     memberId: string;
     reason: LedgerReason;
     sessions: number;

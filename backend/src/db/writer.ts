@@ -1,13 +1,12 @@
 import { randomUUID } from "node:crypto";
 import { setImmediate as nextTurn } from "node:timers/promises";
-import { CompiledQuery } from "kysely";
+import { Refusal } from "../utils/refusal";
 import type { Engine, Sql } from "./engine";
+import { prepared, type Slots } from "./prepared";
+import { inTransaction, watchingWrites } from "./transaction";
 
 const MAX_BATCH = 256;
-const MAX_GATHER_MS = 5;
-const SAVEPOINT = CompiledQuery.raw("savepoint unit");
-const RELEASE = CompiledQuery.raw("release unit");
-const UNDO = CompiledQuery.raw("rollback to unit");
+const MAX_GATHER_MS = 10;
 
 interface Unit {
   work: (tx: Sql) => Promise<unknown>;
@@ -15,29 +14,45 @@ interface Unit {
   reject: (error: unknown) => void;
 }
 
-export async function inTransaction<T>(
-  engine: Engine,
-  { begin, commit }: Pick<Engine, "begin" | "commit">,
-  work: (tx: Sql) => Promise<T>,
-): Promise<T> {
-  return engine.db.connection().execute(async (db) => {
-    const run = (text: string) => db.executeQuery(CompiledQuery.raw(text));
+/** A write failed part of the way through, so its whole batch has to be undone. */
+class Spoiled extends Error {
+  constructor(
+    readonly index: number,
+    cause: unknown,
+  ) {
+    super("spoiled", { cause });
+  }
+}
+
+const stampQuery = prepared((db, p: Slots<{ stamp: string }>) =>
+  db.updateTable("revision").set({ stamp: p.stamp }),
+);
+
+/** Returns how to answer each write. Nearly every refusal comes before its first change, and needs no undoing. */
+async function runBatch(open: Sql, batch: Unit[]): Promise<(() => void)[]> {
+  const answers: (() => void)[] = [];
+  let writes = 0;
+  const tx = watchingWrites(open, () => (writes += 1));
+  for (const [index, unit] of batch.entries()) {
+    const before = writes;
     try {
-      await run(begin);
-      const result = await work({ db, dialect: engine.dialect });
-      await run(commit);
-      return result;
+      const value = await unit.work(tx);
+      answers.push(() => unit.resolve(value));
     } catch (error) {
-      // The first error is the one to report; after it there may be nothing left to roll back.
-      await run("rollback").catch(() => {});
-      throw error;
+      if (writes > before || !(error instanceof Refusal))
+        throw new Spoiled(index, error);
+      answers.push(() => unit.reject(error));
     }
-  });
+  }
+  // Whatever a server keeps in memory is good only while this stamp stands.
+  if (writes > 0) await stampQuery.all(open, { stamp: randomUUID() });
+  return answers;
 }
 
 /**
  * The one way to change the database. Writes run one at a time, each all or nothing. Those that
  * wait together share a commit, and so one sync to disk, and none is answered before that commit.
+ * A write may be undone and run again, so it must change nothing outside the database.
  */
 export class Writer {
   private readonly queue: Unit[] = [];
@@ -72,38 +87,28 @@ export class Writer {
   private async drain(): Promise<void> {
     while (this.queue.length > 0) {
       await this.gather();
-      const batch = this.queue.splice(0, MAX_BATCH);
-      try {
-        const answers = await inTransaction(this.engine, this.engine, (tx) =>
-          runBatch(tx, batch),
-        );
-        for (const answer of answers) answer();
-        this.onCommit();
-      } catch (error) {
-        for (const unit of batch) unit.reject(error);
-      }
+      await this.commit(this.queue.splice(0, MAX_BATCH));
     }
     this.draining = undefined;
   }
-}
 
-async function runBatch(tx: Sql, batch: Unit[]): Promise<(() => void)[]> {
-  const answers: (() => void)[] = [];
-  let changed = false;
-  for (const unit of batch) {
-    await tx.db.executeQuery(SAVEPOINT);
+  private async commit(batch: Unit[]): Promise<void> {
+    if (batch.length === 0) return;
     try {
-      const value = await unit.work(tx);
-      answers.push(() => unit.resolve(value));
-      changed = true;
+      const answers = await inTransaction(this.engine, this.engine, (tx) =>
+        runBatch(tx, batch),
+      );
+      for (const answer of answers) answer();
+      this.onCommit();
     } catch (error) {
-      await tx.db.executeQuery(UNDO).catch(() => Promise.reject(error));
-      answers.push(() => unit.reject(error));
+      if (!(error instanceof Spoiled)) {
+        for (const unit of batch) unit.reject(error);
+        return;
+      }
+      // Rarer than this, and so cheaper, than a savepoint around every write.
+      await this.commit(batch.slice(0, error.index));
+      batch[error.index]?.reject(error.cause);
+      await this.commit(batch.slice(error.index + 1));
     }
-    await tx.db.executeQuery(RELEASE);
   }
-  // Whatever a server keeps in memory is good only while this stamp stands.
-  if (changed)
-    await tx.db.updateTable("revision").set({ stamp: randomUUID() }).execute();
-  return answers;
 }

@@ -1,14 +1,11 @@
 import type { Listing, PageQuery } from "@gym/contract";
-import { sql } from "kysely";
 import type { Sql } from "../db/engine";
 import { prepared, type Slots } from "../db/prepared";
 import type { Row } from "../db/tables";
 import { pageOf } from "./paging";
+import { insertRow, updateRow } from "./rows";
 
 export type BookingRow = Row<"booking">;
-
-// Written into the query, not bound, so that SQLite can use its partial index.
-const BOOKED = sql.lit("booked" as const);
 
 const liveQuery = prepared(
   (db, p: Slots<{ memberId: string; sessionId: string }>) =>
@@ -120,16 +117,58 @@ export function bookingsOfMember(
   return pageOf(query, ["booking.endsAt", "booking.id"], "desc", filter);
 }
 
+const heldQuery = prepared((db, p: Slots<{ memberId: string; by: number }>) =>
+  db
+    .updateTable("membership")
+    .set((eb) => ({ placesHeld: eb("placesHeld", "+", p.by) }))
+    .where("memberId", "=", p.memberId),
+);
+
+const ATTENDING: BookingRow["status"][] = ["booked", "attended"];
+
+/** Keeps `placesHeld` true as a booking goes from one status, or none, to another. */
+async function recount(
+  on: Sql,
+  memberId: string,
+  from: BookingRow["status"] | null,
+  to: BookingRow["status"],
+): Promise<void> {
+  const by =
+    Number(ATTENDING.includes(to)) - Number(!!from && ATTENDING.includes(from));
+  if (by !== 0) await heldQuery.all(on, { memberId, by });
+}
+
+export async function insertBooking(on: Sql, row: BookingRow): Promise<void> {
+  await insertRow(on, "booking", row);
+  await recount(on, row.memberId, null, row.status);
+}
+
+export async function changeBooking(
+  on: Sql,
+  row: BookingRow,
+  changes: Pick<BookingRow, "status"> & Partial<BookingRow>,
+): Promise<BookingRow> {
+  await updateRow(on, "booking", row.id, changes);
+  await recount(on, row.memberId, row.status, changes.status);
+  return { ...row, ...changes };
+}
+
 const attendedQuery = prepared(
-  (db, p: Slots<{ memberId: string; now: string }>) =>
-    db
+  (db, p: Slots<{ memberId: string; now: string }>) => {
+    const coming = db
       .selectFrom("booking")
       .select((eb) => eb.fn.countAll<number>().as("count"))
       .where("memberId", "=", p.memberId)
-      .where("endsAt", "<=", p.now)
-      .where("status", "in", ["booked", "attended"]),
+      .where("endsAt", ">", p.now)
+      .where("status", "in", ATTENDING);
+    return db
+      .selectFrom("membership")
+      .select((eb) => eb("placesHeld", "-", coming).as("count"))
+      .where("memberId", "=", p.memberId);
+  },
 );
 
+/** All of a member's places less the coming ones, which takes no longer after years of classes. */
 export async function countAttended(
   on: Sql,
   memberId: string,
@@ -167,14 +206,5 @@ export async function moveBookingEnds(
     .set({ endsAt })
     .where("sessionId", "=", sessionId)
     .where("cancelledAt", "is", null)
-    .execute();
-}
-
-export async function markAttended({ db }: Sql, now: string): Promise<void> {
-  await db
-    .updateTable("booking")
-    .set({ status: "attended" })
-    .where("status", "=", BOOKED)
-    .where("endsAt", "<=", now)
     .execute();
 }

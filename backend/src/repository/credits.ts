@@ -1,12 +1,9 @@
-import type { Listing, PageQuery } from "@gym/contract";
 import type { Db, Sql } from "../db/engine";
-import { prepared, type Slots } from "../db/prepared";
 import type { Row } from "../db/tables";
-import { pageOf } from "./paging";
 
 export type CreditRow = Row<"makeupCredit">;
 
-interface ClassNamed {
+export interface ClassNamed {
   name: string | null;
   localDate: string | null;
   localTime: string | null;
@@ -14,7 +11,7 @@ interface ClassNamed {
 
 export type ListedCredit = CreditRow & ClassNamed;
 
-const CLASS_NAMED = [
+export const CLASS_NAMED = [
   "classType.name",
   "classSession.localDate",
   "classSession.localTime",
@@ -97,41 +94,4 @@ export async function countRecoveriesSince(
     .where("createdAt", ">=", since)
     .executeTakeFirstOrThrow();
   return count;
-}
-
-const sessionsQuery = prepared(
-  (db, p: Slots<{ memberId: string; total: number; used: number }>) =>
-    db
-      .updateTable("membership")
-      .set((eb) => ({
-        sessionsTotal: eb("sessionsTotal", "+", p.total),
-        sessionsUsed: eb("sessionsUsed", "+", p.used),
-      }))
-      .where("memberId", "=", p.memberId),
-);
-
-export function shiftSessions(
-  on: Sql,
-  memberId: string,
-  total: number,
-  used: number,
-): Promise<unknown> {
-  return sessionsQuery.all(on, { memberId, total, used });
-}
-
-export function ledgerLines(
-  { db }: Sql,
-  memberId: string,
-  page: PageQuery,
-): Promise<Listing<Row<"ledger"> & ClassNamed & { by: string | null }>> {
-  const query = db
-    .selectFrom("ledger")
-    .leftJoin("member", "member.id", "ledger.actorId")
-    .leftJoin("booking", "booking.id", "ledger.bookingId")
-    .leftJoin("classSession", "classSession.id", "booking.sessionId")
-    .leftJoin("classType", "classType.id", "classSession.classTypeId")
-    .selectAll("ledger")
-    .select(["member.fullName as by", ...CLASS_NAMED])
-    .where("ledger.memberId", "=", memberId);
-  return pageOf(query, ["ledger.seq"], "desc", page);
 }

@@ -1,8 +1,8 @@
 import type { AccessState, Listing, PageQuery, Role } from "@gym/contract";
-import { sql, type Updateable } from "kysely";
+import { sql } from "kysely";
 import type { Sql } from "../db/engine";
 import { prepared, type Slots } from "../db/prepared";
-import type { Row, Tables } from "../db/tables";
+import type { Row } from "../db/tables";
 import { foldText } from "../utils/folding";
 import { pageOf } from "./paging";
 
@@ -182,6 +182,7 @@ export async function forgetTraces(
     .updateTable("ledger")
     .set({ note: null })
     .where("memberId", "=", memberId)
+    .where("note", "is not", null)
     .execute();
   for (const table of ["notice", "signIn", "fixedSlot"] as const) {
     await db.deleteFrom(table).where("memberId", "=", memberId).execute();
@@ -226,15 +227,4 @@ export function exportedMembers(
     .where("erasedAt", "is", null)
     .orderBy("foldedName")
     .execute();
-}
-
-export async function updateGym(
-  { db }: Sql,
-  changes: Updateable<Tables["gym"]>,
-): Promise<Row<"gym">> {
-  return db
-    .updateTable("gym")
-    .set(changes)
-    .returningAll()
-    .executeTakeFirstOrThrow();
 }

@@ -4,7 +4,10 @@ import { invalidField } from "../utils/refusal";
 
 const SEPARATOR = "\n";
 
-function readCursor(cursor: string, columns: string[]): (string | number)[] {
+export function readCursor(
+  cursor: string,
+  columns: string[],
+): (string | number)[] {
   const values = Buffer.from(cursor, "base64url").toString().split(SEPARATOR);
   const numeric = columns[0]?.endsWith("seq");
   const shape = numeric ? /^\d{1,15}$/ : /^[^\0]*$/;

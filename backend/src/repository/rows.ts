@@ -8,6 +8,8 @@ import type { Row, Tables } from "../db/tables";
 /** Time-ordered, so that new rows land together in an index and ties sort by age. */
 export { v7 as newId } from "uuid";
 
+export const ROWS_AN_INSERT = 200;
+
 type Values = Record<string, unknown>;
 type AnyDb = Kysely<Record<string, Values>>;
 type Keyed = {
@@ -67,7 +69,7 @@ export async function insertRows<T extends keyof Tables>(
   table: T,
   rows: Insertable<Tables[T]>[],
 ): Promise<void> {
-  for (const chunk of chunksOf(rows, 200))
+  for (const chunk of chunksOf(rows, ROWS_AN_INSERT))
     await on.db.insertInto(table).values(chunk).execute();
 }
 

@@ -1,5 +1,5 @@
 // Making and correcting accounts. Only staff and the server's own shell reach this.
-import type { api, BodyOf, Member, Membership } from "@gym/contract";
+import type { api, BodyOf, Member } from "@gym/contract";
 import type { Scope, Store, Tx } from "../db/store";
 import {
   countActive,
@@ -21,7 +21,7 @@ import {
   temporaryDeadline,
   temporaryPasswordColumns,
 } from "./credentials";
-import { ledgerEntry } from "./ledger";
+import { openMemberships } from "./ledger";
 import { readMember } from "./memberViews";
 import { signal } from "./notices";
 
@@ -37,13 +37,6 @@ export function nameColumns(
   fullName: string,
 ): Pick<MemberRow, "fullName" | "foldedName"> {
   return { fullName, foldedName: foldText(fullName) };
-}
-
-export function newMembership(
-  memberId: string,
-  term: NonNullable<NewMember["membership"]>,
-): Membership {
-  return { id: newId(), memberId, ...term, sessionsUsed: 0, status: "active" };
 }
 
 /** In bulk, so that a large import holds up other writes only briefly. Returns the new ids. */
@@ -66,22 +59,13 @@ export async function insertAccounts(
     createdAt: tx.now,
     importId,
   }));
-  const memberships = people.flatMap(({ id, membership }) =>
-    membership ? [newMembership(id, membership)] : [],
-  );
-  const openings = memberships.map((row) =>
-    ledgerEntry(
-      tx,
-      row.memberId,
-      { reason: "opening" },
-      { sessions: row.sessionsTotal },
-    ),
+  const terms = people.flatMap(({ id, membership }) =>
+    membership ? [{ memberId: id, ...membership }] : [],
   );
   const action = importId ? ("imported" as const) : ("created" as const);
 
   await insertRows(tx, "member", members);
-  await insertRows(tx, "membership", memberships);
-  await insertRows(tx, "ledger", openings);
+  await openMemberships(tx, terms);
   await insertRows(
     tx,
     "accountEvent",

@@ -1,5 +1,4 @@
 import {
-  indexedBy,
   isLateCancel,
   type api,
   type Booking,
@@ -13,10 +12,11 @@ import {
   holdsPlace,
   type BookingFilter,
 } from "../repository/bookings";
-import { classesById, findVenue, type Venue } from "../repository/classes";
+import { findVenue, type Venue } from "../repository/classes";
 import { findRow, updateRow } from "../repository/rows";
 import { entriesOfMember, findWaiting } from "../repository/waitlists";
 import { found, ownedBy, Refusal, refuseIf } from "../utils/refusal";
+import { withClasses } from "./classViews";
 import {
   bookingView,
   joinQueue,
@@ -141,18 +141,10 @@ export async function listBookings(
     filter.when === "past"
       ? []
       : await entriesOfMember(scope, memberId, scope.now);
-  const ids = [...page.items, ...entries].map((held) => held.sessionId);
-  const classes = indexedBy(
-    await classesById(scope, ids),
-    (gymClass) => gymClass.id,
-  );
-  const withClass = <T extends { sessionId: string }>(held: T) => ({
-    ...held,
-    session: found(classes.get(held.sessionId)),
-  });
+  const bookings = page.items.map((row) => bookingView(scope, row));
   return {
     ...page,
-    items: page.items.map((row) => withClass(bookingView(scope, row))),
-    waitlistEntries: entries.map(withClass),
+    items: await withClasses(scope, bookings),
+    waitlistEntries: await withClasses(scope, entries),
   };
 }

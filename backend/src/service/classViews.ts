@@ -3,6 +3,7 @@ import {
   classSchema,
   daysApart,
   earlierDay,
+  indexedBy,
   laterDay,
   mondayOf,
   plusDays,
@@ -79,6 +80,19 @@ export async function readClass(scope: Scope, id: string): Promise<GymClass> {
   return found((await classesById(scope, [id]))[0]);
 }
 
+/** Gives each booking or waitlist entry its class. */
+export async function withClasses<T extends { sessionId: string }>(
+  scope: Scope,
+  held: T[],
+): Promise<(T & { session: GymClass })[]> {
+  const ids = held.map(({ sessionId }) => sessionId);
+  const classes = indexedBy(await classesById(scope, ids), ({ id }) => id);
+  return held.map((row) => ({
+    ...row,
+    session: found(classes.get(row.sessionId)),
+  }));
+}
+
 export async function readMyClass(
   scope: Scope,
   caller: Caller,
@@ -134,7 +148,7 @@ interface SharedWeek {
 }
 
 const sharedWeek = perRevision(
-  async (scope, weekId: string): Promise<SharedWeek> => {
+  async (scope: Scope, weekId: string): Promise<SharedWeek> => {
     const week = found(await findRow(scope, "week", weekId));
     const rows = await classesOfWeek(scope, weekId);
     const classes = rows.map((row) => ({

@@ -33,7 +33,9 @@ export async function atMostOnce<T extends object>(
   if (first) return onRepeat ? onRepeat(tx, first) : first;
   const answer = await work(tx);
   await insertRow(tx, "storedAnswer", {
-    ...call,
+    memberId: call.memberId,
+    key: call.key,
+    fingerprint: call.fingerprint,
     answer: JSON.stringify(answer),
     at: tx.now,
   });

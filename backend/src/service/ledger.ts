@@ -3,17 +3,26 @@ import type {
   LedgerLine,
   LedgerReason,
   Listing,
+  Membership,
   PageQuery,
 } from "@gym/contract";
 import type { Scope, Tx } from "../db/store";
 import type { Row } from "../db/tables";
+import type { CreditRow } from "../repository/credits";
 import {
+  appendLine,
+  insertFirstLines,
   ledgerLines,
-  shiftSessions,
-  type CreditRow,
-} from "../repository/credits";
+  type NewLine,
+} from "../repository/ledger";
 import { mapPage } from "../repository/paging";
-import { findRow, insertRow, updateRow } from "../repository/rows";
+import {
+  findRow,
+  insertRow,
+  insertRows,
+  newId,
+  updateRow,
+} from "../repository/rows";
 import { found } from "../utils/refusal";
 import { momentAt } from "../utils/zone";
 
@@ -23,14 +32,12 @@ export interface Cause {
   note?: string;
 }
 
-type Entry = Omit<Row<"ledger">, "seq">;
-
-export function ledgerEntry(
+function lineFor(
   tx: Tx,
   memberId: string,
   { reason, bookingId = null, note }: Cause,
-  { sessions = 0, credits = 0, creditId = null }: Partial<Entry>,
-): Entry {
+  { sessions = 0, credits = 0, creditId = null }: Partial<NewLine>,
+): NewLine {
   return {
     memberId,
     reason,
@@ -44,18 +51,60 @@ export function ledgerEntry(
   };
 }
 
+type Term = Pick<
+  Membership,
+  "memberId" | "startDate" | "endDate" | "sessionsTotal"
+>;
+
+function membershipRow(
+  term: Term,
+  lastLedgerSeq: number | null,
+): Row<"membership"> {
+  return {
+    id: newId(),
+    ...term,
+    sessionsUsed: 0,
+    status: "active",
+    placesHeld: 0,
+    lastLedgerSeq,
+  };
+}
+
+/** Memberships that start with sessions in them. In bulk, for imports. */
+export async function openMemberships(tx: Tx, terms: Term[]): Promise<void> {
+  const seqs = await insertFirstLines(
+    tx,
+    terms.map(({ memberId, sessionsTotal }) =>
+      lineFor(tx, memberId, { reason: "opening" }, { sessions: sessionsTotal }),
+    ),
+  );
+  await insertRows(
+    tx,
+    "membership",
+    terms.map((term) => membershipRow(term, found(seqs.get(term.memberId)))),
+  );
+}
+
+export async function openEmptyMembership(
+  tx: Tx,
+  memberId: string,
+  endDate: string,
+): Promise<void> {
+  const term = { memberId, startDate: tx.today, endDate, sessionsTotal: 0 };
+  await insertRow(tx, "membership", membershipRow(term, null));
+}
+
 /** Changes how many sessions a membership holds, or how many of them are used. */
-export async function moveSessions(
+export function moveSessions(
   tx: Tx,
   memberId: string,
   { total = 0, used = 0 }: { total?: number; used?: number },
   cause: Cause,
 ): Promise<void> {
-  await shiftSessions(tx, memberId, total, used);
-  await insertRow(
+  return appendLine(
     tx,
-    "ledger",
-    ledgerEntry(tx, memberId, cause, { sessions: total - used }),
+    lineFor(tx, memberId, cause, { sessions: total - used }),
+    used,
   );
 }
 
@@ -65,13 +114,9 @@ export async function addCredit(
   cause: Cause,
 ): Promise<void> {
   await insertRow(tx, "makeupCredit", credit);
-  await insertRow(
+  await appendLine(
     tx,
-    "ledger",
-    ledgerEntry(tx, credit.memberId, cause, {
-      credits: 1,
-      creditId: credit.id,
-    }),
+    lineFor(tx, credit.memberId, cause, { credits: 1, creditId: credit.id }),
   );
 }
 
@@ -84,10 +129,9 @@ export async function moveCredit(
 ): Promise<void> {
   await updateRow(tx, "makeupCredit", credit.id, { status });
   const credits = status === "available" ? 1 : -1;
-  await insertRow(
+  await appendLine(
     tx,
-    "ledger",
-    ledgerEntry(tx, credit.memberId, cause, { credits, creditId: credit.id }),
+    lineFor(tx, credit.memberId, cause, { credits, creditId: credit.id }),
   );
 }
 

@@ -17,9 +17,8 @@ import { slotsOfMember } from "../repository/classes";
 import { findMembership } from "../repository/members";
 import { findRow, insertRow, newId, updateRow } from "../repository/rows";
 import { found, invalidField, Refusal } from "../utils/refusal";
-import { newMembership } from "./accounts";
 import { livingMember, recordAccountEvent } from "./credentials";
-import { moveSessions } from "./ledger";
+import { moveSessions, openEmptyMembership } from "./ledger";
 import { readMember } from "./memberViews";
 import { notify, signal } from "./notices";
 import { offerPlacesTo, withdrawFromClasses } from "./promotion";
@@ -56,16 +55,7 @@ export async function extendMembership(
   const membership = await findMembership(tx, memberId);
   const endDate = renewedEndDate(membership?.endDate, months, tx.today);
   if (membership) await setEndDate(tx, membership, endDate);
-  else
-    await insertRow(
-      tx,
-      "membership",
-      newMembership(memberId, {
-        startDate: tx.today,
-        endDate,
-        sessionsTotal: 0,
-      }),
-    );
+  else await openEmptyMembership(tx, memberId, endDate);
   const total = tx.gym[`plan${months}`];
   await moveSessions(
     tx,

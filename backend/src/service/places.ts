@@ -10,10 +10,14 @@ import {
   type WaitlistEntry,
 } from "@gym/contract";
 import type { Scope, Tx } from "../db/store";
-import type { BookingRow } from "../repository/bookings";
+import {
+  changeBooking,
+  insertBooking,
+  type BookingRow,
+} from "../repository/bookings";
 import type { Venue } from "../repository/classes";
 import { findPayer } from "../repository/members";
-import { findRow, insertRow, newId, updateRow } from "../repository/rows";
+import { findRow, insertRow, newId } from "../repository/rows";
 import { endOfQueue } from "../repository/waitlists";
 import { grantForLateCancel, readCredit, returnCredit } from "./credits";
 import { moveCredit, moveSessions } from "./ledger";
@@ -24,14 +28,15 @@ export interface Claim {
   creditId: string | null;
 }
 
+/** A booking is attended once its class is over, whatever is stored. */
 export function bookingView<
   T extends Pick<BookingRow, "status" | "endsAt" | "creditId">,
 >(scope: Scope, row: T): T & Pick<Booking, "paidWith"> {
   const over = row.status === "booked" && row.endsAt <= scope.now;
   return {
+    paidWith: row.creditId ? "credit" : "session",
     ...row,
     status: over ? "attended" : row.status,
-    paidWith: row.creditId ? "credit" : "session",
   };
 }
 
@@ -76,7 +81,7 @@ export async function takePlace(
     cancelledAt: null,
     cancelledAs: null,
   };
-  await insertRow(tx, "booking", row);
+  await insertBooking(tx, row);
   const cause = { reason: "booked", bookingId: row.id } as const;
   if (creditId) await moveCredit(tx, { id: creditId, memberId }, "used", cause);
   else await moveSessions(tx, memberId, { used: 1 }, cause);
@@ -118,8 +123,7 @@ export async function releasePlace(
     cancelledAt: tx.now,
     cancelledAs: release.as,
   } as const;
-  await updateRow(tx, "booking", booking.id, changes);
-  const cancelled = bookingView(tx, { ...booking, ...changes });
+  const cancelled = bookingView(tx, await changeBooking(tx, booking, changes));
   if (release.as === "staff" && !release.refund)
     return { ...cancelled, refund: "none", credit: null };
 

@@ -46,7 +46,7 @@ export async function currentRelease(
 }
 
 const minimumVersion = perRevision(
-  async (scope, platform: StorePlatform) =>
+  async (scope: Scope, platform: StorePlatform) =>
     (await currentRelease(scope, platform)).minimum,
 );
 

@@ -11,7 +11,6 @@ import {
 } from "@gym/contract";
 import type { Scope } from "../db/store";
 import { bookingsPaidBy } from "../repository/bookings";
-import { classesById } from "../repository/classes";
 import { creditsOfRequests } from "../repository/credits";
 import {
   countPending,
@@ -24,6 +23,7 @@ import {
 import { entriesOnCredits } from "../repository/waitlists";
 import { found } from "../utils/refusal";
 import { momentAt } from "../utils/zone";
+import { withClasses } from "./classViews";
 import { creditView } from "./credits";
 import { bookingView } from "./places";
 import { expiryOf, requestRow } from "./requestStates";
@@ -42,17 +42,10 @@ async function placesByCredit(
       bookingView(scope, row),
     ),
   ];
-  const classes = indexedBy(
-    await classesById(
-      scope,
-      held.map(({ sessionId }) => sessionId),
-    ),
-    ({ id }) => id,
-  );
   return new Map(
-    held.map(({ creditId, status, sessionId }) => [
+    (await withClasses(scope, held)).map(({ creditId, status, session }) => [
       creditId,
-      { status, session: found(classes.get(sessionId)) },
+      { status, session },
     ]),
   );
 }

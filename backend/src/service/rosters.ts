@@ -9,9 +9,13 @@ import {
   type WaitlistEntry,
 } from "@gym/contract";
 import type { Scope, Tx } from "../db/store";
-import { bookingsOfClass, type BookingRow } from "../repository/bookings";
+import {
+  bookingsOfClass,
+  changeBooking,
+  type BookingRow,
+} from "../repository/bookings";
 import { findVenue, type Venue } from "../repository/classes";
-import { findRow, updateRow } from "../repository/rows";
+import { findRow } from "../repository/rows";
 import { queueOfClass } from "../repository/waitlists";
 import { found, Refusal } from "../utils/refusal";
 import { book, leaveQueue } from "./bookings";
@@ -139,8 +143,9 @@ export async function markNoShow(
 ): Promise<Booking> {
   const [booking, venue] = await placeOnRoster(tx, bookingId);
   if (venue.startsAt > tx.now) throw new Refusal("CLASS_NOT_STARTED");
-  const status: Booking["status"] = noShow ? "no_show" : "booked";
-  await updateRow(tx, "booking", bookingId, { status });
   await signal(tx, booking.memberId, "data");
-  return bookingView(tx, { ...booking, status });
+  return bookingView(
+    tx,
+    await changeBooking(tx, booking, { status: noShow ? "no_show" : "booked" }),
+  );
 }

@@ -3,7 +3,7 @@ import type { Scope, Tx } from "../db/store";
 import type { Row } from "../db/tables";
 import { moveBookingEnds } from "../repository/bookings";
 import { comingClasses } from "../repository/classes";
-import { updateGym } from "../repository/members";
+import { updateGym } from "../repository/gym";
 import { updateRow } from "../repository/rows";
 import { knownZone, utcOffsetMinutes } from "../utils/zone";
 import { instantsOf } from "./classes";
@@ -47,7 +47,7 @@ export async function changeSettings(
   const timeZone =
     input.timeZone === undefined ? tx.gym.timeZone : knownZone(input.timeZone);
   if (timeZone !== tx.gym.timeZone) await rezoneClasses(tx, timeZone);
-  const gym = await updateGym(tx, {
+  await updateGym(tx, {
     name: input.name,
     timeZone,
     cancelCutoffMinutes: input.cancelCutoffMinutes,
@@ -57,5 +57,5 @@ export async function changeSettings(
     confirmed: input.timeZone ? 1 : undefined,
   });
   await signal(tx, "everyone", "data");
-  return settingsOf(gym);
+  return settingsOf(tx.gym);
 }

@@ -1,5 +1,4 @@
 import type { Store } from "../db/store";
-import { markAttended } from "../repository/bookings";
 import { sweepOldRows } from "../repository/housekeeping";
 import { markEndedMemberships } from "../repository/members";
 import { expireStartedEntries } from "../repository/waitlists";
@@ -9,7 +8,6 @@ import { expireRequests } from "./requestStates";
 /** The timed job. Reads never depend on it, it catches up after downtime, and a second run finds nothing to do. */
 export async function runUpkeep(store: Store): Promise<void> {
   await store.write(null, async (tx) => {
-    await markAttended(tx, tx.now);
     await expireStartedEntries(tx, tx.now);
     await markEndedMemberships(tx, tx.today);
     await expireRequests(tx);

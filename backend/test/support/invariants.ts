@@ -84,7 +84,8 @@ function checkClasses(tables, now) {
 }
 
 function checkBalances({ membership, ledger, makeupCredit, booking }) {
-  for (const { memberId, sessionsTotal, sessionsUsed } of membership) {
+  for (const term of membership) {
+    const { memberId, sessionsTotal, sessionsUsed } = term;
     const own = (rows) => rows.filter((row) => row.memberId === memberId);
     const spent = own(booking).filter(
       (row) =>
@@ -98,6 +99,16 @@ function checkBalances({ membership, ledger, makeupCredit, booking }) {
       own(makeupCredit).filter(({ status }) => status === "available").length,
     );
     expect(sessionsUsed, "sessions used").toBe(spent.length);
+    expect(term.placesHeld, "places held").toBe(
+      own(booking).filter(
+        ({ status }) => status !== "cancelled" && status !== "no_show",
+      ).length,
+    );
+    const lines = own(ledger).sort((a, b) => a.seq - b.seq);
+    expect(
+      [...lines.map((line) => line.previousSeq), term.lastLedgerSeq],
+      "ledger chain",
+    ).toEqual([null, ...lines.map(({ seq }) => seq)]);
   }
 }
 

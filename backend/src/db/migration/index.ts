@@ -3,9 +3,10 @@ import type { Sql } from "../engine";
 import { people } from "./001-people";
 import { classes } from "./002-classes";
 import { messages } from "./003-messages";
+import { tallies } from "./004-tallies";
 
 /** Forward only: add to the end, and never edit one that has been released. */
-const MIGRATIONS = [people, classes, messages];
+const MIGRATIONS = [people, classes, messages, tallies];
 
 export const SCHEMA_VERSION = MIGRATIONS.length;
 
