@@ -1,7 +1,7 @@
 // Writes that are queued in one turn share a transaction.
 import { sql } from "kysely";
 import { expect, it } from "vitest";
-import { allClassTypes } from "../src/repository/classes";
+import { allClassTypes } from "../src/repository/planning";
 import { findRow, insertRow, newId } from "../src/repository/rows";
 import { changeSettings } from "../src/service/settings";
 import { Refusal } from "../src/utils/refusal";

@@ -1,4 +1,4 @@
-import { recentCrashReports } from "../repository/housekeeping";
+import { recentCrashReports } from "../repository/crashReports";
 import { print, withStore } from "./shell";
 
 const REPORTS_LISTED = 50;

@@ -1,12 +1,11 @@
 import { balanceRoutes } from "@gym/contract";
-import { listLedger } from "../service/ledger";
 import {
   addFixedSlot,
-  adjustSessions,
-  changeMembership,
   listFixedSlots,
   removeFixedSlot,
-} from "../service/memberships";
+} from "../service/fixedSlots";
+import { listLedger } from "../service/ledger";
+import { adjustSessions, changeMembership } from "../service/memberships";
 import { readBalance } from "../service/memberViews";
 import { renewAtDesk } from "../service/renewals";
 import { endpoints } from "./routing";

@@ -5,7 +5,7 @@ import {
   changeClass,
   dropClass,
 } from "../service/classes";
-import { classesForCredit, readMyClass, weekJson } from "../service/classViews";
+import { classesForCredit, readMyClass } from "../service/classViews";
 import {
   changeClassType,
   createClassType,
@@ -18,6 +18,7 @@ import {
   saveTemplateClass,
 } from "../service/planning";
 import { publishWeek } from "../service/publishing";
+import { weekJson } from "../service/weekJson";
 import { endpoints } from "./routing";
 
 export const scheduleEndpoints = endpoints(scheduleRoutes, {

@@ -1,17 +1,8 @@
-import type {
-  ClassType,
-  DayRange,
-  FixedSlot,
-  GymClass,
-  TemplateClass,
-  Week,
-} from "@gym/contract";
+import type { DayRange, GymClass, Week } from "@gym/contract";
 import { sql } from "kysely";
 import type { Db, Sql } from "../db/engine";
 import { prepared, type Slots } from "../db/prepared";
 import type { Row } from "../db/tables";
-
-const WEEKS_LISTED = 104;
 
 // A no-show or an attended booking still holds its place.
 const freePlaces = sql<number>`"classSession".capacity - (
@@ -113,80 +104,4 @@ const venueQuery = prepared((db, p: Slots<{ id: string }>) =>
 
 export function findVenue(on: Sql, id: string): Promise<Venue | undefined> {
   return venueQuery.one(on, { id });
-}
-
-export async function recentWeeks(
-  { db }: Sql,
-  withDrafts: boolean,
-): Promise<Week[]> {
-  const weeks = await db
-    .selectFrom("week")
-    .selectAll()
-    .$if(!withDrafts, (query) => query.where("status", "=", "published"))
-    .orderBy("startDate", "desc")
-    .limit(WEEKS_LISTED)
-    .execute();
-  return weeks.reverse();
-}
-
-export function weeksStarting(
-  { db }: Sql,
-  from: string,
-  to: string,
-): Promise<Week[]> {
-  return db
-    .selectFrom("week")
-    .selectAll()
-    .where("startDate", ">=", from)
-    .where("startDate", "<=", to)
-    .execute();
-}
-
-export function allClassTypes({ db }: Sql): Promise<ClassType[]> {
-  return db.selectFrom("classType").selectAll().orderBy("name").execute();
-}
-
-export function templateClasses({ db }: Sql): Promise<TemplateClass[]> {
-  return db
-    .selectFrom("templateClass")
-    .innerJoin("classType", "classType.id", "templateClass.classTypeId")
-    .selectAll("templateClass")
-    .select("name")
-    .orderBy("weekday")
-    .orderBy("time")
-    .orderBy("templateClass.id")
-    .execute();
-}
-
-const activeSlots = (db: Db) =>
-  db
-    .selectFrom("fixedSlot")
-    .innerJoin("classType", "classType.id", "fixedSlot.classTypeId")
-    .selectAll("fixedSlot")
-    .select("name")
-    .where("fixedSlot.active", "=", sql.lit<1>(1));
-
-export async function slotsOfMember(
-  { db }: Sql,
-  memberId: string,
-): Promise<FixedSlot[]> {
-  const rows = await activeSlots(db)
-    .where("memberId", "=", memberId)
-    .orderBy("weekday")
-    .orderBy("time")
-    .execute();
-  return rows.map((row) => ({ ...row, active: true }));
-}
-
-export type SlotToEnrol = Row<"fixedSlot"> & { name: string; fullName: string };
-
-/** The slots of active members, oldest first. */
-export function slotsToEnrol({ db }: Sql): Promise<SlotToEnrol[]> {
-  return activeSlots(db)
-    .innerJoin("member", "member.id", "fixedSlot.memberId")
-    .select("fullName")
-    .where("member.active", "=", 1)
-    .orderBy("fixedSlot.createdAt")
-    .orderBy("fixedSlot.id")
-    .execute();
 }

@@ -8,7 +8,7 @@ import {
   clearThrottles,
   findThrottles,
   saveThrottle,
-} from "../repository/signIns";
+} from "../repository/throttles";
 import { isoOf } from "../utils/clock";
 import { Refusal } from "../utils/refusal";
 import { digest } from "./tokens";

@@ -1,13 +1,11 @@
 // Classes as one member sees them.
 import {
-  classSchema,
   daysApart,
   earlierDay,
   indexedBy,
   laterDay,
   mondayOf,
   plusDays,
-  standingSchema,
   type api,
   type ClassStanding,
   type DayRange,
@@ -16,32 +14,30 @@ import {
   type ReplyOf,
   type Week,
 } from "@gym/contract";
-import { perRevision } from "../db/perRevision";
 import type { Scope } from "../db/store";
 import { placesEnding } from "../repository/bookings";
-import {
-  bookableClasses,
-  classesById,
-  classesOfWeek,
-  weeksStarting,
-} from "../repository/classes";
-import { findMembership } from "../repository/members";
+import { bookableClasses, classesById } from "../repository/classes";
+import { findMembership } from "../repository/memberships";
+import { weeksStarting } from "../repository/planning";
 import { findRow } from "../repository/rows";
 import { entriesOfMember } from "../repository/waitlists";
 import type { Caller } from "../security/tokens";
 import { found, ownedBy, Refusal } from "../utils/refusal";
 import { bookingView } from "./places";
 
-const NO_STANDING: ClassStanding = { booking: null, waitlistEntry: null };
+export const NO_STANDING: ClassStanding = {
+  booking: null,
+  waitlistEntry: null,
+};
 
-type Span = [from: string, to: string];
+export type Span = [from: string, to: string];
 
-function spanOf(classes: GymClass[]): Span {
+export function spanOf(classes: GymClass[]): Span {
   const ends = classes.map((gymClass) => gymClass.endsAt).sort();
   return [ends[0] ?? "", ends.at(-1) ?? ""];
 }
 
-async function standingsOf(
+export async function standingsOf(
   scope: Scope,
   memberId: string,
   span: Span,
@@ -71,7 +67,7 @@ export async function asSeenBy(
   }));
 }
 
-function refuseDraft(week: Week, caller: Caller): void {
+export function refuseDraft(week: Week, caller: Caller): void {
   if (week.status === "draft" && caller.role !== "staff")
     throw new Refusal("NOT_FOUND");
 }
@@ -138,43 +134,4 @@ export async function classesForCredit(
     awaitsPublishing:
       (await publishedWeeksIn(scope, range)).length < weeksInRange,
   };
-}
-
-/** The part of a week that is the same for everyone, already checked and written as JSON. */
-interface SharedWeek {
-  week: Week;
-  span: Span;
-  classes: { id: string; openJson: string }[];
-}
-
-const sharedWeek = perRevision(
-  async (scope: Scope, weekId: string): Promise<SharedWeek> => {
-    const week = found(await findRow(scope, "week", weekId));
-    const rows = await classesOfWeek(scope, weekId);
-    const classes = rows.map((row) => ({
-      id: row.id,
-      openJson: JSON.stringify(classSchema.parse(row)).slice(0, -1),
-    }));
-    return { week, span: spanOf(rows), classes };
-  },
-);
-
-const closingJson = (standing: ClassStanding): string =>
-  `,${JSON.stringify(standingSchema.parse(standing)).slice(1)}`;
-const NO_STANDING_JSON = closingJson(NO_STANDING);
-
-/** The reply of `GET /weeks/:id/sessions`, the busiest read. */
-export async function weekJson(
-  scope: Scope,
-  caller: Caller,
-  weekId: string,
-): Promise<string> {
-  const { week, span, classes } = await sharedWeek(scope, weekId);
-  refuseDraft(week, caller);
-  const standings = await standingsOf(scope, caller.memberId, span);
-  const items = classes.map(({ id, openJson }) => {
-    const standing = standings.get(id);
-    return openJson + (standing ? closingJson(standing) : NO_STANDING_JSON);
-  });
-  return `{"items":[${items.join()}]}`;
 }

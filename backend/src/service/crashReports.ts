@@ -1,6 +1,6 @@
 import { scrubReport, type api, type BodyOf } from "@gym/contract";
 import type { Tx } from "../db/store";
-import { addCrashReport } from "../repository/housekeeping";
+import { addCrashReport } from "../repository/crashReports";
 
 /** Keeps the day but not the time, which could be matched against a sign-in. */
 export function storeCrashReport(

@@ -1,6 +1,6 @@
-import { findStoredAnswer } from "../repository/housekeeping";
 import { insertRow } from "../repository/rows";
 import type { Scope, Tx } from "../db/store";
+import { findStoredAnswer } from "../repository/storedAnswers";
 import { Refusal } from "../utils/refusal";
 
 /** A write that its caller may send again. */

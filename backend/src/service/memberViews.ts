@@ -15,12 +15,11 @@ import {
   accountEvents,
   countActive,
   findMember,
-  findMembership,
-  membershipsOf,
   searchMembers,
   type ListedMember,
   type MemberFilter,
 } from "../repository/members";
+import { findMembership, membershipsOf } from "../repository/memberships";
 import { mapPage } from "../repository/paging";
 import { temporaryHasExpired } from "../security/tokens";
 import { found } from "../utils/refusal";

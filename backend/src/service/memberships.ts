@@ -1,4 +1,4 @@
-// What the desk can do to a membership and its fixed slots.
+// What the desk can do to a membership.
 import {
   renewedEndDate,
   sayCount,
@@ -6,17 +6,14 @@ import {
   sessionsLeft,
   type api,
   type BodyOf,
-  type FixedSlot,
-  type Listing,
   type Member,
   type Membership,
   type PlanMonths,
 } from "@gym/contract";
-import type { Scope, Tx } from "../db/store";
-import { slotsOfMember } from "../repository/classes";
-import { findMembership } from "../repository/members";
-import { findRow, insertRow, newId, updateRow } from "../repository/rows";
-import { found, invalidField, Refusal } from "../utils/refusal";
+import type { Tx } from "../db/store";
+import { findMembership } from "../repository/memberships";
+import { updateRow } from "../repository/rows";
+import { invalidField, Refusal } from "../utils/refusal";
 import { livingMember, recordAccountEvent } from "./credentials";
 import { moveSessions, openEmptyMembership } from "./ledger";
 import { readMember } from "./memberViews";
@@ -130,43 +127,4 @@ export async function changeMembership(
   await offerPlacesTo(tx, memberId);
   await signal(tx, memberId, "data");
   return readMember(tx, memberId);
-}
-
-export async function listFixedSlots(
-  scope: Scope,
-  memberId: string,
-): Promise<Listing<FixedSlot>> {
-  found(await findRow(scope, "member", memberId));
-  return { items: await slotsOfMember(scope, memberId) };
-}
-
-export async function addFixedSlot(
-  tx: Tx,
-  memberId: string,
-  slot: BodyOf<typeof api.addFixedSlot>,
-): Promise<FixedSlot> {
-  await livingMember(tx, memberId);
-  const { name } = found(await findRow(tx, "classType", slot.classTypeId));
-  const exists = (await slotsOfMember(tx, memberId)).some(
-    (other) =>
-      other.classTypeId === slot.classTypeId &&
-      other.weekday === slot.weekday &&
-      other.time === slot.time,
-  );
-  if (exists) throw new Refusal("SLOT_EXISTS");
-  const row = await insertRow(tx, "fixedSlot", {
-    id: newId(),
-    memberId,
-    ...slot,
-    active: 1,
-    createdAt: tx.now,
-  });
-  await signal(tx, memberId, "data");
-  return { ...row, name, active: true };
-}
-
-export async function removeFixedSlot(tx: Tx, id: string): Promise<void> {
-  const { memberId } = found(await findRow(tx, "fixedSlot", id));
-  await updateRow(tx, "fixedSlot", id, { active: 0 });
-  await signal(tx, memberId, "data");
 }

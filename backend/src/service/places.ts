@@ -16,7 +16,7 @@ import {
   type BookingRow,
 } from "../repository/bookings";
 import type { Venue } from "../repository/classes";
-import { findPayer } from "../repository/members";
+import { findPayer } from "../repository/memberships";
 import { findRow, insertRow, newId } from "../repository/rows";
 import { endOfQueue } from "../repository/waitlists";
 import { grantForLateCancel, readCredit, returnCredit } from "./credits";

@@ -16,7 +16,7 @@ import {
   recentWeeks,
   templateClasses,
   weeksStarting,
-} from "../repository/classes";
+} from "../repository/planning";
 import {
   deleteRow,
   findRow,

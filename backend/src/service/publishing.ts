@@ -14,13 +14,10 @@ import {
   type Week,
 } from "@gym/contract";
 import type { Tx } from "../db/store";
-import {
-  classesOfWeek,
-  recentWeeks,
-  slotsToEnrol,
-  type SlotToEnrol,
-} from "../repository/classes";
+import { classesOfWeek } from "../repository/classes";
 import { usableCredits } from "../repository/credits";
+import { slotsToEnrol, type SlotToEnrol } from "../repository/fixedSlots";
+import { recentWeeks } from "../repository/planning";
 import { findRow, updateRow } from "../repository/rows";
 import { found } from "../utils/refusal";
 import { notify, signal } from "./notices";

@@ -1,6 +1,6 @@
 import type { Store } from "../db/store";
 import { sweepOldRows } from "../repository/housekeeping";
-import { markEndedMemberships } from "../repository/members";
+import { markEndedMemberships } from "../repository/memberships";
 import { expireStartedEntries } from "../repository/waitlists";
 import { expireCredits, remindOfEndingCredits } from "./credits";
 import { expireRequests } from "./requestStates";

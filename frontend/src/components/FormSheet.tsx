@@ -1,27 +1,11 @@
-import {
-  useContext,
-  useEffect,
-  useEffectEvent,
-  type ReactElement,
-  type ReactNode,
-} from "react";
-import { guardSheet, SheetIdContext, useCloseSheet } from "../context/sheets";
-import { appEvents } from "../device/appEvents";
+import type { ReactElement, ReactNode } from "react";
+import { useCloseSheet } from "../context/sheets";
 import type { FormState } from "../hooks/useForm";
+import { useSheetGuard } from "../hooks/useSheetGuard";
 import { Button, type ButtonLook } from "./Button";
 import { Callout } from "./Callout";
 import { confirmDiscard } from "./Confirmation";
 import { Sheet } from "./Sheet";
-
-/** While `active`, swiping or tapping this sheet away runs `instead`. */
-export function useSheetGuard(active: boolean, instead: () => void): void {
-  const id = useContext(SheetIdContext);
-  const guard = useEffectEvent(instead);
-  useEffect(() => {
-    guardSheet(id, active ? () => guard() : undefined);
-    return active ? appEvents.askBeforeUnload?.() : undefined;
-  }, [id, active]);
-}
 
 type Props = {
   form: FormState;

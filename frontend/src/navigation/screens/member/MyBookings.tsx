@@ -1,120 +1,15 @@
-import { api, sayClass, type GymClass } from "@gym/contract";
+import { api } from "@gym/contract";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { Button } from "../../../components/Button";
 import { ClassCard } from "../../../components/ClassCard";
 import { Page } from "../../../components/Page";
 import { RoundButton } from "../../../components/RoundButton";
 import { Section } from "../../../components/Section";
 import { EmptyBox, Loaded, ShowMore } from "../../../components/States";
-import { SwipeAction } from "../../../components/SwipeAction";
 import { Tag } from "../../../components/Tag";
-import { UPCOMING } from "../../../context/deviceSync";
-import { useGymClock } from "../../../hooks/useGymClock";
-import { useOnline, useServer, useServerPages } from "../../../hooks/useServer";
-import { hasStarted } from "../../../utils/classTimes";
-import { joined } from "../../../utils/phrases";
+import { useServerPages } from "../../../hooks/useServer";
 import { BOOKING_TAGS } from "./parts/standing";
-import { useGiveUpPlace } from "./parts/useGiveUpPlace";
-
-type Open = ((gymClass: GymClass) => () => void) | undefined;
-
-type HeldProps = {
-  gymClass: GymClass;
-  detail: string;
-  label: string;
-  onGiveUp: () => void;
-  open: Open;
-};
-
-function HeldCard({
-  gymClass,
-  detail,
-  label,
-  onGiveUp,
-  open,
-}: HeldProps): ReactElement {
-  const button = (
-    <Button
-      compact
-      needsServer
-      look="outline"
-      label={label}
-      spoken={`${label} ${sayClass(gymClass)}`}
-      onPress={onGiveUp}
-    />
-  );
-  return (
-    <SwipeAction label={label} enabled={useOnline()} onSwipe={onGiveUp}>
-      {(unlessSwiping) => (
-        <ClassCard
-          dated
-          gymClass={gymClass}
-          detail={detail}
-          trailing={button}
-          onPress={open && unlessSwiping(open(gymClass))}
-        />
-      )}
-    </SwipeAction>
-  );
-}
-
-function Upcoming({ open }: { open: Open }): ReactElement {
-  const { nowMs } = useGymClock();
-  const { cancel, leave } = useGiveUpPlace();
-  return (
-    <Loaded query={useServer(api.myBookings, UPCOMING)}>
-      {({ items, waitlistEntries }) => (
-        <>
-          <Section label="Upcoming">
-            {items.length === 0 && <EmptyBox text="Nothing booked yet" />}
-            {[...items].reverse().map(({ session, ...booking }) => {
-              const detail = joined(
-                session.room || session.instructor,
-                booking.paidWith === "credit" && "Make-up",
-                session.status === "changed" && "Changed",
-              );
-              return booking.status === "booked" &&
-                !hasStarted(session, nowMs) ? (
-                <HeldCard
-                  key={booking.id}
-                  gymClass={session}
-                  detail={detail}
-                  label="Cancel"
-                  onGiveUp={() => cancel(booking, session)}
-                  open={open}
-                />
-              ) : (
-                <ClassCard
-                  key={booking.id}
-                  dated
-                  gymClass={session}
-                  detail={detail}
-                  trailing={<Tag {...BOOKING_TAGS[booking.status]} />}
-                  onPress={open?.(session)}
-                />
-              );
-            })}
-          </Section>
-          {waitlistEntries.length > 0 && (
-            <Section label="Waitlists">
-              {waitlistEntries.map(({ id, position, session }) => (
-                <HeldCard
-                  key={id}
-                  gymClass={session}
-                  detail={`Waitlisted #${position}`}
-                  label="Leave"
-                  onGiveUp={() => leave(id, session)}
-                  open={open}
-                />
-              ))}
-            </Section>
-          )}
-        </>
-      )}
-    </Loaded>
-  );
-}
+import { type Open, UpcomingBookings } from "./parts/UpcomingBookings";
 
 export function MyBookings(): ReactElement {
   const navigation = useNavigation();
@@ -138,7 +33,7 @@ export function MyBookings(): ReactElement {
         />
       }
     >
-      <Upcoming open={open} />
+      <UpcomingBookings open={open} />
       <Section label="Past">
         <Loaded query={past}>
           {({ items }) =>
@@ -160,15 +55,6 @@ export function MyBookings(): ReactElement {
         </Loaded>
         <ShowMore pages={past} />
       </Section>
-    </Page>
-  );
-}
-
-/** What is left of My Bookings while the app is too old to use. */
-export function BookingsOnly(): ReactElement {
-  return (
-    <Page label="Update the app to book" title="My Bookings">
-      <Upcoming open={undefined} />
     </Page>
   );
 }

@@ -1,18 +1,12 @@
 import {
   api,
   sayRange,
-  type BodyOf,
   type DayRange,
-  type MemberRequest,
   type RecoveryRequest,
   type RenewalRequest,
 } from "@gym/contract";
-import {
-  useNavigation,
-  type StaticScreenProps,
-} from "@react-navigation/native";
-import { useState, type ReactElement, type ReactNode } from "react";
-import { call } from "../../../api/call";
+import type { StaticScreenProps } from "@react-navigation/native";
+import { useState, type ReactElement } from "react";
 import { Button } from "../../../components/Button";
 import { Card } from "../../../components/Card";
 import { Across, Down } from "../../../components/Layout";
@@ -25,111 +19,12 @@ import { Words } from "../../../components/Words";
 import { openSheet } from "../../../context/sheets";
 import { useGymClock } from "../../../hooks/useGymClock";
 import { useServer } from "../../../hooks/useServer";
-import { useWrite } from "../../../hooks/useWrite";
-import { firstName, sayDaysAgo } from "../../../utils/phrases";
 import { restOfRange } from "../../../utils/recoveryRanges";
 import { requestTitle } from "../../../utils/requestStory";
+import { RequestPage, PendingPage } from "./parts/DecisionPage";
 import { RenewalResult } from "./parts/MembershipSheets";
-import { ReasonField } from "./parts/ReasonField";
-import { RejectSheet, RevokeSheet } from "./parts/RefusalSheets";
+import { RevokeSheet } from "./parts/RefusalSheets";
 import { useGrant } from "./parts/useGrant";
-import { useLeaveGuard } from "./parts/useLeaveGuard";
-
-type Verdict = BodyOf<typeof api.decide>;
-
-function RequestPage({
-  request,
-  footer,
-  children,
-}: {
-  request: MemberRequest;
-  footer?: ReactNode;
-  children: ReactNode;
-}): ReactElement {
-  const navigation = useNavigation();
-  const { today } = useGymClock();
-  return (
-    <Page
-      label={`${request.kind} request · ${sayDaysAgo(request.timeline[0]?.localDate ?? today, today)}`}
-      title={request.memberName}
-      actions={
-        <RoundButton
-          glyph="person-outline"
-          label="Open member"
-          onPress={() =>
-            navigation.navigate("MemberPage", { id: request.memberId })
-          }
-        />
-      }
-      footer={footer}
-    >
-      {children}
-    </Page>
-  );
-}
-
-type PendingProps = {
-  request: MemberRequest;
-  terms?: Partial<Verdict>;
-  possible: boolean;
-  summary: ReactNode;
-  children: ReactNode;
-};
-
-function Pending({
-  request,
-  terms,
-  possible,
-  summary,
-  children,
-}: PendingProps): ReactElement {
-  const [reason, setReason] = useState("");
-  const leave = useLeaveGuard(reason !== "");
-  const send = async (body: Verdict): Promise<string> => {
-    await call(api.decide, { params: { id: request.id }, body });
-    leave();
-    return `${body.decision === "approve" ? "Approved" : "Rejected"}. ${firstName(request.memberName)} has been told`;
-  };
-  const approve = useWrite(() =>
-    send({ ...terms, decision: "approve", reason }),
-  );
-  const reject = (): void =>
-    openSheet(
-      <RejectSheet
-        reason={reason}
-        send={(why) => send({ decision: "reject", reason: why })}
-      />,
-    );
-  const footer = (
-    <>
-      {summary}
-      <Across>
-        <Button
-          grow
-          needsServer
-          look="outline"
-          label="Reject"
-          disabled={approve.pending}
-          onPress={reject}
-        />
-        <Button
-          grow
-          needsServer
-          label="Approve"
-          disabled={!possible}
-          pending={approve.pending}
-          onPress={() => approve.run()}
-        />
-      </Across>
-    </>
-  );
-  return (
-    <RequestPage request={request} footer={footer}>
-      {children}
-      <ReasonField value={reason} onChange={setReason} />
-    </RequestPage>
-  );
-}
 
 function PendingRecovery({
   request,
@@ -149,7 +44,7 @@ function PendingRecovery({
       onChange: setChanged,
     });
   return (
-    <Pending request={request} {...grant}>
+    <PendingPage request={request} {...grant}>
       <Card>
         <Across>
           <Down grow gap={2}>
@@ -167,7 +62,7 @@ function PendingRecovery({
         <Quoted text={request.note} />
       </Card>
       {panel}
-    </Pending>
+    </PendingPage>
   );
 }
 
@@ -182,7 +77,7 @@ function PendingRenewal({
     { staleTime: 0 },
   );
   return (
-    <Pending
+    <PendingPage
       request={request}
       possible={!!member.data}
       summary={
@@ -199,7 +94,7 @@ function PendingRenewal({
           <RenewalResult membership={membership} months={request.months} />
         )}
       </Loaded>
-    </Pending>
+    </PendingPage>
   );
 }
 

@@ -5,11 +5,11 @@ import { Button } from "../../../../components/Button";
 import { Callout } from "../../../../components/Callout";
 import { confirm } from "../../../../components/Confirmation";
 import { CopyBox } from "../../../../components/CopyBox";
-import { useSheetGuard } from "../../../../components/FormSheet";
 import { Sheet } from "../../../../components/Sheet";
 import { useCloseSheet } from "../../../../context/sheets";
 import { files } from "../../../../device/files";
 import { useServer } from "../../../../hooks/useServer";
+import { useSheetGuard } from "../../../../hooks/useSheetGuard";
 import { firstName } from "../../../../utils/phrases";
 import { slipText } from "../../../../utils/slips";
 

@@ -1,0 +1,31 @@
+import type { Sql } from "../db/engine";
+import type { Row } from "../db/tables";
+
+const CRASH_REPORTS_KEPT = 1000;
+
+export async function addCrashReport(
+  { db }: Sql,
+  report: Omit<Row<"crashReport">, "seq">,
+): Promise<void> {
+  const { seq } = await db
+    .insertInto("crashReport")
+    .values(report)
+    .returning("seq")
+    .executeTakeFirstOrThrow();
+  await db
+    .deleteFrom("crashReport")
+    .where("seq", "<=", seq - CRASH_REPORTS_KEPT)
+    .execute();
+}
+
+export function recentCrashReports(
+  { db }: Sql,
+  limit: number,
+): Promise<Row<"crashReport">[]> {
+  return db
+    .selectFrom("crashReport")
+    .selectAll()
+    .orderBy("seq", "desc")
+    .limit(limit)
+    .execute();
+}
