@@ -19,7 +19,7 @@ const MEMBER = [
 
 export const MAYA = { email: "member@demo.test", password: DEMO_PASSWORD };
 
-async function sampleIds({ url, desk }) {
+export async function sampleIds({ url, desk }) {
   const maya = await new Person(url, MAYA).signIn();
   const { waitlistEntries } = await maya.get("/me/bookings");
   const [recovery] = (await maya.get("/recovery-requests")).items;
@@ -50,6 +50,19 @@ export async function settled(app) {
   await app.page.waitForTimeout(300);
 }
 
+/** Each ordinary screen, with who can open it. Without `ids`, only those that need none. */
+export function stopsOf(ids) {
+  return Object.entries(PATHS)
+    .filter(
+      ([name, path]) => !SPECIAL.includes(name) && (ids || !path.includes(":")),
+    )
+    .map(([name, path]) => ({
+      name,
+      who: MEMBER.includes(name) ? "member" : "staff",
+      path: path.replace(/:\w+/, ids?.[name]),
+    }));
+}
+
 /** Calls `look` on each screen that an app which is not blocked can show. */
 export async function tour(sample, open, options, look, meanwhile) {
   const ids = await sampleIds(sample);
@@ -62,11 +75,9 @@ export async function tour(sample, open, options, look, meanwhile) {
   await visit(member, "SignIn");
   await member.signIn(MAYA);
   const staff = await open(sample, sample.desk, options);
-  for (const name of Object.keys(PATHS).filter(
-    (screen) => !SPECIAL.includes(screen),
-  )) {
-    const app = MEMBER.includes(name) ? member : staff;
-    await app.goto(PATHS[name].replace(/:\w+/, ids[name]));
+  for (const { name, who, path } of stopsOf(ids)) {
+    const app = { member, staff }[who];
+    await app.goto(path);
     await visit(app, name);
   }
   await meanwhile?.({ member, staff, ids });

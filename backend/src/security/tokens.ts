@@ -1,6 +1,7 @@
 import { hash, randomBytes } from "node:crypto";
 import {
   DAY_MS,
+  DESK_IDLE_HOURS,
   HOUR_MS,
   MINUTE_MS,
   type AppPlatform,
@@ -19,7 +20,7 @@ const ACCESS_MS = 15 * MINUTE_MS;
 const LIFETIMES = {
   member: { idle: 90 * DAY_MS, total: 365 * DAY_MS },
   staffOnPhone: { idle: 14 * DAY_MS, total: 30 * DAY_MS },
-  staffElsewhere: { idle: 12 * HOUR_MS, total: 30 * DAY_MS },
+  staffElsewhere: { idle: DESK_IDLE_HOURS * HOUR_MS, total: 30 * DAY_MS },
 };
 
 const WHY_ENDED: Record<SignInEnd, string> = {

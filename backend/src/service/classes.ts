@@ -2,7 +2,9 @@
 import {
   MINUTE_MS,
   mondayOf,
+  PAYMENT_WORDS,
   sayClass,
+  sayCount,
   sayWhen,
   type api,
   type BodyOf,
@@ -123,7 +125,7 @@ async function alertOfChange(
       changeNote: staffNote || changes.join(" "),
     });
   if (after.capacity !== before.capacity)
-    changes.unshift(`Now has ${after.capacity} places.`);
+    changes.unshift(`Now has ${sayCount(after.capacity, "place")}.`);
   if (changes.length === 0) return;
   for (const { memberId } of [
     ...(await bookingsOfClass(tx, after.id)),
@@ -196,11 +198,8 @@ export async function cancelClass(
     await tell(entry.memberId, "You were on its waitlist.");
   }
   for (const booking of await bookingsOfClass(tx, id)) {
-    await releasePlace(tx, booking, { as: "class" });
-    await tell(
-      booking.memberId,
-      `Your ${booking.creditId ? "make-up" : "session"} is back.`,
-    );
+    const { paidWith } = await releasePlace(tx, booking, { as: "class" });
+    await tell(booking.memberId, `Your ${PAYMENT_WORDS[paidWith]} is back.`);
     await offerPlacesTo(tx, booking.memberId);
   }
   await announce(tx, week);

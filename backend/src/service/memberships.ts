@@ -1,5 +1,6 @@
 // What the desk can do to a membership.
 import {
+  ENDS_BEFORE_START,
   renewedEndDate,
   sayCount,
   sayDay,
@@ -114,7 +115,7 @@ export async function changeMembership(
   const membership = await existingMembership(tx, memberId);
   if (endDate && endDate !== membership.endDate) {
     if (endDate < membership.startDate)
-      throw invalidField("endDate", "The end cannot come before the start");
+      throw invalidField("endDate", ENDS_BEFORE_START);
     await setEndDate(tx, membership, endDate);
     await recordAccountEvent(tx, memberId, "end_date_changed");
   }

@@ -2,7 +2,9 @@ import {
   askObjection,
   DAY_MS,
   grantObjection,
+  GRANTS_COUNTED_DAYS,
   laterDay,
+  MISSES_COUNTED_DAYS,
   sayClass,
   sayRange,
   type api,
@@ -39,9 +41,6 @@ import {
   requestRow,
 } from "./requestStates";
 import { readRequest } from "./requestViews";
-
-const MISSES_COUNTED_DAYS = 30;
-const GRANTS_COUNTED_DAYS = 90;
 
 function askedRange({ fromDate, toDate }: RequestRow): DayRange[] {
   return fromDate && toDate ? [{ fromDate, toDate }] : [];

@@ -1,8 +1,9 @@
 import {
   bestCredit,
+  PAYMENT_WORDS,
   sayClass,
-  type BodyOf,
   type api,
+  type BodyOf,
   type Booking,
   type CancelledBooking,
   type ReplyOf,
@@ -107,12 +108,11 @@ export async function removeFromRoster(
 ): Promise<CancelledBooking> {
   const [booking, venue] = await placeOnRoster(tx, bookingId);
   const cancelled = await releasePlace(tx, booking, { as: "staff", refund });
-  const paid = booking.creditId ? "make-up" : "session";
   await tellOfRemoval(
     tx,
     booking.memberId,
     venue,
-    `Your ${paid} ${refund ? "is back" : "was not refunded"}.`,
+    `Your ${PAYMENT_WORDS[cancelled.paidWith]} ${refund ? "is back" : "was not refunded"}.`,
   );
   await fillPlaces(tx, venue.id);
   await offerPlacesTo(tx, booking.memberId);

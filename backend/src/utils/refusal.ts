@@ -32,7 +32,8 @@ export function invalidField(field: string, message: string): Refusal {
 export function invalidInput(
   problems: [field: string, message: string][],
 ): Refusal {
-  const fields = Object.fromEntries(problems.toReversed());
+  const fields: Record<string, string> = {};
+  for (const [field, text] of problems) fields[field] ??= text;
   const message = problems
     .map(([field, text]) => (field ? `${field}: ${text}` : text))
     .join("; ");

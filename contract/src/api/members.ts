@@ -54,6 +54,7 @@ export const memberSchema = z.object({
 export type Member = z.infer<typeof memberSchema>;
 
 export const MAX_SESSIONS = 100_000;
+export const ENDS_BEFORE_START = "The end cannot come before the start";
 export const fullName = requiredLine(100);
 
 export const newMember = z.object({
@@ -69,7 +70,7 @@ export const newMember = z.object({
     })
     .refine((term) => term.startDate <= term.endDate, {
       path: ["endDate"],
-      message: "The end cannot come before the start",
+      message: ENDS_BEFORE_START,
     })
     .optional(),
 });

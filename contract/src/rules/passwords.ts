@@ -7,6 +7,8 @@ export const MIN_PASSWORD_LENGTH: Record<Role, number> = {
 };
 const MAX_PASSWORD_LENGTH = 256;
 export const TEMPORARY_PASSWORD_DAYS = 14;
+/** How long staff stay signed in at a browser that nobody uses. */
+export const DESK_IDLE_HOURS = 12;
 
 export function passwordLengthProblem(
   password: string,

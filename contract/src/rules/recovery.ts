@@ -8,6 +8,10 @@ export const MAX_RECOVERY_DAYS = 31;
 const MAX_PENDING_RECOVERIES = 3;
 export const MAX_NOTE_LENGTH = 500;
 
+/** How far back staff see a member's record when they decide. */
+export const MISSES_COUNTED_DAYS = 30;
+export const GRANTS_COUNTED_DAYS = 90;
+
 /** The only changes of state that a request can make. */
 export const REQUEST_MOVES: Record<RequestStatus, readonly RequestStatus[]> = {
   pending: ["approved", "rejected", "withdrawn", "expired"],

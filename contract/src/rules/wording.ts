@@ -46,6 +46,8 @@ export function sayCount(count: number, one: string, many = `${one}s`): string {
   return `${count} ${count === 1 ? one : many}`;
 }
 
+export const PAYMENT_WORDS = { session: "session", credit: "make-up" } as const;
+
 /** A length of time in its largest whole unit. */
 export function sayMinutes(minutes: number): string {
   if (minutes > 0 && minutes % 1440 === 0)

@@ -54,9 +54,6 @@ export function failureOf(error: unknown): CallFailure {
   // Anything else came from a proxy or a Wi-Fi sign-in page, whose 401 must not sign anyone out.
   if (!refusal) return local("NO_CONNECTION");
   const [only, ...more] = Object.values(refusal.fields ?? {});
-  const message =
-    only && more.length === 0 && !refusal.message.startsWith("line ")
-      ? only
-      : refusal.message;
+  const message = only && more.length === 0 ? only : refusal.message;
   return new CallFailure({ ...refusal, message }, error.response.status);
 }

@@ -1,7 +1,7 @@
 import { sayDay, type GymClass } from "@gym/contract";
 import type { ComponentProps, ReactElement } from "react";
 import { StyleSheet } from "react-native";
-import { useCramped } from "../hooks/useCramped";
+import { useRoom } from "../hooks/useRoom";
 import { joined, sayPlaces } from "../utils/phrases";
 import { ItemCard } from "./ItemCard";
 import { Down } from "./Layout";
@@ -31,7 +31,7 @@ export function ClassCard({
     status,
     changeNote,
   } = gymClass;
-  const cramped = useCramped();
+  const { cramped } = useRoom();
   const cancelled = status === "cancelled";
   const usual = joined(
     instructor,

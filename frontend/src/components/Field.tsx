@@ -11,6 +11,7 @@ import {
 } from "react";
 import { StyleSheet, TextInput, View, type TextInputProps } from "react-native";
 import { MAX_TEXT_SCALE } from "../constants/layout";
+import { textSize } from "../device/textSize";
 import type { FieldControl } from "../hooks/useForm";
 import { usePalette } from "../hooks/usePalette";
 import { Glyph, type GlyphName } from "./Glyph";
@@ -209,7 +210,7 @@ const styles = StyleSheet.create({
     minHeight: 47,
     paddingHorizontal: 13,
     paddingVertical: 10,
-    fontSize: 16,
+    fontSize: textSize(16),
     outlineWidth: 0,
     outlineStyle: "solid",
   },

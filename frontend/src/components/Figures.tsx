@@ -1,15 +1,24 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
+import { useRoom } from "../hooks/useRoom";
 import { Across, Down } from "./Layout";
 import { Words } from "./Words";
 
 type Props = { figures: Record<string, number | string> };
 
 export function Figures({ figures }: Props): ReactElement {
+  const { stacked } = useRoom();
   return (
-    <Across style={styles.row}>
+    <Across wrap={stacked} style={styles.row}>
       {Object.entries(figures).map(([label, value]) => (
-        <Down key={label} grow gap={2} accessible testID={label}>
+        <Down
+          key={label}
+          grow={!stacked}
+          style={stacked && styles.half}
+          gap={2}
+          accessible
+          testID={label}
+        >
           <Words kind="label">{label}</Words>
           <Words kind="figure">{value}</Words>
         </Down>
@@ -18,4 +27,7 @@ export function Figures({ figures }: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ row: { alignItems: "flex-end" } });
+const styles = StyleSheet.create({
+  row: { alignItems: "flex-end" },
+  half: { minWidth: "47%" },
+});

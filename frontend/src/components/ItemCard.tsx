@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View, type ViewProps } from "react-native";
-import { useCramped } from "../hooks/useCramped";
+import { useRoom } from "../hooks/useRoom";
 import { Card } from "./Card";
 import { Down } from "./Layout";
 import { Tappable } from "./Tappable";
@@ -29,8 +29,9 @@ export function ItemCard({
   checked,
   testID,
 }: Props): ReactElement {
-  const cramped = useCramped();
+  const { cramped, stacked } = useRoom();
   const isChoice = checked !== undefined;
+  const main = [styles.main, !stacked && styles.beside];
   const content = (
     <>
       {!cramped && leading}
@@ -45,20 +46,20 @@ export function ItemCard({
     </>
   );
   return (
-    <Card flush style={styles.card} testID={testID}>
+    <Card flush style={!stacked && styles.card} testID={testID}>
       {onPress ? (
         <Tappable
           onPress={onPress}
-          style={styles.main}
+          style={main}
           {...(isChoice && { role: "radio", "aria-checked": checked })}
         >
           {content}
         </Tappable>
       ) : (
-        <View style={styles.main}>{content}</View>
+        <View style={main}>{content}</View>
       )}
       {!isChoice && !!trailing && (
-        <View style={styles.trailing}>{trailing}</View>
+        <View style={stacked ? styles.below : styles.trailing}>{trailing}</View>
       )}
     </Card>
   );
@@ -67,8 +68,6 @@ export function ItemCard({
 const styles = StyleSheet.create({
   card: { flexDirection: "row", alignItems: "center" },
   main: {
-    flex: 1,
-    minWidth: 0,
     flexDirection: "row",
     alignItems: "center",
     gap: 14,
@@ -81,5 +80,7 @@ const styles = StyleSheet.create({
     marginLeft: -8,
     maxWidth: "42%",
   },
+  beside: { flex: 1, minWidth: 0 },
+  below: { paddingHorizontal: 14, paddingBottom: 14 },
   struck: { textDecorationLine: "line-through" },
 });

@@ -64,7 +64,7 @@ export function MonthGrid(props: Props): ReactElement {
           label="Earlier month"
           onPress={step(-1, props.earliest)}
         />
-        <Words kind="heading" aria-live="polite">
+        <Words kind="heading" centred style={styles.month} aria-live="polite">
           {sayDay(month, "month")}
         </Words>
         <RoundButton
@@ -100,6 +100,7 @@ export function MonthGrid(props: Props): ReactElement {
 const styles = StyleSheet.create({
   grid: { marginHorizontal: -15 },
   header: { justifyContent: "space-between", paddingHorizontal: 15 },
+  month: { flex: 1 },
   weekday: { flex: 1 },
   // Six weeks high, so that the sheet stays still from month to month.
   weeks: { minHeight: 6 * 44, paddingLeft: 0, paddingRight: 0 },

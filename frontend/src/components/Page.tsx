@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { refreshScreens } from "../api/caches";
 import { COLUMN_WIDTH, GUTTER } from "../constants/layout";
 import { useGoBack } from "../hooks/useGoBack";
+import { usePalette } from "../hooks/usePalette";
 import { Across, Down } from "./Layout";
 import { RoundButton } from "./RoundButton";
 import { Words } from "./Words";
@@ -38,6 +39,7 @@ export function Page({
   children,
 }: Props): ReactElement {
   const insets = useSafeAreaInsets();
+  const palette = usePalette();
   const goBack = useGoBack();
   const [refreshing, setRefreshing] = useState(false);
   const refresh = (): void => {
@@ -84,7 +86,9 @@ export function Page({
         </ScrollView>
       )}
       {!!footer && (
-        <Down style={[columnStyle, styles.footer, foot]}>{footer}</Down>
+        <View style={[styles.ruled, { borderColor: palette.edge }]}>
+          <Down style={[columnStyle, styles.footer, foot]}>{footer}</Down>
+        </View>
       )}
     </View>
   );
@@ -101,6 +105,7 @@ const styles = StyleSheet.create({
   top: { paddingTop: 18, paddingBottom: 10 },
   bar: { justifyContent: "space-between", alignItems: "flex-end" },
   content: { gap: 22, paddingTop: 6 },
+  ruled: { borderTopWidth: 1 },
   footer: { paddingTop: 10 },
 });
 

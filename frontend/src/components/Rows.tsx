@@ -2,11 +2,15 @@ import { Children, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { feelSelection } from "../device/haptics";
 import { usePalette } from "../hooks/usePalette";
+import { useRoom } from "../hooks/useRoom";
 import { Card } from "./Card";
 import { Glyph } from "./Glyph";
 import { Down } from "./Layout";
 import { Tappable } from "./Tappable";
 import { Words } from "./Words";
+
+/** A longer value goes under its label. */
+const LONGEST_BESIDE = 26;
 
 /** Rows in one rounded group, with a line between them. */
 export function RowGroup({ children }: { children: ReactNode }): ReactElement {
@@ -34,10 +38,11 @@ type Props = {
   onPress?: () => void;
 };
 
-function RowText({ label, detail, danger }: Props): ReactElement {
+function RowText({ label, detail, value, danger }: Props): ReactElement {
   return (
     <Down gap={1} style={styles.text}>
       <Words colour={danger ? "danger" : "text"}>{label}</Words>
+      {!!value && <Words colour="secondary">{value}</Words>}
       {!!detail && <Words kind="small">{detail}</Words>}
     </Down>
   );
@@ -49,10 +54,11 @@ export function Row({
   onPress,
   ...text
 }: Props): ReactElement {
+  const stacked = useRoom().stacked || (value?.length ?? 0) > LONGEST_BESIDE;
   const content = (
     <>
-      <RowText {...text} />
-      {!!value && (
+      <RowText {...text} value={stacked ? value : undefined} />
+      {!!value && !stacked && (
         <Words colour="secondary" style={styles.value}>
           {value}
         </Words>
@@ -129,7 +135,7 @@ const styles = StyleSheet.create({
     paddingVertical: 8,
   },
   text: { flexGrow: 1, flexShrink: 1, minWidth: 72 },
-  value: { flexShrink: 0, maxWidth: "60%", textAlign: "right" },
+  value: { flexShrink: 0, maxWidth: "56%", textAlign: "right" },
   track: { width: 50, height: 30, borderRadius: 15, padding: 2 },
   thumb: { width: 26, height: 26, borderRadius: 13 },
   on: { alignSelf: "flex-end" },

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 import { ActivityIndicator, StyleSheet } from "react-native";
+import { failureOf } from "../api/failure";
 import { usePalette } from "../hooks/usePalette";
 import { useOnline, type Loadable } from "../hooks/useServer";
 import { Button } from "./Button";
@@ -41,6 +42,11 @@ export function Loaded<T>({ query, children }: Props<T>): ReactElement {
         color={palette.secondary}
         style={styles.loading}
       />
+    );
+  // Only a link can name something that is not there, or is no id at all.
+  if (failureOf(query.error).is("NOT_FOUND", "INVALID_INPUT"))
+    return (
+      <EmptyBox text="This is not here. It may have been removed, or the link is incomplete." />
     );
   return (
     <EmptyBox text={query.error.message}>

@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { textSize } from "../device/textSize";
 import { usePalette } from "../hooks/usePalette";
 import { FieldBox, Labelled } from "./Field";
 import type { TimeFieldProps } from "./TimeField";
@@ -10,7 +11,7 @@ const STYLE = {
   border: 0,
   borderRadius: 10,
   background: "none",
-  font: "16px system-ui",
+  font: `${textSize(16)}px system-ui`,
 };
 
 export function TimeField({

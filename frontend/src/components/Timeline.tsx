@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
+import { useRoom } from "../hooks/useRoom";
 import type { StoryStep } from "../utils/requestStory";
 import { Glyph } from "./Glyph";
 import { Across, Down } from "./Layout";
@@ -12,6 +13,7 @@ const GLYPHS = {
 } as const;
 
 export function Timeline({ steps }: { steps: StoryStep[] }): ReactElement {
+  const Line = useRoom().stacked ? Down : Across;
   return (
     <Down role="list">
       {steps.map(({ text, when, state }) => (
@@ -21,14 +23,23 @@ export function Timeline({ steps }: { steps: StoryStep[] }): ReactElement {
             size={19}
             colour={state === "stopped" ? "secondary" : "text"}
           />
-          <Words kind="detail" style={styles.text}>
-            {text}
-          </Words>
-          {!!when && <Words kind="small">{when}</Words>}
+          <Line grow gap={0} style={styles.line}>
+            <Words kind="detail" style={styles.text}>
+              {text}
+            </Words>
+            {!!when && <Words kind="small">{when}</Words>}
+          </Line>
         </Across>
       ))}
     </Down>
   );
 }
 
-const styles = StyleSheet.create({ text: { flex: 1 } });
+const styles = StyleSheet.create({
+  line: {
+    alignItems: "flex-start",
+    justifyContent: "space-between",
+    columnGap: 8,
+  },
+  text: { flexShrink: 1 },
+});

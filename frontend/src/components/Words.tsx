@@ -1,6 +1,13 @@
 import type { ReactElement } from "react";
-import { Platform, StyleSheet, Text, type TextProps } from "react-native";
+import {
+  Platform,
+  StyleSheet,
+  Text,
+  type TextProps,
+  type TextStyle,
+} from "react-native";
 import { DISPLAY_FONT, MAX_TEXT_SCALE } from "../constants/layout";
+import { textSize } from "../device/textSize";
 import { usePalette, type Colour } from "../hooks/usePalette";
 
 export type WordsKind = keyof typeof kinds;
@@ -12,6 +19,16 @@ type Props = TextProps & {
   /** Marks a heading for screen readers. */
   level?: 1 | 2;
 };
+
+/** Type that is large already, or has a fixed slot, grows less. */
+const LIMITED: WordsKind[] = [
+  "display",
+  "title",
+  "sheetTitle",
+  "figure",
+  "slot",
+];
+const LIMITED_SCALE = 1.15;
 
 /** All text goes through here, and follows the system's text size up to 1.5 times. */
 export function Words({
@@ -26,7 +43,9 @@ export function Words({
   const quiet = kind === "label" || kind === "small";
   return (
     <Text
-      maxFontSizeMultiplier={MAX_TEXT_SCALE}
+      maxFontSizeMultiplier={
+        LIMITED.includes(kind) ? LIMITED_SCALE : MAX_TEXT_SCALE
+      }
       {...(level && { role: "heading", "aria-level": level })}
       style={[
         kinds[kind],
@@ -39,61 +58,59 @@ export function Words({
   );
 }
 
+const sized = (size: number, line: number, maxScale?: number): TextStyle => ({
+  fontSize: textSize(size, maxScale),
+  lineHeight: textSize(line, maxScale),
+});
+
 const kinds = StyleSheet.create({
-  display: { fontFamily: DISPLAY_FONT, fontSize: 32, lineHeight: 40 },
+  display: { fontFamily: DISPLAY_FONT, ...sized(32, 40, LIMITED_SCALE) },
   title: {
-    fontSize: 30,
-    lineHeight: 36,
+    ...sized(30, 36, LIMITED_SCALE),
     fontWeight: "800",
     letterSpacing: -0.8,
   },
   sheetTitle: {
-    fontSize: 24,
-    lineHeight: 30,
+    ...sized(24, 30, LIMITED_SCALE),
     fontWeight: "800",
     letterSpacing: -0.5,
   },
   figure: {
-    fontSize: 32,
-    lineHeight: 38,
+    ...sized(32, 38, LIMITED_SCALE),
     fontWeight: "700",
     letterSpacing: -0.6,
     fontVariant: ["tabular-nums"],
   },
   heading: {
-    fontSize: 19,
-    lineHeight: 24,
+    ...sized(19, 24),
     fontWeight: "700",
     letterSpacing: -0.3,
   },
   time: {
-    fontSize: 17,
-    lineHeight: 22,
+    ...sized(17, 22),
     fontWeight: "700",
     letterSpacing: -0.2,
     fontVariant: ["tabular-nums"],
   },
   strong: {
-    fontSize: 16,
-    lineHeight: 21,
+    ...sized(16, 21),
     fontWeight: "600",
     letterSpacing: -0.2,
   },
-  body: { fontSize: 16, lineHeight: 22 },
-  detail: { fontSize: 14, lineHeight: 20, fontWeight: "500" },
-  small: { fontSize: 13, lineHeight: 18 },
-  tag: { fontSize: 12, lineHeight: 16, fontWeight: "600" },
+  body: { ...sized(16, 22) },
+  detail: { ...sized(14, 20), fontWeight: "500" },
+  small: { ...sized(13, 18) },
+  tag: { ...sized(12, 16), fontWeight: "600" },
+  slot: { ...sized(11, 16, LIMITED_SCALE), fontWeight: "500" },
   label: {
-    fontSize: 12,
-    lineHeight: 16,
+    ...sized(12, 16),
     fontWeight: "600",
     letterSpacing: 1.2,
     textTransform: "uppercase",
   },
   code: {
     fontFamily: Platform.select({ ios: "Menlo", default: "monospace" }),
-    fontSize: 17,
-    lineHeight: 24,
+    ...sized(17, 24),
     fontWeight: "700",
   },
 });

@@ -3,7 +3,7 @@ import { takeNewNotices } from "../api/alerts";
 import { call, signInEnded } from "../api/call";
 import { notifier } from "../device/notifier";
 import { hasStoredMember, signOut } from "./account";
-import { bookedClasses, syncDevice, UPCOMING } from "./deviceSync";
+import { syncDeviceAfresh } from "./deviceSync";
 
 /** What a closed app does when the system gives it a moment. */
 export async function checkInBackground(): Promise<void> {
@@ -19,10 +19,7 @@ export async function checkInBackground(): Promise<void> {
       for (const notice of await takeNewNotices("missed"))
         await notifier.schedule(notice);
     }
-    await syncDevice(
-      member,
-      bookedClasses(await call(api.myBookings, UPCOMING)),
-    );
+    await syncDeviceAfresh(member);
   } finally {
     stopListening();
     await leaving;

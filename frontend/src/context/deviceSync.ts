@@ -1,5 +1,6 @@
 // Keeps the phone's reminders and calendar in step with the bookings.
-import type { api, GymClass, Member, ReplyOf } from "@gym/contract";
+import { api, type GymClass, type Member, type ReplyOf } from "@gym/contract";
+import { call } from "../api/call";
 import { setBackgroundCheck } from "../device/backgroundTask";
 import { classCalendar } from "../device/classCalendar";
 import { files } from "../device/files";
@@ -13,7 +14,9 @@ export const UPCOMING = { query: { when: "upcoming", limit: 200 } } as const;
 /** Two changes to the calendar at once would add an event twice. */
 export const onDevice = takingTurns();
 
-const calendar = classCalendar.kind === "synced" ? classCalendar : undefined;
+/** Undefined in a browser. */
+export const syncedCalendar =
+  classCalendar.kind === "synced" ? classCalendar : undefined;
 
 export function bookedClasses(
   bookings: ReplyOf<typeof api.myBookings>,
@@ -32,16 +35,20 @@ export function syncDevice(
     // A refused permission for one must not stop the other.
     await Promise.allSettled([
       reconcileReminders(booked, member.reminderMinutes),
-      member.calendarSync && calendar?.reconcile(booked),
+      member.calendarSync && syncedCalendar?.reconcile(booked),
     ]);
   });
+}
+
+export async function syncDeviceAfresh(member: Member): Promise<void> {
+  await syncDevice(member, bookedClasses(await call(api.myBookings, UPCOMING)));
 }
 
 export function clearDevice(): Promise<unknown> {
   return onDevice(() =>
     Promise.allSettled([
       notifier.clear(),
-      calendar?.disconnect(),
+      syncedCalendar?.disconnect(),
       setBackgroundCheck(false),
       files.forgetSaved?.(),
     ]),

@@ -11,9 +11,15 @@ export interface InstalledApp {
   version: string | null;
   deviceName: string | undefined;
   serverUrl: string;
+  /** Where a member can open the web app. */
+  webAddress: string;
   /** Rejects if the store will not open. */
   update: (storeUrl: string | null) => Promise<unknown>;
 }
+
+const serverUrl = (
+  process.env.EXPO_PUBLIC_API_URL ?? "http://localhost:8080"
+).replace(/\/$/, "");
 
 export const installedApp: InstalledApp = {
   platform: Platform.OS === "ios" ? "ios" : "android",
@@ -23,8 +29,7 @@ export const installedApp: InstalledApp = {
       ? null
       : nativeApplicationVersion,
   deviceName: modelName ?? undefined,
-  serverUrl: (
-    process.env.EXPO_PUBLIC_API_URL ?? "http://localhost:8080"
-  ).replace(/\/$/, ""),
+  serverUrl,
+  webAddress: serverUrl,
   update: async (storeUrl) => openURL(storeUrl ?? ""),
 };

@@ -33,5 +33,6 @@ export const installedApp: InstalledApp = {
   deviceName: osName ? `Browser on ${osName}` : "Browser",
   // Always the server that served the page, which is all that its Content-Security-Policy allows.
   serverUrl: "",
+  webAddress: location.origin,
   update: pretend ? openStore : reloadIntoNewBuild,
 };

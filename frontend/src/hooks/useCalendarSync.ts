@@ -3,14 +3,13 @@ import { useQuery } from "@tanstack/react-query";
 import { call } from "../api/call";
 import { updateMember } from "../context/account";
 import {
-  bookedClasses,
   onDevice,
-  syncDevice,
-  UPCOMING,
+  syncDeviceAfresh,
+  syncedCalendar,
 } from "../context/deviceSync";
-import { classCalendar, type CalendarAnswer } from "../device/classCalendar";
+import type { CalendarAnswer } from "../device/classCalendar";
+import { useGymName } from "./useGymName";
 import { useMe } from "./useMe";
-import { useServer } from "./useServer";
 
 export interface CalendarSync {
   on: boolean;
@@ -23,8 +22,8 @@ export interface CalendarSync {
 /** Undefined in a browser. It is on only where the member chose it and this phone has been given a calendar. */
 export function useCalendarSync(): CalendarSync | undefined {
   const me = useMe();
-  const calendar = classCalendar.kind === "synced" ? classCalendar : undefined;
-  const gymName = useServer(api.gym, {}).data?.name ?? "Gym classes";
+  const calendar = syncedCalendar;
+  const gymName = useGymName();
   const connected = useQuery({
     queryKey: ["calendar-connected"],
     queryFn: async () => (await calendar?.isConnected()) ?? false,
@@ -38,10 +37,7 @@ export function useCalendarSync(): CalendarSync | undefined {
       body: { calendarSync },
     });
     updateMember(member);
-    await syncDevice(
-      member,
-      bookedClasses(await call(api.myBookings, UPCOMING)),
-    );
+    await syncDeviceAfresh(member);
   };
   return {
     on: me.calendarSync && connected.data === true,

@@ -1,4 +1,3 @@
-import { api } from "@gym/contract";
 import { DefaultTheme } from "@react-navigation/native";
 import { createURL } from "expo-linking";
 import { StatusBar } from "expo-status-bar";
@@ -7,8 +6,8 @@ import { useEffect, type ReactElement } from "react";
 import { Platform, StyleSheet, useColorScheme, View } from "react-native";
 import { CrashGuard } from "../components/CrashGuard";
 import { closeAllSheets } from "../context/sheets";
+import { useGymName } from "../hooks/useGymName";
 import { usePalette } from "../hooks/usePalette";
-import { useServer } from "../hooks/useServer";
 import { personalCache } from "../api/caches";
 import { Navigation } from ".";
 
@@ -29,7 +28,7 @@ function startAfresh(): void {
 export function Navigator(): ReactElement {
   const palette = usePalette();
   const dark = useColorScheme() === "dark";
-  const gymName = useServer(api.gym, {}).data?.name ?? "Gym Classes";
+  const gymName = useGymName();
   useEffect(() => void setBackgroundColorAsync(palette.screen), [palette]);
   const colors = {
     ...DefaultTheme.colors,

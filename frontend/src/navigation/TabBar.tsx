@@ -53,7 +53,7 @@ export function TabBar({
       ]}
     >
       <View role="tablist" style={styles.tabs}>
-        {state.routes.map(({ key, name }, index) => {
+        {state.routes.map(({ key, name, params }, index) => {
           const { label, glyphs } = TABS[name] ?? {
             label: name,
             glyphs: ["ellipse-outline", "ellipse"],
@@ -63,7 +63,7 @@ export function TabBar({
           const badge = name === "Requests" && pending;
           const open = (): void => {
             feelSelection();
-            navigation.navigate(name);
+            navigation.navigate(name, params);
           };
           return (
             <Tappable
@@ -82,7 +82,7 @@ export function TabBar({
                 />
                 {!!badge && (
                   <Words
-                    kind="tag"
+                    kind="slot"
                     colour="onFill"
                     centred
                     style={[
@@ -94,7 +94,7 @@ export function TabBar({
                   </Words>
                 )}
               </View>
-              <Words kind="tag" colour={colour} centred style={styles.label}>
+              <Words kind="slot" colour={colour} centred>
                 {label}
               </Words>
             </Tappable>
@@ -120,7 +120,6 @@ const styles = StyleSheet.create({
     minHeight: 60,
     paddingVertical: 6,
   },
-  label: { fontSize: 11, fontWeight: "500" },
   badge: {
     position: "absolute",
     top: -4,

@@ -8,25 +8,30 @@ export interface Slip {
   temporaryPassword?: string | null;
 }
 
+interface Issuer {
+  gymName: string;
+  address: string;
+}
+
 export function slipText(
-  gymName: string,
+  { gymName, address }: Issuer,
   { fullName, email, temporaryPassword }: Slip,
 ): string {
   return [
     `${gymName}: access for ${fullName}`,
+    `Use the gym's app, or open ${address}`,
     `E-mail: ${email}`,
     `Temporary password: ${temporaryPassword}`,
     `Sign in within ${TEMPORARY_PASSWORD_DAYS} days and choose your own password.`,
   ].join("\n");
 }
 
-export function slipsHtml(gymName: string, slips: Slip[]): string {
+export function slipsHtml(issuer: Issuer, slips: Slip[]): string {
   const style =
     "font: 13pt/1.6 monospace; white-space: pre-wrap; break-inside: avoid; margin: 0; padding: 16pt 0; border-bottom: 1px dashed";
   return slips
     .map(
-      (slip) =>
-        `<pre style="${style}">${escape(slipText(gymName, slip))}</pre>`,
+      (slip) => `<pre style="${style}">${escape(slipText(issuer, slip))}</pre>`,
     )
     .join("");
 }

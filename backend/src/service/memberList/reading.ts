@@ -86,7 +86,7 @@ function readEntries(text: string): Entry[] {
       if (entries.length === MAX_IMPORT_ROWS) {
         throw new Refusal({
           code: "TOO_LARGE",
-          message: "A member list can have at most 5,000 rows. Split the file",
+          message: `A member list can have at most ${MAX_IMPORT_ROWS.toLocaleString("en")} rows. Split the file`,
         });
       }
       const cells = Object.entries(columns).map(([column, at]) => [

@@ -1,4 +1,4 @@
-import { api, HOUR_MS } from "@gym/contract";
+import { api, DESK_IDLE_HOURS, HOUR_MS } from "@gym/contract";
 import { useEffect } from "react";
 import { signOut } from "../../context/account";
 import { openSheet } from "../../context/sheets";
@@ -7,8 +7,6 @@ import { useAppMode } from "../../hooks/useAppMode";
 import { useServer } from "../../hooks/useServer";
 import { useWhenQuiet } from "../../hooks/useWhenQuiet";
 import { GymIdentitySheet } from "../screens/staff/parts/SettingsSheets";
-
-const IDLE_HOURS = 12;
 
 export function StaffKeeper(): null {
   const settings = useServer(api.settings, {}).data;
@@ -22,10 +20,10 @@ export function StaffKeeper(): null {
   useEffect(
     () =>
       appEvents.onUntouchedFor?.(
-        IDLE_HOURS * HOUR_MS,
+        DESK_IDLE_HOURS * HOUR_MS,
         () =>
           void signOut(
-            `You were signed out after ${IDLE_HOURS} hours without use`,
+            `You were signed out after ${DESK_IDLE_HOURS} hours without use`,
           ),
       ),
     [],

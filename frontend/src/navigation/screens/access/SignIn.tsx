@@ -1,4 +1,4 @@
-import { api, REFUSALS, signInInput } from "@gym/contract";
+import { REFUSALS, signInInput } from "@gym/contract";
 import { useRef, type ReactElement } from "react";
 import type { TextInput } from "react-native";
 import { Button } from "../../../components/Button";
@@ -9,10 +9,10 @@ import { Words } from "../../../components/Words";
 import { signIn, useAccount } from "../../../context/account";
 import { useDeviceMemory } from "../../../device/deviceMemory";
 import { useForm } from "../../../hooks/useForm";
-import { useServer } from "../../../hooks/useServer";
+import { useGymName } from "../../../hooks/useGymName";
 
 export function SignIn(): ReactElement {
-  const gymName = useServer(api.gym, {}).data?.name ?? " ";
+  const gymName = useGymName(" ");
   const farewell = useAccount((account) => account.farewell);
   const password = useRef<TextInput>(null);
   const form = useForm({

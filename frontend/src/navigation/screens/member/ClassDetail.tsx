@@ -1,4 +1,10 @@
-import { api, bestCredit, sayDay, type MyClass } from "@gym/contract";
+import {
+  api,
+  bestCredit,
+  PAYMENT_WORDS,
+  sayDay,
+  type MyClass,
+} from "@gym/contract";
 import type { StaticScreenProps } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { Button } from "../../../components/Button";
@@ -89,7 +95,9 @@ export function ClassDetail({
   return (
     <Page
       label={
-        query.data ? sayDay(query.data.localDate, "weekdayDayMonth") : "Class"
+        query.data
+          ? sayDay(query.data.localDate, "weekdayDayMonth")
+          : "Schedule"
       }
       title={query.data?.name ?? "Class"}
     >
@@ -130,11 +138,7 @@ export function ClassDetail({
                 {gymClass.booking && (
                   <Row
                     label="Paid with"
-                    value={
-                      gymClass.booking.paidWith === "credit"
-                        ? "A make-up"
-                        : "A session"
-                    }
+                    value={`A ${PAYMENT_WORDS[gymClass.booking.paidWith]}`}
                   />
                 )}
               </RowGroup>

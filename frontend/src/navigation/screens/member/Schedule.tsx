@@ -10,6 +10,7 @@ import {
 } from "@gym/contract";
 import { useRef, useState, type ReactElement } from "react";
 import type { ScrollView } from "react-native";
+import { Button } from "../../../components/Button";
 import { ClassesByDay } from "../../../components/ClassesByDay";
 import { Page } from "../../../components/Page";
 import { RoundButton } from "../../../components/RoundButton";
@@ -60,7 +61,16 @@ export function Schedule(): ReactElement {
               ? "No more classes this week"
               : "No classes this week"
           }
-        />
+        >
+          {later && (
+            <Button
+              compact
+              look="outline"
+              label="See the next week"
+              onPress={later}
+            />
+          )}
+        </EmptyBox>
       );
     return (
       <ClassesByDay

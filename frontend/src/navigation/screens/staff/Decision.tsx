@@ -105,7 +105,7 @@ export function Decision({
   const request = query.data;
   if (!request) {
     return (
-      <Page label="Request" title="Request">
+      <Page label="Recovery or renewal" title="Request">
         <Loaded query={query}>{() => null}</Loaded>
       </Page>
     );

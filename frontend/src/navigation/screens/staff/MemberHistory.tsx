@@ -1,5 +1,6 @@
 import {
   api,
+  PAYMENT_WORDS,
   sayClass,
   sayCount,
   type AccountAction,
@@ -47,7 +48,7 @@ const ACTIONS: Record<AccountAction, string> = {
 
 function sayChange({ sessions, credits }: LedgerLine): string {
   const amount = sessions || credits;
-  return `${amount < 0 ? "−" : "+"}${sayCount(Math.abs(amount), credits ? "make-up" : "session")}`;
+  return `${amount < 0 ? "−" : "+"}${sayCount(Math.abs(amount), PAYMENT_WORDS[credits ? "credit" : "session"])}`;
 }
 
 export function MemberHistory({

@@ -109,7 +109,10 @@ export function MemberPage({
       ? "Staff"
       : sayMembership(query.data.membership, today));
   return (
-    <Page label={label ?? "Member"} title={query.data?.fullName ?? "Member"}>
+    <Page
+      label={label ?? "Membership and access"}
+      title={query.data?.fullName ?? "Member"}
+    >
       <Loaded query={query}>
         {(member) => (
           <>

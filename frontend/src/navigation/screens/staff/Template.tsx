@@ -1,4 +1,4 @@
-import { api, groupedBy, WEEKDAY_NAMES } from "@gym/contract";
+import { api, groupedBy, sayCount, WEEKDAY_NAMES } from "@gym/contract";
 import type { ReactElement } from "react";
 import { Button } from "../../../components/Button";
 import { Page } from "../../../components/Page";
@@ -8,12 +8,10 @@ import { EmptyBox, Loaded } from "../../../components/States";
 import { openSheet } from "../../../context/sheets";
 import { useServer } from "../../../hooks/useServer";
 import { joined } from "../../../utils/phrases";
-import { useClassTypes } from "./parts/ClassFields";
 import { ClassTypeSheet } from "./parts/ClassTypeSheet";
 import { TemplateClassSheet } from "./parts/TemplateClassSheet";
 
 export function Template(): ReactElement {
-  const types = useClassTypes();
   return (
     <Page label="Each new week starts from this" title="Template">
       <Button
@@ -37,7 +35,7 @@ export function Template(): ReactElement {
                         detail={joined(
                           planned.instructor,
                           planned.room,
-                          `${planned.capacity} places`,
+                          sayCount(planned.capacity, "place"),
                         )}
                         onPress={() =>
                           openSheet(<TemplateClassSheet planned={planned} />)
@@ -52,20 +50,24 @@ export function Template(): ReactElement {
         }
       </Loaded>
       <Section label="Class types">
-        <RowGroup>
-          {types.map((type) => (
-            <Row
-              key={type.id}
-              label={type.name}
-              value={`${type.durationMin} min`}
-              onPress={() => openSheet(<ClassTypeSheet type={type} />)}
-            />
-          ))}
-          <Row
-            label="New class type"
-            onPress={() => openSheet(<ClassTypeSheet />)}
-          />
-        </RowGroup>
+        <Loaded query={useServer(api.classTypes, {})}>
+          {({ items: types }) => (
+            <RowGroup>
+              {types.map((type) => (
+                <Row
+                  key={type.id}
+                  label={type.name}
+                  value={`${type.durationMin} min`}
+                  onPress={() => openSheet(<ClassTypeSheet type={type} />)}
+                />
+              ))}
+              <Row
+                label="New class type"
+                onPress={() => openSheet(<ClassTypeSheet />)}
+              />
+            </RowGroup>
+          )}
+        </Loaded>
       </Section>
     </Page>
   );

@@ -1,4 +1,16 @@
-import { api, mondayOf, plusDays, sayRange, weekRange } from "@gym/contract";
+import {
+  api,
+  day,
+  mondayOf,
+  plusDays,
+  sayRange,
+  weekRange,
+} from "@gym/contract";
+import {
+  CommonActions,
+  useNavigation,
+  type StaticScreenProps,
+} from "@react-navigation/native";
 import { useState, type ReactElement } from "react";
 import { Callout } from "../../../components/Callout";
 import { Page } from "../../../components/Page";
@@ -12,15 +24,20 @@ import { SettingsButton } from "./parts/SettingsButton";
 import { UnplannedWeek } from "./parts/UnplannedWeek";
 
 /** Staff step through the calendar's weeks, planned or not. */
-export function Week(): ReactElement {
+export function Week({
+  route,
+}: StaticScreenProps<{ from?: string } | undefined>): ReactElement {
+  const navigation = useNavigation();
   const { today } = useGymClock();
-  const [shift, setShift] = useState(0);
   const [leftOut, setLeftOut] = useState<string[]>([]);
   const weeks = useServer(api.weeks, { query: { include: "drafts" } });
-  const monday = plusDays(mondayOf(today), 7 * shift);
+  // In the address, so that a reload keeps it.
+  const monday = mondayOf(day.safeParse(route.params?.from).data ?? today);
   const week = weeks.data?.items.find(({ startDate }) => startDate === monday);
   const step = (by: number) => (): void => {
-    setShift(shift + by);
+    navigation.dispatch(
+      CommonActions.setParams({ from: plusDays(monday, 7 * by) }),
+    );
     setLeftOut([]);
   };
   const status =
@@ -57,7 +74,7 @@ export function Week(): ReactElement {
         {() =>
           week ? (
             <PlannedWeek week={week} today={today} />
-          ) : shift < 0 ? (
+          ) : monday < mondayOf(today) ? (
             <EmptyBox text="Nothing was planned for this week" />
           ) : (
             <UnplannedWeek monday={monday} onLeftOut={setLeftOut} />

@@ -3,6 +3,7 @@ import { useMutation } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { Row, RowGroup, SwitchRow } from "../../../../components/Rows";
 import { Section } from "../../../../components/Section";
+import { updateHeadline } from "../../../../components/UpdateNotice";
 import { signOut } from "../../../../context/account";
 import { openSheet } from "../../../../context/sheets";
 import { useDeviceMemory } from "../../../../device/deviceMemory";
@@ -19,7 +20,7 @@ function UpdateCheckRow(): ReactElement {
     return (
       <Row
         label="Check for updates"
-        detail={`Version ${release.latest} is available`}
+        detail={updateHeadline(release.latest)}
         onPress={() => openUpdateCard(release)}
       />
     );

@@ -41,9 +41,9 @@ export function DayStrip({
             ]}
           >
             <Words
-              kind="label"
+              kind="slot"
               colour={day === chosen ? ink : "secondary"}
-              maxFontSizeMultiplier={1.2}
+
               style={styles.weekday}
             >
               {sayDay(day, "weekday")}
@@ -76,6 +76,10 @@ const styles = StyleSheet.create({
     paddingTop: 8,
     paddingBottom: 6,
   },
-  weekday: { fontSize: 11, letterSpacing: 0.6 },
+  weekday: {
+    fontWeight: "600",
+    textTransform: "uppercase",
+    letterSpacing: 0.6,
+  },
   dot: { width: 5, height: 5, borderRadius: 3 },
 });

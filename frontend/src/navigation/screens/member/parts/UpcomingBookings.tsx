@@ -64,7 +64,15 @@ export function UpcomingBookings({ open }: { open: Open }): ReactElement {
       {({ items, waitlistEntries }) => (
         <>
           <Section label="Upcoming">
-            {items.length === 0 && <EmptyBox text="Nothing booked yet" />}
+            {items.length === 0 && (
+              <EmptyBox
+                text={
+                  open
+                    ? "Nothing booked yet. Pick a class on Schedule."
+                    : "Nothing booked"
+                }
+              />
+            )}
             {[...items].reverse().map(({ session, ...booking }) => {
               const detail = joined(
                 session.room || session.instructor,

@@ -1,4 +1,9 @@
-import { api, sayWhen, type Member } from "@gym/contract";
+import {
+  api,
+  sayWhen,
+  TEMPORARY_PASSWORD_DAYS,
+  type Member,
+} from "@gym/contract";
 import type { ReactElement } from "react";
 import { call } from "../../../../api/call";
 import { confirm, type Choice } from "../../../../components/Confirmation";
@@ -47,7 +52,7 @@ export function AccessSection({ member }: Props): ReactElement {
     isStaff ? `Make ${name} a member?` : `Make ${name} staff?`,
     isStaff
       ? "They lose the staff screens at once."
-      : "They can then see and change everything, and have 14 days to choose a longer password.",
+      : `They can then see and change everything, and have ${TEMPORARY_PASSWORD_DAYS} days to choose a longer password.`,
     {
       label: "Change role",
       run: () =>

@@ -14,7 +14,7 @@ export const WEEKDAY_OPTIONS = WEEKDAY_NAMES.map(
   (name, index) => [index + 1, name.slice(0, 3)] as const,
 );
 
-export function useClassTypes(): ClassType[] {
+function useClassTypes(): ClassType[] {
   return useServer(api.classTypes, {}).data?.items ?? [];
 }
 

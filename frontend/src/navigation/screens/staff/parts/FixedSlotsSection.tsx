@@ -1,4 +1,4 @@
-import { api, saySlot, type FixedSlot } from "@gym/contract";
+import { api, indexedBy, saySlot, type FixedSlot } from "@gym/contract";
 import type { ReactElement } from "react";
 import { call } from "../../../../api/call";
 import { confirm } from "../../../../components/Confirmation";
@@ -7,8 +7,8 @@ import { Pills } from "../../../../components/Pills";
 import { RoundButton } from "../../../../components/RoundButton";
 import { Row, RowGroup } from "../../../../components/Rows";
 import { Section } from "../../../../components/Section";
+import { Loaded } from "../../../../components/States";
 import { TimeField } from "../../../../components/TimeField";
-import { Words } from "../../../../components/Words";
 import { openSheet, useCloseSheet } from "../../../../context/sheets";
 import { useForm } from "../../../../hooks/useForm";
 import { useServer } from "../../../../hooks/useServer";
@@ -27,8 +27,11 @@ function SlotSheet({ memberId }: Props): ReactElement {
         .then(close)
         .then(() => "Fixed slot added"),
   });
-  const usual = template.filter(
-    ({ classTypeId }) => classTypeId === form.values.classTypeId,
+  const usual = indexedBy(
+    template
+      .filter(({ classTypeId }) => classTypeId === form.values.classTypeId)
+      .map(({ weekday, time }) => ({ weekday, time })),
+    saySlot,
   );
   return (
     <FormSheet
@@ -38,10 +41,13 @@ function SlotSheet({ memberId }: Props): ReactElement {
       action="Add slot"
     >
       <ClassTypeField {...form.field("classTypeId")} />
-      {usual.length > 0 && (
-        <Words kind="small">
-          In the template: {usual.map(saySlot).join("; ")}
-        </Words>
+      {usual.size > 0 && (
+        <Pills
+          label="In the template"
+          options={[...usual.keys()].map((when) => [when, when] as const)}
+          value={saySlot(form.values)}
+          onChange={(when) => form.set(usual.get(when) ?? {})}
+        />
       )}
       <Pills label="Day" options={WEEKDAY_OPTIONS} {...form.field("weekday")} />
       <TimeField label="Time" {...form.field("time")} />
@@ -62,31 +68,34 @@ function confirmRemoval(slot: FixedSlot): void {
 }
 
 export function FixedSlotsSection({ memberId }: Props): ReactElement {
-  const slots =
-    useServer(api.fixedSlots, { params: { id: memberId } }).data?.items ?? [];
+  const query = useServer(api.fixedSlots, { params: { id: memberId } });
   return (
     <Section label="Fixed slots">
-      <RowGroup>
-        {slots.map((slot) => (
-          <Row
-            key={slot.id}
-            label={slot.name}
-            detail={saySlot(slot)}
-            trailing={
-              <RoundButton
-                bare
-                glyph="close"
-                label={`Remove ${slot.name}, ${saySlot(slot)}`}
-                onPress={() => confirmRemoval(slot)}
+      <Loaded query={query}>
+        {({ items }) => (
+          <RowGroup>
+            {items.map((slot) => (
+              <Row
+                key={slot.id}
+                label={slot.name}
+                detail={saySlot(slot)}
+                trailing={
+                  <RoundButton
+                    bare
+                    glyph="close"
+                    label={`Remove ${slot.name}, ${saySlot(slot)}`}
+                    onPress={() => confirmRemoval(slot)}
+                  />
+                }
               />
-            }
-          />
-        ))}
-        <Row
-          label="Add a fixed slot"
-          onPress={() => openSheet(<SlotSheet memberId={memberId} />)}
-        />
-      </RowGroup>
+            ))}
+            <Row
+              label="Add a fixed slot"
+              onPress={() => openSheet(<SlotSheet memberId={memberId} />)}
+            />
+          </RowGroup>
+        )}
+      </Loaded>
     </Section>
   );
 }

@@ -1,4 +1,7 @@
 import {
+  GRANTS_COUNTED_DAYS,
+  MISSES_COUNTED_DAYS,
+  sayCount,
   sayDay,
   sessionsLeft,
   type GymClass,
@@ -30,8 +33,8 @@ export function Facts({
       <Figures
         figures={{
           Remaining: sessionsLeft(member.membership),
-          "Missed, 30\u00a0d": lateCancels + noShows,
-          "Granted, 90\u00a0d": recoveriesGranted,
+          [`Missed, ${MISSES_COUNTED_DAYS}\u00a0d`]: lateCancels + noShows,
+          [`Granted, ${GRANTS_COUNTED_DAYS}\u00a0d`]: recoveriesGranted,
         }}
       />
       <RowGroup>
@@ -40,8 +43,11 @@ export function Facts({
           value={sayMembership(member.membership, today)}
         />
         <Row
-          label="Last 30 days"
-          value={joined(`${lateCancels} late`, `${noShows} no-show`)}
+          label={`Last ${MISSES_COUNTED_DAYS} days`}
+          value={joined(
+            sayCount(lateCancels, "late cancel"),
+            sayCount(noShows, "no-show"),
+          )}
         />
         <Row
           label="Unused make-ups"

@@ -1,4 +1,4 @@
-import { api, sayDay, type Credentials } from "@gym/contract";
+import { sayDay, type Credentials } from "@gym/contract";
 import { setStringAsync } from "expo-clipboard";
 import { useState, type ReactElement } from "react";
 import { Button } from "../../../../components/Button";
@@ -8,7 +8,8 @@ import { CopyBox } from "../../../../components/CopyBox";
 import { Sheet } from "../../../../components/Sheet";
 import { useCloseSheet } from "../../../../context/sheets";
 import { files } from "../../../../device/files";
-import { useServer } from "../../../../hooks/useServer";
+import { installedApp } from "../../../../device/installedApp";
+import { useGymName } from "../../../../hooks/useGymName";
 import { useSheetGuard } from "../../../../hooks/useSheetGuard";
 import { firstName } from "../../../../utils/phrases";
 import { slipText } from "../../../../utils/slips";
@@ -19,7 +20,7 @@ export function HandoverSheet({
   temporaryPassword,
 }: Credentials): ReactElement {
   const close = useCloseSheet();
-  const gymName = useServer(api.gym, {}).data?.name ?? "The gym";
+  const issuer = { gymName: useGymName(), address: installedApp.webAddress };
   const [copied, setCopied] = useState(false);
   useSheetGuard(true, () =>
     confirm({
@@ -31,7 +32,7 @@ export function HandoverSheet({
   );
 
   const name = firstName(member.fullName);
-  const text = slipText(gymName, { ...member, temporaryPassword });
+  const text = slipText(issuer, { ...member, temporaryPassword });
   const until =
     member.temporaryUntil && sayDay(member.temporaryUntil.localDate);
   const { shareText } = files;

@@ -9,17 +9,18 @@ import { Across } from "../../../../components/Layout";
 import { RowGroup, SwitchRow } from "../../../../components/Rows";
 import { Words } from "../../../../components/Words";
 import { files } from "../../../../device/files";
+import { installedApp } from "../../../../device/installedApp";
+import { useGymName } from "../../../../hooks/useGymName";
 import type { MemberImport } from "../../../../hooks/useMemberImport";
-import { useServer } from "../../../../hooks/useServer";
 import { useWrite } from "../../../../hooks/useWrite";
 import { slipsHtml, slipText } from "../../../../utils/slips";
 
 function problemsOf({ refusal, message }: CallFailure): string {
   const problems = Object.entries(refusal.fields ?? {});
-  if (!message.startsWith("line ")) return message;
+  if (!problems[0]?.[0].startsWith("line ")) return message;
   return [
     "Nothing was imported. Fix these, then choose the file again.",
-    ...problems.reverse().map(([line, cause]) => `L${line.slice(1)}: ${cause}`),
+    ...problems.map(([line, cause]) => `L${line.slice(1)}: ${cause}`),
   ].join("\n");
 }
 
@@ -113,7 +114,14 @@ export function Finishing({
   job: ImportJob;
   slips: ImportRow[];
 }): ReactElement {
-  const gymName = useServer(api.gym, {}).data?.name ?? "The gym";
+  const issuer = { gymName: useGymName(), address: installedApp.webAddress };
+  const save = useWrite(() =>
+    files.save(
+      "slips.txt",
+      "text/plain",
+      slips.map((slip) => slipText(issuer, slip)).join("\n\n"),
+    ),
+  );
   if (job.status === "running")
     return (
       <Callout
@@ -130,19 +138,13 @@ export function Finishing({
       <Button
         label="Print slips"
         onPress={() =>
-          void files.print(slipsHtml(gymName, slips)).catch(() => {})
+          void files.print(slipsHtml(issuer, slips)).catch(() => {})
         }
       />
       <Button
         look="outline"
         label="Save or share slips"
-        onPress={() =>
-          void files.save(
-            "slips.txt",
-            "text/plain",
-            slips.map((slip) => slipText(gymName, slip)).join("\n\n"),
-          )
-        }
+        onPress={() => save.run()}
       />
     </>
   );

@@ -1,4 +1,4 @@
-import { api, type ReplyOf } from "@gym/contract";
+import { api, PAYMENT_WORDS, type ReplyOf } from "@gym/contract";
 import type { ReactElement } from "react";
 import { call } from "../../../../api/call";
 import { Button } from "../../../../components/Button";
@@ -48,7 +48,7 @@ function offerForBooking(
         () => `${fullName} is removed`,
       ),
   });
-  const intro = `Paid with a ${paidWith === "credit" ? "make-up" : "session"}. Someone who is removed is told.`;
+  const intro = `Paid with a ${PAYMENT_WORDS[paidWith]}. Someone who is removed is told.`;
   confirm({
     title: fullName,
     intro,

@@ -8,7 +8,6 @@ type Filter = { access?: AccessState; role?: Role; limit?: number };
 /** A search box and its results. The last results stay while the next ones load. */
 export function useMemberSearch(filter: Filter): {
   box: ReactElement;
-  search: string;
   members: Pages<ReplyOf<typeof api.members>>;
 } {
   const [typed, setTyped] = useState("");
@@ -22,7 +21,7 @@ export function useMemberSearch(filter: Filter): {
     <Field
       unlabelled
       label="Search members"
-      placeholder="Search by name or e-mail"
+      placeholder="Name or e-mail"
       {...VERBATIM}
       maxLength={100}
       returnKeyType="search"
@@ -30,5 +29,5 @@ export function useMemberSearch(filter: Filter): {
       onChange={setTyped}
     />
   );
-  return { box, search, members };
+  return { box, members };
 }

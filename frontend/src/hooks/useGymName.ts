@@ -1,0 +1,7 @@
+import { api } from "@gym/contract";
+import { useServer } from "./useServer";
+
+/** `meanwhile` stands in until the server has been reached once. */
+export function useGymName(meanwhile = "Gym Classes"): string {
+  return useServer(api.gym, {}).data?.name ?? meanwhile;
+}
