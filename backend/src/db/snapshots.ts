@@ -2,8 +2,8 @@ import { randomUUID } from "node:crypto";
 import { copyFile, link, mkdtemp, open, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
-import { chunksOf } from "@gym/contract";
 import { sql } from "kysely";
+import { insertRows } from "./bulk";
 import type { Engine, Sql } from "./engine";
 import { migrate, schemaVersion } from "./migration";
 import { openSqlite } from "./sqlite";
@@ -11,16 +11,13 @@ import { DATA_TABLES } from "./tables";
 import { inTransaction } from "./transaction";
 import { Writer } from "./writer";
 
-const ROWS_PER_INSERT = 500;
-
 /** Replaces every row of `to` with those of `from`. */
 async function copyTables(from: Sql, to: Sql): Promise<void> {
   for (const table of DATA_TABLES.toReversed())
     await to.db.deleteFrom(table).execute();
   for (const table of DATA_TABLES) {
     const rows = await from.db.selectFrom(table).selectAll().execute();
-    for (const chunk of chunksOf(rows, ROWS_PER_INSERT))
-      await to.db.insertInto(table).values(chunk).execute();
+    await insertRows(to, table, rows);
     if (to.dialect === "postgres" && rows[0] && "seq" in rows[0]) {
       await sql`select setval(pg_get_serial_sequence(${`"${table}"`}, 'seq'), max(seq)) from ${sql.table(table)}`.execute(
         to.db,

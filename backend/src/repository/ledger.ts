@@ -2,12 +2,12 @@
 // An index by member would cost every booking a page of its own, a third of its commit.
 import { chunksOf, type Listing, type PageQuery } from "@gym/contract";
 import { sql } from "kysely";
+import { ROWS_AN_INSERT } from "../db/bulk";
 import type { Sql } from "../db/engine";
 import { prepared, type Slots } from "../db/prepared";
 import type { Row } from "../db/tables";
 import { CLASS_NAMED, type ClassNamed } from "./credits";
 import { pageOf, readCursor } from "./paging";
-import { ROWS_AN_INSERT } from "./rows";
 
 export type NewLine = Omit<Row<"ledger">, "seq" | "previousSeq">;
 

@@ -1,14 +1,11 @@
 // The plain by-id queries that every table needs.
-import { chunksOf } from "@gym/contract";
-import type { Compilable, Insertable, Kysely, Updateable } from "kysely";
+import type { Compilable, Kysely, Updateable } from "kysely";
 import type { Sql } from "../db/engine";
 import { prepared, type Prepared, type Slots } from "../db/prepared";
 import type { Row, Tables } from "../db/tables";
 
 /** Time-ordered, so that new rows land together in an index and ties sort by age. */
 export { v7 as newId } from "uuid";
-
-export const ROWS_AN_INSERT = 200;
 
 type Values = Record<string, unknown>;
 type AnyDb = Kysely<Record<string, Values>>;
@@ -62,15 +59,6 @@ export async function insertRow<T extends keyof Tables>(
   );
   await query.all(on, row as Values);
   return row;
-}
-
-export async function insertRows<T extends keyof Tables>(
-  on: Sql,
-  table: T,
-  rows: Insertable<Tables[T]>[],
-): Promise<void> {
-  for (const chunk of chunksOf(rows, ROWS_AN_INSERT))
-    await on.db.insertInto(table).values(chunk).execute();
 }
 
 /** Leaves alone the columns whose new value is undefined. */

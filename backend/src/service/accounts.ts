@@ -1,5 +1,6 @@
 // Making and correcting accounts. Only staff and the server's own shell reach this.
 import type { api, BodyOf, Member } from "@gym/contract";
+import { insertRows } from "../db/bulk";
 import type { Scope, Store, Tx } from "../db/store";
 import {
   countActive,
@@ -7,7 +8,7 @@ import {
   hasAnyAccount,
   type MemberRow,
 } from "../repository/members";
-import { insertRows, newId, updateRow } from "../repository/rows";
+import { newId, updateRow } from "../repository/rows";
 import {
   issuePassword,
   refuseWeakPassword,

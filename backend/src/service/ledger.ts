@@ -6,6 +6,7 @@ import type {
   Membership,
   PageQuery,
 } from "@gym/contract";
+import { insertRows } from "../db/bulk";
 import type { Scope, Tx } from "../db/store";
 import type { Row } from "../db/tables";
 import type { CreditRow } from "../repository/credits";
@@ -16,13 +17,7 @@ import {
   type NewLine,
 } from "../repository/ledger";
 import { mapPage } from "../repository/paging";
-import {
-  findRow,
-  insertRow,
-  insertRows,
-  newId,
-  updateRow,
-} from "../repository/rows";
+import { findRow, insertRow, newId, updateRow } from "../repository/rows";
 import { found } from "../utils/refusal";
 import { momentAt } from "../utils/zone";
 

@@ -1,4 +1,4 @@
-import { useRef, type ReactElement } from "react";
+import { useDeferredValue, useRef, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import Swipeable, {
   type SwipeableMethods,
@@ -24,6 +24,9 @@ export function SwipeAction({
   const palette = usePalette();
   const row = useRef<SwipeableMethods>(null);
   const swiping = useRef(false);
+  // A swipeable row is slow to set up, so the list is drawn plain first.
+  const ready = useDeferredValue(true, false);
+  if (!ready) return children((press) => press);
   return (
     <Swipeable
       ref={row}

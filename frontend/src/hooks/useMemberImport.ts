@@ -11,6 +11,7 @@ import { useState } from "react";
 import { call } from "../api/call";
 import { CallFailure, failureOf } from "../api/failure";
 import { files, type PickedFile } from "../device/files";
+import { showToast } from "./toasts";
 import { useServer } from "./useServer";
 
 const PROGRESS_EVERY_MS = 700;
@@ -78,7 +79,11 @@ export function useMemberImport(): MemberImport {
     failure: send.error ? failureOf(send.error) : undefined,
     busy: send.isPending,
     pickFile: () =>
-      void files.pick().then((picked) => picked && preview(picked, {})),
+      void files.pick().then(
+        (picked) => picked && preview(picked, {}),
+        () =>
+          showToast({ title: "That file could not be read", tone: "danger" }),
+      ),
     setOptions: (changes) => file && preview(file, { ...options, ...changes }),
     confirm: () => file && send.mutate([file, options]),
   };

@@ -9,6 +9,13 @@ const fresh = () => ({
   haptics: [],
   tasks: new Set(),
   pushToken: "device-token",
+  files: {
+    toPick: null,
+    folders: new Set(),
+    saved: new Map(),
+    shared: [],
+    printed: [],
+  },
   notifications: {
     answer: "granted",
     status: "undetermined",
@@ -161,5 +168,40 @@ export const calendarModule = {
     get: async (id) =>
       calendarState().events.get(id) ??
       Promise.reject(new Error("Event not found")),
+  },
+};
+
+class Place {
+  constructor(parent, name) {
+    Object.assign(this, { parent, uri: `${parent.uri}/${name}` });
+  }
+}
+
+export const fileSystemModule = {
+  Paths: { cache: { uri: "file:///cache" } },
+  Directory: class extends Place {
+    get exists() {
+      return phone.files.folders.has(this.uri);
+    }
+    create({ idempotent }) {
+      if (this.exists && !idempotent) throw new Error("It already exists");
+      phone.files.folders.add(this.uri);
+    }
+    delete() {
+      if (!phone.files.folders.delete(this.uri))
+        throw new Error("It does not exist");
+      for (const uri of phone.files.saved.keys())
+        if (uri.startsWith(this.uri)) phone.files.saved.delete(uri);
+    }
+  },
+  File: class extends Place {
+    static pickFileAsync = async () => ({
+      result: phone.files.toPick,
+      canceled: !phone.files.toPick,
+    });
+    write(text) {
+      if (!this.parent.exists) throw new Error("Its folder does not exist");
+      phone.files.saved.set(this.uri, text);
+    }
   },
 };

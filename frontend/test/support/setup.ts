@@ -17,6 +17,14 @@ jest.mock("@react-native-community/datetimepicker", () => "DateTimePicker");
 
 jest.mock("expo-notifications", () => require("./phone").notificationsModule);
 jest.mock("expo-calendar", () => require("./phone").calendarModule);
+jest.mock("expo-file-system", () => require("./phone").fileSystemModule);
+jest.mock("expo-print", () => ({
+  printAsync: async ({ html }) => mockPhone().files.printed.push(html),
+}));
+jest.mock("expo-sharing", () => ({
+  shareAsync: async (uri) =>
+    mockPhone().files.shared.push(mockPhone().files.saved.get(uri)),
+}));
 jest.mock("expo-application", () => ({
   nativeApplicationVersion: "1.9.0",
   applicationId: "org.example.gymbooking",
