@@ -143,7 +143,7 @@ test("with the server down, a cold start days later shows the saved copy; missed
     await app.seesFigure("Remaining", 10);
     await app.page.reload();
     await app.tab("My Bookings");
-    await app.tap("Alerts");
+    await app.tap("Alerts, some new");
     await app.sees("Your session is back");
     await expect(app.part("toast")).toHaveCount(0);
   } finally {
@@ -209,4 +209,46 @@ test("a screen that crashes is reported anonymously, and has a way back", async 
   ]).toEqual([undefined, ["message", "stack", "platform", "appVersion"]]);
   await app.tap("Back to the app");
   await expect(app.card(gymClass)).toBeVisible();
+});
+
+test("a member with no sessions is told before any tap, and can ask for a renewal and withdraw it", async ({
+  demo,
+  open,
+}) => {
+  await demo.desk.gymClass();
+  const app = await open(demo, await demo.desk.member({ sessions: 0 }));
+  await app.sees("You have no sessions left.");
+  await app.tap("Ask for a renewal");
+  await app.tap("Send request");
+  await app.sees("Your renewal request is with the gym");
+  await app.tap("Dismiss message");
+  await expect(app.part("toast")).toHaveCount(0);
+  await app.tab("Profile");
+  await app.tap("Withdraw");
+  await app.tap("Withdraw request");
+  await expect(app.button("Ask for a renewal")).toBeVisible();
+});
+
+test("a cancellation leads the alerts that were missed, which stay marked until they are read", async ({
+  demo,
+  open,
+}) => {
+  const [first, second, member] = [
+    await demo.desk.gymClass(),
+    await demo.desk.gymClass({ inDays: 3 }),
+    await demo.desk.member(),
+  ];
+  for (const gymClass of [first, second]) await member.book(gymClass);
+  const app = await open(demo, member);
+  await expect.poll(app.storage).toHaveProperty(["personal:shownNotices"]);
+  await app.page.goto("about:blank");
+  await demo.desk.post(`/sessions/${first.id}/cancel`);
+  await demo.desk.patch(`/sessions/${second.id}`, { room: "Annex" });
+  await app.goto();
+  await app.seesToast("Class cancelled, and 1 more");
+  await app.tab("My Bookings, new alerts");
+  await app.tap("Alerts, some new");
+  await app.sees("Now in Annex");
+  await app.tap("Back");
+  await expect(app.button("Alerts")).toBeVisible();
 });

@@ -23,6 +23,10 @@ test("from nothing to a published week", async ({ demo, open }) => {
   await staff.fill("Instructor", "Dana");
   await staff.tap("Save");
   await staff.sees("07:30 Boxing");
+  await staff.tap(/^07:30 Boxing/);
+  await staff.tap("Copy to another day");
+  await staff.sees("The template already has this class at this time");
+  await staff.tap("Cancel");
   await staff.tap("Back");
   await staff.tap("Build from template");
   await expect(staff.card(WEDNESDAY)).toContainText("Dana · 12 of 12 free");
@@ -56,6 +60,7 @@ test("a change says how many it affects, and alerts them", async ({
   await staff.setTime("19:15");
   await staff.tap("Save changes");
   await staff.sees("2 people will be alerted at once: 1 booked and 1 waiting");
+  await staff.sees("Moved to Wed 3 Mar, 19:15");
   await staff.tap("Change and alert");
   await staff.seesNoSheet();
   await app.seesToast("Moved to Wed 3 Mar, 19:15");
@@ -74,8 +79,9 @@ test("a roster: book someone, remove someone, mark a no-show", async ({
   const staff = await open(demo, demo.desk);
   await staff.tap(/^09:10/);
   await staff.tap("Book someone");
-  await staff.fill("Search members", "muller");
+  await expect(staff.button(/^Zoë Müller/)).toBeVisible();
   await expect(staff.button(/^Sam Lee/)).toHaveCount(0);
+  await staff.fill("Search members", "muller");
   await staff.tap(/^Zoë Müller/);
   await staff.seesFigure("Booked", 2);
   await staff.tap("Sam Lee");
@@ -116,6 +122,49 @@ test("a member's page: sessions, end date, renewal, suspension and their history
   await staff.tap(/^History/);
   await staff.sees("Changed by staff · Paper card used");
   await staff.sees("+48 sessions");
+  await staff.goto("members");
+  await staff.choose("Ended or suspended");
+  await expect(staff.button(new RegExp(`^${member.fullName}`))).toHaveText(
+    `${member.fullName}Suspended, ends 30 September · 55 sessions`,
+  );
+});
+
+test("from a name to their class and back, also once it is cancelled", async ({
+  demo,
+  open,
+}) => {
+  const [gymClass, member] = [
+    await demo.desk.gymClass(),
+    await demo.desk.member({ fullName: "Ann Lee" }),
+  ];
+  await member.book(gymClass);
+  const staff = await open(demo, demo.desk);
+  await staff.tab("Members");
+  await staff.fill("Search members", "ann");
+  await expect(staff.button(/^Sam Sample/)).toHaveCount(0);
+  await staff.field("Search members").press("Enter");
+  await staff.tap(/^Spin Wed 3 Mar/);
+  await staff.tap("Ann Lee");
+  await staff.tap("Open member");
+  await staff.tap(/^Spin Wed 3 Mar/);
+  await staff.tap("Cancel this class");
+  await staff.tap("Cancel class");
+  await staff.sees("Were booked");
+  await staff.tap("Ann Lee");
+  await staff.sees("Nothing booked");
+});
+
+test("the week in view lasts through a reload and a change of tab", async ({
+  demo,
+  open,
+}) => {
+  const staff = await open(demo, demo.desk);
+  await staff.tap("Later week");
+  await expect(staff.page).toHaveURL(/2027-03-08/);
+  await staff.page.reload();
+  await staff.tab("Members");
+  await staff.tab("Week");
+  await staff.sees("8 – 14 March");
 });
 
 test("settings: the cutoff, the plans, and what a new zone does", async ({

@@ -154,6 +154,7 @@ it("works out format 4's tallies from the rows of format 3", async () => {
     'alter table membership drop column "lastLedgerSeq"',
     'alter table membership drop column "placesHeld"',
     "drop index ledger_notes",
+    "drop index booking_lost_with_class",
     'create index ledger_by_member on ledger ("memberId", seq)',
     'create index booking_to_settle on booking ("endsAt")',
     "delete from migration where version > 3",

@@ -34,6 +34,27 @@ describe("a renewal", () => {
     });
   });
 
+  it("can be withdrawn by its member alone, who can then ask for another", async () => {
+    const { desk } = await openGym();
+    const [member, other] = await desk.members(2);
+    const { id } = await member.post("/renewal-requests", { months: 12 });
+    expect([
+      await other.outcome("DELETE", `/renewal-requests/${id}`),
+      await member.outcome("DELETE", `/recovery-requests/${id}`),
+      await member.outcome("DELETE", `/renewal-requests/${id}`),
+      await desk.outcome("POST", `/requests/${id}/decision`, {
+        decision: "approve",
+      }),
+      await member.outcome("POST", "/renewal-requests", { months: 3 }),
+    ]).toEqual([
+      "404 NOT_FOUND",
+      "404 NOT_FOUND",
+      "200",
+      "409 ALREADY_DECIDED",
+      "200",
+    ]);
+  });
+
   it("can be pending only once, and one at the desk closes it", async () => {
     const { desk } = await openGym();
     const member = await desk.member({ endDate: "2027-04-30" });
@@ -135,6 +156,24 @@ describe("the desk", () => {
       [1, 9],
     ]);
     expect(await page(other, pages[0].nextCursor)).toEqual({ items: [] });
+  });
+
+  it("finds the active members whose membership has ended or is suspended", async () => {
+    const { desk, pass } = await openGym();
+    const [ended, , suspended, gone] = [
+      await desk.member({ endDate: "2027-03-01" }),
+      await desk.member({ endDate: "2027-03-02" }),
+      await desk.member(),
+      await desk.member({ endDate: "2027-03-01" }),
+    ];
+    await desk.patch(`/members/${suspended.id}/membership`, {
+      suspended: true,
+    });
+    await desk.post(`/members/${gone.id}/deactivate`);
+    pass(DAY);
+    expect(
+      (await desk.get("/members?membership=lapsed")).items.map(({ id }) => id),
+    ).toEqual([ended.id, suspended.id]);
   });
 
   it("suspends with refunds and passes the places on, then resumes", async () => {

@@ -41,6 +41,7 @@ const FOR_MEMBERS = [
   "DELETE /recovery-requests/:id",
   "POST /renewal-requests",
   "GET /renewal-requests",
+  "DELETE /renewal-requests/:id",
 ];
 
 /** A member who has one of everything, and every id that leads to it. */

@@ -281,6 +281,9 @@ describe("a published class", () => {
       { status: "cancelled", session: { changeNote: "Instructor unwell" } },
     ]);
     expect((await waiter.get("/me/bookings")).waitlistEntries).toEqual([]);
+    expect((await desk.get(`${path}/roster`)).wereBooked).toEqual([
+      { memberId: holder.id, fullName: holder.fullName },
+    ]);
     expect([await holder.remaining(), await waiter.remaining()]).toEqual([
       10, 10,
     ]);
@@ -300,6 +303,9 @@ describe("a published class", () => {
       await desk.post(`/bookings/${booking.id}/remove`, { refund });
       expect(await holder.remaining()).toBe(remaining);
       expect(await holder.noticeTypes()).toEqual(["removed_by_staff"]);
+      expect(
+        (await desk.get(`/members/${waiter.id}/ledger`)).items[0],
+      ).toMatchObject({ reason: "booked", by: null });
       expect(await desk.get(`${path}/roster`)).toMatchObject({
         bookings: [{ fullName: waiter.fullName }],
         waitlistEntries: [],

@@ -123,7 +123,7 @@ it("a forced sign-out says why and leaves only the e-mail, so the next person se
 
   await signIn(await gym.desk.member());
   await tab("My Bookings");
-  await sees("Nothing booked yet");
+  await sees(/^Nothing booked yet/);
   expect([events(), reminders()]).toEqual([[], []]);
 });
 

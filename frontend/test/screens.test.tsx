@@ -45,7 +45,7 @@ describe("a member", () => {
     await tab("My Bookings");
     await tap(/^Cancel Spin/);
     await tap("Cancel booking");
-    await sees("Nothing booked yet");
+    await sees(/^Nothing booked yet/);
   });
 
   it("asks for a recovery on the calendar, and hears the answer over the live stream", async () => {

@@ -43,6 +43,8 @@ export const bookingEndpoints = endpoints(bookingRoutes, {
     write((tx) => leaveOwnQueue(tx, caller.memberId, params.id)),
   myBookings: ({ scope, caller, query }) =>
     listBookings(scope, caller.memberId, query),
+  memberBookings: ({ scope, params, query }) =>
+    listBookings(scope, params.id, query),
   roster: ({ scope, params }) => readRoster(scope, params.id),
   bookFor: ({ write, params, body }) =>
     write((tx) => bookAtDesk(tx, params.id, body)),

@@ -1,11 +1,10 @@
 import { requestRoutes } from "@gym/contract";
-import { decide } from "../service/decisions";
+import { decide, withdraw } from "../service/decisions";
 import {
   askForRecovery,
   gatherFacts,
   grantAtDesk,
   revokeRecovery,
-  withdrawRecovery,
 } from "../service/recoveries";
 import { askForRenewal } from "../service/renewals";
 import {
@@ -21,7 +20,9 @@ export const requestEndpoints = endpoints(requestRoutes, {
   myRecoveries: ({ scope, caller, query }) =>
     listOwnRequests(scope, caller.memberId, "recovery", query),
   withdrawRecovery: ({ write, caller, params }) =>
-    write((tx) => withdrawRecovery(tx, caller.memberId, params.id)),
+    write((tx) => withdraw(tx, caller.memberId, "recovery", params.id)),
+  withdrawRenewal: ({ write, caller, params }) =>
+    write((tx) => withdraw(tx, caller.memberId, "renewal", params.id)),
   askRenewal: ({ write, caller, body }) =>
     write((tx) => askForRenewal(tx, caller.memberId, body.months)),
   myRenewals: ({ scope, caller, query }) =>

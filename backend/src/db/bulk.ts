@@ -22,6 +22,6 @@ export async function insertRows<T extends keyof Tables>(
         sql`insert into ${sql.table(table)} (${sql.join(columns.map((column) => sql.id(column)))}) values ${sql.join(chunk.map(() => blankRow))}`.compile(
           on.db,
         );
-    await on.run(query, values);
+    await on.db.executeQuery({ ...query, parameters: values });
   }
 }

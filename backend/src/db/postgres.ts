@@ -1,4 +1,9 @@
-import { Kysely, PostgresDialect } from "kysely";
+import {
+  Kysely,
+  PostgresDialect,
+  type PostgresPool,
+  type PostgresPoolClient,
+} from "kysely";
 import pg from "pg";
 import { runOn, type Db, type Engine, type Sql } from "./engine";
 
@@ -33,6 +38,22 @@ function listenForCommits(
   };
 }
 
+/** Names the statements in `names`, so that PostgreSQL plans each once a connection. */
+function namingPool(pool: pg.Pool, names: Map<string, string>): PostgresPool {
+  return {
+    end: () => pool.end(),
+    connect: async () => {
+      const client = await pool.connect();
+      const query = (text: string, values: unknown[]) =>
+        client.query({ name: names.get(text), text, values });
+      return {
+        release: () => client.release(),
+        query: query as unknown as PostgresPoolClient["query"],
+      };
+    },
+  };
+}
+
 export function openPostgres(connectionString: string): Engine {
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -46,9 +67,21 @@ export function openPostgres(connectionString: string): Engine {
   pool
     .on("error", ignore)
     .on("connect", (client) => client.on("error", ignore));
-  const within = (db: Db): Sql => ({ db, dialect: "postgres", run: runOn(db) });
+  const names = new Map<string, string>();
+  const within = (db: Db): Sql => ({
+    db,
+    dialect: "postgres",
+    run: (query, parameters) => {
+      if (!names.has(query.sql)) names.set(query.sql, `q${names.size}`);
+      return runOn(db)(query, parameters);
+    },
+  });
   return {
-    ...within(new Kysely({ dialect: new PostgresDialect({ pool }) })),
+    ...within(
+      new Kysely({
+        dialect: new PostgresDialect({ pool: namingPool(pool, names) }),
+      }),
+    ),
     within,
     // One lock for the whole gym matches SQLite's single writer and cannot deadlock.
     begin: `begin isolation level read committed; select pg_advisory_xact_lock(${GYM_LOCK})`,

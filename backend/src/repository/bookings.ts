@@ -1,4 +1,5 @@
 import type { Listing, PageQuery } from "@gym/contract";
+import { sql } from "kysely";
 import type { Sql } from "../db/engine";
 import { prepared, type Slots } from "../db/prepared";
 import type { Row } from "../db/tables";
@@ -57,6 +58,20 @@ export function bookingsOfClass(
     .select("fullName")
     .where("sessionId", "=", sessionId)
     .where("cancelledAt", "is", null)
+    .orderBy("foldedName")
+    .execute();
+}
+
+export function peopleCancelledWith(
+  { db }: Sql,
+  sessionId: string,
+): Promise<{ memberId: string; fullName: string }[]> {
+  return db
+    .selectFrom("booking")
+    .innerJoin("member", "member.id", "booking.memberId")
+    .select(["memberId", "fullName"])
+    .where("sessionId", "=", sessionId)
+    .where("cancelledAs", "=", sql.lit("class" as const))
     .orderBy("foldedName")
     .execute();
 }

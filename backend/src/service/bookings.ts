@@ -136,6 +136,7 @@ export async function listBookings(
   memberId: string,
   filter: BookingFilter,
 ): Promise<ReplyOf<typeof api.myBookings>> {
+  found(await findRow(scope, "member", memberId));
   const page = await bookingsOfMember(scope, memberId, filter, scope.now);
   const entries =
     filter.when === "past"

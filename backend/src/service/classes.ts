@@ -3,9 +3,9 @@ import {
   MINUTE_MS,
   mondayOf,
   PAYMENT_WORDS,
+  sayCapacityChange,
   sayClass,
-  sayCount,
-  sayWhen,
+  sayClassChanges,
   type api,
   type BodyOf,
   type GymClass,
@@ -98,25 +98,13 @@ async function changeableClass(tx: Tx, id: string): Promise<[GymClass, Week]> {
   return [gymClass, week];
 }
 
-function describeChanges(before: GymClass, after: GymClass): string[] {
-  return [
-    after.startsAt !== before.startsAt && `Moved to ${sayWhen(after)}.`,
-    after.room !== before.room &&
-      (after.room ? `Now in ${after.room}.` : "Room to be confirmed."),
-    after.instructor !== before.instructor &&
-      (after.instructor
-        ? `Now with ${after.instructor}.`
-        : "Instructor to be confirmed."),
-  ].filter((change) => change !== false);
-}
-
 async function alertOfChange(
   tx: Tx,
   before: GymClass,
   after: GymClass,
   staffNote: string | undefined,
 ): Promise<void> {
-  const changes = describeChanges(before, after);
+  const changes = sayClassChanges(before, after);
   if (staffNote) changes.push(staffNote);
   // More or fewer places is worth an alert, but no lasting mark on the class.
   if (changes.length > 0)
@@ -124,8 +112,7 @@ async function alertOfChange(
       status: "changed",
       changeNote: staffNote || changes.join(" "),
     });
-  if (after.capacity !== before.capacity)
-    changes.unshift(`Now has ${sayCount(after.capacity, "place")}.`);
+  changes.unshift(...sayCapacityChange(before, after));
   if (changes.length === 0) return;
   for (const { memberId } of [
     ...(await bookingsOfClass(tx, after.id)),

@@ -1,5 +1,7 @@
+// How a pending request of either kind ends: staff decide it, or its member withdraws it.
 import type { api, BodyOf, MemberRequest } from "@gym/contract";
 import type { Tx } from "../db/store";
+import { ownedBy, Refusal } from "../utils/refusal";
 import { notify } from "./notices";
 import { approveRecovery } from "./recoveries";
 import { renew } from "./renewals";
@@ -30,4 +32,16 @@ export async function decide(
     await approveRecovery(tx, request, input);
   }
   return readRequest(tx, id);
+}
+
+export async function withdraw<K extends MemberRequest["kind"]>(
+  tx: Tx,
+  memberId: string,
+  kind: K,
+  id: string,
+): Promise<Extract<MemberRequest, { kind: K }>> {
+  const request = ownedBy(memberId, await requestRow(tx, id));
+  if (request.kind !== kind) throw new Refusal("NOT_FOUND");
+  await moveRequest(tx, request, "withdrawn");
+  return readRequest<K>(tx, id);
 }

@@ -82,7 +82,7 @@ export async function listMembers(
   scope: Scope,
   filter: MemberFilter,
 ): Promise<ReplyOf<typeof api.members>> {
-  const page = await searchMembers(scope, filter);
+  const page = await searchMembers(scope, filter, scope.today);
   const ids = page.items.map(({ id }) => id);
   const memberships = indexedBy(
     await membershipsOf(scope, ids),

@@ -39,7 +39,8 @@ async function promote(
       continue;
     }
     await updateRow(tx, "waitlistEntry", entry.id, { status: "promoted" });
-    await takePlace(tx, entry, venue, "waitlist");
+    // Whoever freed the place did not book this person.
+    await takePlace({ ...tx, actorId: null }, entry, venue, "waitlist");
     await notify(tx, entry.memberId, {
       type: "waitlist_promoted",
       title: "You got a place",

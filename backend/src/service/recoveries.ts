@@ -18,14 +18,10 @@ import type { Scope, Tx } from "../db/store";
 import { missesSince } from "../repository/bookings";
 import { bookableClasses, findVenue } from "../repository/classes";
 import { countRecoveriesSince, creditsOfRequests } from "../repository/credits";
-import {
-  findRequest,
-  pendingRequestsOf,
-  type RequestRow,
-} from "../repository/requests";
+import { pendingRequestsOf, type RequestRow } from "../repository/requests";
 import { entriesOnCredits } from "../repository/waitlists";
 import { isoOf } from "../utils/clock";
-import { found, ownedBy, Refusal, refuseIf } from "../utils/refusal";
+import { found, Refusal, refuseIf } from "../utils/refusal";
 import { book, openVenue } from "./bookings";
 import { asSeenBy } from "./classViews";
 import { livingMember } from "./credentials";
@@ -64,17 +60,6 @@ export async function askForRecovery(
     memberId,
     ...input,
   });
-  return readRequest<"recovery">(tx, id);
-}
-
-export async function withdrawRecovery(
-  tx: Tx,
-  memberId: string,
-  id: string,
-): Promise<RecoveryRequest> {
-  const request = ownedBy(memberId, await findRequest(tx, id, tx.today));
-  if (request.kind !== "recovery") throw new Refusal("NOT_FOUND");
-  await moveRequest(tx, request, "withdrawn");
   return readRequest<"recovery">(tx, id);
 }
 

@@ -13,6 +13,7 @@ import type { Scope, Tx } from "../db/store";
 import {
   bookingsOfClass,
   changeBooking,
+  peopleCancelledWith,
   type BookingRow,
 } from "../repository/bookings";
 import { findVenue, type Venue } from "../repository/classes";
@@ -41,6 +42,10 @@ export async function readRoster(
     ),
     waitlistEntries:
       session.startsAt > scope.now ? await queueOfClass(scope, sessionId) : [],
+    wereBooked:
+      session.status === "cancelled"
+        ? await peopleCancelledWith(scope, sessionId)
+        : [],
   };
 }
 

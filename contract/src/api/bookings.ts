@@ -45,6 +45,13 @@ const cancelledSchema = bookingSchema.extend({
 });
 export type CancelledBooking = z.infer<typeof cancelledSchema>;
 
+const heldPlaces = {
+  query: pageQuery.extend({ when: z.enum(["upcoming", "past"]).optional() }),
+  reply: listOf(bookingSchema.extend(withClass)).extend({
+    waitlistEntries: z.array(waitlistEntrySchema.extend(withClass)),
+  }),
+};
+
 export const bookingRoutes = defineRoutes({
   book: {
     method: "POST",
@@ -84,10 +91,15 @@ export const bookingRoutes = defineRoutes({
     url: "/me/bookings",
     summary:
       "The caller's bookings, latest class first, and their waitlist entries",
-    query: pageQuery.extend({ when: z.enum(["upcoming", "past"]).optional() }),
-    reply: listOf(bookingSchema.extend(withClass)).extend({
-      waitlistEntries: z.array(waitlistEntrySchema.extend(withClass)),
-    }),
+    ...heldPlaces,
+  },
+  memberBookings: {
+    ...staffById,
+    method: "GET",
+    url: "/members/:id/bookings",
+    summary:
+      "A member's bookings, latest class first, and their waitlist entries",
+    ...heldPlaces,
   },
   roster: {
     ...staffById,
@@ -99,6 +111,9 @@ export const bookingRoutes = defineRoutes({
       published: z.boolean(),
       bookings: z.array(bookingSchema.extend(withName)),
       waitlistEntries: z.array(waitlistEntrySchema.extend(withName)),
+      wereBooked: z
+        .array(z.object({ memberId: z.string(), ...withName }))
+        .describe("Who lost a place when the class was cancelled"),
     }),
   },
   bookFor: {

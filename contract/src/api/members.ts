@@ -117,6 +117,10 @@ export const memberRoutes = defineRoutes({
       search: line(100).optional(),
       access: accessStateSchema.optional(),
       role: roleSchema.optional(),
+      membership: z
+        .literal("lapsed")
+        .optional()
+        .describe("Only those whose membership has ended or is suspended"),
     }),
     reply: listOf(memberSchema).extend({ activeCount: z.number() }),
   },

@@ -129,6 +129,13 @@ export const requestRoutes = defineRoutes({
     query: pageQuery,
     reply: listOf(renewalSchema),
   },
+  withdrawRenewal: {
+    method: "DELETE",
+    url: "/renewal-requests/:id",
+    summary: "Withdraw a pending request",
+    params: byId,
+    reply: renewalSchema,
+  },
   requests: {
     method: "GET",
     url: "/requests",

@@ -5,12 +5,12 @@ import { FieldBox, Labelled } from "./Field";
 import { RoundButton } from "./RoundButton";
 import { Words, type WordsKind } from "./Words";
 
-type Props = { label: string; text: string; kind?: WordsKind };
+type Props = { label: string; text: string; hint?: string; kind?: WordsKind };
 
-export function CopyBox({ label, text, kind }: Props): ReactElement {
+export function CopyBox({ label, text, hint, kind }: Props): ReactElement {
   const [copied, setCopied] = useState(false);
   return (
-    <Labelled label={label}>
+    <Labelled label={label} hint={hint}>
       <FieldBox>
         <Words kind={kind} selectable testID={label} style={styles.text}>
           {text}

@@ -10,6 +10,9 @@ import { Across, Down } from "./Layout";
 import { RoundButton } from "./RoundButton";
 import { Words } from "./Words";
 
+/** So that the last control can be scrolled clear of a toast. */
+const TOAST_ROOM = 80;
+
 type Props = {
   label: string;
   title: string;
@@ -79,7 +82,11 @@ export function Page({
           refreshControl={
             <RefreshControl refreshing={refreshing} onRefresh={refresh} />
           }
-          contentContainerStyle={[columnStyle, styles.content, foot]}
+          contentContainerStyle={[
+            columnStyle,
+            styles.content,
+            { paddingBottom: foot.paddingBottom + TOAST_ROOM },
+          ]}
         >
           {!tab && heading}
           {children}

@@ -6,6 +6,7 @@ import { feelSelection } from "../device/haptics";
 import { usePalette } from "../hooks/usePalette";
 import { Glyph, type GlyphName } from "./Glyph";
 import { Tappable } from "./Tappable";
+import { UnreadDot } from "./UnreadDot";
 
 type Props = {
   glyph: GlyphName;
@@ -14,6 +15,7 @@ type Props = {
   onPress: (() => void) | undefined;
   /** With no surface of its own, for use inside a field or a row. */
   bare?: boolean;
+  marked?: boolean;
 };
 
 export function RoundButton({
@@ -21,6 +23,7 @@ export function RoundButton({
   label,
   onPress,
   bare,
+  marked,
 }: Props): ReactElement {
   const palette = usePalette();
   const glass = !bare && isLiquidGlassAvailable();
@@ -44,6 +47,7 @@ export function RoundButton({
     >
       {glass && <GlassView style={[StyleSheet.absoluteFill, styles.round]} />}
       <Glyph name={glyph} />
+      {marked && <UnreadDot />}
     </Tappable>
   );
 }

@@ -53,7 +53,7 @@ export function Sheet({ title, intro, footer, children }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  scroll: { flexGrow: 0, flexShrink: 1 },
+  scroll: { flexGrow: 0, flexShrink: 1, borderRadius: 12 },
   content: { gap: 16, paddingHorizontal: GUTTER, paddingBottom: 12 },
   footer: { paddingHorizontal: GUTTER, paddingTop: 8 },
 });

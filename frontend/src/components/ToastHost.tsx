@@ -3,10 +3,11 @@ import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfig } from "react-native-toast-message";
 import { COLUMN_WIDTH } from "../constants/layout";
-import type { ToastMessage } from "../hooks/toasts";
+import { hideToast, type ToastMessage } from "../hooks/toasts";
 import { usePalette } from "../hooks/usePalette";
 import { Glyph } from "./Glyph";
 import { Across, Down } from "./Layout";
+import { RoundButton } from "./RoundButton";
 import { Tappable } from "./Tappable";
 import { Words } from "./Words";
 
@@ -42,7 +43,7 @@ function ToastCard({
       {action && (
         <Tappable
           onPress={() => {
-            Toast.hide();
+            hideToast();
             action.run();
           }}
         >
@@ -51,6 +52,12 @@ function ToastCard({
           </Words>
         </Tappable>
       )}
+      <RoundButton
+        bare
+        glyph="close"
+        label="Dismiss message"
+        onPress={hideToast}
+      />
     </Across>
   );
 }
@@ -79,7 +86,8 @@ const styles = StyleSheet.create({
     minHeight: 56,
     borderRadius: 16,
     borderWidth: StyleSheet.hairlineWidth,
-    paddingHorizontal: 14,
+    paddingLeft: 14,
+    paddingRight: 2,
     paddingVertical: 8,
   },
 });

@@ -96,7 +96,7 @@ export function UpdateCard({
 }
 
 const styles = StyleSheet.create({
-  scroll: { flexGrow: 0, flexShrink: 1 },
+  scroll: { flexGrow: 0, flexShrink: 1, borderRadius: 27, outlineOffset: -5 },
   buttons: { paddingHorizontal: 26, paddingTop: 6, paddingBottom: 14 },
   card: { gap: 20, paddingHorizontal: 26, paddingTop: 28, paddingBottom: 14 },
   hero: {

@@ -35,6 +35,8 @@ export interface Pages<P extends Listing<unknown>> extends Loadable<P> {
   /** Missing on the last page. */
   loadMore?: () => void;
   loadingMore: boolean;
+  /** True while `data` still answers the input before this one. */
+  behind: boolean;
 }
 
 /** A paged GET route. `data` is the first page, with the items of every page read so far. */
@@ -71,6 +73,7 @@ export function useServerPages<
       ? () => void query.fetchNextPage({ cancelRefetch: false })
       : undefined,
     loadingMore: query.isFetchingNextPage,
+    behind: query.isPlaceholderData,
   };
 }
 

@@ -4,11 +4,13 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Glyph, type GlyphName } from "../components/Glyph";
 import { Tappable } from "../components/Tappable";
+import { UnreadDot } from "../components/UnreadDot";
 import { Words } from "../components/Words";
 import { COLUMN_WIDTH } from "../constants/layout";
 import { feelSelection } from "../device/haptics";
 import { usePalette } from "../hooks/usePalette";
 import { useServer } from "../hooks/useServer";
+import { useUnreadAlerts } from "../hooks/useUnreadAlerts";
 
 const TABS: Record<
   string,
@@ -41,6 +43,7 @@ export function TabBar({
     { query: { status: "pending", limit: 1 } },
     { enabled },
   ).data?.pendingCount;
+  const { unread } = useUnreadAlerts(state.routeNames.includes("MyBookings"));
   return (
     <View
       style={[
@@ -61,6 +64,12 @@ export function TabBar({
           const chosen = index === state.index;
           const colour = chosen ? "text" : "secondary";
           const badge = name === "Requests" && pending;
+          const marked = name === "MyBookings" && unread;
+          const news = marked
+            ? ", new alerts"
+            : badge
+              ? `, ${badge} waiting`
+              : "";
           const open = (): void => {
             feelSelection();
             navigation.navigate(name, params);
@@ -70,7 +79,7 @@ export function TabBar({
               key={key}
               role="tab"
               aria-selected={chosen}
-              aria-label={badge ? `${label}, ${badge} waiting` : label}
+              aria-label={label + news}
               onPress={open}
               style={styles.tab}
             >
@@ -80,6 +89,7 @@ export function TabBar({
                   size={24}
                   colour={colour}
                 />
+                {marked && <UnreadDot />}
                 {!!badge && (
                   <Words
                     kind="slot"

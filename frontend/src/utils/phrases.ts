@@ -67,9 +67,15 @@ export function sayAccess({
     : `Temporary password until ${sayDay(temporaryUntil.localDate)}`;
 }
 
-export function sayMemberLine(member: Member): string {
+/** "Active" is kept for someone who can both sign in and book. */
+export function sayMemberLine(member: Member, today: string): string {
+  const lapsed =
+    member.active &&
+    member.role === "member" &&
+    member.membership?.status !== "active";
   return joined(
-    sayAccess(member),
+    !(lapsed && member.access === "active") && sayAccess(member),
+    lapsed && sayMembership(member.membership, today),
     member.role === "staff"
       ? "Staff"
       : sayCount(sessionsLeft(member.membership), "session"),

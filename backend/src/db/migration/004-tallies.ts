@@ -14,4 +14,5 @@ update membership set
 
 drop index ledger_by_member;
 create index ledger_notes on ledger ("memberId") where note is not null;
-drop index booking_to_settle`;
+drop index booking_to_settle;
+create index booking_lost_with_class on booking ("sessionId") where "cancelledAs" = 'class'`;

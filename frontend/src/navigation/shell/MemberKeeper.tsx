@@ -50,23 +50,25 @@ function useAlerts(): void {
 
   useEffect(() => {
     // Notices that come together share one toast, which leads to the list.
-    let together = 0;
+    let together: PushedNotice[] = [];
     const stops = [
       gateway.onOpen((notice) => setTimeout(() => open(notice))),
       gateway.onReceive((notice) => {
-        if (together++ === 0) {
-          setTimeout(() => (together = 0));
+        if (together.push(notice) === 1) {
+          setTimeout(() => (together = []));
           // The live stream has usually begun this already.
           void personalCache.invalidateQueries(undefined, {
             cancelRefetch: false,
           });
         }
+        const lead =
+          together.find(({ type }) => type === "class_cancelled") ?? notice;
         const shown =
-          together > 1
+          together.length > 1
             ? {
-                ...notice,
+                ...lead,
                 ...NO_SUBJECT,
-                title: `${notice.title}, and ${together - 1} more`,
+                title: `${lead.title}, and ${together.length - 1} more`,
               }
             : notice;
         showToast({

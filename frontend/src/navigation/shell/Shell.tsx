@@ -1,5 +1,5 @@
 import type { NavigationState } from "@react-navigation/native";
-import { useEffect, type ReactElement, type ReactNode } from "react";
+import { useEffect, useRef, type ReactElement, type ReactNode } from "react";
 import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SheetHost } from "../../components/SheetHost";
@@ -32,6 +32,12 @@ export function Shell({ state, children }: Props): ReactElement {
   // A browser's Back button changes the screen under a sheet.
   const top = state.routes[state.index];
   useEffect(() => closeUnguardedSheets, [top?.key, top?.state?.index]);
+  // A toast follows the way back from what it reports, and does not follow to anywhere new.
+  const depth = useRef(state.index);
+  useEffect(() => {
+    if (state.index > depth.current) hideToast();
+    depth.current = state.index;
+  }, [state.index]);
   useEffect(() => (member?.id ? hideToast : undefined), [member?.id]);
   return (
     <KeyboardAvoidingView

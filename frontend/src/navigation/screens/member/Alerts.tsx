@@ -1,4 +1,5 @@
 import { api, sayWhen } from "@gym/contract";
+import { useFocusEffect } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { ItemCard } from "../../../components/ItemCard";
 import { Down } from "../../../components/Layout";
@@ -6,10 +7,12 @@ import { Page } from "../../../components/Page";
 import { EmptyBox, Loaded, ShowMore } from "../../../components/States";
 import { useOpenNotice } from "../../../hooks/useOpenNotice";
 import { useServerPages } from "../../../hooks/useServer";
+import { useUnreadAlerts } from "../../../hooks/useUnreadAlerts";
 
 export function Alerts(): ReactElement {
   const notices = useServerPages(api.notices, { query: { limit: 30 } });
   const open = useOpenNotice();
+  useFocusEffect(useUnreadAlerts().markRead);
   return (
     <Page label="The last 90 days" title="Alerts">
       <Down>

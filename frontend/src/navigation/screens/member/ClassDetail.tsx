@@ -22,6 +22,7 @@ import { useServer } from "../../../hooks/useServer";
 import { useTakePlace } from "../../../hooks/useTakePlace";
 import { hasStarted } from "../../../utils/classTimes";
 import { joined, sayCreditOrigin, sayPlaces } from "../../../utils/phrases";
+import { BookingObstacle } from "./parts/BookingObstacle";
 import { AddToCalendar } from "./parts/CalendarControls";
 import { standingTag } from "./parts/standing";
 import { useGiveUpPlace } from "./parts/useGiveUpPlace";
@@ -50,6 +51,13 @@ function Actions({ gymClass }: { gymClass: MyClass }): ReactElement {
   const onlyCredit = !!credit && balance.remaining === 0;
   return (
     <Down>
+      {balance && <BookingObstacle balance={balance} />}
+      {waitlistEntry && freePlaces > 0 && (
+        <Words kind="small">
+          There is room. You are booked as soon as you have a session and a
+          membership for this day.
+        </Words>
+      )}
       {!waitlistEntry && !onlyCredit && (
         <Button
           needsServer

@@ -8,11 +8,13 @@ import { Section } from "../../../components/Section";
 import { EmptyBox, Loaded, ShowMore } from "../../../components/States";
 import { Tag } from "../../../components/Tag";
 import { useServerPages } from "../../../hooks/useServer";
+import { useUnreadAlerts } from "../../../hooks/useUnreadAlerts";
 import { BOOKING_TAGS } from "./parts/standing";
 import { type Open, UpcomingBookings } from "./parts/UpcomingBookings";
 
 export function MyBookings(): ReactElement {
   const navigation = useNavigation();
+  const { unread } = useUnreadAlerts();
   const past = useServerPages(api.myBookings, {
     query: { when: "past", limit: 20 },
   });
@@ -28,7 +30,8 @@ export function MyBookings(): ReactElement {
       actions={
         <RoundButton
           glyph="notifications-outline"
-          label="Alerts"
+          label={unread ? "Alerts, some new" : "Alerts"}
+          marked={unread}
           onPress={() => navigation.navigate("Alerts")}
         />
       }

@@ -14,20 +14,28 @@ import { sayMembership } from "../../../utils/phrases";
 import { OwnAccount } from "../access/parts/OwnAccount";
 import { CalendarSection } from "./parts/CalendarControls";
 import { ReminderSection } from "./parts/ReminderRows";
-import { PAYMENT_NOTE, RenewalSheet } from "./parts/RenewalSheet";
+import {
+  LATEST_RENEWAL,
+  PAYMENT_NOTE,
+  RenewalSheet,
+} from "./parts/RenewalSheet";
+import { WithdrawButton } from "./parts/WithdrawButton";
 
 export function Profile(): ReactElement {
   const me = useMe();
   const { today } = useGymClock();
-  const renewal = useServer(api.myRenewals, { query: { limit: 1 } }).data
-    ?.items[0];
+  const renewal = useServer(api.myRenewals, LATEST_RENEWAL).data?.items[0];
   return (
     <Page tab label={me.fullName} title="Profile">
       <Section label="Membership" footnote={PAYMENT_NOTE}>
         <RowGroup>
           <Row label={sayMembership(me.membership, today)} />
         </RowGroup>
-        {renewal && <RequestCard request={renewal} />}
+        {renewal && renewal.status !== "withdrawn" && (
+          <RequestCard request={renewal}>
+            <WithdrawButton request={renewal} />
+          </RequestCard>
+        )}
         {renewal?.status !== "pending" && (
           <Button
             needsServer

@@ -19,6 +19,7 @@ import { useGymClock } from "../../../hooks/useGymClock";
 import { useServer } from "../../../hooks/useServer";
 import { useWeekChoice } from "../../../hooks/useWeekChoice";
 import { BookableCard } from "./parts/BookableCard";
+import { BookingObstacle } from "./parts/BookingObstacle";
 import { DayStrip } from "./parts/DayStrip";
 
 export function Schedule(): ReactElement {
@@ -120,6 +121,7 @@ export function Schedule(): ReactElement {
         )
       }
     >
+      {balance && <BookingObstacle balance={balance} />}
       <Loaded query={weeks}>
         {() =>
           week ? (

@@ -41,6 +41,7 @@ export function GymSettings(): ReactElement {
                 />
                 <Row
                   label="Sessions in each plan"
+                  detail={`${PLAN_MONTHS.join(", ")} months`}
                   value={PLAN_MONTHS.map(
                     (months) => settings.planSessions[months],
                   ).join(", ")}

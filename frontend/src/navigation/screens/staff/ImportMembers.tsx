@@ -75,7 +75,11 @@ export function ImportMembers(): ReactElement {
         issued.length > 0 && (
           <Button
             needsServer
-            label={`Import ${sayCount(issued.length, "member")}`}
+            label={
+              issued.some(({ action }) => action === "create")
+                ? `Import ${sayCount(issued.length, "member")}`
+                : `Replace ${sayCount(issued.length, "password")}`
+            }
             pending={state.busy}
             onPress={state.confirm}
           />

@@ -22,6 +22,7 @@ import { useGymClock } from "../../../hooks/useGymClock";
 import { useServer } from "../../../hooks/useServer";
 import { sayMembership } from "../../../utils/phrases";
 import { AccessSection } from "./parts/AccessSection";
+import { ComingClassesSection } from "./parts/ComingClassesSection";
 import { FixedSlotsSection } from "./parts/FixedSlotsSection";
 import {
   EndDateSheet,
@@ -90,11 +91,19 @@ function MembershipSection({ member }: { member: Member }): ReactElement {
       )}
       <Button
         needsServer
+        look={member.active ? "main" : "outline"}
         label={membership ? "Renew" : "Start a membership"}
         onPress={() => openSheet(<RenewSheet member={member} />)}
       />
     </Section>
   );
+}
+
+function sayStanding(member: Member, today: string): string {
+  if (!member.active) return "Deactivated";
+  return member.role === "staff"
+    ? "Staff"
+    : sayMembership(member.membership, today);
 }
 
 export function MemberPage({
@@ -103,11 +112,7 @@ export function MemberPage({
   const navigation = useNavigation();
   const { today } = useGymClock();
   const query = useServer(api.member, { params }, { staleTime: 0 });
-  const label =
-    query.data &&
-    (query.data.role === "staff"
-      ? "Staff"
-      : sayMembership(query.data.membership, today));
+  const label = query.data && sayStanding(query.data, today);
   return (
     <Page
       label={label ?? "Membership and access"}
@@ -122,6 +127,7 @@ export function MemberPage({
             {!member.erased && member.role === "member" && (
               <>
                 <MembershipSection member={member} />
+                {member.active && <ComingClassesSection memberId={member.id} />}
                 <FixedSlotsSection memberId={member.id} />
               </>
             )}

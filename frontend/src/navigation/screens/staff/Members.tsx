@@ -1,4 +1,4 @@
-import { api, sayCount, type AccessState } from "@gym/contract";
+import { api, sayCount, type Member } from "@gym/contract";
 import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactElement } from "react";
 import { FlatList, StyleSheet } from "react-native";
@@ -10,29 +10,36 @@ import { Pills } from "../../../components/Pills";
 import { RoundButton } from "../../../components/RoundButton";
 import { EmptyBox, Loaded, ShowMore } from "../../../components/States";
 import { openSheet } from "../../../context/sheets";
+import { useGymClock } from "../../../hooks/useGymClock";
 import { useServer } from "../../../hooks/useServer";
 import { sayMemberLine } from "../../../utils/phrases";
 import { NewMemberSheet } from "./parts/NewMemberSheet";
 import { SettingsButton } from "./parts/SettingsButton";
-import { useMemberSearch } from "./parts/useMemberSearch";
+import { useMemberSearch, type MemberFilter } from "./parts/useMemberSearch";
 
-type Filter = AccessState | "staff" | undefined;
+const FILTERS = {
+  All: {},
+  Active: { access: "active" },
+  "Never signed in": { access: "never_signed_in" },
+  "Temporary password": { access: "temporary" },
+  "Ended or suspended": { membership: "lapsed" },
+  Deactivated: { access: "deactivated" },
+  Staff: { role: "staff" },
+} satisfies Record<string, MemberFilter>;
 
-const FILTERS: [Filter, string][] = [
-  [undefined, "All"],
-  ["active", "Active"],
-  ["never_signed_in", "Never signed in"],
-  ["temporary", "Temporary password"],
-  ["deactivated", "Deactivated"],
-  ["staff", "Staff"],
-];
+type FilterName = keyof typeof FILTERS;
+
+const FILTER_OPTIONS = (Object.keys(FILTERS) as FilterName[]).map(
+  (name) => [name, name] as const,
+);
 
 export function Members(): ReactElement {
   const navigation = useNavigation();
-  const [filter, setFilter] = useState<Filter>();
-  const { box, members } = useMemberSearch(
-    filter === "staff" ? { role: filter } : { access: filter },
-  );
+  const [filter, setFilter] = useState<FilterName>("All");
+  const { today } = useGymClock();
+  const open = ({ id }: Member): void =>
+    navigation.navigate("MemberPage", { id });
+  const { box, members } = useMemberSearch(FILTERS[filter], open);
   const settings = useServer(api.settings, {}).data;
   return (
     <Page
@@ -69,7 +76,7 @@ export function Members(): ReactElement {
           <Pills
             filter
             label="Show"
-            options={FILTERS}
+            options={FILTER_OPTIONS}
             value={filter}
             onChange={setFilter}
           />
@@ -103,8 +110,8 @@ export function Members(): ReactElement {
         renderItem={({ item }) => (
           <ItemCard
             title={item.fullName}
-            detail={sayMemberLine(item)}
-            onPress={() => navigation.navigate("MemberPage", { id: item.id })}
+            detail={sayMemberLine(item, today)}
+            onPress={() => open(item)}
           />
         )}
       />

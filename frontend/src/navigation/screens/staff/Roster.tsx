@@ -1,5 +1,8 @@
 import { api, mondayOf, sayWhen } from "@gym/contract";
-import type { StaticScreenProps } from "@react-navigation/native";
+import {
+  useNavigation,
+  type StaticScreenProps,
+} from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { call } from "../../../api/call";
 import { Callout } from "../../../components/Callout";
@@ -7,6 +10,7 @@ import { confirm } from "../../../components/Confirmation";
 import { Figures } from "../../../components/Figures";
 import { Page } from "../../../components/Page";
 import { Row, RowGroup } from "../../../components/Rows";
+import { Section } from "../../../components/Section";
 import { Loaded } from "../../../components/States";
 import { openSheet } from "../../../context/sheets";
 import { useGoBack } from "../../../hooks/useGoBack";
@@ -62,6 +66,33 @@ function ClassActions({ session, published }: RosterData): ReactElement {
   );
 }
 
+function Cancelled({ session, wereBooked }: RosterData): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <>
+      <Callout text={joined("This class is cancelled", session.changeNote)} />
+      {wereBooked.length > 0 && (
+        <Section
+          label="Were booked"
+          footnote="They were refunded and alerted. A closed phone may hear of it late."
+        >
+          <RowGroup>
+            {wereBooked.map(({ memberId, fullName }) => (
+              <Row
+                key={memberId}
+                label={fullName}
+                onPress={() =>
+                  navigation.navigate("MemberPage", { id: memberId })
+                }
+              />
+            ))}
+          </RowGroup>
+        </Section>
+      )}
+    </>
+  );
+}
+
 export function Roster({
   route: { params },
 }: StaticScreenProps<{ id: string }>): ReactElement {
@@ -80,9 +111,7 @@ export function Roster({
       <Loaded query={roster}>
         {(data) =>
           data.session.status === "cancelled" ? (
-            <Callout
-              text={joined("This class is cancelled", data.session.changeNote)}
-            />
+            <Cancelled {...data} />
           ) : (
             <>
               <Figures

@@ -1,26 +1,12 @@
-import { api, sayRange, type RecoveryRequest } from "@gym/contract";
+import type { RecoveryRequest } from "@gym/contract";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { call } from "../../../../api/call";
 import { Button } from "../../../../components/Button";
-import { confirm } from "../../../../components/Confirmation";
 import { RequestCard } from "../../../../components/RequestCard";
 import { openSheet } from "../../../../context/sheets";
 import { stageOf } from "../../../../utils/requestStory";
 import { RecoverySheet } from "./RecoverySheet";
-
-function confirmWithdrawal(request: RecoveryRequest): void {
-  const run = () =>
-    call(api.withdrawRecovery, { params: { id: request.id } }).then(
-      () => "Request withdrawn",
-    );
-  confirm({
-    title: "Withdraw this request?",
-    intro: `The gym will no longer consider ${sayRange(request)}. You can ask again.`,
-    keep: "Keep it",
-    choices: [{ label: "Withdraw request", look: "danger", run }],
-  });
-}
+import { WithdrawButton } from "./WithdrawButton";
 
 /** A request, with whatever the member can do about it next. */
 export function RecoveryCard({
@@ -33,15 +19,7 @@ export function RecoveryCard({
   const { credit, place } = request;
   return (
     <RequestCard request={request}>
-      {stage === "pending" && (
-        <Button
-          compact
-          needsServer
-          look="outline"
-          label="Withdraw"
-          onPress={() => confirmWithdrawal(request)}
-        />
-      )}
+      <WithdrawButton request={request} />
       {credit?.status === "available" && (
         <Button
           compact

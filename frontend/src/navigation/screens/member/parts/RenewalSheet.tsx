@@ -11,6 +11,8 @@ import { PLAN_OPTIONS } from "../../../../utils/phrases";
 
 export const PAYMENT_NOTE = "Payment happens at the gym, not in the app.";
 
+export const LATEST_RENEWAL = { query: { limit: 1 } };
+
 export function RenewalSheet(): ReactElement {
   const close = useCloseSheet();
   const { membership } = useMe();

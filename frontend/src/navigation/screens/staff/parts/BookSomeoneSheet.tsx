@@ -9,6 +9,7 @@ import { Row, RowGroup } from "../../../../components/Rows";
 import { Sheet } from "../../../../components/Sheet";
 import { EmptyBox, Loaded } from "../../../../components/States";
 import { useCloseSheet } from "../../../../context/sheets";
+import { useGymClock } from "../../../../hooks/useGymClock";
 import { makeChange } from "../../../../hooks/useWrite";
 import { sayMemberLine } from "../../../../utils/phrases";
 import { useMemberSearch } from "./useMemberSearch";
@@ -18,9 +19,19 @@ const PAYMENTS = [
   [true, "A make-up"],
 ] as const;
 
-export function BookSomeoneSheet({ id }: { id: string }): ReactElement {
+export function BookSomeoneSheet({
+  id,
+  bookedIds,
+}: {
+  id: string;
+  bookedIds: string[];
+}): ReactElement {
   const close = useCloseSheet();
-  const { box, members } = useMemberSearch({ role: "member", limit: 8 });
+  const { box, members } = useMemberSearch({
+    role: "member",
+    limit: 8 + Math.min(bookedIds.length, 100),
+  });
+  const { today } = useGymClock();
   const [withCredit, setWithCredit] = useState(false);
   const book = useMutation({
     mutationFn: (member: Member) =>
@@ -34,7 +45,9 @@ export function BookSomeoneSheet({ id }: { id: string }): ReactElement {
   });
   const footer = (
     <>
-      <Callout text={book.error?.message} />
+      <Callout
+        text={book.error && `${book.variables.fullName}: ${book.error.message}`}
+      />
       <Button look="quiet" label="Cancel" onPress={close} />
     </>
   );
@@ -49,9 +62,13 @@ export function BookSomeoneSheet({ id }: { id: string }): ReactElement {
       {box}
       <Loaded query={members}>
         {({ items }) => {
-          const active = items.filter((member) => member.active);
+          const active = items.filter(
+            (member) => member.active && !bookedIds.includes(member.id),
+          );
           if (active.length === 0)
-            return <EmptyBox text="No active member matches" />;
+            return (
+              <EmptyBox text="Nobody matches who is active and not yet booked" />
+            );
           return (
             <RowGroup>
               {active.map((member) => (
@@ -61,7 +78,7 @@ export function BookSomeoneSheet({ id }: { id: string }): ReactElement {
                   detail={
                     book.isPending && book.variables.id === member.id
                       ? "Booking…"
-                      : sayMemberLine(member)
+                      : sayMemberLine(member, today)
                   }
                   onPress={() => book.isPending || book.mutate(member)}
                 />

@@ -3,13 +3,16 @@ import {
   classInput,
   daysOfWeek,
   mondayOf,
+  sayCapacityChange,
   sayClass,
+  sayClassChanges,
   sayCount,
   sayDay,
   type GymClass,
 } from "@gym/contract";
 import type { ReactElement } from "react";
 import { call } from "../../../../api/call";
+import { Callout } from "../../../../components/Callout";
 import { Field } from "../../../../components/Field";
 import { FormSheet } from "../../../../components/FormSheet";
 import { Pills } from "../../../../components/Pills";
@@ -68,6 +71,15 @@ export function ClassSheet({
       return confirm({
         title: "Change this class?",
         intro: `${sayClass(gymClass)}. ${sayAffected(gymClass)}`,
+        children: (
+          <Callout
+            tone="news"
+            text={[
+              ...sayCapacityChange(gymClass, body),
+              ...sayClassChanges(gymClass, body),
+            ].join("\n")}
+          />
+        ),
         keep: "Keep editing",
         choices: [{ label: "Change and alert", run }],
       });

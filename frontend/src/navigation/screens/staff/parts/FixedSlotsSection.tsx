@@ -1,6 +1,7 @@
 import { api, indexedBy, saySlot, type FixedSlot } from "@gym/contract";
 import type { ReactElement } from "react";
 import { call } from "../../../../api/call";
+import { Callout } from "../../../../components/Callout";
 import { confirm } from "../../../../components/Confirmation";
 import { FormSheet } from "../../../../components/FormSheet";
 import { Pills } from "../../../../components/Pills";
@@ -27,12 +28,15 @@ function SlotSheet({ memberId }: Props): ReactElement {
         .then(close)
         .then(() => "Fixed slot added"),
   });
-  const usual = indexedBy(
+  const timesOf = (typeId: string) =>
     template
-      .filter(({ classTypeId }) => classTypeId === form.values.classTypeId)
-      .map(({ weekday, time }) => ({ weekday, time })),
-    saySlot,
-  );
+      .filter(({ classTypeId }) => classTypeId === typeId)
+      .map(({ weekday, time }) => ({ weekday, time }));
+  const usual = indexedBy(timesOf(form.values.classTypeId), saySlot);
+  const unmatched =
+    template.length > 0 &&
+    !!form.values.classTypeId &&
+    !usual.has(saySlot(form.values));
   return (
     <FormSheet
       form={form}
@@ -40,7 +44,12 @@ function SlotSheet({ memberId }: Props): ReactElement {
       intro="It applies from the next week that you publish."
       action="Add slot"
     >
-      <ClassTypeField {...form.field("classTypeId")} />
+      <ClassTypeField
+        {...form.field("classTypeId")}
+        onChange={(classTypeId) =>
+          form.set({ classTypeId, ...timesOf(classTypeId)[0] })
+        }
+      />
       {usual.size > 0 && (
         <Pills
           label="In the template"
@@ -51,6 +60,13 @@ function SlotSheet({ memberId }: Props): ReactElement {
       )}
       <Pills label="Day" options={WEEKDAY_OPTIONS} {...form.field("weekday")} />
       <TimeField label="Time" {...form.field("time")} />
+      <Callout
+        tone="news"
+        text={
+          unmatched &&
+          "The template has no such class at this time, so the slot may book nothing."
+        }
+      />
     </FormSheet>
   );
 }

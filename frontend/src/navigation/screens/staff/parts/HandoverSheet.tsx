@@ -68,6 +68,7 @@ export function HandoverSheet({
         <CopyBox
           label="Temporary password"
           kind="code"
+          hint="To be typed exactly as shown, with any hyphens."
           text={temporaryPassword}
         />
       ) : (

@@ -1,4 +1,5 @@
 import { api, PAYMENT_WORDS, type ReplyOf } from "@gym/contract";
+import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { call } from "../../../../api/call";
 import { Button } from "../../../../components/Button";
@@ -30,6 +31,7 @@ const SOURCE_WORDS = {
 function offerForBooking(
   { id, fullName, status, paidWith }: RosterData["bookings"][number],
   started: boolean,
+  openMember: Choice,
 ): void {
   const params = { id };
   const noShow = status !== "no_show";
@@ -37,7 +39,7 @@ function offerForBooking(
     label: noShow ? "Mark as no-show" : "Mark as attended",
     run: () =>
       call(api.markNoShow, { params, body: { noShow } }).then(
-        () => "Roster saved",
+        () => `${fullName} is marked as ${noShow ? "a no-show" : "attended"}`,
       ),
   };
   const remove = (refund: boolean): Choice => ({
@@ -52,14 +54,19 @@ function offerForBooking(
   confirm({
     title: fullName,
     intro,
-    choices: [...(started ? [mark] : []), remove(true), remove(false)],
+    choices: [
+      ...(started ? [mark] : []),
+      remove(true),
+      remove(false),
+      openMember,
+    ],
   });
 }
 
-function offerForEntry({
-  id,
-  fullName,
-}: RosterData["waitlistEntries"][number]): void {
+function offerForEntry(
+  { id, fullName }: RosterData["waitlistEntries"][number],
+  openMember: Choice,
+): void {
   const run = () =>
     call(api.removeWaiting, { params: { id } }).then(
       () => `${fullName} is off the waitlist`,
@@ -67,7 +74,10 @@ function offerForEntry({
   confirm({
     title: fullName,
     intro: "Someone who is removed is told.",
-    choices: [{ label: "Remove from waitlist", look: "caution", run }],
+    choices: [
+      { label: "Remove from waitlist", look: "caution", run },
+      openMember,
+    ],
   });
 }
 
@@ -77,6 +87,12 @@ export function RosterPeople({
   waitlistEntries,
   nowMs,
 }: RosterData & { nowMs: number }): ReactElement {
+  const navigation = useNavigation();
+  const openMember = ({ memberId }: { memberId: string }): Choice => ({
+    label: "Open member",
+    look: "outline",
+    run: () => navigation.navigate("MemberPage", { id: memberId }),
+  });
   const started = hasStarted(session, nowMs);
   const hasRoom = session.freePlaces > 0 && !hasEnded(session, nowMs);
   return (
@@ -95,7 +111,9 @@ export function RosterPeople({
                   booking.paidWith === "credit" && "Make-up",
                 )}
                 value={STATUS_WORDS[booking.status]}
-                onPress={() => offerForBooking(booking, started)}
+                onPress={() =>
+                  offerForBooking(booking, started, openMember(booking))
+                }
               />
             ))}
           </RowGroup>
@@ -105,19 +123,33 @@ export function RosterPeople({
             needsServer
             look="outline"
             label="Book someone"
-            onPress={() => openSheet(<BookSomeoneSheet id={session.id} />)}
+            onPress={() =>
+              openSheet(
+                <BookSomeoneSheet
+                  id={session.id}
+                  bookedIds={bookings.map(({ memberId }) => memberId)}
+                />,
+              )
+            }
           />
         )}
       </Section>
       {waitlistEntries.length > 0 && (
-        <Section label="Waiting">
+        <Section
+          label="Waiting"
+          footnote={
+            hasRoom
+              ? "There is room, but they have no session or membership for this day. They are booked as soon as they do."
+              : undefined
+          }
+        >
           <RowGroup>
             {waitlistEntries.map((entry) => (
               <Row
                 key={entry.id}
                 label={entry.fullName}
                 value={`#${entry.position}`}
-                onPress={() => offerForEntry(entry)}
+                onPress={() => offerForEntry(entry, openMember(entry))}
               />
             ))}
           </RowGroup>

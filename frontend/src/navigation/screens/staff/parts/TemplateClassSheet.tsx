@@ -1,6 +1,7 @@
 import { api, templateClassFields, type TemplateClass } from "@gym/contract";
 import type { ReactElement } from "react";
 import { call } from "../../../../api/call";
+import { Callout } from "../../../../components/Callout";
 import { confirm } from "../../../../components/Confirmation";
 import { FormSheet } from "../../../../components/FormSheet";
 import { Pills } from "../../../../components/Pills";
@@ -8,6 +9,7 @@ import { Row, RowGroup } from "../../../../components/Rows";
 import { TimeField } from "../../../../components/TimeField";
 import { openSheet, useCloseSheet } from "../../../../context/sheets";
 import { typedNumber, useForm } from "../../../../hooks/useForm";
+import { useServer } from "../../../../hooks/useServer";
 import {
   ClassDetailFields,
   ClassTypeField,
@@ -44,6 +46,14 @@ export function TemplateClassSheet({
       return "Template saved";
     },
   });
+  const { classTypeId, weekday, time } = form.values;
+  const hasTwin = useServer(api.template, {}).data?.items.some(
+    (other) =>
+      other.id !== planned?.id &&
+      other.classTypeId === classTypeId &&
+      other.weekday === weekday &&
+      other.time === time,
+  );
   const drop = ({ id, name }: TemplateClass): void => {
     const run = () =>
       call(api.dropTemplateClass, { params: { id } })
@@ -68,6 +78,14 @@ export function TemplateClassSheet({
       <ClassTypeField {...form.field("classTypeId")} />
       <Pills label="Day" options={WEEKDAY_OPTIONS} {...form.field("weekday")} />
       <TimeField label="Time" {...form.field("time")} />
+      <Callout
+        tone="news"
+        text={
+          hasTwin &&
+          !form.submitting &&
+          "The template already has this class at this time. Saving makes it run twice at once."
+        }
+      />
       <ClassDetailFields
         classTypeId={form.values.classTypeId}
         field={form.field}

@@ -1,12 +1,15 @@
-import { api, type AccessState, type ReplyOf, type Role } from "@gym/contract";
+import { api, type Member, type ReplyOf, type RouteInput } from "@gym/contract";
 import { useDeferredValue, useState, type ReactElement } from "react";
 import { Field, VERBATIM } from "../../../../components/Field";
 import { useServerPages, type Pages } from "../../../../hooks/useServer";
 
-type Filter = { access?: AccessState; role?: Role; limit?: number };
+export type MemberFilter = RouteInput<typeof api.members>["query"];
 
-/** A search box and its results. The last results stay while the next ones load. */
-export function useMemberSearch(filter: Filter): {
+/** A search box and its results. The last results stay while the next ones load. Enter takes the only match. */
+export function useMemberSearch(
+  filter: MemberFilter,
+  onOnlyMatch?: (member: Member) => void,
+): {
   box: ReactElement;
   members: Pages<ReplyOf<typeof api.members>>;
 } {
@@ -17,6 +20,8 @@ export function useMemberSearch(filter: Filter): {
     { query: { ...filter, search: search || undefined } },
     { keepPrevious: true },
   );
+  const [first, second] = members.data?.items ?? [];
+  const only = search === typed.trim() && !members.behind && !second && first;
   const box = (
     <Field
       unlabelled
@@ -25,6 +30,8 @@ export function useMemberSearch(filter: Filter): {
       {...VERBATIM}
       maxLength={100}
       returnKeyType="search"
+      blurOnSubmit={!!only}
+      onSubmitEditing={() => only && onOnlyMatch?.(only)}
       value={typed}
       onChange={setTyped}
     />

@@ -1,0 +1,21 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { usePalette } from "../hooks/usePalette";
+
+/** Sits on the top right corner of its parent, whose label must say what it means. */
+export function UnreadDot(): ReactElement {
+  return (
+    <View style={[styles.dot, { backgroundColor: usePalette().newsFill }]} />
+  );
+}
+
+const styles = StyleSheet.create({
+  dot: {
+    position: "absolute",
+    top: -1,
+    right: -1,
+    width: 10,
+    height: 10,
+    borderRadius: 5,
+  },
+});
