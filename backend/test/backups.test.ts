@@ -137,6 +137,22 @@ describe("on SQLite, the server", () => {
     );
   });
 
+  it("leaves an erased name in none of its files, once the timed job has run", async () => {
+    const place = { ...sqlitePlace(), DATABASE_URL: "" };
+    const { desk, runJob } = await openGym(place);
+    const { id } = await desk.member({ fullName: "Quentin Zarbo" });
+    const filesWithName = () =>
+      readdirSync(place.DATA_DIR).filter((name) =>
+        /zarbo/i.test(readFileSync(join(place.DATA_DIR, name), "latin1")),
+      );
+    await runJob();
+    expect(filesWithName()).toEqual(["gym.db"]);
+    for (const step of ["deactivate", "erase"])
+      await desk.post(`/members/${id}/${step}`);
+    await runJob();
+    expect(filesWithName()).toEqual([]);
+  });
+
   it("makes a backup before it migrates", async () => {
     const place = sqlitePlace();
     copyFileSync(join(FIXTURES, "format-3.db"), join(place.DATA_DIR, "gym.db"));

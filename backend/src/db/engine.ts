@@ -27,6 +27,8 @@ export interface Engine extends Sql {
   beginSnapshot: string;
   /** Copies the database's own file, a little at a time, while it is in use. */
   copyInto?: (file: string) => Promise<unknown>;
+  /** Moves recent commits into the main file, and leaves no older copy of a page beside it. */
+  emptyLog?: () => Promise<void>;
   /** Calls back when another server may have committed. Returns how to stop. */
   onForeignCommit?: (listener: () => void) => () => Promise<void>;
 }

@@ -11,6 +11,7 @@ import { runOn, type Db, type Engine, type Sql } from "./engine";
 export const IN_MEMORY = ":memory:";
 
 const PAGES_A_STEP = 100;
+const LOCK_WAIT_MS = 5000;
 
 /** A write by another process sends SQLite's copy back to its start. Then it takes the rest in one step, or it might never end. */
 function copyInSteps(
@@ -50,7 +51,7 @@ function withFastRows(statement: Database.Statement): SqliteStatement {
 }
 
 export function openSqlite(file: string): Engine {
-  const connection = new Database(file);
+  const connection = new Database(file, { timeout: LOCK_WAIT_MS });
   connection.pragma("journal_mode = WAL");
   // The driver's default under WAL loses acknowledged writes in a power cut.
   connection.pragma("synchronous = FULL");
@@ -95,6 +96,16 @@ export function openSqlite(file: string): Engine {
     begin: "begin immediate",
     commit: "commit",
     beginSnapshot: "begin",
+    // Kysely's turn keeps it out of an open write. It waits for no other process: the next call will do.
+    emptyLog: () =>
+      db.connection().execute(async () => {
+        connection.pragma("busy_timeout = 0");
+        try {
+          connection.pragma("wal_checkpoint(TRUNCATE)");
+        } finally {
+          connection.pragma(`busy_timeout = ${LOCK_WAIT_MS}`);
+        }
+      }),
     copyInto: (target) => copyInSteps(connection, target),
   };
 }

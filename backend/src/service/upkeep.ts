@@ -15,4 +15,5 @@ export async function runUpkeep(store: Store): Promise<void> {
     await remindOfEndingCredits(tx);
   });
   await store.write(null, sweepOldRows);
+  await store.engine.emptyLog?.();
 }
