@@ -23,7 +23,7 @@ import {
 import { queueOfClass } from "../repository/waitlists";
 import { isoOf } from "../utils/clock";
 import { found, invalidField, Refusal } from "../utils/refusal";
-import { instantOf, skippedTimeText } from "../utils/zone";
+import { instantOf } from "../utils/zone";
 import { readClass } from "./classViews";
 import { notify, signal } from "./notices";
 import { releasePlace } from "./places";
@@ -36,8 +36,6 @@ export function instantsOf(
   zone: string,
 ): Pick<GymClass, "startsAt" | "endsAt"> {
   const start = instantOf(localDate, localTime, zone);
-  if (start === null)
-    throw invalidField("localTime", skippedTimeText(localDate, localTime));
   return {
     startsAt: isoOf(start),
     endsAt: isoOf(start + durationMin * MINUTE_MS),

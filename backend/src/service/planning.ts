@@ -25,7 +25,6 @@ import {
   updateRow,
 } from "../repository/rows";
 import { found, invalidField, Refusal } from "../utils/refusal";
-import { instantOf, skippedTimeText } from "../utils/zone";
 import { insertClass } from "./classes";
 import { signal } from "./notices";
 
@@ -103,17 +102,16 @@ export async function createWeek(
   const leftOut: string[] = [];
   for (const planned of fromTemplate ? await templateClasses(tx) : []) {
     const localDate = plusDays(startDate, planned.weekday - 1);
-    if (instantOf(localDate, planned.time, tx.gym.timeZone) === null) {
-      leftOut.push(
-        `${planned.name}: ${skippedTimeText(localDate, planned.time)}`,
-      );
-    } else {
-      await insertClass(tx, week, {
-        ...planned,
-        localDate,
-        localTime: planned.time,
-      });
-    }
+    await insertClass(tx, week, {
+      ...planned,
+      localDate,
+      localTime: planned.time,
+    }).catch((error: unknown) => {
+      const skippedTime =
+        error instanceof Refusal && error.body.fields?.localTime;
+      if (!skippedTime) throw error;
+      leftOut.push(`${planned.name}: ${skippedTime}`);
+    });
   }
   await signal(tx, "staff", "data");
   return { ...week, leftOut };

@@ -26,19 +26,19 @@ export function momentAt(at: string, zone: string): GymMoment {
   return { at, localDate: wall.slice(0, 10), localTime: wall.slice(11, 16) };
 }
 
-/** The instant of a wall-clock time: the first, where clocks repeat it, and null where they skip it. */
+/** The instant of a wall-clock time: the first, where clocks repeat it. One that they skip is refused. */
 export function instantOf(
   localDate: string,
   localTime: string,
   zone: string,
-): number | null {
+): number {
   const wall = Temporal.PlainDateTime.from(`${localDate}T${localTime}`);
   const zoned = wall.toZonedDateTime(zone);
-  return zoned.toPlainDateTime().equals(wall) ? zoned.epochMilliseconds : null;
-}
-
-export function skippedTimeText(localDate: string, localTime: string): string {
-  return `${localTime} does not exist on ${sayDay(localDate, "full")}, because the clocks go forward for daylight saving`;
+  if (zoned.toPlainDateTime().equals(wall)) return zoned.epochMilliseconds;
+  throw invalidField(
+    "localTime",
+    `${localTime} does not exist on ${sayDay(localDate, "full")}, because the clocks go forward for daylight saving`,
+  );
 }
 
 export function startOfDay(day: string, zone: string): string {

@@ -27,7 +27,11 @@ export function Timeline({ steps }: { steps: StoryStep[] }): ReactElement {
             <Words kind="detail" style={styles.text}>
               {text}
             </Words>
-            {!!when && <Words kind="small">{when}</Words>}
+            {!!when && (
+              <Words kind="small" style={styles.when}>
+                {when}
+              </Words>
+            )}
           </Line>
         </Across>
       ))}
@@ -42,4 +46,5 @@ const styles = StyleSheet.create({
     columnGap: 8,
   },
   text: { flexShrink: 1 },
+  when: { flexShrink: 0 },
 });

@@ -134,15 +134,11 @@ export function ClassDetail({
                 {!!gymClass.room && <Row label="Room" value={gymClass.room} />}
                 <Row
                   label="Places"
-                  value={
-                    cancelled
-                      ? "None"
-                      : joined(
-                          sayPlaces(gymClass),
-                          gymClass.waiting > 0 && `${gymClass.waiting} waiting`,
-                        )
-                  }
+                  value={cancelled ? "None" : sayPlaces(gymClass)}
                 />
+                {gymClass.waiting > 0 && (
+                  <Row label="Waiting" value={String(gymClass.waiting)} />
+                )}
                 {gymClass.booking && (
                   <Row
                     label="Paid with"

@@ -44,7 +44,7 @@ export function Facts({
         />
         <Row
           label={`Last ${MISSES_COUNTED_DAYS} days`}
-          value={joined(
+          detail={joined(
             sayCount(lateCancels, "late cancel"),
             sayCount(noShows, "no-show"),
           )}
