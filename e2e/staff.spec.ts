@@ -154,6 +154,20 @@ test("from a name to their class and back, also once it is cancelled", async ({
   await staff.sees("Nothing booked");
 });
 
+test("the browser's Back button asks before it drops an edit", async ({
+  demo,
+  open,
+}) => {
+  await demo.desk.gymClass();
+  const staff = await open(demo, demo.desk);
+  await staff.tap(/^18:00/);
+  await staff.tap(/^Edit class/);
+  await staff.fill("Room", "Annex");
+  await staff.page.goBack();
+  await staff.tap("Keep editing");
+  await expect(staff.field("Room")).toHaveValue("Annex");
+});
+
 test("the week in view lasts through a reload and a change of tab", async ({
   demo,
   open,

@@ -30,8 +30,12 @@ export const closeSheet = (id: number): void =>
 
 export const closeAllSheets = (): void => change(() => []);
 
-export const closeUnguardedSheets = (): void =>
+/** For when the screen under them has gone. One that would lose something asks first, unless it is about to close itself. */
+export function leaveSheets(): void {
   change((stack) => stack.filter(({ guard }) => guard));
+  const top = useSheets.getState().stack.at(-1);
+  setTimeout(() => useSheets.getState().stack.at(-1) === top && top?.guard?.());
+}
 
 export function guardSheet(id: number, guard: OpenSheet["guard"]): void {
   change((stack) =>

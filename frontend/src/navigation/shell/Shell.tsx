@@ -7,7 +7,7 @@ import { Strip } from "../../components/Strip";
 import { ToastHost } from "../../components/ToastHost";
 import { COLUMN_WIDTH } from "../../constants/layout";
 import { useAccount } from "../../context/account";
-import { closeAllSheets, closeUnguardedSheets } from "../../context/sheets";
+import { closeAllSheets, leaveSheets } from "../../context/sheets";
 import { hideToast } from "../../hooks/toasts";
 import { useAppMode } from "../../hooks/useAppMode";
 import { useOnline } from "../../hooks/useServer";
@@ -31,7 +31,7 @@ export function Shell({ state, children }: Props): ReactElement {
   useEffect(() => closeAllSheets, [mode, member?.id]);
   // A browser's Back button changes the screen under a sheet.
   const top = state.routes[state.index];
-  useEffect(() => closeUnguardedSheets, [top?.key, top?.state?.index]);
+  useEffect(() => leaveSheets, [top?.key, top?.state?.index]);
   // A toast follows the way back from what it reports, and does not follow to anywhere new.
   const depth = useRef(state.index);
   useEffect(() => {
