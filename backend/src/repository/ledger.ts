@@ -1,5 +1,5 @@
 // A member's lines form a chain: the membership points at the last, and each at the one before.
-// An index by member would cost every booking a page of its own, a third of its commit.
+// An index by member would cost every booking a page of its own in the commit.
 import { chunksOf, type Listing, type PageQuery } from "@gym/contract";
 import { sql } from "kysely";
 import { ROWS_AN_INSERT } from "../db/bulk";
