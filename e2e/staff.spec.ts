@@ -263,11 +263,13 @@ test("import: problems, a question, a preview, slips, and an export", async ({
   );
 });
 
-test("a list of 250 shows its progress, and the Members list pages through them", async ({
+test("a list of 250 shows its progress, and the Members list pages through them in a browser that is never idle", async ({
   gym,
   open,
 }) => {
-  const staff = await open(gym, gym.desk);
+  const neverIdle = (page) =>
+    page.addInitScript(() => (window.requestIdleCallback = () => 1));
+  const staff = await open(gym, gym.desk, { before: neverIdle });
   await staff.goto("import");
   await choose(
     staff,

@@ -7,7 +7,7 @@ import {
   type StaticParamList,
 } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { Platform } from "react-native";
+import { InteractionManager, Platform } from "react-native";
 import { enableScreens } from "react-native-screens";
 import { useAccount } from "../context/account";
 import { useAppMode } from "../hooks/useAppMode";
@@ -42,8 +42,12 @@ import { Week } from "./screens/staff/Week";
 import { Shell } from "./shell/Shell";
 import { TabBar } from "./TabBar";
 
-// Off by default in a browser, where a hidden tab would then stay within reach of the keyboard.
-if (Platform.OS === "web") enableScreens();
+if (Platform.OS === "web") {
+  // Off by default in a browser, where a hidden tab would then stay within reach of the keyboard.
+  enableScreens();
+  // Without a deadline, a list draws past its first ten rows only when the browser is idle, which a busy one may never be.
+  InteractionManager.setDeadline(16);
+}
 
 const TABS = {
   screenOptions: { headerShown: false },
