@@ -8,7 +8,7 @@ export interface Slip {
   temporaryPassword?: string | null;
 }
 
-interface Issuer {
+export interface Issuer {
   gymName: string;
   address: string;
 }

@@ -8,8 +8,7 @@ import { CopyBox } from "../../../../components/CopyBox";
 import { Sheet } from "../../../../components/Sheet";
 import { useCloseSheet } from "../../../../context/sheets";
 import { files } from "../../../../device/files";
-import { installedApp } from "../../../../device/installedApp";
-import { useGymName } from "../../../../hooks/useGymName";
+import { useSlipIssuer } from "../../../../hooks/useSlipIssuer";
 import { useSheetGuard } from "../../../../hooks/useSheetGuard";
 import { firstName } from "../../../../utils/phrases";
 import { slipText } from "../../../../utils/slips";
@@ -20,7 +19,7 @@ export function HandoverSheet({
   temporaryPassword,
 }: Credentials): ReactElement {
   const close = useCloseSheet();
-  const issuer = { gymName: useGymName(), address: installedApp.webAddress };
+  const issuer = useSlipIssuer();
   const [copied, setCopied] = useState(false);
   useSheetGuard(true, () =>
     confirm({

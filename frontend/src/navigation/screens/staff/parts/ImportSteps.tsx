@@ -9,8 +9,7 @@ import { Across } from "../../../../components/Layout";
 import { RowGroup, SwitchRow } from "../../../../components/Rows";
 import { Words } from "../../../../components/Words";
 import { files } from "../../../../device/files";
-import { installedApp } from "../../../../device/installedApp";
-import { useGymName } from "../../../../hooks/useGymName";
+import { useSlipIssuer } from "../../../../hooks/useSlipIssuer";
 import type { MemberImport } from "../../../../hooks/useMemberImport";
 import { useWrite } from "../../../../hooks/useWrite";
 import { slipsHtml, slipText } from "../../../../utils/slips";
@@ -114,7 +113,7 @@ export function Finishing({
   job: ImportJob;
   slips: ImportRow[];
 }): ReactElement {
-  const issuer = { gymName: useGymName(), address: installedApp.webAddress };
+  const issuer = useSlipIssuer();
   const save = useWrite(() =>
     files.save(
       "slips.txt",
