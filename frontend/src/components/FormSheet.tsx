@@ -16,7 +16,7 @@ type Props = {
   /** Stops the form from being sent. */
   blocked?: boolean;
   cancel?: string;
-  /** More buttons, under the main one. */
+  /** Under the main button, where it stays in view. */
   extra?: ReactNode;
   children: ReactNode;
 };

@@ -43,6 +43,15 @@ function SlotSheet({ memberId }: Props): ReactElement {
       title="Add a fixed slot"
       intro="It applies from the next week that you publish."
       action="Add slot"
+      extra={
+        <Callout
+          tone="news"
+          text={
+            unmatched &&
+            "The template has no such class at this time, so the slot may book nothing."
+          }
+        />
+      }
     >
       <ClassTypeField
         {...form.field("classTypeId")}
@@ -60,13 +69,6 @@ function SlotSheet({ memberId }: Props): ReactElement {
       )}
       <Pills label="Day" options={WEEKDAY_OPTIONS} {...form.field("weekday")} />
       <TimeField label="Time" {...form.field("time")} />
-      <Callout
-        tone="news"
-        text={
-          unmatched &&
-          "The template has no such class at this time, so the slot may book nothing."
-        }
-      />
     </FormSheet>
   );
 }
