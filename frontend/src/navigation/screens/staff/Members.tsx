@@ -1,7 +1,7 @@
 import { api, sayCount, type Member } from "@gym/contract";
 import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactElement } from "react";
-import { FlatList, StyleSheet } from "react-native";
+import { ScrollView, StyleSheet } from "react-native";
 import { Button } from "../../../components/Button";
 import { ItemCard } from "../../../components/ItemCard";
 import { Across, Down } from "../../../components/Layout";
@@ -83,38 +83,47 @@ export function Members(): ReactElement {
         </>
       }
     >
-      <FlatList
-        data={members.data?.items}
+      {/* Not a FlatList, whose window can stall in a fast scroll in a browser. Paging keeps this one short. */}
+      <ScrollView
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[columnStyle, styles.list]}
-        onEndReached={members.loadMore}
-        ListEmptyComponent={
-          <Loaded query={members}>
-            {() => <EmptyBox text="Nobody matches" />}
-          </Loaded>
-        }
-        ListFooterComponent={
-          members.data?.activeCount === 0 ? (
-            <EmptyBox text="Add members one at a time with New, or all at once from a spreadsheet">
-              <Button
-                compact
-                look="outline"
-                label="Import a list"
-                onPress={() => navigation.navigate("ImportMembers")}
-              />
-            </EmptyBox>
-          ) : (
-            <ShowMore pages={members} />
-          )
-        }
-        renderItem={({ item }) => (
-          <ItemCard
-            title={item.fullName}
-            detail={sayMemberLine(item, today)}
-            onPress={() => open(item)}
-          />
+        scrollEventThrottle={100}
+        onScroll={({
+          nativeEvent: { contentSize, contentOffset, layoutMeasurement },
+        }) => {
+          const below = contentSize.height - contentOffset.y;
+          if (below < 2 * layoutMeasurement.height) members.loadMore?.();
+        }}
+      >
+        <Loaded query={members}>
+          {({ items }) =>
+            items.length === 0 ? (
+              <EmptyBox text="Nobody matches" />
+            ) : (
+              items.map((member) => (
+                <ItemCard
+                  key={member.id}
+                  title={member.fullName}
+                  detail={sayMemberLine(member, today)}
+                  onPress={() => open(member)}
+                />
+              ))
+            )
+          }
+        </Loaded>
+        {members.data?.activeCount === 0 ? (
+          <EmptyBox text="Add members one at a time with New, or all at once from a spreadsheet">
+            <Button
+              compact
+              look="outline"
+              label="Import a list"
+              onPress={() => navigation.navigate("ImportMembers")}
+            />
+          </EmptyBox>
+        ) : (
+          <ShowMore pages={members} />
         )}
-      />
+      </ScrollView>
     </Page>
   );
 }
