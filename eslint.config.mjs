@@ -24,6 +24,7 @@ const LAYERS = {
     "context",
     "api",
     "device",
+    "theme",
     "utils",
     "constants",
   ],
@@ -80,13 +81,13 @@ export default defineConfig(
   },
   {
     files: ["frontend/src/**"],
-    ignores: ["frontend/src/hooks/usePalette.ts"],
+    ignores: ["frontend/src/theme/colors.ts"],
     rules: {
       "no-restricted-syntax": [
         "error",
         {
           selector: "Literal[value=/^(#[\\da-f]{3,8}$|rgba?\\()/i]",
-          message: "Colours come from usePalette.",
+          message: "Colours come from useColors.",
         },
       ],
     },

@@ -7,8 +7,8 @@ import {
   type HttpOptions,
 } from "./controller/app";
 import type { Store } from "./db/store";
-import { startLiveHub } from "./service/liveHub";
-import { startPushRelay } from "./service/pushRelay";
+import { startLiveHub } from "./service/live/liveHub";
+import { startPushRelay } from "./service/notices/pushRelay";
 
 export interface ServerOptions {
   store: Store;

@@ -1,5 +1,5 @@
 import { describe, expect, it } from "vitest";
-import { runUpkeep } from "../src/service/upkeep";
+import { runUpkeep } from "../src/service/gym/upkeep";
 import { DAY, dump, openGym } from "./support/gym";
 
 async function renewByRequest(desk, member, months) {

@@ -3,7 +3,7 @@ import { sql } from "kysely";
 import { expect, it } from "vitest";
 import { allClassTypes } from "../src/repository/planning";
 import { findRow, insertRow, newId } from "../src/repository/rows";
-import { changeSettings } from "../src/service/settings";
+import { changeSettings } from "../src/service/gym/settings";
 import { Refusal } from "../src/utils/refusal";
 import { emptyPlace } from "./support/database";
 import { storeAt } from "./support/gym";

@@ -5,7 +5,7 @@ import { backUpNow } from "../db/backups";
 import { openStore } from "../db/open";
 import { withSnapshot, writeSnapshot } from "../db/snapshots";
 import { hasAnyAccount } from "../repository/members";
-import { signal } from "../service/notices";
+import { signal } from "../service/notices/notices";
 import { isoOf } from "../utils/clock";
 import { print, withStore } from "./shell";
 

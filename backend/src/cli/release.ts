@@ -1,5 +1,5 @@
 import { releaseInput, type StorePlatform } from "@gym/contract";
-import { announceRelease, currentRelease } from "../service/releases";
+import { announceRelease, currentRelease } from "../service/releases/releases";
 import { checked, print, withStore } from "./shell";
 
 export interface ReleaseOptions {

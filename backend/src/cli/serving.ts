@@ -6,8 +6,8 @@ import { openStore } from "../db/open";
 import { DEMO_PASSWORD, DEMO_STAFF, startDemo } from "../demo/demoServer";
 import { DEMO_MEMBER } from "../demo/sampleGym";
 import { startServer, type RunningServer } from "../server";
-import { createFirstStaff } from "../service/accounts";
-import { runUpkeep } from "../service/upkeep";
+import { createFirstStaff } from "../service/accounts/accounts";
+import { runUpkeep } from "../service/gym/upkeep";
 import { print, printCredentials } from "./shell";
 
 const DEFAULT_OWNER = "owner@gym.local";

@@ -1,9 +1,9 @@
 import { emailAddress, newMember } from "@gym/contract";
 import { findMemberByEmail } from "../repository/members";
 import { issuePassword } from "../security/passwords";
-import { createAccount } from "../service/accounts";
-import { resetPassword } from "../service/credentials";
-import { reactivate } from "../service/deactivation";
+import { createAccount } from "../service/accounts/accounts";
+import { resetPassword } from "../service/accounts/credentials";
+import { reactivate } from "../service/accounts/deactivation";
 import { checked, printCredentials, withStore } from "./shell";
 
 export function addStaff(

@@ -1,15 +1,15 @@
 import { accessRoutes } from "@gym/contract";
-import { changePreferences } from "../service/accounts";
-import { preparePasswordChange } from "../service/credentials";
-import { readMember } from "../service/memberViews";
-import { claimPushToken } from "../service/notices";
+import { changePreferences } from "../service/accounts/accounts";
+import { preparePasswordChange } from "../service/accounts/credentials";
+import { readMember } from "../service/accounts/memberViews";
+import { claimPushToken } from "../service/notices/notices";
 import {
   listDevices,
   refresh,
   signIn,
   signOut,
   signOutDevice,
-} from "../service/signIns";
+} from "../service/accounts/signIns";
 import { clientOf } from "./gate";
 import { endpoints } from "./routing";
 

@@ -3,11 +3,14 @@ import {
   addFixedSlot,
   listFixedSlots,
   removeFixedSlot,
-} from "../service/fixedSlots";
-import { listLedger } from "../service/ledger";
-import { adjustSessions, changeMembership } from "../service/memberships";
-import { readBalance } from "../service/memberViews";
-import { renewAtDesk } from "../service/renewals";
+} from "../service/schedule/fixedSlots";
+import { listLedger } from "../service/membership/ledger";
+import {
+  adjustSessions,
+  changeMembership,
+} from "../service/membership/memberships";
+import { readBalance } from "../service/accounts/memberViews";
+import { renewAtDesk } from "../service/membership/renewals";
 import { endpoints } from "./routing";
 
 export const balanceEndpoints = endpoints(balanceRoutes, {

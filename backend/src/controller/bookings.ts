@@ -6,14 +6,14 @@ import {
   leaveOwnQueue,
   listBookings,
   openVenue,
-} from "../service/bookings";
+} from "../service/booking/bookings";
 import {
   bookAtDesk,
   markNoShow,
   readRoster,
   removeFromQueue,
   removeFromRoster,
-} from "../service/rosters";
+} from "../service/booking/rosters";
 import { endpoints } from "./routing";
 
 export const bookingEndpoints = endpoints(bookingRoutes, {

@@ -3,8 +3,8 @@ import { platformSchema, VERSION_PATTERN, type RouteSpec } from "@gym/contract";
 import type { FastifyInstance, FastifyRequest } from "fastify";
 import type { Scope, Store } from "../db/store";
 import { identify, temporaryHasExpired, type Caller } from "../security/tokens";
-import { refuseOutdated } from "../service/releases";
-import { noteClient, type Client } from "../service/signIns";
+import { refuseOutdated } from "../service/releases/releases";
+import { noteClient, type Client } from "../service/accounts/signIns";
 import { Refusal } from "../utils/refusal";
 import { sharedTurn } from "../utils/turns";
 

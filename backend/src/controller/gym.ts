@@ -1,7 +1,11 @@
 import { crashRoutes, gymRoutes } from "@gym/contract";
 import { VERSION } from "../config/environment";
-import { storeCrashReport } from "../service/crashReports";
-import { changeSettings, publicFacts, settingsOf } from "../service/settings";
+import { storeCrashReport } from "../service/gym/crashReports";
+import {
+  changeSettings,
+  publicFacts,
+  settingsOf,
+} from "../service/gym/settings";
 import { endpoints } from "./routing";
 
 export const gymEndpoints = endpoints(gymRoutes, {

@@ -10,20 +10,23 @@ import {
   changeAccount,
   createAccount,
   passwordForNewMember,
-} from "../service/accounts";
-import { replaceUnusedPassword, resetPassword } from "../service/credentials";
+} from "../service/accounts/accounts";
+import {
+  replaceUnusedPassword,
+  resetPassword,
+} from "../service/accounts/credentials";
 import {
   countCommitments,
   deactivate,
   erase,
   reactivate,
   signOutEverywhere,
-} from "../service/deactivation";
+} from "../service/accounts/deactivation";
 import {
   listAccountHistory,
   listMembers,
   readMember,
-} from "../service/memberViews";
+} from "../service/accounts/memberViews";
 import { endpoints, type Call } from "./routing";
 
 /** The password joins the answer only after that is stored. A repeat hands over a fresh one, if the first is unused. */

@@ -1,5 +1,5 @@
 import { noticeRoutes } from "@gym/contract";
-import { listNotices } from "../service/notices";
+import { listNotices } from "../service/notices/notices";
 import { endpoints } from "./routing";
 
 export const noticeEndpoints = endpoints(noticeRoutes, {

@@ -5,7 +5,7 @@ import {
   NO_RELEASE,
   reportOnReleases,
   restoreRelease,
-} from "../service/releases";
+} from "../service/releases/releases";
 import { clientOf } from "./gate";
 import { endpoints } from "./routing";
 import { servedWebVersion } from "./webApp";

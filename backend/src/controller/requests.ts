@@ -1,17 +1,17 @@
 import { requestRoutes } from "@gym/contract";
-import { decide, withdraw } from "../service/decisions";
+import { decide, withdraw } from "../service/requests/decisions";
 import {
   askForRecovery,
   gatherFacts,
   grantAtDesk,
   revokeRecovery,
-} from "../service/recoveries";
-import { askForRenewal } from "../service/renewals";
+} from "../service/requests/recoveries";
+import { askForRenewal } from "../service/membership/renewals";
 import {
   listOwnRequests,
   listRequests,
   readRequest,
-} from "../service/requestViews";
+} from "../service/requests/requestViews";
 import { endpoints } from "./routing";
 
 export const requestEndpoints = endpoints(requestRoutes, {

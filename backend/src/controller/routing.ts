@@ -18,8 +18,8 @@ import {
   atMostOnce,
   firstAnswer,
   type Repeatable,
-} from "../service/idempotency";
-import type { LiveHub } from "../service/liveHub";
+} from "../service/gym/idempotency";
+import type { LiveHub } from "../service/live/liveHub";
 import { invalidField } from "../utils/refusal";
 
 const MAX_KEY_LENGTH = 200;

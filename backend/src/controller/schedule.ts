@@ -4,8 +4,8 @@ import {
   cancelClass,
   changeClass,
   dropClass,
-} from "../service/classes";
-import { classesForCredit, readMyClass } from "../service/classViews";
+} from "../service/schedule/classes";
+import { classesForCredit, readMyClass } from "../service/booking/classViews";
 import {
   changeClassType,
   createClassType,
@@ -16,9 +16,9 @@ import {
   listTemplate,
   listWeeks,
   saveTemplateClass,
-} from "../service/planning";
-import { publishWeek } from "../service/publishing";
-import { weekJson } from "../service/weekJson";
+} from "../service/schedule/planning";
+import { publishWeek } from "../service/schedule/publishing";
+import { weekJson } from "../service/booking/weekJson";
 import { endpoints } from "./routing";
 
 export const scheduleEndpoints = endpoints(scheduleRoutes, {

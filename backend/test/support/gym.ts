@@ -10,8 +10,11 @@ import { insertRow, newId } from "../../src/repository/rows";
 import { hashPassword } from "../../src/security/passwords";
 import { issueTokens } from "../../src/security/tokens";
 import { startServer } from "../../src/server";
-import { createFirstStaff, insertAccounts } from "../../src/service/accounts";
-import { runUpkeep } from "../../src/service/upkeep";
+import {
+  createFirstStaff,
+  insertAccounts,
+} from "../../src/service/accounts/accounts";
+import { runUpkeep } from "../../src/service/gym/upkeep";
 import { emptyPlace } from "./database";
 
 export {

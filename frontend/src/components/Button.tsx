@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 import { ActivityIndicator, StyleSheet } from "react-native";
-import { usePalette, type Colour } from "../hooks/usePalette";
+import { usePalette, type Colour } from "../theme/colors";
 import { useOnline } from "../hooks/useServer";
 import { Tappable } from "./Tappable";
-import { Words } from "./Words";
+import { Words } from "./AppText";
 
 const LOOKS = {
   main: { ground: "text", ink: "inverse", edge: "text" },

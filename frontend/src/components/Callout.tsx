@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { TONES, usePalette, type Tone } from "../hooks/usePalette";
-import { Down } from "./Layout";
-import { Words } from "./Words";
+import { TONES, usePalette, type Tone } from "../theme/colors";
+import { Down } from "./Stacks";
+import { Words } from "./AppText";
 
 type Props = {
   text: string | false | null | undefined;

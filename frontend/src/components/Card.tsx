@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View, type ViewProps } from "react-native";
-import { usePalette } from "../hooks/usePalette";
+import { usePalette } from "../theme/colors";
 
 type Props = ViewProps & {
   /** With no padding, for children that reach its edges. */

@@ -1,11 +1,11 @@
 import { sayDay, type GymClass } from "@gym/contract";
 import type { ComponentProps, ReactElement } from "react";
 import { StyleSheet } from "react-native";
-import { useRoom } from "../hooks/useRoom";
+import { useRoom } from "../hooks/useBreakpoints";
 import { joined, sayPlaces } from "../utils/phrases";
 import { ItemCard } from "./ItemCard";
-import { Down } from "./Layout";
-import { Words } from "./Words";
+import { Down } from "./Stacks";
+import { Words } from "./AppText";
 
 type Props = Omit<
   ComponentProps<typeof ItemCard>,

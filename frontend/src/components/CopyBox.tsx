@@ -2,8 +2,8 @@ import { setStringAsync } from "expo-clipboard";
 import { useState, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { FieldBox, Labelled } from "./Field";
-import { RoundButton } from "./RoundButton";
-import { Words, type WordsKind } from "./Words";
+import { RoundButton } from "./IconButton";
+import { Words, type WordsKind } from "./AppText";
 
 type Props = { label: string; text: string; hint?: string; kind?: WordsKind };
 

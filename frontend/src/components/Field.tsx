@@ -13,12 +13,12 @@ import { StyleSheet, TextInput, View, type TextInputProps } from "react-native";
 import { MAX_TEXT_SCALE } from "../constants/layout";
 import { textSize } from "../device/textSize";
 import type { FieldControl } from "../hooks/useForm";
-import { usePalette } from "../hooks/usePalette";
-import { Glyph, type GlyphName } from "./Glyph";
-import { Across } from "./Layout";
-import { RoundButton } from "./RoundButton";
+import { usePalette } from "../theme/colors";
+import { Glyph, type GlyphName } from "./Icon";
+import { Across } from "./Stacks";
+import { RoundButton } from "./IconButton";
 import { Tappable } from "./Tappable";
-import { Words } from "./Words";
+import { Words } from "./AppText";
 
 /** Scrolls a field into view. Of several at once, the highest wins. */
 export const RevealContext = createContext<(field: View) => void>(() => {});

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
-import { useRoom } from "../hooks/useRoom";
-import { Across, Down } from "./Layout";
-import { Words } from "./Words";
+import { useRoom } from "../hooks/useBreakpoints";
+import { Across, Down } from "./Stacks";
+import { Words } from "./AppText";
 
 type Props = { figures: Record<string, number | string> };
 

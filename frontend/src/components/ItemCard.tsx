@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View, type ViewProps } from "react-native";
-import { useRoom } from "../hooks/useRoom";
+import { useRoom } from "../hooks/useBreakpoints";
 import { Card } from "./Card";
-import { Down } from "./Layout";
+import { Down } from "./Stacks";
 import { Tappable } from "./Tappable";
-import { Words } from "./Words";
+import { Words } from "./AppText";
 
 type Props = {
   title: string;

@@ -3,11 +3,11 @@ import { useState, type ReactElement } from "react";
 import { StyleSheet, useColorScheme } from "react-native";
 import Calendar from "react-native-calendars/src/calendar";
 import { feelSelection } from "../device/haptics";
-import { usePalette } from "../hooks/usePalette";
-import { Across, Down } from "./Layout";
-import { RoundButton } from "./RoundButton";
+import { usePalette } from "../theme/colors";
+import { Across, Down } from "./Stacks";
+import { RoundButton } from "./IconButton";
 import { Tappable } from "./Tappable";
-import { Words } from "./Words";
+import { Words } from "./AppText";
 
 type Props = {
   selected: DayRange;

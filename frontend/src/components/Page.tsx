@@ -5,10 +5,10 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { refreshScreens } from "../api/caches";
 import { COLUMN_WIDTH, GUTTER } from "../constants/layout";
 import { useGoBack } from "../hooks/useGoBack";
-import { usePalette } from "../hooks/usePalette";
-import { Across, Down } from "./Layout";
-import { RoundButton } from "./RoundButton";
-import { Words } from "./Words";
+import { usePalette } from "../theme/colors";
+import { Across, Down } from "./Stacks";
+import { RoundButton } from "./IconButton";
+import { Words } from "./AppText";
 
 /** So that the last control can be scrolled clear of a toast. */
 const TOAST_ROOM = 80;

@@ -3,11 +3,11 @@ import { ScrollView, StyleSheet, useWindowDimensions } from "react-native";
 import { COLUMN_WIDTH } from "../constants/layout";
 import { feelSelection } from "../device/haptics";
 import type { FieldControl } from "../hooks/useForm";
-import { usePalette } from "../hooks/usePalette";
+import { usePalette } from "../theme/colors";
 import { Labelled } from "./Field";
-import { Across } from "./Layout";
+import { Across } from "./Stacks";
 import { Tappable } from "./Tappable";
-import { Words } from "./Words";
+import { Words } from "./AppText";
 
 type Props<T> = FieldControl<T> & {
   label: string;

@@ -1,13 +1,13 @@
 import { Children, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { feelSelection } from "../device/haptics";
-import { usePalette } from "../hooks/usePalette";
-import { useRoom } from "../hooks/useRoom";
+import { usePalette } from "../theme/colors";
+import { useRoom } from "../hooks/useBreakpoints";
 import { Card } from "./Card";
-import { Glyph } from "./Glyph";
-import { Down } from "./Layout";
+import { Glyph } from "./Icon";
+import { Down } from "./Stacks";
 import { Tappable } from "./Tappable";
-import { Words } from "./Words";
+import { Words } from "./AppText";
 
 /** A longer value goes under its label. */
 const LONGEST_BESIDE = 26;

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { Across, Down } from "./Layout";
-import { Words } from "./Words";
+import { Across, Down } from "./Stacks";
+import { Words } from "./AppText";
 
 type Props = {
   label: string;

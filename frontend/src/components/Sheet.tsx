@@ -2,8 +2,8 @@ import { useCallback, useRef, type ReactElement, type ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { GUTTER } from "../constants/layout";
 import { RevealContext } from "./Field";
-import { Down } from "./Layout";
-import { Words } from "./Words";
+import { Down } from "./Stacks";
+import { Words } from "./AppText";
 
 const ROOM_ABOVE_FIELD = 120;
 

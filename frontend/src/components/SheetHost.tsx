@@ -18,7 +18,7 @@ import {
   useSheets,
   type OpenSheet,
 } from "../context/sheets";
-import { usePalette } from "../hooks/usePalette";
+import { usePalette } from "../theme/colors";
 
 const RISE = 48;
 const DRAG_TO_CLOSE = 80;

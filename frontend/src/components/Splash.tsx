@@ -2,10 +2,10 @@ import type { ReactElement, ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { GUTTER } from "../constants/layout";
-import { usePalette } from "../hooks/usePalette";
-import { Glyph, type GlyphName } from "./Glyph";
-import { Down } from "./Layout";
-import { Words } from "./Words";
+import { usePalette } from "../theme/colors";
+import { Glyph, type GlyphName } from "./Icon";
+import { Down } from "./Stacks";
+import { Words } from "./AppText";
 
 type Props = {
   testID: string;

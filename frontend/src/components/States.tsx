@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from "react";
 import { ActivityIndicator, StyleSheet } from "react-native";
 import { failureOf } from "../api/failure";
-import { usePalette } from "../hooks/usePalette";
+import { usePalette } from "../theme/colors";
 import { useOnline, type Loadable } from "../hooks/useServer";
 import { Button } from "./Button";
-import { Down } from "./Layout";
-import { Words } from "./Words";
+import { Down } from "./Stacks";
+import { Words } from "./AppText";
 
 export function EmptyBox({
   text,

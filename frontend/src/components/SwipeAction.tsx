@@ -3,8 +3,8 @@ import { StyleSheet, View } from "react-native";
 import Swipeable, {
   type SwipeableMethods,
 } from "react-native-gesture-handler/ReanimatedSwipeable";
-import { usePalette } from "../hooks/usePalette";
-import { Words } from "./Words";
+import { usePalette } from "../theme/colors";
+import { Words } from "./AppText";
 
 type Props = {
   label: string;

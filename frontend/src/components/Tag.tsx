@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
-import { TONES, usePalette, type Tone } from "../hooks/usePalette";
-import { Glyph, type GlyphName } from "./Glyph";
-import { Across } from "./Layout";
-import { Words } from "./Words";
+import { TONES, usePalette, type Tone } from "../theme/colors";
+import { Glyph, type GlyphName } from "./Icon";
+import { Across } from "./Stacks";
+import { Words } from "./AppText";
 
 export type TagProps = { label: string; tone?: Tone; glyph?: GlyphName };
 

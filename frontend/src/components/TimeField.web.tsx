@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { textSize } from "../device/textSize";
-import { usePalette } from "../hooks/usePalette";
+import { usePalette } from "../theme/colors";
 import { FieldBox, Labelled } from "./Field";
 import type { TimeFieldProps } from "./TimeField";
 

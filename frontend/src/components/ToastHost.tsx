@@ -3,13 +3,13 @@ import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfig } from "react-native-toast-message";
 import { COLUMN_WIDTH } from "../constants/layout";
-import { hideToast, type ToastMessage } from "../hooks/toasts";
-import { usePalette } from "../hooks/usePalette";
-import { Glyph } from "./Glyph";
-import { Across, Down } from "./Layout";
-import { RoundButton } from "./RoundButton";
+import { hideToast, type ToastMessage } from "../context/toasts";
+import { usePalette } from "../theme/colors";
+import { Glyph } from "./Icon";
+import { Across, Down } from "./Stacks";
+import { RoundButton } from "./IconButton";
 import { Tappable } from "./Tappable";
-import { Words } from "./Words";
+import { Words } from "./AppText";
 
 const GLYPHS = {
   good: "checkmark-circle",

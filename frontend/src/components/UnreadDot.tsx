@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { usePalette } from "../hooks/usePalette";
+import { usePalette } from "../theme/colors";
 
 /** Sits on the top right corner of its parent, whose label must say what it means. */
 export function UnreadDot(): ReactElement {

@@ -3,7 +3,7 @@ import { useRef } from "react";
 import { refreshScreens } from "../api/caches";
 import { failureOf } from "../api/failure";
 import { feelRefusal, feelSuccess } from "../device/haptics";
-import { showToast, type ToastMessage } from "./toasts";
+import { showToast, type ToastMessage } from "../context/toasts";
 
 /** What to say once a change is made, if anything. */
 export type Outcome = string | ToastMessage | undefined | void;

@@ -7,7 +7,7 @@ import { Platform, StyleSheet, useColorScheme, View } from "react-native";
 import { CrashGuard } from "../components/CrashGuard";
 import { closeAllSheets } from "../context/sheets";
 import { useGymName } from "../hooks/useGymName";
-import { usePalette } from "../hooks/usePalette";
+import { usePalette } from "../theme/colors";
 import { personalCache } from "../api/caches";
 import { Navigation } from ".";
 

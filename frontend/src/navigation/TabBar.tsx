@@ -2,15 +2,15 @@ import { api } from "@gym/contract";
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { Glyph, type GlyphName } from "../components/Glyph";
+import { Glyph, type GlyphName } from "../components/Icon";
 import { Tappable } from "../components/Tappable";
 import { UnreadDot } from "../components/UnreadDot";
-import { Words } from "../components/Words";
+import { Words } from "../components/AppText";
 import { COLUMN_WIDTH } from "../constants/layout";
 import { feelSelection } from "../device/haptics";
-import { usePalette } from "../hooks/usePalette";
+import { usePalette } from "../theme/colors";
 import { useServer } from "../hooks/useServer";
-import { useUnreadAlerts } from "../hooks/useUnreadAlerts";
+import { useUnreadAlerts } from "./screens/notices/useUnreadAlerts";
 
 const TABS: Record<
   string,

@@ -16,9 +16,9 @@ import { membersByEmail } from "../../repository/members";
 import { findRow, insertRow, newId, updateRow } from "../../repository/rows";
 import { generatePassword, hashPassword } from "../../security/passwords";
 import { found, Refusal } from "../../utils/refusal";
-import { insertAccounts, type NewAccount } from "../accounts";
-import { resetPassword } from "../credentials";
-import { signal } from "../notices";
+import { insertAccounts, type NewAccount } from "../accounts/accounts";
+import { resetPassword } from "../accounts/credentials";
+import { signal } from "../notices/notices";
 import type { ListedPerson } from "./reading";
 
 const ANSWERED_WHEN_DONE = 100;

@@ -3,19 +3,19 @@ import { useEffect, useRef, type ReactElement, type ReactNode } from "react";
 import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SheetHost } from "../../components/SheetHost";
-import { Strip } from "../../components/Strip";
+import { Strip } from "../../components/Banner";
 import { ToastHost } from "../../components/ToastHost";
 import { COLUMN_WIDTH } from "../../constants/layout";
 import { useAccount } from "../../context/account";
 import { closeAllSheets, leaveSheets } from "../../context/sheets";
-import { hideToast } from "../../hooks/toasts";
+import { hideToast } from "../../context/toasts";
 import { useAppMode } from "../../hooks/useAppMode";
 import { useOnline } from "../../hooks/useServer";
-import { AccountKeeper } from "./AccountKeeper";
-import { MemberKeeper } from "./MemberKeeper";
-import { NotificationHint } from "./NotificationHint";
-import { StaffKeeper } from "./StaffKeeper";
-import { VersionWatch } from "./VersionWatch";
+import { AccountKeeper } from "../screens/access/AccountEffects";
+import { MemberKeeper } from "./MemberEffects";
+import { NotificationHint } from "../screens/notices/NotificationHint";
+import { StaffKeeper } from "./StaffEffects";
+import { VersionWatch } from "../screens/releases/VersionWatch";
 
 type Props = {
   state: NavigationState;

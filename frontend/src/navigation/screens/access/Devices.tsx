@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { call } from "../../../api/call";
 import { Button } from "../../../components/Button";
 import { ItemCard } from "../../../components/ItemCard";
-import { Down } from "../../../components/Layout";
+import { Down } from "../../../components/Stacks";
 import { Page } from "../../../components/Page";
 import { Loaded } from "../../../components/States";
 import { signOut } from "../../../context/account";

@@ -3,7 +3,7 @@ import { Button } from "../../../components/Button";
 import { Callout } from "../../../components/Callout";
 import { Splash } from "../../../components/Splash";
 import { signOut } from "../../../context/account";
-import { NewPasswordField, usePasswordForm } from "./parts/PasswordForm";
+import { NewPasswordField, usePasswordForm } from "./PasswordForm";
 
 export function PasswordExpired(): ReactElement {
   const form = usePasswordForm();

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { Page } from "../../../components/Page";
 import { Section } from "../../../components/Section";
-import { Words } from "../../../components/Words";
+import { Words } from "../../../components/AppText";
 import { STORED_DATA } from "../../../constants/privacy";
 
 export function Privacy(): ReactElement {

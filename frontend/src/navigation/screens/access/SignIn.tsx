@@ -5,7 +5,7 @@ import { Button } from "../../../components/Button";
 import { Callout } from "../../../components/Callout";
 import { Field, PasswordField, VERBATIM } from "../../../components/Field";
 import { Splash } from "../../../components/Splash";
-import { Words } from "../../../components/Words";
+import { Words } from "../../../components/AppText";
 import { signIn, useAccount } from "../../../context/account";
 import { useDeviceMemory } from "../../../device/deviceMemory";
 import { useForm } from "../../../hooks/useForm";

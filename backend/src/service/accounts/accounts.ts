@@ -1,0 +1,192 @@
+// Making and correcting accounts. Only staff and the server's own shell reach this.
+import type { api, BodyOf, Member } from "@gym/contract";
+import { insertRows } from "../../db/bulk";
+import type { Scope, Store, Tx } from "../../db/store";
+import {
+  countActive,
+  findMemberByEmail,
+  hasAnyAccount,
+  type MemberRow,
+} from "../../repository/members";
+import { newId, updateRow } from "../../repository/rows";
+import {
+  issuePassword,
+  refuseWeakPassword,
+  type IssuedPassword,
+} from "../../security/passwords";
+import { foldText } from "../../utils/folding";
+import { Refusal } from "../../utils/refusal";
+import {
+  livingMember,
+  recordAccountEvent,
+  temporaryDeadline,
+  temporaryPasswordColumns,
+} from "./credentials";
+import { openMemberships } from "../membership/ledger";
+import { readMember } from "./memberViews";
+import { signal } from "../notices/notices";
+
+const DEFAULT_REMINDER_MINUTES = 60;
+
+type NewMember = BodyOf<typeof api.createMember>;
+
+export interface NewAccount extends Omit<NewMember, "temporaryPassword"> {
+  passwordHash: string;
+}
+
+export function nameColumns(
+  fullName: string,
+): Pick<MemberRow, "fullName" | "foldedName"> {
+  return { fullName, foldedName: foldText(fullName) };
+}
+
+/** In bulk, so that a large import holds up other writes only briefly. Returns the new ids. */
+export async function insertAccounts(
+  tx: Tx,
+  accounts: NewAccount[],
+  importId: string | null,
+): Promise<string[]> {
+  const people = accounts.map((account) => ({ ...account, id: newId() }));
+  const members = people.map(({ id, email, fullName, role, passwordHash }) => ({
+    id,
+    authSubject: id,
+    email,
+    role,
+    ...nameColumns(fullName),
+    ...temporaryPasswordColumns(tx, passwordHash),
+    active: 1 as const,
+    reminderMinutes: DEFAULT_REMINDER_MINUTES,
+    calendarSync: 0 as const,
+    createdAt: tx.now,
+    importId,
+  }));
+  const terms = people.flatMap(({ id, membership }) =>
+    membership ? [{ memberId: id, ...membership }] : [],
+  );
+  const action = importId ? ("imported" as const) : ("created" as const);
+
+  await insertRows(tx, "member", members);
+  await openMemberships(tx, terms);
+  await insertRows(
+    tx,
+    "accountEvent",
+    people.map(({ id }) => ({
+      memberId: id,
+      action,
+      actorId: tx.actorId,
+      at: tx.now,
+    })),
+  );
+  return people.map(({ id }) => id);
+}
+
+async function refuseTakenEmail(scope: Scope, email: string): Promise<void> {
+  const holder = await findMemberByEmail(scope, email);
+  if (!holder) return;
+  const message = `${holder.fullName} already has that e-mail address`;
+  throw new Refusal({
+    code: "EMAIL_TAKEN",
+    message,
+    memberId: holder.id,
+    fields: { email: message },
+  });
+}
+
+export async function passwordForNewMember(
+  scope: Scope,
+  input: NewMember,
+): Promise<IssuedPassword> {
+  const typed = input.temporaryPassword;
+  if (typed !== undefined)
+    await refuseWeakPassword("temporaryPassword", typed, input, scope.gym.name);
+  return issuePassword(typed);
+}
+
+export async function createAccount(
+  tx: Tx,
+  account: NewAccount,
+): Promise<Member> {
+  await refuseTakenEmail(tx, account.email);
+  const [id = ""] = await insertAccounts(tx, [account], null);
+  return readMember(tx, id);
+}
+
+/** On an empty database, makes the owner's account and returns its credentials. Of two servers, one does. */
+export async function createFirstStaff(
+  store: Store,
+  askEmail: () => Promise<string>,
+): Promise<{ email: string; password: string } | null> {
+  if (await hasAnyAccount(await store.read())) return null;
+  const email = await askEmail();
+  const { password, passwordHash } = await issuePassword();
+  return store.write(null, async (tx) => {
+    if (await hasAnyAccount(tx)) return null;
+    await createAccount(tx, {
+      email,
+      fullName: "Gym owner",
+      role: "staff",
+      passwordHash,
+    });
+    return { email, password };
+  });
+}
+
+export async function refuseLosingLastStaff(
+  tx: Tx,
+  member: MemberRow,
+): Promise<void> {
+  if (
+    member.role === "staff" &&
+    member.active &&
+    (await countActive(tx, "staff")) <= 1
+  )
+    throw new Refusal("LAST_STAFF");
+}
+
+export async function changeAccount(
+  tx: Tx,
+  id: string,
+  { fullName, email, role }: BodyOf<typeof api.changeMember>,
+): Promise<Member> {
+  const member = await livingMember(tx, id);
+  if (fullName && fullName !== member.fullName) {
+    await updateRow(tx, "member", id, nameColumns(fullName));
+    await recordAccountEvent(tx, id, "name_changed");
+  }
+  if (email && email !== member.email) {
+    await refuseTakenEmail(tx, email);
+    await updateRow(tx, "member", id, { email });
+    await recordAccountEvent(tx, id, "email_changed");
+  }
+  if (role && role !== member.role) {
+    await refuseLosingLastStaff(tx, member);
+    // A member's password may be too short for staff, so it becomes temporary.
+    const temporaryUntil =
+      role === "staff"
+        ? (member.temporaryUntil ?? temporaryDeadline(tx))
+        : undefined;
+    await updateRow(tx, "member", id, { role, temporaryUntil });
+    await recordAccountEvent(
+      tx,
+      id,
+      role === "staff" ? "made_staff" : "made_member",
+    );
+    await signal(tx, id, "access");
+  }
+  await signal(tx, id, "data");
+  return readMember(tx, id);
+}
+
+export async function changePreferences(
+  tx: Tx,
+  id: string,
+  input: BodyOf<typeof api.changePreferences>,
+): Promise<Member> {
+  const calendarSync =
+    input.calendarSync === undefined ? undefined : input.calendarSync ? 1 : 0;
+  await updateRow(tx, "member", id, {
+    reminderMinutes: input.reminderMinutes,
+    calendarSync,
+  });
+  return readMember(tx, id);
+}

@@ -1,0 +1,151 @@
+import {
+  isLateCancel,
+  type api,
+  type Booking,
+  type CancelledBooking,
+  type ReplyOf,
+  type WaitlistEntry,
+} from "@gym/contract";
+import type { Scope, Tx } from "../../db/store";
+import {
+  bookingsOfMember,
+  holdsPlace,
+  type BookingFilter,
+} from "../../repository/bookings";
+import { findVenue, type Venue } from "../../repository/classes";
+import { findRow, updateRow } from "../../repository/rows";
+import { entriesOfMember, findWaiting } from "../../repository/waitlists";
+import { found, ownedBy, Refusal, refuseIf } from "../../utils/refusal";
+import { withClasses } from "./classViews";
+import {
+  bookingView,
+  joinQueue,
+  payingObjection,
+  releasePlace,
+  takePlace,
+  type Claim,
+} from "./places";
+import { fillPlaces, offerPlacesTo } from "./promotion";
+
+/** A class that members may book now. To them, a draft does not exist. */
+export async function openVenue(tx: Tx, sessionId: string): Promise<Venue> {
+  const venue = found(await findVenue(tx, sessionId));
+  if (venue.weekStatus === "draft") throw new Refusal("NOT_FOUND");
+  if (venue.status === "cancelled") throw new Refusal("CLASS_CANCELLED");
+  if (venue.startsAt <= tx.now) throw new Refusal("CLASS_STARTED");
+  return venue;
+}
+
+/** Books the place, or returns null where the class is full and the member is free to queue. */
+async function bookIfRoom(
+  tx: Tx,
+  claim: Claim,
+  venue: Venue,
+): Promise<Booking | null> {
+  if (await holdsPlace(tx, claim.memberId, venue.id))
+    throw new Refusal("ALREADY_BOOKED");
+  refuseIf(await payingObjection(tx, claim, venue.localDate));
+  const waiting = await findWaiting(tx, claim.memberId, venue.id);
+  if (venue.freePlaces <= 0) {
+    if (waiting) throw new Refusal("ALREADY_WAITLISTED");
+    return null;
+  }
+  // Someone queued for lack of sessions can still take a free place with a credit.
+  if (waiting)
+    await updateRow(tx, "waitlistEntry", waiting.id, { status: "promoted" });
+  return takePlace(tx, claim, venue, claim.creditId ? "makeup" : "manual");
+}
+
+export async function book(
+  tx: Tx,
+  claim: Claim,
+  venue: Venue,
+): Promise<Booking> {
+  const booking = await bookIfRoom(tx, claim, venue);
+  if (!booking) throw new Refusal("CLASS_FULL");
+  return booking;
+}
+
+export async function bookOrQueue(
+  tx: Tx,
+  claim: Claim,
+  venue: Venue,
+): Promise<ReplyOf<typeof api.joinWaitlist>> {
+  const booking = await bookIfRoom(tx, claim, venue);
+  return booking
+    ? { booking }
+    : { waitlistEntry: await joinQueue(tx, claim, venue.id) };
+}
+
+export async function cancelOwnBooking(
+  tx: Tx,
+  memberId: string,
+  bookingId: string,
+): Promise<CancelledBooking> {
+  const booking = ownedBy(memberId, await findRow(tx, "booking", bookingId));
+  if (booking.cancelledAt) throw new Refusal("ALREADY_CANCELLED");
+  const venue = await openVenue(tx, booking.sessionId);
+  const late = isLateCancel(
+    venue.startsAt,
+    tx.nowMs,
+    tx.gym.cancelCutoffMinutes,
+  );
+  const cancelled = await releasePlace(
+    tx,
+    booking,
+    late ? { as: "late", classDate: venue.localDate } : { as: "early" },
+  );
+  await fillPlaces(tx, venue.id);
+  await offerPlacesTo(tx, memberId);
+  return cancelled;
+}
+
+export async function leaveQueue(
+  tx: Tx,
+  entry: WaitlistEntry,
+): Promise<WaitlistEntry> {
+  const live = (await entriesOfMember(tx, entry.memberId, tx.now)).find(
+    ({ id }) => id === entry.id,
+  );
+  if (!live) {
+    const promoted = entry.status === "promoted";
+    throw new Refusal({
+      code: "NOT_WAITING",
+      message: promoted
+        ? "A place came free first, and it is now booked"
+        : undefined,
+    });
+  }
+  await updateRow(tx, "waitlistEntry", entry.id, { status: "left" });
+  return { ...live, status: "left" };
+}
+
+export async function leaveOwnQueue(
+  tx: Tx,
+  memberId: string,
+  entryId: string,
+): Promise<WaitlistEntry> {
+  return leaveQueue(
+    tx,
+    ownedBy(memberId, await findRow(tx, "waitlistEntry", entryId)),
+  );
+}
+
+export async function listBookings(
+  scope: Scope,
+  memberId: string,
+  filter: BookingFilter,
+): Promise<ReplyOf<typeof api.myBookings>> {
+  found(await findRow(scope, "member", memberId));
+  const page = await bookingsOfMember(scope, memberId, filter, scope.now);
+  const entries =
+    filter.when === "past"
+      ? []
+      : await entriesOfMember(scope, memberId, scope.now);
+  const bookings = page.items.map((row) => bookingView(scope, row));
+  return {
+    ...page,
+    items: await withClasses(scope, bookings),
+    waitlistEntries: await withClasses(scope, entries),
+  };
+}

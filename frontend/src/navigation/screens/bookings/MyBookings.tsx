@@ -1,0 +1,63 @@
+import { api } from "@gym/contract";
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { ClassCard } from "../../../components/ClassCard";
+import { Page } from "../../../components/Page";
+import { RoundButton } from "../../../components/IconButton";
+import { Section } from "../../../components/Section";
+import { EmptyBox, Loaded, ShowMore } from "../../../components/States";
+import { Tag } from "../../../components/Tag";
+import { useServerPages } from "../../../hooks/useServer";
+import { useUnreadAlerts } from "../notices/useUnreadAlerts";
+import { BOOKING_TAGS } from "../schedule/placeTags";
+import { type Open, UpcomingBookings } from "./UpcomingBookings";
+
+export function MyBookings(): ReactElement {
+  const navigation = useNavigation();
+  const { unread } = useUnreadAlerts();
+  const past = useServerPages(api.myBookings, {
+    query: { when: "past", limit: 20 },
+  });
+  const open: Open =
+    ({ id }) =>
+    () =>
+      navigation.navigate("ClassDetail", { id });
+  return (
+    <Page
+      tab
+      label="Your classes"
+      title="My Bookings"
+      actions={
+        <RoundButton
+          glyph="notifications-outline"
+          label={unread ? "Alerts, some new" : "Alerts"}
+          marked={unread}
+          onPress={() => navigation.navigate("Alerts")}
+        />
+      }
+    >
+      <UpcomingBookings open={open} />
+      <Section label="Past">
+        <Loaded query={past}>
+          {({ items }) =>
+            items.length === 0 ? (
+              <EmptyBox text="The classes that you attend will show here" />
+            ) : (
+              items.map(({ id, status, session }) => (
+                <ClassCard
+                  key={id}
+                  dated
+                  gymClass={session}
+                  detail={session.instructor}
+                  trailing={<Tag {...BOOKING_TAGS[status]} />}
+                  onPress={open(session)}
+                />
+              ))
+            )
+          }
+        </Loaded>
+        <ShowMore pages={past} />
+      </Section>
+    </Page>
+  );
+}

@@ -1,0 +1,52 @@
+import { api, sayWhen, type GymClass } from "@gym/contract";
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { Row, RowGroup } from "../../../components/Rows";
+import { Section } from "../../../components/Section";
+import { EmptyBox, Loaded } from "../../../components/States";
+import { bookedClasses, UPCOMING } from "../../../context/deviceSync";
+import { useServer } from "../../../hooks/useServer";
+import { joined } from "../../../utils/phrases";
+
+/** Each leads to its roster, where the member can be taken off. */
+export function ComingClassesSection({
+  memberId,
+}: {
+  memberId: string;
+}): ReactElement {
+  const navigation = useNavigation();
+  const query = useServer(
+    api.memberBookings,
+    { params: { id: memberId }, ...UPCOMING },
+    { staleTime: 0 },
+  );
+  const row = (gymClass: GymClass, standing?: string): ReactElement => (
+    <Row
+      key={gymClass.id}
+      label={gymClass.name}
+      detail={joined(sayWhen(gymClass), standing)}
+      onPress={() => navigation.navigate("Roster", { id: gymClass.id })}
+    />
+  );
+  return (
+    <Section label="Coming classes">
+      <Loaded query={query}>
+        {(held) => {
+          const rows = [
+            ...bookedClasses(held)
+              .reverse()
+              .map((gymClass) => row(gymClass)),
+            ...held.waitlistEntries.map(({ session, position }) =>
+              row(session, `Waitlisted #${position}`),
+            ),
+          ];
+          return rows.length > 0 ? (
+            <RowGroup>{rows}</RowGroup>
+          ) : (
+            <EmptyBox text="Nothing booked" />
+          );
+        }}
+      </Loaded>
+    </Section>
+  );
+}

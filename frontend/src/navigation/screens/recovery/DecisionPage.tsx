@@ -1,0 +1,111 @@
+import { api, type BodyOf, type MemberRequest } from "@gym/contract";
+import { useNavigation } from "@react-navigation/native";
+import { useState, type ReactElement, type ReactNode } from "react";
+import { call } from "../../../api/call";
+import { Button } from "../../../components/Button";
+import { Across } from "../../../components/Stacks";
+import { Page } from "../../../components/Page";
+import { RoundButton } from "../../../components/IconButton";
+import { openSheet } from "../../../context/sheets";
+import { useGymClock } from "../../../hooks/useGymClock";
+import { useWrite } from "../../../hooks/useWrite";
+import { firstName, sayDaysAgo } from "../../../utils/phrases";
+import { ReasonField } from "./ReasonField";
+import { RejectSheet } from "./RefusalSheets";
+import { useLeaveGuard } from "../../useLeaveGuard";
+
+type Verdict = BodyOf<typeof api.decide>;
+
+export function RequestPage({
+  request,
+  footer,
+  children,
+}: {
+  request: MemberRequest;
+  footer?: ReactNode;
+  children: ReactNode;
+}): ReactElement {
+  const navigation = useNavigation();
+  const { today } = useGymClock();
+  return (
+    <Page
+      label={`${request.kind} request · ${sayDaysAgo(request.timeline[0]?.localDate ?? today, today)}`}
+      title={request.memberName}
+      actions={
+        <RoundButton
+          glyph="person-outline"
+          label="Open member"
+          onPress={() =>
+            navigation.navigate("MemberPage", { id: request.memberId })
+          }
+        />
+      }
+      footer={footer}
+    >
+      {children}
+    </Page>
+  );
+}
+
+type PendingProps = {
+  request: MemberRequest;
+  terms?: Partial<Verdict>;
+  possible: boolean;
+  summary: ReactNode;
+  children: ReactNode;
+};
+
+export function PendingPage({
+  request,
+  terms,
+  possible,
+  summary,
+  children,
+}: PendingProps): ReactElement {
+  const [reason, setReason] = useState("");
+  const leave = useLeaveGuard(reason !== "");
+  const send = async (body: Verdict): Promise<string> => {
+    await call(api.decide, { params: { id: request.id }, body });
+    leave();
+    return `${body.decision === "approve" ? "Approved" : "Rejected"}. ${firstName(request.memberName)} has been told`;
+  };
+  const approve = useWrite(() =>
+    send({ ...terms, decision: "approve", reason }),
+  );
+  const reject = (): void =>
+    openSheet(
+      <RejectSheet
+        reason={reason}
+        send={(why) => send({ decision: "reject", reason: why })}
+      />,
+    );
+  const footer = (
+    <>
+      {summary}
+      <Across>
+        <Button
+          grow
+          needsServer
+          look="outline"
+          label="Reject"
+          disabled={approve.pending}
+          onPress={reject}
+        />
+        <Button
+          grow
+          needsServer
+          label="Approve"
+          disabled={!possible}
+          pending={approve.pending}
+          onPress={() => approve.run()}
+        />
+      </Across>
+    </>
+  );
+  return (
+    <RequestPage request={request} footer={footer}>
+      {children}
+      <ReasonField value={reason} onChange={setReason} />
+    </RequestPage>
+  );
+}

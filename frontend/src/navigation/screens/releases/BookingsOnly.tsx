@@ -1,0 +1,12 @@
+import type { ReactElement } from "react";
+import { Page } from "../../../components/Page";
+import { UpcomingBookings } from "../bookings/UpcomingBookings";
+
+/** What is left of My Bookings while the app is too old to use. */
+export function BookingsOnly(): ReactElement {
+  return (
+    <Page label="Update the app to book" title="My Bookings">
+      <UpcomingBookings open={undefined} />
+    </Page>
+  );
+}

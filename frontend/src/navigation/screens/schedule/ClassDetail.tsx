@@ -1,0 +1,158 @@
+import {
+  api,
+  bestCredit,
+  PAYMENT_WORDS,
+  sayDay,
+  type MyClass,
+} from "@gym/contract";
+import type { StaticScreenProps } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { Button } from "../../../components/Button";
+import { Callout } from "../../../components/Callout";
+import { Figures } from "../../../components/Figures";
+import { Down } from "../../../components/Stacks";
+import { Page } from "../../../components/Page";
+import { Row, RowGroup } from "../../../components/Rows";
+import { Loaded } from "../../../components/States";
+import { Tag } from "../../../components/Tag";
+import { Words } from "../../../components/AppText";
+import { useGymClock } from "../../../hooks/useGymClock";
+import { useMyClass } from "./useMyClass";
+import { useServer } from "../../../hooks/useServer";
+import { useTakePlace } from "./useTakePlace";
+import { hasStarted } from "../../../utils/classTimes";
+import { joined, sayCreditOrigin, sayPlaces } from "../../../utils/phrases";
+import { BookingObstacle } from "./BookingObstacle";
+import { AddToCalendar } from "../notices/CalendarControls";
+import { standingTag } from "./placeTags";
+import { useGiveUpPlace } from "../bookings/useGiveUpPlace";
+
+function Actions({ gymClass }: { gymClass: MyClass }): ReactElement {
+  const { booking, waitlistEntry, freePlaces, localDate } = gymClass;
+  const { cancel, leave } = useGiveUpPlace();
+  const take = useTakePlace(gymClass);
+  const takeWithCredit = useTakePlace(gymClass);
+  const balance = useServer(api.balance, {}).data;
+  const credit = balance && bestCredit(balance.credits, localDate);
+
+  if (booking) {
+    return (
+      <Down>
+        <AddToCalendar gymClass={gymClass} />
+        <Button
+          needsServer
+          look="caution"
+          label="Cancel booking"
+          onPress={() => cancel(booking, gymClass)}
+        />
+      </Down>
+    );
+  }
+  const onlyCredit = !!credit && balance.remaining === 0;
+  return (
+    <Down>
+      {balance && <BookingObstacle balance={balance} />}
+      {waitlistEntry && freePlaces > 0 && (
+        <Words kind="small">
+          There is room. You are booked as soon as you have a session and a
+          membership for this day.
+        </Words>
+      )}
+      {!waitlistEntry && !onlyCredit && (
+        <Button
+          needsServer
+          label={freePlaces > 0 ? "Book" : "Join waitlist"}
+          pending={take.pending}
+          onPress={() => take.run(undefined)}
+        />
+      )}
+      {credit && (!waitlistEntry || freePlaces > 0) && (
+        <>
+          <Button
+            needsServer
+            look={onlyCredit ? "main" : "outline"}
+            label="Use make-up"
+            pending={takeWithCredit.pending}
+            onPress={() => takeWithCredit.run(credit.id)}
+          />
+          <Words kind="small" centred>
+            {joined(
+              sayCreditOrigin(credit),
+              `use by ${sayDay(credit.expiresOn)}`,
+            )}
+          </Words>
+        </>
+      )}
+      {waitlistEntry && (
+        <Button
+          needsServer
+          look="caution"
+          label="Leave waitlist"
+          onPress={() => leave(waitlistEntry.id, gymClass)}
+        />
+      )}
+    </Down>
+  );
+}
+
+export function ClassDetail({
+  route,
+}: StaticScreenProps<{ id: string }>): ReactElement {
+  const query = useMyClass(route.params.id);
+  const { nowMs } = useGymClock();
+  return (
+    <Page
+      label={
+        query.data
+          ? sayDay(query.data.localDate, "weekdayDayMonth")
+          : "Schedule"
+      }
+      title={query.data?.name ?? "Class"}
+    >
+      <Loaded query={query}>
+        {(gymClass) => {
+          const tag = standingTag(gymClass, nowMs);
+          const cancelled = gymClass.status === "cancelled";
+          return (
+            <>
+              {tag && <Tag {...tag} />}
+              <Callout
+                tone={cancelled ? "danger" : "news"}
+                text={gymClass.changeNote}
+              />
+              <Figures
+                figures={{
+                  Starts: gymClass.localTime,
+                  Minutes: gymClass.durationMin,
+                }}
+              />
+              {!!gymClass.description && <Words>{gymClass.description}</Words>}
+              <RowGroup>
+                {!!gymClass.instructor && (
+                  <Row label="Instructor" value={gymClass.instructor} />
+                )}
+                {!!gymClass.room && <Row label="Room" value={gymClass.room} />}
+                <Row
+                  label="Places"
+                  value={cancelled ? "None" : sayPlaces(gymClass)}
+                />
+                {gymClass.waiting > 0 && (
+                  <Row label="Waiting" value={String(gymClass.waiting)} />
+                )}
+                {gymClass.booking && (
+                  <Row
+                    label="Paid with"
+                    value={`A ${PAYMENT_WORDS[gymClass.booking.paidWith]}`}
+                  />
+                )}
+              </RowGroup>
+              {!cancelled && !hasStarted(gymClass, nowMs) && (
+                <Actions gymClass={gymClass} />
+              )}
+            </>
+          );
+        }}
+      </Loaded>
+    </Page>
+  );
+}

@@ -1,0 +1,32 @@
+import { api, DESK_IDLE_HOURS, HOUR_MS } from "@gym/contract";
+import { useEffect } from "react";
+import { signOut } from "../../context/account";
+import { openSheet } from "../../context/sheets";
+import { appEvents } from "../../device/appEvents";
+import { useAppMode } from "../../hooks/useAppMode";
+import { useServer } from "../../hooks/useServer";
+import { useWhenQuiet } from "../../hooks/useWhenQuiet";
+import { GymIdentitySheet } from "../screens/settings/SettingsSheets";
+
+export function StaffKeeper(): null {
+  const settings = useServer(api.settings, {}).data;
+  const unconfirmed = useAppMode() === "staff" && settings?.confirmed === false;
+  useWhenQuiet(
+    unconfirmed && "gym",
+    250,
+    () => settings && openSheet(<GymIdentitySheet settings={settings} />),
+  );
+  // The server has the same limit, but cannot tell an open tab from a person at it.
+  useEffect(
+    () =>
+      appEvents.onUntouchedFor?.(
+        DESK_IDLE_HOURS * HOUR_MS,
+        () =>
+          void signOut(
+            `You were signed out after ${DESK_IDLE_HOURS} hours without use`,
+          ),
+      ),
+    [],
+  );
+  return null;
+}
