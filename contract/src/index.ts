@@ -1,7 +1,9 @@
 import { accessRoutes } from "./api/access";
 import { balanceRoutes } from "./api/balance";
 import { bookingRoutes } from "./api/bookings";
+import { fixedSlotRoutes } from "./api/fixedSlots";
 import { crashRoutes, gymRoutes } from "./api/gym";
+import { healthRoutes } from "./api/health";
 import { memberListRoutes } from "./api/memberLists";
 import { memberRoutes } from "./api/members";
 import { noticeRoutes } from "./api/notices";
@@ -12,9 +14,13 @@ import { scheduleRoutes } from "./api/schedule";
 export * from "./api/access";
 export * from "./api/balance";
 export * from "./api/bookings";
+export * from "./api/credits";
+export * from "./api/fixedSlots";
 export * from "./api/gym";
+export * from "./api/health";
 export * from "./api/memberLists";
 export * from "./api/members";
+export * from "./api/memberships";
 export * from "./api/notices";
 export * from "./api/releases";
 export * from "./api/requests";
@@ -23,6 +29,9 @@ export * from "./collections";
 export * from "./fields";
 export * from "./refusals";
 export * from "./route";
+export * from "./rules/cancelling";
+export * from "./rules/classChanges";
+export * from "./rules/credits";
 export * from "./rules/days";
 export * from "./rules/passwords";
 export * from "./rules/paying";
@@ -37,7 +46,9 @@ export const api = {
   ...balanceRoutes,
   ...bookingRoutes,
   ...crashRoutes,
+  ...fixedSlotRoutes,
   ...gymRoutes,
+  ...healthRoutes,
   ...memberListRoutes,
   ...memberRoutes,
   ...noticeRoutes,

@@ -2,7 +2,6 @@ import { accessRoutes } from "@gym/contract";
 import { changePreferences } from "../service/accounts/accounts";
 import { preparePasswordChange } from "../service/accounts/credentials";
 import { readMember } from "../service/accounts/memberViews";
-import { claimPushToken } from "../service/notices/notices";
 import {
   listDevices,
   refresh,
@@ -33,6 +32,4 @@ export const accessEndpoints = endpoints(accessRoutes, {
   }),
   signOutDevice: ({ perform, caller, params }) =>
     perform((tx) => signOutDevice(tx, caller, params.id)),
-  registerPushToken: ({ write, caller, body }) =>
-    write((tx) => claimPushToken(tx, caller, body)),
 });

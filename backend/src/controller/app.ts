@@ -12,6 +12,8 @@ import { accessEndpoints } from "./access";
 import { balanceEndpoints } from "./balance";
 import { bookingEndpoints } from "./bookings";
 import { answerError, loggableError } from "./errors";
+import { fixedSlotEndpoints } from "./fixedSlots";
+import { healthEndpoints } from "./health";
 import { guardRoutes } from "./gate";
 import { crashEndpoints, gymEndpoints } from "./gym";
 import { memberListEndpoints } from "./memberLists";
@@ -97,7 +99,9 @@ export async function addRoutes(
     ...accessEndpoints,
     ...balanceEndpoints,
     ...bookingEndpoints,
+    ...fixedSlotEndpoints,
     ...gymEndpoints,
+    ...healthEndpoints,
     ...memberEndpoints,
     ...memberListEndpoints,
     ...noticeEndpoints,

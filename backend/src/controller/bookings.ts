@@ -7,6 +7,7 @@ import {
   listBookings,
   openVenue,
 } from "../service/booking/bookings";
+import { readMyClass } from "../service/booking/classViews";
 import {
   bookAtDesk,
   markNoShow,
@@ -14,6 +15,7 @@ import {
   removeFromQueue,
   removeFromRoster,
 } from "../service/booking/rosters";
+import { weekJson } from "../service/booking/weekJson";
 import { endpoints } from "./routing";
 
 export const bookingEndpoints = endpoints(bookingRoutes, {
@@ -54,4 +56,10 @@ export const bookingEndpoints = endpoints(bookingRoutes, {
     write((tx) => removeFromQueue(tx, params.id)),
   markNoShow: ({ write, params, body }) =>
     write((tx) => markNoShow(tx, params.id, body.noShow)),
+  weekClasses: async ({ scope, caller, params, reply }) => {
+    const json = await weekJson(scope, caller, params.id);
+    return reply.type("application/json; charset=utf-8").send(json);
+  },
+  gymClass: ({ scope, caller, params }) =>
+    readMyClass(scope, caller, params.id),
 });

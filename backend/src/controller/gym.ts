@@ -1,5 +1,4 @@
 import { crashRoutes, gymRoutes } from "@gym/contract";
-import { VERSION } from "../config/environment";
 import { storeCrashReport } from "../service/gym/crashReports";
 import {
   changeSettings,
@@ -11,7 +10,6 @@ import { endpoints } from "./routing";
 export const gymEndpoints = endpoints(gymRoutes, {
   gym: async ({ scope }) => publicFacts(scope),
   // The gate has just read the database.
-  health: async () => ({ status: "ok" as const, version: VERSION }),
   settings: async ({ scope }) => settingsOf(scope.gym),
   changeSettings: ({ write, body }) => write((tx) => changeSettings(tx, body)),
 });

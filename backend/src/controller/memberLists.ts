@@ -7,6 +7,7 @@ import {
   reopenJob,
   runImport,
 } from "../service/memberList/importing";
+import { listMembers } from "../service/memberList/searching";
 import { endpoints } from "./routing";
 
 export const memberListEndpoints = endpoints(memberListRoutes, {
@@ -48,4 +49,5 @@ export const memberListEndpoints = endpoints(memberListRoutes, {
       .header("content-disposition", 'attachment; filename="members.csv"')
       .send(csv);
   },
+  members: ({ scope, query }) => listMembers(scope, query),
 });

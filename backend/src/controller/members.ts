@@ -22,11 +22,8 @@ import {
   reactivate,
   signOutEverywhere,
 } from "../service/accounts/deactivation";
-import {
-  listAccountHistory,
-  listMembers,
-  readMember,
-} from "../service/accounts/memberViews";
+import { listAccountHistory } from "../service/accounts/history";
+import { readMember } from "../service/accounts/memberViews";
 import { endpoints, type Call } from "./routing";
 
 /** The password joins the answer only after that is stored. A repeat hands over a fresh one, if the first is unused. */
@@ -46,7 +43,6 @@ async function handOver(
 }
 
 export const memberEndpoints = endpoints(memberRoutes, {
-  members: ({ scope, query }) => listMembers(scope, query),
   createMember: async ({ scope, write, body }) => {
     const issued = await passwordForNewMember(scope, body);
     return handOver(write, issued, (tx) =>

@@ -1,5 +1,5 @@
 import { noticeRoutes } from "@gym/contract";
-import { listNotices } from "../service/notices/notices";
+import { claimPushToken, listNotices } from "../service/notices/notices";
 import { endpoints } from "./routing";
 
 export const noticeEndpoints = endpoints(noticeRoutes, {
@@ -22,4 +22,6 @@ export const noticeEndpoints = endpoints(noticeRoutes, {
     response.on("close", remove);
     return reply;
   },
+  registerPushToken: ({ write, caller, body }) =>
+    write((tx) => claimPushToken(tx, caller, body)),
 });

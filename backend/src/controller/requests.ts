@@ -1,4 +1,6 @@
 import { requestRoutes } from "@gym/contract";
+import { askForRenewal } from "../service/membership/renewals";
+import { classesForCredit } from "../service/requests/creditClasses";
 import { decide, withdraw } from "../service/requests/decisions";
 import {
   askForRecovery,
@@ -6,7 +8,6 @@ import {
   grantAtDesk,
   revokeRecovery,
 } from "../service/requests/recoveries";
-import { askForRenewal } from "../service/membership/renewals";
 import {
   listOwnRequests,
   listRequests,
@@ -37,4 +38,6 @@ export const requestEndpoints = endpoints(requestRoutes, {
     gatherFacts(scope, params.id, query),
   grantRecovery: ({ write, params, body }) =>
     write((tx) => grantAtDesk(tx, params.id, body)),
+  creditClasses: ({ scope, caller, params }) =>
+    classesForCredit(scope, caller.memberId, params.id),
 });

@@ -5,7 +5,6 @@ import {
   changeClass,
   dropClass,
 } from "../service/schedule/classes";
-import { classesForCredit, readMyClass } from "../service/booking/classViews";
 import {
   changeClassType,
   createClassType,
@@ -18,20 +17,11 @@ import {
   saveTemplateClass,
 } from "../service/schedule/planning";
 import { publishWeek } from "../service/schedule/publishing";
-import { weekJson } from "../service/booking/weekJson";
 import { endpoints } from "./routing";
 
 export const scheduleEndpoints = endpoints(scheduleRoutes, {
   weeks: ({ scope, caller, query }) =>
     listWeeks(scope, caller.role === "staff" && query.include === "drafts"),
-  weekClasses: async ({ scope, caller, params, reply }) => {
-    const json = await weekJson(scope, caller, params.id);
-    return reply.type("application/json; charset=utf-8").send(json);
-  },
-  gymClass: ({ scope, caller, params }) =>
-    readMyClass(scope, caller, params.id),
-  creditClasses: ({ scope, caller, params }) =>
-    classesForCredit(scope, caller.memberId, params.id),
   classTypes: ({ scope }) => listClassTypes(scope),
   createClassType: ({ write, body }) =>
     write((tx) => createClassType(tx, body)),

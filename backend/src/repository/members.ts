@@ -2,12 +2,11 @@ import type { AccessState, Listing, PageQuery, Role } from "@gym/contract";
 import { sql } from "kysely";
 import type { Sql } from "../db/engine";
 import type { Row } from "../db/tables";
-import { foldText } from "../utils/folding";
 import { pageOf } from "./paging";
 
 export type MemberRow = Row<"member">;
 
-const accessState = sql<AccessState>`case
+export const accessState = sql<AccessState>`case
   when member.active = 0 then 'deactivated'
   when member."lastSignInAt" is null then 'never_signed_in'
   when member."temporaryUntil" is not null then 'temporary'
@@ -15,7 +14,7 @@ const accessState = sql<AccessState>`case
 
 export type ListedMember = MemberRow & { access: AccessState };
 
-const listed = ({ db }: Sql) =>
+export const listed = ({ db }: Sql) =>
   db.selectFrom("member").selectAll().select(accessState.as("access"));
 
 export function findMember(
@@ -34,52 +33,6 @@ export function findMemberByEmail(
     .selectAll()
     .where("email", "=", email)
     .executeTakeFirst();
-}
-
-export async function membersByEmail(
-  { db }: Sql,
-  emails: string[],
-): Promise<MemberRow[]> {
-  return emails.length
-    ? db.selectFrom("member").selectAll().where("email", "in", emails).execute()
-    : [];
-}
-
-export interface MemberFilter extends PageQuery {
-  search?: string;
-  access?: AccessState;
-  role?: Role;
-  membership?: "lapsed";
-}
-
-export function searchMembers(
-  on: Sql,
-  filter: MemberFilter,
-  today: string,
-): Promise<Listing<ListedMember>> {
-  let query = listed(on).where("erasedAt", "is", null);
-  if (filter.access) query = query.where(accessState, "=", filter.access);
-  if (filter.role) query = query.where("role", "=", filter.role);
-  if (filter.membership)
-    query = query.where("active", "=", 1).where(
-      "id",
-      "in",
-      on.db
-        .selectFrom("membership")
-        .select("memberId")
-        .where((eb) =>
-          eb("status", "=", "suspended").or("endDate", "<", today),
-        ),
-    );
-  for (const word of foldText(filter.search ?? "")
-    .split(/\s+/)
-    .filter(Boolean)) {
-    const pattern = `%${word.replace(/[!%_]/g, "!$&")}%`;
-    query = query.where(
-      sql<boolean>`("foldedName" like ${pattern} escape '!' or email like ${pattern} escape '!')`,
-    );
-  }
-  return pageOf(query, ["member.foldedName", "member.id"], "asc", filter);
 }
 
 export async function countActive({ db }: Sql, role: Role): Promise<number> {
@@ -143,41 +96,5 @@ export async function forgetTraces(
   await db
     .deleteFrom("storedAnswer")
     .where("answer", "like", `%${memberId}%`)
-    .execute();
-}
-
-export interface ExportedMember extends Pick<
-  MemberRow,
-  "fullName" | "email" | "active"
-> {
-  endDate: string | null;
-  sessionsLeft: number | null;
-  credits: number | null;
-}
-
-export function exportedMembers(
-  { db }: Sql,
-  today: string,
-): Promise<ExportedMember[]> {
-  return db
-    .selectFrom("member")
-    .leftJoin("membership", "membership.memberId", "member.id")
-    .select((eb) => [
-      "fullName",
-      "email",
-      "active",
-      "endDate",
-      sql<number | null>`"sessionsTotal" - "sessionsUsed"`.as("sessionsLeft"),
-      eb
-        .selectFrom("makeupCredit")
-        .select(eb.fn.countAll<number>().as("count"))
-        .whereRef("makeupCredit.memberId", "=", "member.id")
-        .where("makeupCredit.status", "=", "available")
-        .where("expiresOn", ">=", today)
-        .as("credits"),
-    ])
-    .where("role", "=", "member")
-    .where("erasedAt", "is", null)
-    .orderBy("foldedName")
     .execute();
 }

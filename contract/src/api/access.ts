@@ -6,7 +6,6 @@ import {
   momentSchema,
   nothing,
   platformSchema,
-  requiredLine,
   wholeNumber,
 } from "../fields";
 import { defineRoutes } from "../route";
@@ -104,16 +103,5 @@ export const accessRoutes = defineRoutes({
     summary: "End one of the caller's sign-ins",
     params: byId,
     reply: nothing,
-  },
-  registerPushToken: {
-    method: "PUT",
-    url: "/me/device-token",
-    summary: "Claim this device's push token",
-    body: z.object({ token: requiredLine(1000), platform: platformSchema }),
-    reply: z.object({
-      relayed: z
-        .boolean()
-        .describe("Whether this server pushes through a relay"),
-    }),
   },
 });

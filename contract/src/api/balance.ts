@@ -1,31 +1,16 @@
 import { z } from "zod";
 import {
-  clockTime,
   day,
-  id,
   listOf,
   momentSchema,
-  nothing,
   pageQuery,
   requiredLine,
-  weekday,
   wholeNumber,
 } from "../fields";
 import { defineRoutes, staffById } from "../route";
-import { memberAction, membershipSchema } from "./members";
-
-export const creditSchema = z.object({
-  id: z.string(),
-  periodLabel: z.string(),
-  validFrom: z.string(),
-  expiresOn: z.string(),
-  status: z.enum(["available", "used", "expired", "revoked"]),
-  originBookingId: z.string().nullable(),
-  requestId: z.string().nullable(),
-  /** The class whose late cancel earned it. Null for a recovery. */
-  missed: z.object({ name: z.string(), localDate: z.string() }).nullable(),
-});
-export type Credit = z.infer<typeof creditSchema>;
+import { creditSchema } from "./credits";
+import { memberAction } from "./members";
+import { membershipSchema } from "./memberships";
 
 const balanceSchema = z.object({
   remaining: z.number(),
@@ -65,17 +50,6 @@ export const PLAN_MONTHS = [3, 6, 12] as const;
 export const planMonths = z.literal(PLAN_MONTHS, "Choose 3, 6 or 12 months");
 export type PlanMonths = z.infer<typeof planMonths>;
 
-const fixedSlotSchema = z.object({
-  id: z.string(),
-  memberId: z.string(),
-  classTypeId: z.string(),
-  name: z.string(),
-  weekday: z.number(),
-  time: z.string(),
-  active: z.boolean(),
-});
-export type FixedSlot = z.infer<typeof fixedSlotSchema>;
-
 export const balanceRoutes = defineRoutes({
   balance: {
     method: "GET",
@@ -83,12 +57,6 @@ export const balanceRoutes = defineRoutes({
     summary:
       "Sessions left and attended, and the credits that end within the last 90 days or later",
     reply: balanceSchema,
-  },
-  myFixedSlots: {
-    method: "GET",
-    url: "/me/fixed-slots",
-    summary: "The caller's fixed slots",
-    reply: listOf(fixedSlotSchema),
   },
   renew: {
     ...memberAction,
@@ -122,26 +90,5 @@ export const balanceRoutes = defineRoutes({
     summary: "Every change to a balance, newest first",
     query: pageQuery,
     reply: listOf(ledgerLineSchema),
-  },
-  fixedSlots: {
-    ...staffById,
-    method: "GET",
-    url: "/members/:id/fixed-slots",
-    summary: "A member's fixed slots",
-    reply: listOf(fixedSlotSchema),
-  },
-  addFixedSlot: {
-    ...memberAction,
-    url: "/members/:id/fixed-slots",
-    summary: "Add a fixed slot, from the next week published",
-    body: z.object({ classTypeId: id, weekday, time: clockTime }),
-    reply: fixedSlotSchema,
-  },
-  removeFixedSlot: {
-    ...staffById,
-    method: "DELETE",
-    url: "/fixed-slots/:id",
-    summary: "Remove a fixed slot. Its bookings stand",
-    reply: nothing,
   },
 });

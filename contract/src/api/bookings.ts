@@ -1,13 +1,34 @@
 import { z } from "zod";
 import { byId, id, listOf, pageQuery } from "../fields";
 import { defineRoutes, staffById } from "../route";
-import { creditSchema } from "./balance";
-import {
-  bookingSource,
-  bookingStatus,
-  classSchema,
-  paidWith,
-} from "./schedule";
+import { creditSchema } from "./credits";
+import { classSchema } from "./schedule";
+
+export const bookingStatus = z.enum([
+  "booked",
+  "cancelled",
+  "attended",
+  "no_show",
+]);
+export const bookingSource = z.enum(["manual", "fixed", "waitlist", "makeup"]);
+export const paidWith = z.enum(["session", "credit"]);
+
+export const standingSchema = z.object({
+  booking: z
+    .object({
+      id: z.string(),
+      status: bookingStatus,
+      source: bookingSource,
+      paidWith,
+    })
+    .nullable(),
+  waitlistEntry: z.object({ id: z.string(), position: z.number() }).nullable(),
+});
+export type ClassStanding = z.infer<typeof standingSchema>;
+
+export const myClassSchema = classSchema.extend(standingSchema.shape);
+/** A class, with where the caller stands in it. */
+export type MyClass = z.infer<typeof myClassSchema>;
 
 const placeInput = z.object({ sessionId: id, creditId: id.nullish() });
 
@@ -146,5 +167,19 @@ export const bookingRoutes = defineRoutes({
     summary: "Mark a no-show, or take the mark back",
     body: z.object({ noShow: z.boolean() }),
     reply: bookingSchema,
+  },
+  weekClasses: {
+    method: "GET",
+    url: "/weeks/:id/sessions",
+    summary: "A week's classes, with the caller's place in each",
+    params: byId,
+    reply: listOf(myClassSchema),
+  },
+  gymClass: {
+    method: "GET",
+    url: "/sessions/:id",
+    summary: "One class",
+    params: byId,
+    reply: myClassSchema,
   },
 });

@@ -1,10 +1,10 @@
 import { z } from "zod";
 import {
+  line,
   nothing,
+  platformSchema,
   prose,
   requiredLine,
-  line,
-  platformSchema,
   wholeNumber,
 } from "../fields";
 import { defineRoutes } from "../route";
@@ -45,13 +45,6 @@ export const gymRoutes = defineRoutes({
       today: z.string(),
       utcOffsetMinutes: z.number(),
     }),
-  },
-  health: {
-    method: "GET",
-    url: "/health",
-    access: "public",
-    summary: "Whether the server can reach its database",
-    reply: z.object({ status: z.literal("ok"), version: z.string() }),
   },
   settings: {
     method: "GET",

@@ -1,6 +1,7 @@
 import { z } from "zod";
-import { byId } from "../fields";
+import { byId, line, listOf, pageQuery } from "../fields";
 import { defineRoutes } from "../route";
+import { accessStateSchema, memberSchema, roleSchema } from "./members";
 
 export const MAX_IMPORT_ROWS = 5000;
 export const MAX_IMPORT_BYTES = 5 * 1024 * 1024;
@@ -74,5 +75,21 @@ export const memberListRoutes = defineRoutes({
     summary: "Members and balances, as CSV that the import reads back",
     produces: "text/csv",
     reply: z.string(),
+  },
+  members: {
+    method: "GET",
+    url: "/members",
+    access: "staff",
+    summary: "Members and staff by name. Search ignores case and accents",
+    query: pageQuery.extend({
+      search: line(100).optional(),
+      access: accessStateSchema.optional(),
+      role: roleSchema.optional(),
+      membership: z
+        .literal("lapsed")
+        .optional()
+        .describe("Only those whose membership has ended or is suspended"),
+    }),
+    reply: listOf(memberSchema).extend({ activeCount: z.number() }),
   },
 });

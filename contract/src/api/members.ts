@@ -2,7 +2,6 @@ import { z } from "zod";
 import {
   day,
   emailAddress,
-  line,
   listOf,
   momentSchema,
   pageQuery,
@@ -10,22 +9,12 @@ import {
   wholeNumber,
 } from "../fields";
 import { defineRoutes, staffById } from "../route";
+import { membershipSchema } from "./memberships";
 
-const roleSchema = z.enum(["member", "staff"]);
+export const roleSchema = z.enum(["member", "staff"]);
 export type Role = z.infer<typeof roleSchema>;
 
-export const membershipSchema = z.object({
-  id: z.string(),
-  memberId: z.string(),
-  startDate: z.string(),
-  endDate: z.string(),
-  sessionsTotal: z.number(),
-  sessionsUsed: z.number(),
-  status: z.enum(["active", "expired", "suspended"]),
-});
-export type Membership = z.infer<typeof membershipSchema>;
-
-const accessStateSchema = z.enum([
+export const accessStateSchema = z.enum([
   "never_signed_in",
   "temporary",
   "active",
@@ -108,22 +97,6 @@ export const memberAction = {
 } as const;
 
 export const memberRoutes = defineRoutes({
-  members: {
-    method: "GET",
-    url: "/members",
-    access: "staff",
-    summary: "Members and staff by name. Search ignores case and accents",
-    query: pageQuery.extend({
-      search: line(100).optional(),
-      access: accessStateSchema.optional(),
-      role: roleSchema.optional(),
-      membership: z
-        .literal("lapsed")
-        .optional()
-        .describe("Only those whose membership has ended or is suspended"),
-    }),
-    reply: listOf(memberSchema).extend({ activeCount: z.number() }),
-  },
   createMember: {
     method: "POST",
     url: "/members",

@@ -1,5 +1,11 @@
 import { z } from "zod";
-import { listOf, momentSchema, pageQuery } from "../fields";
+import {
+  listOf,
+  momentSchema,
+  pageQuery,
+  platformSchema,
+  requiredLine,
+} from "../fields";
 import { defineRoutes } from "../route";
 
 export type NoticeType =
@@ -54,5 +60,16 @@ export const noticeRoutes = defineRoutes({
       "Server-sent events. The data of each is ready, notices, data, app-version or access",
     produces: "text/event-stream",
     reply: z.string(),
+  },
+  registerPushToken: {
+    method: "PUT",
+    url: "/me/device-token",
+    summary: "Claim this device's push token",
+    body: z.object({ token: requiredLine(1000), platform: platformSchema }),
+    reply: z.object({
+      relayed: z
+        .boolean()
+        .describe("Whether this server pushes through a relay"),
+    }),
   },
 });

@@ -9,20 +9,12 @@ import {
   prose,
 } from "../fields";
 import { defineRoutes, staffById } from "../route";
-import { MAX_NOTE_LENGTH } from "../rules/recovery";
-import { creditSchema, planMonths } from "./balance";
+import { MAX_NOTE_LENGTH, requestStatus } from "../rules/recovery";
+import { planMonths } from "./balance";
+import { bookingStatus, myClassSchema } from "./bookings";
+import { creditSchema } from "./credits";
 import { memberSchema } from "./members";
-import { bookingStatus, classSchema } from "./schedule";
-
-const requestStatus = z.enum([
-  "pending",
-  "approved",
-  "rejected",
-  "withdrawn",
-  "expired",
-  "revoked",
-]);
-export type RequestStatus = z.infer<typeof requestStatus>;
+import { classSchema } from "./schedule";
 
 const requestStepSchema = momentSchema.extend({
   status: requestStatus,
@@ -192,5 +184,12 @@ export const requestRoutes = defineRoutes({
     summary: "Grant a recovery that was asked for at the desk",
     body: z.object({ ...grantTerms, fromDate: day, toDate: day }),
     reply: requestSchema,
+  },
+  creditClasses: {
+    method: "GET",
+    url: "/me/credits/:id/sessions",
+    summary: "The coming classes that a credit can pay for",
+    params: byId,
+    reply: listOf(myClassSchema).extend({ awaitsPublishing: z.boolean() }),
   },
 });

@@ -1,6 +1,5 @@
 import { z } from "zod";
 import {
-  byId,
   clockTime,
   day,
   line,
@@ -92,32 +91,6 @@ export const classSchema = z.object({
 });
 export type GymClass = z.infer<typeof classSchema>;
 
-export const bookingStatus = z.enum([
-  "booked",
-  "cancelled",
-  "attended",
-  "no_show",
-]);
-export const bookingSource = z.enum(["manual", "fixed", "waitlist", "makeup"]);
-export const paidWith = z.enum(["session", "credit"]);
-
-export const standingSchema = z.object({
-  booking: z
-    .object({
-      id: z.string(),
-      status: bookingStatus,
-      source: bookingSource,
-      paidWith,
-    })
-    .nullable(),
-  waitlistEntry: z.object({ id: z.string(), position: z.number() }).nullable(),
-});
-export type ClassStanding = z.infer<typeof standingSchema>;
-
-const myClassSchema = classSchema.extend(standingSchema.shape);
-/** A class, with where the caller stands in it. */
-export type MyClass = z.infer<typeof myClassSchema>;
-
 const enrolmentSchema = z.object({
   slotId: z.string(),
   memberId: z.string(),
@@ -140,27 +113,6 @@ export const scheduleRoutes = defineRoutes({
       "The latest 104 published weeks, oldest first. Staff may include drafts",
     query: z.object({ include: z.literal("drafts").optional() }),
     reply: listOf(weekSchema),
-  },
-  weekClasses: {
-    method: "GET",
-    url: "/weeks/:id/sessions",
-    summary: "A week's classes, with the caller's place in each",
-    params: byId,
-    reply: listOf(myClassSchema),
-  },
-  gymClass: {
-    method: "GET",
-    url: "/sessions/:id",
-    summary: "One class",
-    params: byId,
-    reply: myClassSchema,
-  },
-  creditClasses: {
-    method: "GET",
-    url: "/me/credits/:id/sessions",
-    summary: "The coming classes that a credit can pay for",
-    params: byId,
-    reply: listOf(myClassSchema).extend({ awaitsPublishing: z.boolean() }),
   },
   classTypes: {
     ...staff,

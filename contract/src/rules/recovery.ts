@@ -1,5 +1,6 @@
-import type { Membership } from "../api/members";
-import type { RequestStatus } from "../api/requests";
+import { z } from "zod";
+import { type Membership } from "../api/memberships";
+import type {} from "../api/requests";
 import { fieldObjection, type Objection } from "../refusals";
 import { daysApart, rangesOverlap, type DayRange } from "./days";
 import { coverObjection } from "./paying";
@@ -57,3 +58,13 @@ export function askObjection(
     ? { code: "RANGE_OVERLAPS" }
     : null;
 }
+
+export const requestStatus = z.enum([
+  "pending",
+  "approved",
+  "rejected",
+  "withdrawn",
+  "expired",
+  "revoked",
+]);
+export type RequestStatus = z.infer<typeof requestStatus>;

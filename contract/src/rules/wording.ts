@@ -1,7 +1,6 @@
 // How dates and counts are written, in notices and on screens alike.
 import { format } from "date-fns/format";
 import { parseISO } from "date-fns/parseISO";
-import type { GymClass } from "../api/schedule";
 import type { DayRange } from "./days";
 
 const PATTERNS = {
@@ -41,33 +40,6 @@ export function sayClass(gymClass: {
   localTime: string;
 }): string {
   return `${gymClass.name}, ${sayWhen(gymClass)}`;
-}
-
-type Placing = Pick<
-  GymClass,
-  "localDate" | "localTime" | "room" | "instructor"
->;
-
-/** Staff confirm these sentences, and members are sent them. */
-export function sayClassChanges(before: Placing, after: Placing): string[] {
-  return [
-    sayWhen(after) !== sayWhen(before) && `Moved to ${sayWhen(after)}.`,
-    after.room !== before.room &&
-      (after.room ? `Now in ${after.room}.` : "Room to be confirmed."),
-    after.instructor !== before.instructor &&
-      (after.instructor
-        ? `Now with ${after.instructor}.`
-        : "Instructor to be confirmed."),
-  ].filter((change) => change !== false);
-}
-
-export function sayCapacityChange(
-  before: { capacity: number },
-  { capacity = before.capacity }: { capacity?: number },
-): string[] {
-  return capacity === before.capacity
-    ? []
-    : [`Now has ${sayCount(capacity, "place")}.`];
 }
 
 export function sayCount(count: number, one: string, many = `${one}s`): string {

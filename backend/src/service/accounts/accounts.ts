@@ -16,15 +16,12 @@ import {
 } from "../../security/passwords";
 import { foldText } from "../../utils/folding";
 import { Refusal } from "../../utils/refusal";
-import {
-  livingMember,
-  recordAccountEvent,
-  temporaryDeadline,
-  temporaryPasswordColumns,
-} from "./credentials";
 import { openMemberships } from "../membership/ledger";
-import { readMember } from "./memberViews";
 import { signal } from "../notices/notices";
+import { temporaryDeadline, temporaryPasswordColumns } from "./credentials";
+import { recordAccountEvent } from "./history";
+import { livingMember } from "./lookup";
+import { readMember } from "./memberViews";
 
 const DEFAULT_REMINDER_MINUTES = 60;
 

@@ -3,14 +3,13 @@ import {
   DAY_MS,
   REFUSALS,
   TEMPORARY_PASSWORD_DAYS,
-  type AccountAction,
   type api,
   type BodyOf,
   type Member,
 } from "@gym/contract";
 import type { Scope, Store, Tx } from "../../db/store";
 import type { MemberRow } from "../../repository/members";
-import { findRow, insertRow, updateRow } from "../../repository/rows";
+import { findRow, updateRow } from "../../repository/rows";
 import {
   hashPassword,
   passwordMatches,
@@ -25,31 +24,10 @@ import {
 import { signedOut, type Caller } from "../../security/tokens";
 import { isoOf } from "../../utils/clock";
 import { found, invalidField, Refusal } from "../../utils/refusal";
+import { recordAccountEvent } from "./history";
+import { livingMember } from "./lookup";
 import { readMember } from "./memberViews";
 import { endSignIns } from "./signIns";
-
-export async function recordAccountEvent(
-  tx: Tx,
-  memberId: string,
-  action: AccountAction,
-): Promise<void> {
-  await insertRow(tx, "accountEvent", {
-    memberId,
-    action,
-    actorId: tx.actorId,
-    at: tx.now,
-  });
-}
-
-/** A member whom staff can still act on. */
-export async function livingMember(
-  scope: Scope,
-  id: string,
-): Promise<MemberRow> {
-  const member = found(await findRow(scope, "member", id));
-  if (member.erasedAt) throw new Refusal("MEMBER_ERASED");
-  return member;
-}
 
 export const temporaryDeadline = (scope: Scope): string =>
   isoOf(scope.nowMs + TEMPORARY_PASSWORD_DAYS * DAY_MS);

@@ -9,11 +9,12 @@ import { entriesOfMember } from "../../repository/waitlists";
 import { UNMATCHABLE_HASH } from "../../security/passwords";
 import { forgiveGuesses } from "../../security/throttling";
 import { Refusal } from "../../utils/refusal";
-import { nameColumns, refuseLosingLastStaff } from "./accounts";
-import { livingMember, recordAccountEvent } from "./credentials";
-import { readMember } from "./memberViews";
 import { withdrawFromClasses } from "../booking/promotion";
 import { moveRequest } from "../requests/requestStates";
+import { nameColumns, refuseLosingLastStaff } from "./accounts";
+import { recordAccountEvent } from "./history";
+import { livingMember } from "./lookup";
+import { readMember } from "./memberViews";
 import { endSignIns, listDevices } from "./signIns";
 
 export async function countCommitments(

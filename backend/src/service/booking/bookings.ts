@@ -16,15 +16,9 @@ import { findVenue, type Venue } from "../../repository/classes";
 import { findRow, updateRow } from "../../repository/rows";
 import { entriesOfMember, findWaiting } from "../../repository/waitlists";
 import { found, ownedBy, Refusal, refuseIf } from "../../utils/refusal";
+import { payingObjection, type Claim } from "../membership/paying";
 import { withClasses } from "./classViews";
-import {
-  bookingView,
-  joinQueue,
-  payingObjection,
-  releasePlace,
-  takePlace,
-  type Claim,
-} from "./places";
+import { bookingView, joinQueue, releasePlace, takePlace } from "./places";
 import { fillPlaces, offerPlacesTo } from "./promotion";
 
 /** A class that members may book now. To them, a draft does not exist. */

@@ -1,28 +1,18 @@
 // Classes as one member sees them.
 import {
-  daysApart,
-  earlierDay,
   indexedBy,
-  laterDay,
-  mondayOf,
-  plusDays,
-  type api,
   type ClassStanding,
-  type DayRange,
   type GymClass,
   type MyClass,
-  type ReplyOf,
   type Week,
 } from "@gym/contract";
 import type { Scope } from "../../db/store";
 import { placesEnding } from "../../repository/bookings";
-import { bookableClasses, classesById } from "../../repository/classes";
-import { findMembership } from "../../repository/memberships";
-import { weeksStarting } from "../../repository/planning";
+import { classesById } from "../../repository/classes";
 import { findRow } from "../../repository/rows";
 import { entriesOfMember } from "../../repository/waitlists";
 import type { Caller } from "../../security/tokens";
-import { found, ownedBy, Refusal } from "../../utils/refusal";
+import { found, Refusal } from "../../utils/refusal";
 import { bookingView } from "./places";
 
 export const NO_STANDING: ClassStanding = {
@@ -97,41 +87,4 @@ export async function readMyClass(
   const gymClass = await readClass(scope, id);
   refuseDraft(found(await findRow(scope, "week", gymClass.weekId)), caller);
   return found((await asSeenBy(scope, caller.memberId, [gymClass]))[0]);
-}
-
-async function publishedWeeksIn(
-  scope: Scope,
-  { fromDate, toDate }: DayRange,
-): Promise<Week[]> {
-  return (await weeksStarting(scope, mondayOf(fromDate), toDate)).filter(
-    (week) => week.status === "published",
-  );
-}
-
-export async function classesForCredit(
-  scope: Scope,
-  memberId: string,
-  creditId: string,
-): Promise<ReplyOf<typeof api.creditClasses>> {
-  const credit = ownedBy(
-    memberId,
-    await findRow(scope, "makeupCredit", creditId),
-  );
-  const lastCovered = (await findMembership(scope, memberId))?.endDate ?? "";
-  const range = {
-    fromDate: laterDay(credit.validFrom, scope.today),
-    toDate: earlierDay(credit.expiresOn, lastCovered),
-  };
-  if (credit.status !== "available" || range.fromDate > range.toDate)
-    return { items: [], awaitsPublishing: false };
-
-  const classes = await bookableClasses(scope, range, scope.now);
-  const weeksInRange =
-    daysApart(mondayOf(range.fromDate), plusDays(mondayOf(range.toDate), 7)) /
-    7;
-  return {
-    items: await asSeenBy(scope, memberId, classes),
-    awaitsPublishing:
-      (await publishedWeeksIn(scope, range)).length < weeksInRange,
-  };
 }

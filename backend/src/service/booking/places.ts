@@ -1,12 +1,8 @@
 // Taking and giving up a place in a class, with its payment. Every path to a booking ends here.
 import {
   cancelOutcome,
-  coverObjection,
-  creditFits,
-  sessionsLeft,
   type Booking,
   type CancelledBooking,
-  type Objection,
   type WaitlistEntry,
 } from "@gym/contract";
 import type { Scope, Tx } from "../../db/store";
@@ -16,8 +12,7 @@ import {
   type BookingRow,
 } from "../../repository/bookings";
 import type { Venue } from "../../repository/classes";
-import { findPayer } from "../../repository/memberships";
-import { findRow, insertRow, newId } from "../../repository/rows";
+import { insertRow, newId } from "../../repository/rows";
 import { endOfQueue } from "../../repository/waitlists";
 import {
   grantForLateCancel,
@@ -25,12 +20,7 @@ import {
   returnCredit,
 } from "../membership/credits";
 import { moveCredit, moveSessions } from "../membership/ledger";
-
-/** Who wants a place, and the credit that they chose to pay with, if any. */
-export interface Claim {
-  memberId: string;
-  creditId: string | null;
-}
+import { type Claim } from "../membership/paying";
 
 /** A booking is attended once its class is over, whatever is stored. */
 export function bookingView<
@@ -42,28 +32,6 @@ export function bookingView<
     ...row,
     status: over ? "attended" : row.status,
   };
-}
-
-/** Why a claim cannot be paid for, if it cannot. */
-export async function payingObjection(
-  scope: Scope,
-  { memberId, creditId }: Claim,
-  classDate: string,
-): Promise<Objection | null> {
-  const payer = await findPayer(scope, memberId);
-  if (!payer) return { code: "NO_MEMBERSHIP" };
-  if (!payer.active) return { code: "MEMBER_INACTIVE" };
-  const uncovered = coverObjection(
-    payer,
-    { fromDate: classDate, toDate: classDate },
-    scope.today,
-  );
-  if (uncovered) return uncovered;
-  if (!creditId)
-    return sessionsLeft(payer) > 0 ? null : { code: "NO_SESSIONS" };
-  const credit = await findRow(scope, "makeupCredit", creditId);
-  if (credit?.memberId !== memberId) return { code: "NOT_FOUND" };
-  return creditFits(credit, classDate) ? null : { code: "CREDIT_NOT_VALID" };
 }
 
 /** The caller has checked that there is room and that the claim can be paid for. */

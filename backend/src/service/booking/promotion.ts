@@ -5,8 +5,9 @@ import { findVenue, type Venue } from "../../repository/classes";
 import { updateRow } from "../../repository/rows";
 import { entriesOfMember, queueOfClass } from "../../repository/waitlists";
 import { found } from "../../utils/refusal";
+import { payingObjection } from "../membership/paying";
 import { notify } from "../notices/notices";
-import { payingObjection, releasePlace, takePlace } from "./places";
+import { releasePlace, takePlace } from "./places";
 
 export async function expireEntry(
   tx: Tx,

@@ -1,13 +1,10 @@
 import type { api, BodyOf, GymSettings, ReplyOf } from "@gym/contract";
 import type { Scope, Tx } from "../../db/store";
 import type { Row } from "../../db/tables";
-import { moveBookingEnds } from "../../repository/bookings";
-import { comingClasses } from "../../repository/classes";
 import { updateGym } from "../../repository/gym";
-import { updateRow } from "../../repository/rows";
 import { knownZone, utcOffsetMinutes } from "../../utils/zone";
-import { instantsOf } from "../schedule/classes";
 import { signal } from "../notices/notices";
+import { rezoneClasses } from "../schedule/timeZone";
 
 export function publicFacts({
   gym,
@@ -29,15 +26,6 @@ export function settingsOf(gym: Row<"gym">): GymSettings {
     planSessions: { 3: gym.plan3, 6: gym.plan6, 12: gym.plan12 },
     confirmed: gym.confirmed === 1,
   };
-}
-
-/** An 18:00 class stays at 18:00, in the new zone. Classes that have started are history, and stay put. */
-async function rezoneClasses(tx: Tx, zone: string): Promise<void> {
-  for (const gymClass of await comingClasses(tx, tx.now)) {
-    const instants = instantsOf(gymClass, zone);
-    await updateRow(tx, "classSession", gymClass.id, instants);
-    await moveBookingEnds(tx, gymClass.id, instants.endsAt);
-  }
 }
 
 export async function changeSettings(

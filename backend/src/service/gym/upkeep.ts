@@ -2,7 +2,8 @@ import type { Store } from "../../db/store";
 import { sweepOldRows } from "../../repository/housekeeping";
 import { markEndedMemberships } from "../../repository/memberships";
 import { expireStartedEntries } from "../../repository/waitlists";
-import { expireCredits, remindOfEndingCredits } from "../membership/credits";
+import { remindOfEndingCredits } from "../membership/creditAlerts";
+import { expireCredits } from "../membership/credits";
 import { expireRequests } from "../requests/requestStates";
 
 /** The timed job. Reads never depend on it, it catches up after downtime, and a second run finds nothing to do. */

@@ -1,6 +1,6 @@
 import Papa from "papaparse";
 import type { Scope } from "../../db/store";
-import { exportedMembers } from "../../repository/members";
+import { exportedMembers } from "../../repository/memberLists";
 
 const HEADINGS = [
   "Full name",

@@ -12,7 +12,7 @@ import {
 import pLimit from "p-limit";
 import type { Scope, Store, Tx } from "../../db/store";
 import type { Row } from "../../db/tables";
-import { membersByEmail } from "../../repository/members";
+import { membersByEmail } from "../../repository/memberLists";
 import { findRow, insertRow, newId, updateRow } from "../../repository/rows";
 import { generatePassword, hashPassword } from "../../security/passwords";
 import { found, Refusal } from "../../utils/refusal";

@@ -1,7 +1,6 @@
 import {
-  DAY_MS,
-  laterDay,
   lateCreditExpiry,
+  laterDay,
   plusDays,
   sayDay,
   type Credit,
@@ -13,19 +12,14 @@ import {
   creditsOfMember,
   findCredit,
   lapsedCredits,
-  usableCredits,
   type CreditRow,
   type ListedCredit,
 } from "../../repository/credits";
 import { findRow, newId, updateRow } from "../../repository/rows";
 import { found } from "../../utils/refusal";
-import { momentAt } from "../../utils/zone";
 import { addCredit, moveCredit, type Cause } from "./ledger";
-import { notify } from "../notices/notices";
 
 const DAYS_AFTER_GYM_CANCEL = 14;
-const REMINDER_DAYS = 3;
-const REMINDERS_FROM = "08:00";
 
 export function creditView(scope: Scope, row: ListedCredit): Credit {
   const lapsed = row.status === "available" && row.expiresOn < scope.today;
@@ -130,22 +124,5 @@ export async function returnCredit(
 export async function expireCredits(tx: Tx): Promise<void> {
   for (const credit of await lapsedCredits(tx, tx.today)) {
     await moveCredit(tx, credit, "expired", { reason: "credit_expired" });
-  }
-}
-
-/** One reminder a credit: not at night, and not on the heels of the notice that granted it. */
-export async function remindOfEndingCredits(tx: Tx): Promise<void> {
-  if (momentAt(tx.now, tx.gym.timeZone).localTime < REMINDERS_FROM) return;
-  const horizon = plusDays(tx.today, REMINDER_DAYS);
-  for (const credit of await usableCredits(tx, tx.today)) {
-    const fresh = tx.nowMs - Date.parse(credit.createdAt) < DAY_MS;
-    if (credit.remindedAt || credit.expiresOn > horizon || fresh) continue;
-    await updateRow(tx, "makeupCredit", credit.id, { remindedAt: tx.now });
-    await notify(tx, credit.memberId, {
-      type: "credit_ending",
-      title: "Your make-up ends soon",
-      body: `Use it for a class by ${sayDay(credit.expiresOn)}.`,
-      creditId: credit.id,
-    });
   }
 }

@@ -15,11 +15,12 @@ import type { Tx } from "../../db/store";
 import { findMembership } from "../../repository/memberships";
 import { updateRow } from "../../repository/rows";
 import { invalidField, Refusal } from "../../utils/refusal";
-import { livingMember, recordAccountEvent } from "../accounts/credentials";
-import { moveSessions, openEmptyMembership } from "./ledger";
+import { recordAccountEvent } from "../accounts/history";
+import { livingMember } from "../accounts/lookup";
 import { readMember } from "../accounts/memberViews";
-import { notify, signal } from "../notices/notices";
 import { offerPlacesTo, withdrawFromClasses } from "../booking/promotion";
+import { notify, signal } from "../notices/notices";
+import { moveSessions, openEmptyMembership } from "./ledger";
 
 async function existingMembership(
   tx: Tx,

@@ -25,18 +25,19 @@ import { pendingRequestsOf, type RequestRow } from "../../repository/requests";
 import { entriesOnCredits } from "../../repository/waitlists";
 import { isoOf } from "../../utils/clock";
 import { found, Refusal, refuseIf } from "../../utils/refusal";
+import { livingMember } from "../accounts/lookup";
+import { readMember } from "../accounts/memberViews";
 import { book, openVenue } from "../booking/bookings";
 import { asSeenBy } from "../booking/classViews";
-import { livingMember } from "../accounts/credentials";
+import { expireEntry } from "../booking/promotion";
+import { readMembership } from "../membership/balance";
 import {
   creditView,
   grantForRecovery,
   listCredits,
 } from "../membership/credits";
 import { moveCredit } from "../membership/ledger";
-import { readMember, readMembership } from "../accounts/memberViews";
 import { notify } from "../notices/notices";
-import { expireEntry } from "../booking/promotion";
 import {
   moveRequest,
   openRequest,

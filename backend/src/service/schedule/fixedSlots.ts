@@ -3,7 +3,7 @@ import type { Scope, Tx } from "../../db/store";
 import { slotsOfMember } from "../../repository/fixedSlots";
 import { findRow, insertRow, newId, updateRow } from "../../repository/rows";
 import { found, Refusal } from "../../utils/refusal";
-import { livingMember } from "../accounts/credentials";
+import { livingMember } from "../accounts/lookup";
 import { signal } from "../notices/notices";
 
 export async function listFixedSlots(

@@ -1,8 +1,6 @@
 import {
   groupedBy,
-  laterDay,
   objectionText,
-  rangesOverlap,
   REFUSALS,
   sayClass,
   sayCount,
@@ -15,13 +13,13 @@ import {
 } from "@gym/contract";
 import type { Tx } from "../../db/store";
 import { classesOfWeek } from "../../repository/classes";
-import { usableCredits } from "../../repository/credits";
 import { slotsToEnrol, type SlotToEnrol } from "../../repository/fixedSlots";
-import { recentWeeks } from "../../repository/planning";
 import { findRow, updateRow } from "../../repository/rows";
 import { found } from "../../utils/refusal";
+import { joinQueue, takePlace } from "../booking/places";
+import { tellCreditHolders } from "../membership/creditAlerts";
+import { payingObjection } from "../membership/paying";
 import { notify, signal } from "../notices/notices";
-import { joinQueue, payingObjection, takePlace } from "../booking/places";
 
 type Outcome = Pick<Enrolment, "outcome" | "why">;
 
@@ -98,33 +96,6 @@ async function tellTheEnrolled(
       type: "fixed_slots_booked",
       title: "Your fixed slots are booked",
       body,
-    });
-  }
-}
-
-/** A recovery hears of every week in its dates. A late cancel's credit lasts longer, so it hears only when it had none. */
-async function tellCreditHolders(tx: Tx, week: Week): Promise<void> {
-  const days = weekRange(week.startDate);
-  const earlier = (await recentWeeks(tx, false))
-    .filter((other) => other.id !== week.id)
-    .map((other) => weekRange(other.startDate));
-  const told = new Set<string>();
-  for (const credit of await usableCredits(tx, tx.today)) {
-    const usable = {
-      fromDate: laterDay(credit.validFrom, tx.today),
-      toDate: credit.expiresOn,
-    };
-    const hadAWeek =
-      !credit.requestId &&
-      earlier.some((other) => rangesOverlap(other, usable));
-    if (!rangesOverlap(days, usable) || hadAWeek || told.has(credit.memberId))
-      continue;
-    told.add(credit.memberId);
-    await notify(tx, credit.memberId, {
-      type: "credit_week_published",
-      title: "You can book your make-up",
-      body: `The classes for ${sayRange(days)} are out.`,
-      creditId: credit.id,
     });
   }
 }

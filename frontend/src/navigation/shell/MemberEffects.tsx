@@ -1,26 +1,15 @@
-import { api, MINUTE_MS, mondayOf, type PushedNotice } from "@gym/contract";
+import { api, MINUTE_MS, mondayOf } from "@gym/contract";
 import { useQueries } from "@tanstack/react-query";
-import { useContext, useEffect, useEffectEvent } from "react";
-import { registerForPush } from "../../api/alerts";
-import { personalCache, routeQuery } from "../../api/caches";
+import { useEffect } from "react";
+import { routeQuery } from "../../api/caches";
 import { bookedClasses, syncDevice, UPCOMING } from "../../context/deviceSync";
-import { GatewayContext } from "../../context/gateway";
-import { setBackgroundCheck } from "../../device/backgroundTask";
-import { showToast } from "../../context/toasts";
-import { useAppMode } from "../../hooks/useAppMode";
 import { useGymClock } from "../../hooks/useGymClock";
 import { useMe } from "../../hooks/useMe";
+import { useServer, useServerPages } from "../../hooks/useServer";
+import { useAlerts } from "../screens/notices/useAlerts";
 import { useNotifyPermission } from "../screens/notices/useNotifyPermission";
-import { useOpenNotice } from "../screens/notices/useOpenNotice";
-import { useOnline, useServer, useServerPages } from "../../hooks/useServer";
 
 const WEEKS_KEPT_OFFLINE = 3;
-const NO_SUBJECT = {
-  type: "several",
-  sessionId: null,
-  requestId: null,
-  creditId: null,
-};
 
 /** Reads what must be there offline, whether or not its screen has been opened. */
 function useOfflineCopy(): void {
@@ -36,56 +25,6 @@ function useOfflineCopy(): void {
   });
   useServer(api.balance, {});
   useServerPages(api.myRecoveries, { query: {} });
-}
-
-function useAlerts(): void {
-  const gateway = useContext(GatewayContext);
-  const openNotice = useOpenNotice();
-  const canOpen = useAppMode() === "member";
-  const online = useOnline();
-  const { permission } = useNotifyPermission();
-  const open = useEffectEvent(
-    (notice: PushedNotice) => canOpen && openNotice(notice),
-  );
-
-  useEffect(() => {
-    // Notices that come together share one toast, which leads to the list.
-    let together: PushedNotice[] = [];
-    const stops = [
-      gateway.onOpen((notice) => setTimeout(() => open(notice))),
-      gateway.onReceive((notice) => {
-        if (together.push(notice) === 1) {
-          setTimeout(() => (together = []));
-          // The live stream has usually begun this already.
-          void personalCache.invalidateQueries(undefined, {
-            cancelRefetch: false,
-          });
-        }
-        const lead =
-          together.find(({ type }) => type === "class_cancelled") ?? notice;
-        const shown =
-          together.length > 1
-            ? {
-                ...lead,
-                ...NO_SUBJECT,
-                title: `${lead.title}, and ${together.length - 1} more`,
-              }
-            : notice;
-        showToast({
-          title: shown.title,
-          body: shown.body,
-          tone: "news",
-          action: { label: "View", run: () => open(shown) },
-        });
-      }),
-    ];
-    return () => stops.forEach((stop) => stop());
-  }, [gateway]);
-
-  useEffect(() => {
-    if (online) registerForPush(gateway).catch(() => {});
-  }, [gateway, online, permission]);
-  useEffect(() => void setBackgroundCheck(true).catch(() => {}), []);
 }
 
 /** Runs while a member is signed in. */

@@ -6,7 +6,7 @@ import { appEvents } from "../../device/appEvents";
 import { useAppMode } from "../../hooks/useAppMode";
 import { useServer } from "../../hooks/useServer";
 import { useWhenQuiet } from "../../hooks/useWhenQuiet";
-import { GymIdentitySheet } from "../screens/settings/SettingsSheets";
+import { GymIdentitySheet } from "../screens/planning/GymIdentitySheet";
 
 export function StaffKeeper(): null {
   const settings = useServer(api.settings, {}).data;

@@ -11,9 +11,10 @@ import { Row, RowGroup } from "../../../components/Rows";
 import { Section } from "../../../components/Section";
 import { openSheet } from "../../../context/sheets";
 import { useMe } from "../../../hooks/useMe";
-import { firstName, sayAccess } from "../../../utils/phrases";
-import { DetailsSheet, DeactivationSheet } from "./AccessSheets";
+import { firstName } from "../../../utils/phrases";
+import { DeactivationSheet, DetailsSheet } from "./AccessSheets";
 import { HandoverSheet } from "./HandoverSheet";
+import { sayAccess } from "./phrases";
 
 type Props = { member: Member };
 

@@ -17,7 +17,7 @@ import { Pills } from "../../../components/Pills";
 import { openSheet, useCloseSheet } from "../../../context/sheets";
 import { typedNumber, useForm } from "../../../hooks/useForm";
 import { useGymClock } from "../../../hooks/useGymClock";
-import { PLAN_OPTIONS } from "../../../utils/phrases";
+import { PLAN_OPTIONS } from "../membership/phrases";
 import { HandoverSheet } from "./HandoverSheet";
 import { EMAIL_FIELD, NAME_FIELD } from "./personFields";
 

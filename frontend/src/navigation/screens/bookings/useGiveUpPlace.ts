@@ -15,7 +15,7 @@ import type { ToastMessage } from "../../../context/toasts";
 import { useGymClock } from "../../../hooks/useGymClock";
 import { useMe } from "../../../hooks/useMe";
 import { useServer } from "../../../hooks/useServer";
-import { sayUseBy } from "../../../utils/phrases";
+import { sayUseBy } from "../recovery/phrases";
 
 export interface GiveUpPlace {
   cancel: (

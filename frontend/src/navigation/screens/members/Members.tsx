@@ -3,18 +3,18 @@ import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactElement } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 import { Button } from "../../../components/Button";
+import { RoundButton } from "../../../components/IconButton";
 import { ItemCard } from "../../../components/ItemCard";
-import { Across, Down } from "../../../components/Stacks";
 import { columnStyle, Page } from "../../../components/Page";
 import { Pills } from "../../../components/Pills";
-import { RoundButton } from "../../../components/IconButton";
+import { Across, Down } from "../../../components/Stacks";
 import { EmptyBox, Loaded, ShowMore } from "../../../components/States";
 import { openSheet } from "../../../context/sheets";
 import { useGymClock } from "../../../hooks/useGymClock";
 import { useServer } from "../../../hooks/useServer";
-import { sayMemberLine } from "../../../utils/phrases";
 import { NewMemberSheet } from "../access/NewMemberSheet";
 import { SettingsButton } from "../settings/SettingsButton";
+import { sayMemberLine } from "./phrases";
 import { useMemberSearch, type MemberFilter } from "./useMemberSearch";
 
 const FILTERS = {

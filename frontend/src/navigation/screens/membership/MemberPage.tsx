@@ -20,11 +20,11 @@ import { EmptyBox, Loaded } from "../../../components/States";
 import { openSheet } from "../../../context/sheets";
 import { useGymClock } from "../../../hooks/useGymClock";
 import { useServer } from "../../../hooks/useServer";
-import { sayMembership } from "../../../utils/phrases";
 import { AccessSection } from "../access/AccessSection";
-import { ComingClassesSection } from "./ComingClassesSection";
 import { FixedSlotsSection } from "../planning/FixedSlotsSection";
+import { ComingClassesSection } from "./ComingClassesSection";
 import { EndDateSheet, RenewSheet, SessionsSheet } from "./MembershipSheets";
+import { sayMembership } from "./phrases";
 
 function confirmSuspension({ memberId, status }: Membership): void {
   const suspended = status !== "suspended";

@@ -20,7 +20,8 @@ import { useCloseSheet } from "../../../context/sheets";
 import { useForm } from "../../../hooks/useForm";
 import { useGymClock } from "../../../hooks/useGymClock";
 import { useServer } from "../../../hooks/useServer";
-import { firstName, PLAN_OPTIONS } from "../../../utils/phrases";
+import { firstName } from "../../../utils/phrases";
+import { PLAN_OPTIONS } from "./phrases";
 
 /** What a renewal will do, before it is confirmed. */
 export function RenewalResult({

@@ -2,7 +2,6 @@ import { api, saySlot } from "@gym/contract";
 import type { ReactElement } from "react";
 import { Button } from "../../../components/Button";
 import { Page } from "../../../components/Page";
-import { RequestCard } from "../recovery/RequestCard";
 import { Row, RowGroup } from "../../../components/Rows";
 import { Section } from "../../../components/Section";
 import { EmptyBox, Loaded } from "../../../components/States";
@@ -10,12 +9,13 @@ import { openSheet } from "../../../context/sheets";
 import { useGymClock } from "../../../hooks/useGymClock";
 import { useMe } from "../../../hooks/useMe";
 import { useServer } from "../../../hooks/useServer";
-import { sayMembership } from "../../../utils/phrases";
 import { OwnAccount } from "../access/OwnAccount";
 import { CalendarSection } from "../notices/CalendarControls";
 import { ReminderSection } from "../notices/ReminderRows";
-import { LATEST_RENEWAL, PAYMENT_NOTE, RenewalSheet } from "./RenewalSheet";
+import { RequestCard } from "../recovery/RequestCard";
 import { WithdrawButton } from "../recovery/WithdrawButton";
+import { sayMembership } from "./phrases";
+import { LATEST_RENEWAL, PAYMENT_NOTE, RenewalSheet } from "./RenewalSheet";
 
 export function Profile(): ReactElement {
   const me = useMe();

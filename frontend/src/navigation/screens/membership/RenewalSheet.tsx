@@ -7,7 +7,7 @@ import { useCloseSheet } from "../../../context/sheets";
 import { useForm } from "../../../hooks/useForm";
 import { useGymClock } from "../../../hooks/useGymClock";
 import { useMe } from "../../../hooks/useMe";
-import { PLAN_OPTIONS } from "../../../utils/phrases";
+import { PLAN_OPTIONS } from "./phrases";
 
 export const PAYMENT_NOTE = "Payment happens at the gym, not in the app.";
 

@@ -3,27 +3,25 @@ import {
   sayRange,
   type DayRange,
   type RecoveryRequest,
-  type RenewalRequest,
 } from "@gym/contract";
 import type { StaticScreenProps } from "@react-navigation/native";
 import { useState, type ReactElement } from "react";
+import { Words } from "../../../components/AppText";
 import { Button } from "../../../components/Button";
 import { Card } from "../../../components/Card";
-import { Across, Down } from "../../../components/Stacks";
-import { Page } from "../../../components/Page";
-import { chooseRange } from "./RangeField";
-import { Quoted, RequestCard } from "./RequestCard";
 import { RoundButton } from "../../../components/IconButton";
+import { Page } from "../../../components/Page";
+import { Across, Down } from "../../../components/Stacks";
 import { Loaded } from "../../../components/States";
-import { Words } from "../../../components/AppText";
 import { openSheet } from "../../../context/sheets";
 import { useGymClock } from "../../../hooks/useGymClock";
 import { useServer } from "../../../hooks/useServer";
+import { PendingRenewal } from "../membership/PendingRenewal";
+import { PendingPage, RequestPage } from "./DecisionPage";
+import { chooseRange } from "./RangeField";
 import { restOfRange } from "./recoveryRanges";
-import { requestTitle } from "./requestStory";
-import { RequestPage, PendingPage } from "./DecisionPage";
-import { RenewalResult } from "../membership/MembershipSheets";
 import { RevokeSheet } from "./RefusalSheets";
+import { Quoted, RequestCard } from "./RequestCard";
 import { useGrant } from "./useGrant";
 
 function PendingRecovery({
@@ -62,38 +60,6 @@ function PendingRecovery({
         <Quoted text={request.note} />
       </Card>
       {panel}
-    </PendingPage>
-  );
-}
-
-function PendingRenewal({
-  request,
-}: {
-  request: RenewalRequest;
-}): ReactElement {
-  const member = useServer(
-    api.member,
-    { params: { id: request.memberId } },
-    { staleTime: 0 },
-  );
-  return (
-    <PendingPage
-      request={request}
-      possible={!!member.data}
-      summary={
-        <Words kind="small">
-          Take the payment at the desk, outside the app.
-        </Words>
-      }
-    >
-      <Card>
-        <Words kind="heading">{requestTitle(request)}</Words>
-      </Card>
-      <Loaded query={member}>
-        {({ membership }) => (
-          <RenewalResult membership={membership} months={request.months} />
-        )}
-      </Loaded>
     </PendingPage>
   );
 }

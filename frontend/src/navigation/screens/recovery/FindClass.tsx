@@ -1,16 +1,16 @@
 import { api, sayRange } from "@gym/contract";
 import type { StaticScreenProps } from "@react-navigation/native";
 import type { ReactElement } from "react";
+import { Words } from "../../../components/AppText";
 import { Callout } from "../../../components/Callout";
 import { ClassesByDay } from "../../../components/ClassesByDay";
 import { Page } from "../../../components/Page";
 import { EmptyBox, Loaded } from "../../../components/States";
-import { Words } from "../../../components/AppText";
 import { useGoBack } from "../../../hooks/useGoBack";
 import { useGymClock } from "../../../hooks/useGymClock";
 import { useServer } from "../../../hooks/useServer";
-import { sayCreditOrigin, sayUseBy } from "../../../utils/phrases";
 import { BookableCard } from "../schedule/BookableCard";
+import { sayCreditOrigin, sayUseBy } from "./phrases";
 
 const SPENT = {
   used: "This make-up is booked. You will find it in My Bookings.",

@@ -12,10 +12,11 @@ import { Button } from "../../../components/Button";
 import { ClassCard } from "../../../components/ClassCard";
 import { Figures } from "../../../components/Figures";
 import { Glyph } from "../../../components/Icon";
-import { Down } from "../../../components/Stacks";
 import { Row, RowGroup } from "../../../components/Rows";
+import { Down } from "../../../components/Stacks";
 import { EmptyBox } from "../../../components/States";
-import { joined, sayMembership, sayPlaces } from "../../../utils/phrases";
+import { joined, sayPlaces } from "../../../utils/phrases";
+import { sayMembership } from "../membership/phrases";
 
 const CLASSES_AT_FIRST = 3;
 

@@ -5,12 +5,12 @@ import {
   type Membership,
 } from "@gym/contract";
 import type { ReactElement } from "react";
+import { PickerField } from "../../../components/Field";
+import { Pills } from "../../../components/Pills";
+import { RangeSheet } from "../../../components/RangeSheet";
+import { Down } from "../../../components/Stacks";
 import { openSheet } from "../../../context/sheets";
 import { presetRange, RANGE_PRESETS } from "./recoveryRanges";
-import { RangeSheet } from "../../../components/DayPickers";
-import { PickerField } from "../../../components/Field";
-import { Down } from "../../../components/Stacks";
-import { Pills } from "../../../components/Pills";
 
 type Props = {
   label: string;

@@ -11,7 +11,7 @@ import { EmptyBox, Loaded } from "../../../components/States";
 import { useCloseSheet } from "../../../context/sheets";
 import { useGymClock } from "../../../hooks/useGymClock";
 import { makeChange } from "../../../hooks/useWrite";
-import { sayMemberLine } from "../../../utils/phrases";
+import { sayMemberLine } from "../members/phrases";
 import { useMemberSearch } from "../members/useMemberSearch";
 
 const PAYMENTS = [

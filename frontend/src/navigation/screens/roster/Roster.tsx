@@ -1,70 +1,21 @@
-import { api, mondayOf, sayWhen } from "@gym/contract";
+import { api, sayWhen } from "@gym/contract";
 import {
   useNavigation,
   type StaticScreenProps,
 } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { call } from "../../../api/call";
 import { Callout } from "../../../components/Callout";
-import { confirm } from "../../../components/Confirmation";
 import { Figures } from "../../../components/Figures";
 import { Page } from "../../../components/Page";
 import { Row, RowGroup } from "../../../components/Rows";
 import { Section } from "../../../components/Section";
 import { Loaded } from "../../../components/States";
-import { openSheet } from "../../../context/sheets";
-import { useGoBack } from "../../../hooks/useGoBack";
 import { useGymClock } from "../../../hooks/useGymClock";
 import { useServer } from "../../../hooks/useServer";
 import { hasEnded } from "../../../utils/classTimes";
 import { joined } from "../../../utils/phrases";
-import { CancelClassSheet, ClassSheet } from "../planning/ClassSheet";
-import { type RosterData, RosterPeople } from "./RosterPeople";
-
-function ClassActions({ session, published }: RosterData): ReactElement {
-  const goBack = useGoBack();
-  const edit = (): void =>
-    openSheet(
-      <ClassSheet
-        weekId={session.weekId}
-        monday={mondayOf(session.localDate)}
-        gymClass={session}
-        published={published}
-      />,
-    );
-  const drop = (): void => {
-    const run = () =>
-      call(api.dropClass, { params: { id: session.id } })
-        .then(goBack)
-        .then(() => "Class dropped");
-    confirm({
-      title: `Drop ${session.name} from this draft?`,
-      choices: [{ label: "Drop class", look: "danger", run }],
-    });
-  };
-  return (
-    <RowGroup>
-      <Row
-        label="Edit class"
-        detail={joined(
-          session.instructor,
-          session.room,
-          `${session.durationMin} min`,
-        )}
-        onPress={edit}
-      />
-      {published ? (
-        <Row
-          danger
-          label="Cancel this class"
-          onPress={() => openSheet(<CancelClassSheet gymClass={session} />)}
-        />
-      ) : (
-        <Row danger label="Drop from the draft" onPress={drop} />
-      )}
-    </RowGroup>
-  );
-}
+import { ClassActions } from "../planning/ClassActions";
+import { RosterPeople, type RosterData } from "./RosterPeople";
 
 function Cancelled({ session, wereBooked }: RosterData): ReactElement {
   const navigation = useNavigation();

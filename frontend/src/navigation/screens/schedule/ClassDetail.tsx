@@ -7,25 +7,26 @@ import {
 } from "@gym/contract";
 import type { StaticScreenProps } from "@react-navigation/native";
 import type { ReactElement } from "react";
+import { Words } from "../../../components/AppText";
 import { Button } from "../../../components/Button";
 import { Callout } from "../../../components/Callout";
 import { Figures } from "../../../components/Figures";
-import { Down } from "../../../components/Stacks";
 import { Page } from "../../../components/Page";
 import { Row, RowGroup } from "../../../components/Rows";
+import { Down } from "../../../components/Stacks";
 import { Loaded } from "../../../components/States";
 import { Tag } from "../../../components/Tag";
-import { Words } from "../../../components/AppText";
 import { useGymClock } from "../../../hooks/useGymClock";
-import { useMyClass } from "./useMyClass";
 import { useServer } from "../../../hooks/useServer";
-import { useTakePlace } from "./useTakePlace";
 import { hasStarted } from "../../../utils/classTimes";
-import { joined, sayCreditOrigin, sayPlaces } from "../../../utils/phrases";
-import { BookingObstacle } from "./BookingObstacle";
-import { AddToCalendar } from "../notices/CalendarControls";
-import { standingTag } from "./placeTags";
+import { joined, sayPlaces } from "../../../utils/phrases";
 import { useGiveUpPlace } from "../bookings/useGiveUpPlace";
+import { AddToCalendar } from "../notices/CalendarControls";
+import { sayCreditOrigin } from "../recovery/phrases";
+import { BookingObstacle } from "./BookingObstacle";
+import { standingTag } from "./placeTags";
+import { useMyClass } from "./useMyClass";
+import { useTakePlace } from "./useTakePlace";
 
 function Actions({ gymClass }: { gymClass: MyClass }): ReactElement {
   const { booking, waitlistEntry, freePlaces, localDate } = gymClass;

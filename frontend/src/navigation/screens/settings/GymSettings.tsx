@@ -9,7 +9,8 @@ import { openSheet } from "../../../context/sheets";
 import { useMe } from "../../../hooks/useMe";
 import { useServer } from "../../../hooks/useServer";
 import { OwnAccount } from "../access/OwnAccount";
-import { GymIdentitySheet, GymRulesSheet } from "./SettingsSheets";
+import { GymIdentitySheet } from "../planning/GymIdentitySheet";
+import { GymRulesSheet } from "./SettingsSheets";
 
 export function GymSettings(): ReactElement {
   const navigation = useNavigation();
