@@ -5,7 +5,7 @@ import {
   cancelOwnBooking,
   leaveOwnQueue,
   listBookings,
-  openVenue,
+  bookableClass,
 } from "../service/booking/bookings";
 import { readMyClass } from "../service/booking/classViews";
 import {
@@ -28,7 +28,7 @@ export const bookingEndpoints = endpoints(bookingRoutes, {
       booking: await book(
         tx,
         { memberId, creditId },
-        await openVenue(tx, sessionId),
+        await bookableClass(tx, sessionId),
       ),
     })),
   joinWaitlist: ({
@@ -37,7 +37,11 @@ export const bookingEndpoints = endpoints(bookingRoutes, {
     body: { sessionId, creditId = null },
   }) =>
     write(async (tx) =>
-      bookOrQueue(tx, { memberId, creditId }, await openVenue(tx, sessionId)),
+      bookOrQueue(
+        tx,
+        { memberId, creditId },
+        await bookableClass(tx, sessionId),
+      ),
     ),
   cancelBooking: ({ write, caller, params }) =>
     write((tx) => cancelOwnBooking(tx, caller.memberId, params.id)),

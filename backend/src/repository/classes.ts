@@ -70,7 +70,7 @@ export function comingClasses(
 }
 
 /** As much of a class as the booking rules need. */
-export interface Venue extends Pick<
+export interface ClassToBook extends Pick<
   GymClass,
   | "id"
   | "name"
@@ -84,7 +84,7 @@ export interface Venue extends Pick<
   weekStatus: Week["status"];
 }
 
-const venueQuery = prepared((db, p: Slots<{ id: string }>) =>
+const toBookQuery = prepared((db, p: Slots<{ id: string }>) =>
   db
     .selectFrom("classSession")
     .innerJoin("classType", "classType.id", "classSession.classTypeId")
@@ -102,6 +102,9 @@ const venueQuery = prepared((db, p: Slots<{ id: string }>) =>
     .where("classSession.id", "=", p.id),
 );
 
-export function findVenue(on: Sql, id: string): Promise<Venue | undefined> {
-  return venueQuery.one(on, { id });
+export function findClassToBook(
+  on: Sql,
+  id: string,
+): Promise<ClassToBook | undefined> {
+  return toBookQuery.one(on, { id });
 }

@@ -13,7 +13,7 @@ export const bookingStatus = z.enum([
 export const bookingSource = z.enum(["manual", "fixed", "waitlist", "makeup"]);
 export const paidWith = z.enum(["session", "credit"]);
 
-export const standingSchema = z.object({
+export const myPlaceSchema = z.object({
   booking: z
     .object({
       id: z.string(),
@@ -24,9 +24,9 @@ export const standingSchema = z.object({
     .nullable(),
   waitlistEntry: z.object({ id: z.string(), position: z.number() }).nullable(),
 });
-export type ClassStanding = z.infer<typeof standingSchema>;
+export type MyPlace = z.infer<typeof myPlaceSchema>;
 
-export const myClassSchema = classSchema.extend(standingSchema.shape);
+export const myClassSchema = classSchema.extend(myPlaceSchema.shape);
 /** A class, with where the caller stands in it. */
 export type MyClass = z.infer<typeof myClassSchema>;
 

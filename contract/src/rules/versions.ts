@@ -22,12 +22,12 @@ export function isOlderVersion(
   return left !== null && right !== null && left.compare(right) < 0;
 }
 
-export type VersionStanding = "current" | "behind" | "blocked";
+export type VersionStatus = "current" | "behind" | "blocked";
 
-export function versionStanding(
+export function versionStatus(
   installed: string | null | undefined,
   release: { minimum: string; latest: string } | undefined,
-): VersionStanding {
+): VersionStatus {
   if (isOlderVersion(installed, release?.minimum)) return "blocked";
   return isOlderVersion(installed, release?.latest) ? "behind" : "current";
 }

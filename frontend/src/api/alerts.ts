@@ -4,13 +4,13 @@ import { installedApp } from "../device/installedApp";
 import { notifier } from "../device/notifier";
 import type { PushGateway } from "../device/pushGateway";
 import { personalValue } from "../device/storage";
-import { takingTurns } from "../utils/inTurn";
+import pLimit from "p-limit";
 import { createListeners } from "../utils/listeners";
 import { call } from "./call";
 
 const shownIds = personalValue<string[]>("shownNotices");
 const relayed = personalValue<boolean>("relayed");
-const inTurn = takingTurns();
+const inTurn = pLimit(1);
 const received = createListeners<PushedNotice>();
 
 /** Oldest first. Nothing from before this sign-in counts as new. */

@@ -8,20 +8,20 @@ import {
 } from "react-native";
 import { DISPLAY_FONT, MAX_TEXT_SCALE } from "../constants/layout";
 import { textSize } from "../device/textSize";
-import { usePalette, type Colour } from "../theme/colors";
+import { useColors, type ColorName } from "../theme/colors";
 
-export type WordsKind = keyof typeof kinds;
+export type TextKind = keyof typeof kinds;
 
 type Props = TextProps & {
-  kind?: WordsKind;
-  colour?: Colour;
-  centred?: boolean;
+  kind?: TextKind;
+  color?: ColorName;
+  centered?: boolean;
   /** Marks a heading for screen readers. */
   level?: 1 | 2;
 };
 
 /** Type that is large already, or has a fixed slot, grows less. */
-const LIMITED: WordsKind[] = [
+const LIMITED: TextKind[] = [
   "display",
   "title",
   "sheetTitle",
@@ -31,15 +31,15 @@ const LIMITED: WordsKind[] = [
 const LIMITED_SCALE = 1.15;
 
 /** All text goes through here, and follows the system's text size up to 1.5 times. */
-export function Words({
+export function AppText({
   kind = "body",
-  colour,
-  centred,
+  color,
+  centered,
   level,
   style,
   ...props
 }: Props): ReactElement {
-  const palette = usePalette();
+  const colors = useColors();
   const quiet = kind === "label" || kind === "small";
   return (
     <Text
@@ -49,8 +49,8 @@ export function Words({
       {...(level && { role: "heading", "aria-level": level })}
       style={[
         kinds[kind],
-        { color: palette[colour ?? (quiet ? "secondary" : "text")] },
-        centred && styles.centred,
+        { color: colors[color ?? (quiet ? "secondary" : "text")] },
+        centered && styles.centered,
         style,
       ]}
       {...props}
@@ -115,4 +115,4 @@ const kinds = StyleSheet.create({
   },
 });
 
-const styles = StyleSheet.create({ centred: { textAlign: "center" } });
+const styles = StyleSheet.create({ centered: { textAlign: "center" } });

@@ -1,13 +1,13 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { TONES, usePalette, type Tone } from "../theme/colors";
-import { Glyph, type GlyphName } from "./Icon";
-import { Across } from "./Stacks";
+import { TONES, useColors, type Tone } from "../theme/colors";
+import { Icon, type IconName } from "./Icon";
+import { HStack } from "./Stacks";
 import { Tappable } from "./Tappable";
-import { Words } from "./AppText";
+import { AppText } from "./AppText";
 
 type Props = {
-  glyph: GlyphName;
+  icon: IconName;
   text: string;
   tone?: Tone;
   onPress?: () => void;
@@ -17,8 +17,8 @@ type Props = {
 };
 
 /** A slim banner. */
-export function Strip({
-  glyph,
+export function Banner({
+  icon,
   text,
   tone = "neutral",
   onPress,
@@ -29,18 +29,18 @@ export function Strip({
   const { ink, ground } = TONES[tone];
   const message = (
     <>
-      <Glyph name={glyph} size={18} colour={ink} />
-      <Words kind="detail" colour={ink} style={styles.text}>
+      <Icon name={icon} size={18} color={ink} />
+      <AppText kind="detail" color={ink} style={styles.text}>
         {text}
-      </Words>
+      </AppText>
     </>
   );
   return (
-    <Across
+    <HStack
       gap={0}
       role="status"
       testID={testID}
-      style={[styles.strip, { backgroundColor: usePalette()[ground] }]}
+      style={[styles.strip, { backgroundColor: useColors()[ground] }]}
     >
       {onPress ? (
         <Tappable onPress={onPress} style={styles.message}>
@@ -51,13 +51,13 @@ export function Strip({
       )}
       {action && (
         <Tappable onPress={action.run} style={styles.action}>
-          <Words kind="detail" colour={ink} style={styles.bold}>
+          <AppText kind="detail" color={ink} style={styles.bold}>
             {action.label}
-          </Words>
+          </AppText>
         </Tappable>
       )}
       {trailing}
-    </Across>
+    </HStack>
   );
 }
 

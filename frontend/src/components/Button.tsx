@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 import { ActivityIndicator, StyleSheet } from "react-native";
-import { usePalette, type Colour } from "../theme/colors";
+import { useColors, type ColorName } from "../theme/colors";
 import { useOnline } from "../hooks/useServer";
 import { Tappable } from "./Tappable";
-import { Words } from "./AppText";
+import { AppText } from "./AppText";
 
 const LOOKS = {
   main: { ground: "text", ink: "inverse", edge: "text" },
@@ -12,7 +12,7 @@ const LOOKS = {
   danger: { ground: "dangerFill", ink: "onFill", edge: "dangerFill" },
   caution: { ground: "clear", ink: "danger", edge: "danger" },
   quiet: { ground: "clear", ink: "secondary", edge: "clear" },
-} satisfies Record<string, Record<string, Colour>>;
+} satisfies Record<string, Record<string, ColorName>>;
 
 export type ButtonLook = keyof typeof LOOKS;
 
@@ -41,7 +41,7 @@ export function Button({
   disabled,
   needsServer,
 }: Props): ReactElement {
-  const palette = usePalette();
+  const colors = useColors();
   const online = useOnline();
   const { ground, ink, edge } = LOOKS[look];
   return (
@@ -54,19 +54,19 @@ export function Button({
         styles.button,
         compact || look === "quiet" ? styles.compact : styles.full,
         grow && styles.grow,
-        { backgroundColor: palette[ground], borderColor: palette[edge] },
+        { backgroundColor: colors[ground], borderColor: colors[edge] },
       ]}
     >
-      <Words
+      <AppText
         kind={look === "quiet" ? "detail" : "strong"}
-        colour={pending ? "clear" : ink}
-        centred
+        color={pending ? "clear" : ink}
+        centered
       >
         {label}
-      </Words>
+      </AppText>
       {pending && (
         <ActivityIndicator
-          color={palette[ink]}
+          color={colors[ink]}
           style={StyleSheet.absoluteFill}
           aria-label="Working"
         />

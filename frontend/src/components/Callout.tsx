@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { TONES, usePalette, type Tone } from "../theme/colors";
-import { Down } from "./Stacks";
-import { Words } from "./AppText";
+import { TONES, useColors, type Tone } from "../theme/colors";
+import { VStack } from "./Stacks";
+import { AppText } from "./AppText";
 
 type Props = {
   text: string | false | null | undefined;
@@ -16,19 +16,19 @@ export function Callout({
   tone = "danger",
   children,
 }: Props): ReactElement | null {
-  const palette = usePalette();
+  const colors = useColors();
   if (!text) return null;
   return (
-    <Down
+    <VStack
       role={tone === "danger" ? "alert" : undefined}
       aria-live="polite"
-      style={[styles.box, { backgroundColor: palette[TONES[tone].ground] }]}
+      style={[styles.box, { backgroundColor: colors[TONES[tone].ground] }]}
     >
-      <Words kind="detail" colour={TONES[tone].ink}>
+      <AppText kind="detail" color={TONES[tone].ink}>
         {text}
-      </Words>
+      </AppText>
       {children}
-    </Down>
+    </VStack>
   );
 }
 

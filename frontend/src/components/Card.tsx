@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View, type ViewProps } from "react-native";
-import { usePalette } from "../theme/colors";
+import { useColors } from "../theme/colors";
 
 type Props = ViewProps & {
   /** With no padding, for children that reach its edges. */
@@ -8,13 +8,13 @@ type Props = ViewProps & {
 };
 
 export function Card({ flush, style, ...props }: Props): ReactElement {
-  const palette = usePalette();
+  const colors = useColors();
   return (
     <View
       style={[
         styles.card,
         !flush && styles.padded,
-        { backgroundColor: palette.card, borderColor: palette.edge },
+        { backgroundColor: colors.card, borderColor: colors.edge },
         style,
       ]}
       {...props}

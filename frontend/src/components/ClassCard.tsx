@@ -1,11 +1,11 @@
 import { sayDay, type GymClass } from "@gym/contract";
 import type { ComponentProps, ReactElement } from "react";
 import { StyleSheet } from "react-native";
-import { useRoom } from "../hooks/useBreakpoints";
+import { useBreakpoints } from "../hooks/useBreakpoints";
 import { joined, sayPlaces } from "../utils/phrases";
 import { ItemCard } from "./ItemCard";
-import { Down } from "./Stacks";
-import { Words } from "./AppText";
+import { VStack } from "./Stacks";
+import { AppText } from "./AppText";
 
 type Props = Omit<
   ComponentProps<typeof ItemCard>,
@@ -31,7 +31,7 @@ export function ClassCard({
     status,
     changeNote,
   } = gymClass;
-  const { cramped } = useRoom();
+  const { cramped } = useBreakpoints();
   const cancelled = status === "cancelled";
   const usual = joined(
     instructor,
@@ -45,15 +45,15 @@ export function ClassCard({
       struck={cancelled}
       detail={cancelled ? (changeNote ?? instructor) : (detail ?? usual)}
       leading={
-        <Down
+        <VStack
           gap={cramped ? 6 : 1}
           style={cramped ? styles.line : dated ? styles.dated : styles.time}
         >
-          <Words kind="time">{localTime}</Words>
-          <Words kind="small">
+          <AppText kind="time">{localTime}</AppText>
+          <AppText kind="small">
             {dated ? sayDay(localDate, "short") : `${durationMin} min`}
-          </Words>
-        </Down>
+          </AppText>
+        </VStack>
       }
       {...props}
     />

@@ -2,22 +2,22 @@ import { setStringAsync } from "expo-clipboard";
 import { useState, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { FieldBox, Labelled } from "./Field";
-import { RoundButton } from "./IconButton";
-import { Words, type WordsKind } from "./AppText";
+import { IconButton } from "./IconButton";
+import { AppText, type TextKind } from "./AppText";
 
-type Props = { label: string; text: string; hint?: string; kind?: WordsKind };
+type Props = { label: string; text: string; hint?: string; kind?: TextKind };
 
 export function CopyBox({ label, text, hint, kind }: Props): ReactElement {
   const [copied, setCopied] = useState(false);
   return (
     <Labelled label={label} hint={hint}>
       <FieldBox>
-        <Words kind={kind} selectable testID={label} style={styles.text}>
+        <AppText kind={kind} selectable testID={label} style={styles.text}>
           {text}
-        </Words>
-        <RoundButton
+        </AppText>
+        <IconButton
           bare
-          glyph={copied ? "checkmark" : "copy-outline"}
+          icon={copied ? "checkmark" : "copy-outline"}
           label={`${copied ? "Copied" : "Copy"} ${label.toLowerCase()}`}
           onPress={() => void setStringAsync(text).then(setCopied)}
         />

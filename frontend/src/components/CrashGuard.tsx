@@ -27,7 +27,7 @@ export class CrashGuard extends Component<Props, { crashed: boolean }> {
     return (
       <Splash
         testID="Crashed"
-        glyph="bandage"
+        icon="bandage"
         title="That went wrong"
         subtitle="Your bookings are safe with the gym."
       >

@@ -44,7 +44,7 @@ export function DayField(props: DayProps): ReactElement {
     <PickerField
       label={label}
       text={sayDay(value, "full")}
-      glyph="calendar-outline"
+      icon="calendar-outline"
       hint={hint}
       error={error}
       onPress={() => openSheet(<DaySheet {...props} />)}

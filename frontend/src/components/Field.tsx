@@ -13,12 +13,12 @@ import { StyleSheet, TextInput, View, type TextInputProps } from "react-native";
 import { MAX_TEXT_SCALE } from "../constants/layout";
 import { textSize } from "../device/textSize";
 import type { FieldControl } from "../hooks/useForm";
-import { usePalette } from "../theme/colors";
-import { Glyph, type GlyphName } from "./Icon";
-import { Across } from "./Stacks";
-import { RoundButton } from "./IconButton";
+import { useColors } from "../theme/colors";
+import { Icon, type IconName } from "./Icon";
+import { HStack } from "./Stacks";
+import { IconButton } from "./IconButton";
 import { Tappable } from "./Tappable";
-import { Words } from "./AppText";
+import { AppText } from "./AppText";
 
 /** Scrolls a field into view. Of several at once, the highest wins. */
 export const RevealContext = createContext<(field: View) => void>(() => {});
@@ -46,20 +46,20 @@ export function Labelled({
   }, [error, reveal]);
   return (
     <View ref={frame} collapsable={false} style={styles.frame}>
-      {!!label && <Words kind="label">{label}</Words>}
+      {!!label && <AppText kind="label">{label}</AppText>}
       {children}
       {!!(error ?? hint) && (
-        <Words
+        <AppText
           kind="small"
           id={noteId}
           {...(error && {
-            colour: "danger",
+            color: "danger",
             role: "alert",
             "aria-live": "polite",
           })}
         >
           {error ?? hint}
-        </Words>
+        </AppText>
       )}
     </View>
   );
@@ -74,15 +74,15 @@ export function FieldBox({
   focused?: boolean;
   children: ReactNode;
 }): ReactElement {
-  const palette = usePalette();
-  const borderColor = palette[invalid ? "danger" : focused ? "text" : "field"];
+  const colors = useColors();
+  const borderColor = colors[invalid ? "danger" : focused ? "text" : "field"];
   return (
-    <Across
+    <HStack
       gap={0}
-      style={[styles.box, { backgroundColor: palette.field, borderColor }]}
+      style={[styles.box, { backgroundColor: colors.field, borderColor }]}
     >
       {children}
-    </Across>
+    </HStack>
   );
 }
 
@@ -105,7 +105,7 @@ export function Field({
   onChange,
   ...props
 }: FieldProps): ReactElement {
-  const palette = usePalette();
+  const colors = useColors();
   const [focused, setFocused] = useState(false);
   const noteId = useId();
   return (
@@ -124,14 +124,14 @@ export function Field({
             "aria-describedby": (error ?? hint) ? noteId : undefined,
           }}
           maxFontSizeMultiplier={MAX_TEXT_SCALE}
-          placeholderTextColor={palette.secondary}
+          placeholderTextColor={colors.secondary}
           onChangeText={onChange}
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}
           style={[
             styles.input,
             props.multiline && styles.tall,
-            { color: palette.text },
+            { color: colors.text },
           ]}
           {...props}
         />
@@ -155,9 +155,9 @@ export function PasswordField(props: FieldProps): ReactElement {
       {...VERBATIM}
       secureTextEntry={!shown}
       trailing={
-        <RoundButton
+        <IconButton
           bare
-          glyph={shown ? "eye-off-outline" : "eye-outline"}
+          icon={shown ? "eye-off-outline" : "eye-outline"}
           label={toggle}
           onPress={() => setShown(!shown)}
         />
@@ -170,7 +170,7 @@ export function PasswordField(props: FieldProps): ReactElement {
 type PickerProps = {
   label: string;
   text: string;
-  glyph: GlyphName;
+  icon: IconName;
   hint?: string;
   error?: string;
   onPress: () => void;
@@ -180,7 +180,7 @@ type PickerProps = {
 export function PickerField({
   label,
   text,
-  glyph,
+  icon,
   hint,
   error,
   onPress,
@@ -193,8 +193,8 @@ export function PickerField({
           onPress={onPress}
           style={styles.picker}
         >
-          <Words style={styles.picked}>{text}</Words>
-          <Glyph name={glyph} colour="secondary" />
+          <AppText style={styles.picked}>{text}</AppText>
+          <Icon name={icon} color="secondary" />
         </Tappable>
       </FieldBox>
     </Labelled>

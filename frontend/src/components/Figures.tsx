@@ -1,17 +1,17 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
-import { useRoom } from "../hooks/useBreakpoints";
-import { Across, Down } from "./Stacks";
-import { Words } from "./AppText";
+import { useBreakpoints } from "../hooks/useBreakpoints";
+import { HStack, VStack } from "./Stacks";
+import { AppText } from "./AppText";
 
 type Props = { figures: Record<string, number | string> };
 
 export function Figures({ figures }: Props): ReactElement {
-  const { stacked } = useRoom();
+  const { stacked } = useBreakpoints();
   return (
-    <Across wrap={stacked} style={styles.row}>
+    <HStack wrap={stacked} style={styles.row}>
       {Object.entries(figures).map(([label, value]) => (
-        <Down
+        <VStack
           key={label}
           grow={!stacked}
           style={stacked && styles.half}
@@ -19,11 +19,11 @@ export function Figures({ figures }: Props): ReactElement {
           accessible
           testID={label}
         >
-          <Words kind="label">{label}</Words>
-          <Words kind="figure">{value}</Words>
-        </Down>
+          <AppText kind="label">{label}</AppText>
+          <AppText kind="figure">{value}</AppText>
+        </VStack>
       ))}
-    </Across>
+    </HStack>
   );
 }
 

@@ -1,22 +1,13 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
 import type { ComponentProps, ReactElement } from "react";
-import { usePalette, type Colour } from "../theme/colors";
+import { useColors, type ColorName } from "../theme/colors";
 
-export type GlyphName = ComponentProps<typeof Ionicons>["name"];
+export type IconName = ComponentProps<typeof Ionicons>["name"];
 
-type Props = { name: GlyphName; size?: number; colour?: Colour };
+type Props = { name: IconName; size?: number; color?: ColorName };
 
-export function Glyph({
-  name,
-  size = 20,
-  colour = "text",
-}: Props): ReactElement {
+export function Icon({ name, size = 20, color = "text" }: Props): ReactElement {
   return (
-    <Ionicons
-      name={name}
-      size={size}
-      color={usePalette()[colour]}
-      aria-hidden
-    />
+    <Ionicons name={name} size={size} color={useColors()[color]} aria-hidden />
   );
 }

@@ -3,13 +3,13 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { MIN_TARGET } from "../constants/layout";
 import { feelSelection } from "../device/haptics";
-import { usePalette } from "../theme/colors";
-import { Glyph, type GlyphName } from "./Icon";
+import { useColors } from "../theme/colors";
+import { Icon, type IconName } from "./Icon";
 import { Tappable } from "./Tappable";
 import { UnreadDot } from "./UnreadDot";
 
 type Props = {
-  glyph: GlyphName;
+  icon: IconName;
   label: string;
   /** Disabled without one. */
   onPress: (() => void) | undefined;
@@ -18,14 +18,14 @@ type Props = {
   marked?: boolean;
 };
 
-export function RoundButton({
-  glyph,
+export function IconButton({
+  icon,
   label,
   onPress,
   bare,
   marked,
 }: Props): ReactElement {
-  const palette = usePalette();
+  const colors = useColors();
   const glass = !bare && isLiquidGlassAvailable();
   return (
     <Tappable
@@ -39,14 +39,14 @@ export function RoundButton({
         styles.round,
         !bare &&
           !glass && {
-            backgroundColor: palette.card,
-            borderColor: palette.edge,
+            backgroundColor: colors.card,
+            borderColor: colors.edge,
             borderWidth: 1,
           },
       ]}
     >
       {glass && <GlassView style={[StyleSheet.absoluteFill, styles.round]} />}
-      <Glyph name={glyph} />
+      <Icon name={icon} />
       {marked && <UnreadDot />}
     </Tappable>
   );

@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View, type ViewProps } from "react-native";
-import { useRoom } from "../hooks/useBreakpoints";
+import { useBreakpoints } from "../hooks/useBreakpoints";
 import { Card } from "./Card";
-import { Down } from "./Stacks";
+import { VStack } from "./Stacks";
 import { Tappable } from "./Tappable";
-import { Words } from "./AppText";
+import { AppText } from "./AppText";
 
 type Props = {
   title: string;
@@ -29,19 +29,19 @@ export function ItemCard({
   checked,
   testID,
 }: Props): ReactElement {
-  const { cramped, stacked } = useRoom();
+  const { cramped, stacked } = useBreakpoints();
   const isChoice = checked !== undefined;
   const main = [styles.main, !stacked && styles.beside];
   const content = (
     <>
       {!cramped && leading}
-      <Down grow gap={1}>
+      <VStack grow gap={1}>
         {cramped && leading}
-        <Words kind="strong" style={struck && styles.struck}>
+        <AppText kind="strong" style={struck && styles.struck}>
           {title}
-        </Words>
-        {!!detail && <Words kind="small">{detail}</Words>}
-      </Down>
+        </AppText>
+        {!!detail && <AppText kind="small">{detail}</AppText>}
+      </VStack>
       {isChoice && trailing}
     </>
   );

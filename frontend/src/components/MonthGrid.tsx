@@ -3,11 +3,11 @@ import { useState, type ReactElement } from "react";
 import { StyleSheet, useColorScheme } from "react-native";
 import Calendar from "react-native-calendars/src/calendar";
 import { feelSelection } from "../device/haptics";
-import { usePalette } from "../theme/colors";
-import { Across, Down } from "./Stacks";
-import { RoundButton } from "./IconButton";
+import { useColors } from "../theme/colors";
+import { HStack, VStack } from "./Stacks";
+import { IconButton } from "./IconButton";
 import { Tappable } from "./Tappable";
-import { Words } from "./AppText";
+import { AppText } from "./AppText";
 
 type Props = {
   selected: DayRange;
@@ -25,7 +25,7 @@ function DayCell({
   latest = "9",
   onPick,
 }: Props & { day: string }): ReactElement {
-  const palette = usePalette();
+  const colors = useColors();
   const within = selected.fromDate <= day && day <= selected.toDate;
   const end = day === selected.fromDate || day === selected.toDate;
   return (
@@ -38,18 +38,18 @@ function DayCell({
       }}
       style={[
         styles.day,
-        within && { backgroundColor: palette[end ? "text" : "field"] },
+        within && { backgroundColor: colors[end ? "text" : "field"] },
       ]}
     >
-      <Words kind="strong" colour={end ? "inverse" : "text"} centred>
+      <AppText kind="strong" color={end ? "inverse" : "text"} centered>
         {sayDay(day, "day")}
-      </Words>
+      </AppText>
     </Tappable>
   );
 }
 
 export function MonthGrid(props: Props): ReactElement {
-  const palette = usePalette();
+  const colors = useColors();
   const scheme = useColorScheme();
   const [month, setMonth] = useState(props.selected.fromDate);
   const step = (months: number, limit?: string): (() => void) | undefined =>
@@ -57,29 +57,34 @@ export function MonthGrid(props: Props): ReactElement {
       ? undefined
       : () => setMonth(plusMonths(month, months));
   return (
-    <Down style={styles.grid}>
-      <Across style={styles.header}>
-        <RoundButton
-          glyph="chevron-back"
+    <VStack style={styles.grid}>
+      <HStack style={styles.header}>
+        <IconButton
+          icon="chevron-back"
           label="Earlier month"
           onPress={step(-1, props.earliest)}
         />
-        <Words kind="heading" centred style={styles.month} aria-live="polite">
+        <AppText
+          kind="heading"
+          centered
+          style={styles.month}
+          aria-live="polite"
+        >
           {sayDay(month, "month")}
-        </Words>
-        <RoundButton
-          glyph="chevron-forward"
+        </AppText>
+        <IconButton
+          icon="chevron-forward"
           label="Later month"
           onPress={step(1, props.latest)}
         />
-      </Across>
-      <Across gap={0} aria-hidden>
+      </HStack>
+      <HStack gap={0} aria-hidden>
         {[..."MTWTFSS"].map((letter, index) => (
-          <Words key={index} kind="label" centred style={styles.weekday}>
+          <AppText key={index} kind="label" centered style={styles.weekday}>
             {letter}
-          </Words>
+          </AppText>
         ))}
-      </Across>
+      </HStack>
       {/* It reads its month and its theme only when it mounts. */}
       <Calendar
         key={`${scheme} ${month}`}
@@ -88,12 +93,12 @@ export function MonthGrid(props: Props): ReactElement {
         hideExtraDays
         customHeader={NoHeader}
         style={styles.weeks}
-        theme={{ calendarBackground: palette.clear, weekVerticalMargin: 0 }}
+        theme={{ calendarBackground: colors.clear, weekVerticalMargin: 0 }}
         dayComponent={({ date }) =>
           date && <DayCell day={date.dateString} {...props} />
         }
       />
-    </Down>
+    </VStack>
   );
 }
 

@@ -5,13 +5,13 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { refreshScreens } from "../api/caches";
 import { COLUMN_WIDTH, GUTTER } from "../constants/layout";
 import { useGoBack } from "../hooks/useGoBack";
-import { usePalette } from "../theme/colors";
-import { Across, Down } from "./Stacks";
-import { RoundButton } from "./IconButton";
-import { Words } from "./AppText";
+import { useColors } from "../theme/colors";
+import { HStack, VStack } from "./Stacks";
+import { IconButton } from "./IconButton";
+import { AppText } from "./AppText";
 
 /** So that the last control can be scrolled clear of a toast. */
-const TOAST_ROOM = 80;
+const TOAST_SPACE = 80;
 
 type Props = {
   label: string;
@@ -42,7 +42,7 @@ export function Page({
   children,
 }: Props): ReactElement {
   const insets = useSafeAreaInsets();
-  const palette = usePalette();
+  const colors = useColors();
   const goBack = useGoBack();
   const [refreshing, setRefreshing] = useState(false);
   const refresh = (): void => {
@@ -50,28 +50,28 @@ export function Page({
     void refreshScreens().finally(() => setRefreshing(false));
   };
   const heading = (
-    <Down gap={2} grow={tab}>
-      <Words kind="label">{label}</Words>
-      <Words kind="title" level={1}>
+    <VStack gap={2} grow={tab}>
+      <AppText kind="label">{label}</AppText>
+      <AppText kind="title" level={1}>
         {title}
-      </Words>
-    </Down>
+      </AppText>
+    </VStack>
   );
   const foot = { paddingBottom: (tab ? 0 : insets.bottom) + GUTTER };
   return (
     <View style={styles.page} testID={useRoute().name}>
-      <Down gap={12} style={[columnStyle, styles.top]}>
-        <Across style={styles.bar}>
+      <VStack gap={12} style={[columnStyle, styles.top]}>
+        <HStack style={styles.bar}>
           {tab ? (
             heading
           ) : (
-            <RoundButton glyph="chevron-back" label="Back" onPress={goBack} />
+            <IconButton icon="chevron-back" label="Back" onPress={goBack} />
           )}
-          <Across>{actions}</Across>
-        </Across>
+          <HStack>{actions}</HStack>
+        </HStack>
         {still && !tab && heading}
         {pinned}
-      </Down>
+      </VStack>
       {still ? (
         children
       ) : (
@@ -85,7 +85,7 @@ export function Page({
           contentContainerStyle={[
             columnStyle,
             styles.content,
-            { paddingBottom: foot.paddingBottom + TOAST_ROOM },
+            { paddingBottom: foot.paddingBottom + TOAST_SPACE },
           ]}
         >
           {!tab && heading}
@@ -93,8 +93,8 @@ export function Page({
         </ScrollView>
       )}
       {!!footer && (
-        <View style={[styles.ruled, { borderColor: palette.edge }]}>
-          <Down style={[columnStyle, styles.footer, foot]}>{footer}</Down>
+        <View style={[styles.ruled, { borderColor: colors.edge }]}>
+          <VStack style={[columnStyle, styles.footer, foot]}>{footer}</VStack>
         </View>
       )}
     </View>

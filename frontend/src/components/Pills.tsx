@@ -3,11 +3,11 @@ import { ScrollView, StyleSheet, useWindowDimensions } from "react-native";
 import { COLUMN_WIDTH } from "../constants/layout";
 import { feelSelection } from "../device/haptics";
 import type { FieldControl } from "../hooks/useForm";
-import { usePalette } from "../theme/colors";
+import { useColors } from "../theme/colors";
 import { Labelled } from "./Field";
-import { Across } from "./Stacks";
+import { HStack } from "./Stacks";
 import { Tappable } from "./Tappable";
-import { Words } from "./AppText";
+import { AppText } from "./AppText";
 
 type Props<T> = FieldControl<T> & {
   label: string;
@@ -27,11 +27,11 @@ export function Pills<T>({
   hint,
   filter,
 }: Props<T>): ReactElement {
-  const palette = usePalette();
+  const colors = useColors();
   // A mouse cannot drag a line sideways, so in a wide window it wraps.
   const scrolls = useWindowDimensions().width < COLUMN_WIDTH && filter;
   const group = (
-    <Across wrap={!scrolls} role="radiogroup" aria-label={label}>
+    <HStack wrap={!scrolls} role="radiogroup" aria-label={label}>
       {options.map(([option, text]) => (
         <Tappable
           key={String(option)}
@@ -43,19 +43,19 @@ export function Pills<T>({
           }}
           style={[
             styles.pill,
-            { backgroundColor: palette[option === value ? "text" : "field"] },
+            { backgroundColor: colors[option === value ? "text" : "field"] },
           ]}
         >
-          <Words
+          <AppText
             kind="detail"
-            colour={option === value ? "inverse" : "text"}
-            centred
+            color={option === value ? "inverse" : "text"}
+            centered
           >
             {text}
-          </Words>
+          </AppText>
         </Tappable>
       ))}
-    </Across>
+    </HStack>
   );
   return scrolls ? (
     <ScrollView

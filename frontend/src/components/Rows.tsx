@@ -1,26 +1,26 @@
 import { Children, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { feelSelection } from "../device/haptics";
-import { usePalette } from "../theme/colors";
-import { useRoom } from "../hooks/useBreakpoints";
+import { useColors } from "../theme/colors";
+import { useBreakpoints } from "../hooks/useBreakpoints";
 import { Card } from "./Card";
-import { Glyph } from "./Icon";
-import { Down } from "./Stacks";
+import { Icon } from "./Icon";
+import { VStack } from "./Stacks";
 import { Tappable } from "./Tappable";
-import { Words } from "./AppText";
+import { AppText } from "./AppText";
 
 /** A longer value goes under its label. */
 const LONGEST_BESIDE = 26;
 
 /** Rows in one rounded group, with a line between them. */
 export function RowGroup({ children }: { children: ReactNode }): ReactElement {
-  const palette = usePalette();
+  const colors = useColors();
   return (
     <Card flush style={styles.group}>
       {Children.toArray(children).map((row, index) => (
         <View
           key={(row as ReactElement).key}
-          style={index > 0 && [styles.ruled, { borderColor: palette.edge }]}
+          style={index > 0 && [styles.ruled, { borderColor: colors.edge }]}
         >
           {row}
         </View>
@@ -40,11 +40,11 @@ type Props = {
 
 function RowText({ label, detail, value, danger }: Props): ReactElement {
   return (
-    <Down gap={1} style={styles.text}>
-      <Words colour={danger ? "danger" : "text"}>{label}</Words>
-      {!!value && <Words colour="secondary">{value}</Words>}
-      {!!detail && <Words kind="small">{detail}</Words>}
-    </Down>
+    <VStack gap={1} style={styles.text}>
+      <AppText color={danger ? "danger" : "text"}>{label}</AppText>
+      {!!value && <AppText color="secondary">{value}</AppText>}
+      {!!detail && <AppText kind="small">{detail}</AppText>}
+    </VStack>
   );
 }
 
@@ -54,18 +54,19 @@ export function Row({
   onPress,
   ...text
 }: Props): ReactElement {
-  const stacked = useRoom().stacked || (value?.length ?? 0) > LONGEST_BESIDE;
+  const stacked =
+    useBreakpoints().stacked || (value?.length ?? 0) > LONGEST_BESIDE;
   const content = (
     <>
       <RowText {...text} value={stacked ? value : undefined} />
       {!!value && !stacked && (
-        <Words colour="secondary" style={styles.value}>
+        <AppText color="secondary" style={styles.value}>
           {value}
-        </Words>
+        </AppText>
       )}
       {trailing ??
         (onPress && !text.danger && (
-          <Glyph name="chevron-forward" size={16} colour="secondary" />
+          <Icon name="chevron-forward" size={16} color="secondary" />
         ))}
     </>
   );
@@ -91,7 +92,7 @@ export function SwitchRow({
   onChange,
   ...text
 }: SwitchProps): ReactElement {
-  const palette = usePalette();
+  const colors = useColors();
   return (
     <Tappable
       role="switch"
@@ -108,14 +109,14 @@ export function SwitchRow({
       <View
         style={[
           styles.track,
-          { backgroundColor: palette[value ? "text" : "rule"] },
+          { backgroundColor: colors[value ? "text" : "rule"] },
         ]}
       >
         <View
           style={[
             styles.thumb,
             value && styles.on,
-            { backgroundColor: palette[value ? "inverse" : "onFill"] },
+            { backgroundColor: colors[value ? "inverse" : "onFill"] },
           ]}
         />
       </View>

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { Across, Down } from "./Stacks";
-import { Words } from "./AppText";
+import { HStack, VStack } from "./Stacks";
+import { AppText } from "./AppText";
 
 type Props = {
   label: string;
@@ -17,16 +17,16 @@ export function Section({
   children,
 }: Props): ReactElement {
   return (
-    <Down>
-      <Across wrap style={styles.heading}>
-        <Words kind="label" level={2}>
+    <VStack>
+      <HStack wrap style={styles.heading}>
+        <AppText kind="label" level={2}>
           {label}
-        </Words>
-        {!!aside && <Words kind="label">{aside}</Words>}
-      </Across>
+        </AppText>
+        {!!aside && <AppText kind="label">{aside}</AppText>}
+      </HStack>
       {children}
-      {!!footnote && <Words kind="small">{footnote}</Words>}
-    </Down>
+      {!!footnote && <AppText kind="small">{footnote}</AppText>}
+    </VStack>
   );
 }
 

@@ -2,10 +2,10 @@ import { useCallback, useRef, type ReactElement, type ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { GUTTER } from "../constants/layout";
 import { RevealContext } from "./Field";
-import { Down } from "./Stacks";
-import { Words } from "./AppText";
+import { VStack } from "./Stacks";
+import { AppText } from "./AppText";
 
-const ROOM_ABOVE_FIELD = 120;
+const SPACE_ABOVE_FIELD = 120;
 
 type Props = {
   title: string;
@@ -25,7 +25,7 @@ export function Sheet({ title, intro, footer, children }: Props): ReactElement {
     field.measureLayout(content.current, (_x, y) => {
       highest.current = Math.min(highest.current, y);
       scroller.current?.scrollTo({
-        y: Math.max(highest.current - ROOM_ABOVE_FIELD, 0),
+        y: Math.max(highest.current - SPACE_ABOVE_FIELD, 0),
       });
     });
   }, []);
@@ -38,16 +38,16 @@ export function Sheet({ title, intro, footer, children }: Props): ReactElement {
         style={styles.scroll}
       >
         <View ref={content} collapsable={false} style={styles.content}>
-          <Down gap={6}>
-            <Words kind="sheetTitle" level={1}>
+          <VStack gap={6}>
+            <AppText kind="sheetTitle" level={1}>
               {title}
-            </Words>
-            {!!intro && <Words colour="secondary">{intro}</Words>}
-          </Down>
+            </AppText>
+            {!!intro && <AppText color="secondary">{intro}</AppText>}
+          </VStack>
           <RevealContext value={reveal}>{children}</RevealContext>
         </View>
       </ScrollView>
-      {!!footer && <Down style={styles.footer}>{footer}</Down>}
+      {!!footer && <VStack style={styles.footer}>{footer}</VStack>}
     </>
   );
 }

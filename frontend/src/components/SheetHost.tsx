@@ -18,7 +18,7 @@ import {
   useSheets,
   type OpenSheet,
 } from "../context/sheets";
-import { usePalette } from "../theme/colors";
+import { useColors } from "../theme/colors";
 
 const RISE = 48;
 const DRAG_TO_CLOSE = 80;
@@ -35,7 +35,7 @@ function Surface({
   sheet: OpenSheet;
   onTop: boolean;
 }): ReactElement {
-  const palette = usePalette();
+  const colors = useColors();
   const { bottom } = useSafeAreaInsets();
   const offset = useSharedValue(RISE);
   useEffect(() => offset.set(withTiming(0, { duration: 180 })), [offset]);
@@ -57,7 +57,7 @@ function Surface({
       style={[
         styles.surface,
         shape,
-        { backgroundColor: palette.card, borderColor: palette.edge },
+        { backgroundColor: colors.card, borderColor: colors.edge },
         moved,
         !onTop && styles.covered,
       ]}
@@ -65,7 +65,7 @@ function Surface({
       {!sheet.popup && (
         <GestureDetector gesture={drag}>
           <View style={styles.grip}>
-            <View style={[styles.grabber, { backgroundColor: palette.rule }]} />
+            <View style={[styles.grabber, { backgroundColor: colors.rule }]} />
           </View>
         </GestureDetector>
       )}
@@ -76,7 +76,7 @@ function Surface({
 
 /** Shows the top sheet. Those under it stay mounted, so a form keeps what was typed while a picker is open. */
 export function SheetHost(): ReactElement | null {
-  const palette = usePalette();
+  const colors = useColors();
   const insets = useSafeAreaInsets();
   const stack = useSheets((state) => state.stack);
   const top = stack.at(-1);
@@ -98,7 +98,7 @@ export function SheetHost(): ReactElement | null {
       <GestureHandlerRootView
         style={[
           styles.fill,
-          { backgroundColor: palette.scrim, paddingTop: insets.top + 24 },
+          { backgroundColor: colors.scrim, paddingTop: insets.top + 24 },
         ]}
       >
         <KeyboardAvoidingView

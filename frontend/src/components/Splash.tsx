@@ -2,14 +2,14 @@ import type { ReactElement, ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { GUTTER } from "../constants/layout";
-import { usePalette } from "../theme/colors";
-import { Glyph, type GlyphName } from "./Icon";
-import { Down } from "./Stacks";
-import { Words } from "./AppText";
+import { useColors } from "../theme/colors";
+import { Icon, type IconName } from "./Icon";
+import { VStack } from "./Stacks";
+import { AppText } from "./AppText";
 
 type Props = {
   testID: string;
-  glyph: GlyphName;
+  icon: IconName;
   title: string;
   subtitle: string;
   display?: boolean;
@@ -19,13 +19,13 @@ type Props = {
 /** The frame of a screen that stands alone, with no tabs and no way back. */
 export function Splash({
   testID,
-  glyph,
+  icon,
   title,
   subtitle,
   display,
   children,
 }: Props): ReactElement {
-  const palette = usePalette();
+  const colors = useColors();
   const { bottom } = useSafeAreaInsets();
   return (
     <ScrollView
@@ -33,17 +33,17 @@ export function Splash({
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, { paddingBottom: bottom + 48 }]}
     >
-      <Down gap={4} style={styles.head}>
-        <View style={[styles.mark, { backgroundColor: palette.text }]}>
-          <Glyph name={glyph} size={40} colour="inverse" />
+      <VStack gap={4} style={styles.head}>
+        <View style={[styles.mark, { backgroundColor: colors.text }]}>
+          <Icon name={icon} size={40} color="inverse" />
         </View>
-        <Words kind={display ? "display" : "title"} level={1} centred>
+        <AppText kind={display ? "display" : "title"} level={1} centered>
           {title}
-        </Words>
-        <Words colour="secondary" centred>
+        </AppText>
+        <AppText color="secondary" centered>
           {subtitle}
-        </Words>
-      </Down>
+        </AppText>
+      </VStack>
       {children}
     </ScrollView>
   );

@@ -4,19 +4,24 @@ import { StyleSheet, View, type ViewProps } from "react-native";
 type Props = ViewProps & { gap?: number; grow?: boolean };
 
 /** Children one under another. */
-export function Down({ gap = 8, grow, style, ...props }: Props): ReactElement {
+export function VStack({
+  gap = 8,
+  grow,
+  style,
+  ...props
+}: Props): ReactElement {
   return <View style={[{ gap }, grow && styles.grow, style]} {...props} />;
 }
 
 /** Children side by side. */
-export function Across({
+export function HStack({
   top,
   wrap,
   style,
   ...props
 }: Props & { top?: boolean; wrap?: boolean }): ReactElement {
   return (
-    <Down
+    <VStack
       style={[styles.across, top && styles.top, wrap && styles.wrap, style]}
       {...props}
     />

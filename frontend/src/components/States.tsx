@@ -1,13 +1,13 @@
 import type { ReactElement, ReactNode } from "react";
 import { ActivityIndicator, StyleSheet } from "react-native";
 import { failureOf } from "../api/failure";
-import { usePalette } from "../theme/colors";
+import { useColors } from "../theme/colors";
 import { useOnline, type Loadable } from "../hooks/useServer";
 import { Button } from "./Button";
-import { Down } from "./Stacks";
-import { Words } from "./AppText";
+import { VStack } from "./Stacks";
+import { AppText } from "./AppText";
 
-export function EmptyBox({
+export function EmptyState({
   text,
   children,
 }: {
@@ -15,12 +15,12 @@ export function EmptyBox({
   children?: ReactNode;
 }): ReactElement {
   return (
-    <Down gap={14} style={[styles.empty, { borderColor: usePalette().rule }]}>
-      <Words kind="detail" colour="secondary" centred>
+    <VStack gap={14} style={[styles.empty, { borderColor: useColors().rule }]}>
+      <AppText kind="detail" color="secondary" centered>
         {text}
-      </Words>
+      </AppText>
       {children}
-    </Down>
+    </VStack>
   );
 }
 
@@ -28,35 +28,35 @@ type Props<T> = { query: Loadable<T>; children: (data: T) => ReactNode };
 
 /** Shows a query's data, however old, or else why there is none. */
 export function Loaded<T>({ query, children }: Props<T>): ReactElement {
-  const palette = usePalette();
+  const colors = useColors();
   const online = useOnline();
   if (query.data !== undefined) return <>{children(query.data)}</>;
   if (!online)
     return (
-      <EmptyBox text="This has not been saved for offline use. It will load when you are back online." />
+      <EmptyState text="This has not been saved for offline use. It will load when you are back online." />
     );
   if (!query.error)
     return (
       <ActivityIndicator
         aria-label="Loading"
-        color={palette.secondary}
+        color={colors.secondary}
         style={styles.loading}
       />
     );
   // Only a link can name something that is not there, or is no id at all.
   if (failureOf(query.error).is("NOT_FOUND", "INVALID_INPUT"))
     return (
-      <EmptyBox text="This is not here. It may have been removed, or the link is incomplete." />
+      <EmptyState text="This is not here. It may have been removed, or the link is incomplete." />
     );
   return (
-    <EmptyBox text={query.error.message}>
+    <EmptyState text={query.error.message}>
       <Button
         compact
         look="outline"
         label="Try again"
         onPress={query.refetch}
       />
-    </EmptyBox>
+    </EmptyState>
   );
 }
 

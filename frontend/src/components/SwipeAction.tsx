@@ -3,8 +3,8 @@ import { StyleSheet, View } from "react-native";
 import Swipeable, {
   type SwipeableMethods,
 } from "react-native-gesture-handler/ReanimatedSwipeable";
-import { usePalette } from "../theme/colors";
-import { Words } from "./AppText";
+import { useColors } from "../theme/colors";
+import { AppText } from "./AppText";
 
 type Props = {
   label: string;
@@ -21,7 +21,7 @@ export function SwipeAction({
   onSwipe,
   children,
 }: Props): ReactElement {
-  const palette = usePalette();
+  const colors = useColors();
   const row = useRef<SwipeableMethods>(null);
   const swiping = useRef(false);
   // A swipeable row is slow to set up, so the list is drawn plain first.
@@ -41,11 +41,11 @@ export function SwipeAction({
       renderRightActions={() => (
         <View
           aria-hidden
-          style={[styles.action, { backgroundColor: palette.dangerFill }]}
+          style={[styles.action, { backgroundColor: colors.dangerFill }]}
         >
-          <Words kind="strong" colour="onFill">
+          <AppText kind="strong" color="onFill">
             {label}
-          </Words>
+          </AppText>
         </View>
       )}
     >

@@ -1,28 +1,24 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
-import { TONES, usePalette, type Tone } from "../theme/colors";
-import { Glyph, type GlyphName } from "./Icon";
-import { Across } from "./Stacks";
-import { Words } from "./AppText";
+import { TONES, useColors, type Tone } from "../theme/colors";
+import { Icon, type IconName } from "./Icon";
+import { HStack } from "./Stacks";
+import { AppText } from "./AppText";
 
-export type TagProps = { label: string; tone?: Tone; glyph?: GlyphName };
+export type TagProps = { label: string; tone?: Tone; icon?: IconName };
 
-export function Tag({
-  label,
-  tone = "neutral",
-  glyph,
-}: TagProps): ReactElement {
+export function Tag({ label, tone = "neutral", icon }: TagProps): ReactElement {
   const { ink, ground } = TONES[tone];
   return (
-    <Across
+    <HStack
       gap={3}
-      style={[styles.tag, { backgroundColor: usePalette()[ground] }]}
+      style={[styles.tag, { backgroundColor: useColors()[ground] }]}
     >
-      {glyph && <Glyph name={glyph} size={14} colour={ink} />}
-      <Words kind="tag" colour={ink} style={styles.label}>
+      {icon && <Icon name={icon} size={14} color={ink} />}
+      <AppText kind="tag" color={ink} style={styles.label}>
         {label}
-      </Words>
-    </Across>
+      </AppText>
+    </HStack>
   );
 }
 

@@ -19,7 +19,7 @@ export function TimeField({
       <PickerField
         label={label}
         text={value}
-        glyph="time-outline"
+        icon="time-outline"
         error={error}
         onPress={() => setOpen(!open)}
       />

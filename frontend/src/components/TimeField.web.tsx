@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { textSize } from "../device/textSize";
-import { usePalette } from "../theme/colors";
+import { useColors } from "../theme/colors";
 import { FieldBox, Labelled } from "./Field";
 import type { TimeFieldProps } from "./TimeField";
 
@@ -20,7 +20,7 @@ export function TimeField({
   error,
   onChange,
 }: TimeFieldProps): ReactElement {
-  const palette = usePalette();
+  const colors = useColors();
   return (
     <Labelled label={label} error={error}>
       <FieldBox invalid={!!error}>
@@ -29,7 +29,7 @@ export function TimeField({
           aria-label={label}
           value={value}
           onChange={(event) => onChange(event.target.value)}
-          style={{ ...STYLE, color: palette.text }}
+          style={{ ...STYLE, color: colors.text }}
         />
       </FieldBox>
     </Labelled>

@@ -4,14 +4,14 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfig } from "react-native-toast-message";
 import { COLUMN_WIDTH } from "../constants/layout";
 import { hideToast, type ToastMessage } from "../context/toasts";
-import { usePalette } from "../theme/colors";
-import { Glyph } from "./Icon";
-import { Across, Down } from "./Stacks";
-import { RoundButton } from "./IconButton";
+import { useColors } from "../theme/colors";
+import { Icon } from "./Icon";
+import { HStack, VStack } from "./Stacks";
+import { IconButton } from "./IconButton";
 import { Tappable } from "./Tappable";
-import { Words } from "./AppText";
+import { AppText } from "./AppText";
 
-const GLYPHS = {
+const ICONS = {
   good: "checkmark-circle",
   news: "notifications",
   danger: "alert-circle",
@@ -24,22 +24,22 @@ function ToastCard({
   tone = "good",
   action,
 }: ToastMessage): ReactElement {
-  const palette = usePalette();
+  const colors = useColors();
   return (
-    <Across
+    <HStack
       gap={10}
       role="alert"
       testID="toast"
       style={[
         styles.card,
-        { backgroundColor: palette.field, borderColor: palette.rule },
+        { backgroundColor: colors.field, borderColor: colors.rule },
       ]}
     >
-      <Glyph name={GLYPHS[tone]} size={22} colour={tone} />
-      <Down grow gap={1}>
-        <Words kind="strong">{title}</Words>
-        {!!body && <Words kind="small">{body}</Words>}
-      </Down>
+      <Icon name={ICONS[tone]} size={22} color={tone} />
+      <VStack grow gap={1}>
+        <AppText kind="strong">{title}</AppText>
+        {!!body && <AppText kind="small">{body}</AppText>}
+      </VStack>
       {action && (
         <Tappable
           onPress={() => {
@@ -47,18 +47,18 @@ function ToastCard({
             action.run();
           }}
         >
-          <Words kind="strong" colour="news" centred>
+          <AppText kind="strong" color="news" centered>
             {action.label}
-          </Words>
+          </AppText>
         </Tappable>
       )}
-      <RoundButton
+      <IconButton
         bare
-        glyph="close"
+        icon="close"
         label="Dismiss message"
         onPress={hideToast}
       />
-    </Across>
+    </HStack>
   );
 }
 

@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { usePalette } from "../theme/colors";
+import { useColors } from "../theme/colors";
 
 /** Sits on the top right corner of its parent, whose label must say what it means. */
 export function UnreadDot(): ReactElement {
   return (
-    <View style={[styles.dot, { backgroundColor: usePalette().newsFill }]} />
+    <View style={[styles.dot, { backgroundColor: useColors().newsFill }]} />
   );
 }
 

@@ -7,7 +7,7 @@ import { useDeviceMemory } from "../device/deviceMemory";
 import { installedApp } from "../device/installedApp";
 import { forgetPersonalValues, personalValue } from "../device/storage";
 import { tokenVault } from "../device/tokenVault";
-import { takingTurns } from "../utils/inTurn";
+import pLimit from "p-limit";
 import { clearDevice } from "./deviceSync";
 
 interface Account {
@@ -23,7 +23,7 @@ export const useAccount = create<Account>(() => ({
 
 const storedMember = personalValue<Member>("member");
 /** A sign-in must not begin until the last person's data has gone. */
-const inTurn = takingTurns();
+const inTurn = pLimit(1);
 let stopSavingCache: (() => void) | undefined;
 
 async function enter(member: Member): Promise<void> {

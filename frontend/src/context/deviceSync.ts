@@ -7,12 +7,12 @@ import { files } from "../device/files";
 import { notifier } from "../device/notifier";
 import { reconcileReminders } from "../device/reminders";
 import { tokenVault } from "../device/tokenVault";
-import { takingTurns } from "../utils/inTurn";
+import pLimit from "p-limit";
 
 export const UPCOMING = { query: { when: "upcoming", limit: 200 } } as const;
 
 /** Two changes to the calendar at once would add an event twice. */
-export const onDevice = takingTurns();
+export const onDevice = pLimit(1);
 
 /** Undefined in a browser. */
 export const syncedCalendar =

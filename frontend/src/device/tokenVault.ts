@@ -1,6 +1,6 @@
 import type { TokenPair } from "@gym/contract";
 import * as SecureStore from "expo-secure-store";
-import { takingTurns } from "../utils/inTurn";
+import pLimit from "p-limit";
 
 export interface TokenVault {
   read: () => Promise<TokenPair | null>;
@@ -26,5 +26,5 @@ export const tokenVault: TokenVault = {
     tokens
       ? SecureStore.setItemAsync(KEY, JSON.stringify(tokens), OPTIONS)
       : SecureStore.deleteItemAsync(KEY, OPTIONS),
-  exclusively: takingTurns(),
+  exclusively: pLimit(1),
 };

@@ -1,11 +1,11 @@
 import type { TokenPair } from "@gym/contract";
-import { takingTurns } from "../utils/inTurn";
+import pLimit from "p-limit";
 import type { TokenVault } from "./tokenVault";
 
 const KEY = "tokens";
 const MARK_KEPT_MS = 10_000;
 
-const inThisTab = takingTurns();
+const inThisTab = pLimit(1);
 // Plain http has no Web Locks. Two tabs may then both refresh, which the server takes for a lost reply.
 const locks = isSecureContext ? navigator.locks : undefined;
 

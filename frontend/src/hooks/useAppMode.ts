@@ -7,8 +7,8 @@ export type AppMode = Role | "signedOut" | "passwordExpired" | "outdated";
 /** Which set of screens there is. An expired password comes first, because until it is replaced nobody can even cancel. */
 export function useAppMode(): AppMode {
   const member = useAccount((account) => account.member);
-  const { standing } = useRelease();
+  const { status } = useRelease();
   if (member?.temporaryExpired) return "passwordExpired";
-  if (standing === "blocked") return "outdated";
+  if (status === "blocked") return "outdated";
   return member?.role ?? "signedOut";
 }

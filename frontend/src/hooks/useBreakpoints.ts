@@ -2,14 +2,14 @@ import { useWindowDimensions } from "react-native";
 import { MAX_TEXT_SCALE } from "../constants/layout";
 import { textSize } from "../device/textSize";
 
-interface Room {
+interface Breakpoints {
   /** A small phone, or larger text: three columns would break words apart. */
   cramped: boolean;
   /** Large text: even two would. */
   stacked: boolean;
 }
 
-export function useRoom(): Room {
+export function useBreakpoints(): Breakpoints {
   const { width, fontScale } = useWindowDimensions();
   const points = width / textSize(Math.min(fontScale, MAX_TEXT_SCALE));
   return { cramped: points < 360, stacked: points < 310 };

@@ -1,9 +1,9 @@
 import {
   api,
   MINUTE_MS,
-  versionStanding,
+  versionStatus,
   type Release,
-  type VersionStanding,
+  type VersionStatus,
 } from "@gym/contract";
 import { useRefusedAsOutdatedAt } from "../context/launch";
 import { installedApp } from "../device/installedApp";
@@ -13,9 +13,9 @@ const THIS_PLATFORM = { query: { platform: installedApp.platform } };
 
 export interface ReleaseCheck {
   release: Release | undefined;
-  standing: VersionStanding;
+  status: VersionStatus;
   /** Asks now. Undefined if no good answer came. */
-  check: () => Promise<VersionStanding | undefined>;
+  check: () => Promise<VersionStatus | undefined>;
 }
 
 /** The last good answer stands until a better one comes, so a failed check changes nothing. */
@@ -28,14 +28,14 @@ export function useRelease(): ReleaseCheck {
   const refusedAt = useRefusedAsOutdatedAt();
   return {
     release: data,
-    standing:
+    status:
       refusedAt > dataUpdatedAt
         ? "blocked"
-        : versionStanding(installedApp.version, data),
+        : versionStatus(installedApp.version, data),
     check: async () => {
       const result = await refetch();
       return result.isSuccess
-        ? versionStanding(installedApp.version, result.data)
+        ? versionStatus(installedApp.version, result.data)
         : undefined;
     },
   };

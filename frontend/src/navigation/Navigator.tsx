@@ -7,7 +7,7 @@ import { Platform, StyleSheet, useColorScheme, View } from "react-native";
 import { CrashGuard } from "../components/CrashGuard";
 import { closeAllSheets } from "../context/sheets";
 import { useGymName } from "../hooks/useGymName";
-import { usePalette } from "../theme/colors";
+import { useColors } from "../theme/colors";
 import { personalCache } from "../api/caches";
 import { Navigation } from ".";
 
@@ -26,23 +26,23 @@ function startAfresh(): void {
 }
 
 export function Navigator(): ReactElement {
-  const palette = usePalette();
+  const colors = useColors();
   const dark = useColorScheme() === "dark";
   const gymName = useGymName();
-  useEffect(() => void setBackgroundColorAsync(palette.screen), [palette]);
-  const colors = {
+  useEffect(() => void setBackgroundColorAsync(colors.screen), [colors]);
+  const navigationColors = {
     ...DefaultTheme.colors,
-    background: palette.screen,
-    card: palette.card,
-    text: palette.text,
-    primary: palette.text,
+    background: colors.screen,
+    card: colors.card,
+    text: colors.text,
+    primary: colors.text,
   };
   return (
-    <View style={[styles.app, { backgroundColor: palette.screen }]}>
+    <View style={[styles.app, { backgroundColor: colors.screen }]}>
       <StatusBar style="auto" />
       <CrashGuard onRetry={startAfresh}>
         <Navigation
-          theme={{ ...DefaultTheme, dark, colors }}
+          theme={{ ...DefaultTheme, dark, colors: navigationColors }}
           linking={LINKING}
           documentTitle={{ formatter: () => gymName }}
         />

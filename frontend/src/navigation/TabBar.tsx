@@ -2,32 +2,32 @@ import { api } from "@gym/contract";
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { Glyph, type GlyphName } from "../components/Icon";
+import { Icon, type IconName } from "../components/Icon";
 import { Tappable } from "../components/Tappable";
 import { UnreadDot } from "../components/UnreadDot";
-import { Words } from "../components/AppText";
+import { AppText } from "../components/AppText";
 import { COLUMN_WIDTH } from "../constants/layout";
 import { feelSelection } from "../device/haptics";
-import { usePalette } from "../theme/colors";
+import { useColors } from "../theme/colors";
 import { useServer } from "../hooks/useServer";
 import { useUnreadAlerts } from "./screens/notices/useUnreadAlerts";
 
 const TABS: Record<
   string,
-  { label: string; glyphs: [idle: GlyphName, chosen: GlyphName] }
+  { label: string; icons: [idle: IconName, chosen: IconName] }
 > = {
-  Schedule: { label: "Schedule", glyphs: ["calendar-outline", "calendar"] },
+  Schedule: { label: "Schedule", icons: ["calendar-outline", "calendar"] },
   MyBookings: {
     label: "My Bookings",
-    glyphs: ["checkmark-circle-outline", "checkmark-circle"],
+    icons: ["checkmark-circle-outline", "checkmark-circle"],
   },
-  Sessions: { label: "Sessions", glyphs: ["barbell-outline", "barbell"] },
-  Profile: { label: "Profile", glyphs: ["person-outline", "person"] },
-  Week: { label: "Week", glyphs: ["calendar-outline", "calendar"] },
-  Members: { label: "Members", glyphs: ["people-outline", "people"] },
+  Sessions: { label: "Sessions", icons: ["barbell-outline", "barbell"] },
+  Profile: { label: "Profile", icons: ["person-outline", "person"] },
+  Week: { label: "Week", icons: ["calendar-outline", "calendar"] },
+  Members: { label: "Members", icons: ["people-outline", "people"] },
   Requests: {
     label: "Requests",
-    glyphs: ["file-tray-outline", "file-tray-full"],
+    icons: ["file-tray-outline", "file-tray-full"],
   },
 };
 
@@ -36,7 +36,7 @@ export function TabBar({
   navigation,
   insets,
 }: BottomTabBarProps): ReactElement {
-  const palette = usePalette();
+  const colors = useColors();
   const enabled = state.routeNames.includes("Requests");
   const pending = useServer(
     api.requests,
@@ -49,20 +49,20 @@ export function TabBar({
       style={[
         styles.bar,
         {
-          backgroundColor: palette.card,
-          borderColor: palette.edge,
+          backgroundColor: colors.card,
+          borderColor: colors.edge,
           paddingBottom: insets.bottom,
         },
       ]}
     >
       <View role="tablist" style={styles.tabs}>
         {state.routes.map(({ key, name, params }, index) => {
-          const { label, glyphs } = TABS[name] ?? {
+          const { label, icons } = TABS[name] ?? {
             label: name,
-            glyphs: ["ellipse-outline", "ellipse"],
+            icons: ["ellipse-outline", "ellipse"],
           };
           const chosen = index === state.index;
-          const colour = chosen ? "text" : "secondary";
+          const color = chosen ? "text" : "secondary";
           const badge = name === "Requests" && pending;
           const marked = name === "MyBookings" && unread;
           const news = marked
@@ -84,29 +84,25 @@ export function TabBar({
               style={styles.tab}
             >
               <View>
-                <Glyph
-                  name={glyphs[chosen ? 1 : 0]}
-                  size={24}
-                  colour={colour}
-                />
+                <Icon name={icons[chosen ? 1 : 0]} size={24} color={color} />
                 {marked && <UnreadDot />}
                 {!!badge && (
-                  <Words
+                  <AppText
                     kind="slot"
-                    colour="onFill"
-                    centred
+                    color="onFill"
+                    centered
                     style={[
                       styles.badge,
-                      { backgroundColor: palette.dangerFill },
+                      { backgroundColor: colors.dangerFill },
                     ]}
                   >
                     {badge}
-                  </Words>
+                  </AppText>
                 )}
               </View>
-              <Words kind="slot" colour={colour} centred>
+              <AppText kind="slot" color={color} centered>
                 {label}
-              </Words>
+              </AppText>
             </Tappable>
           );
         })}

@@ -23,7 +23,7 @@ const LIGHT = {
   clear: "transparent",
 };
 
-const DARK: Palette = {
+const DARK: Colors = {
   ...LIGHT,
   screen: "#0a0a0a",
   card: "#141414",
@@ -42,16 +42,16 @@ const DARK: Palette = {
   dangerGround: "#301514",
 };
 
-export type Palette = typeof LIGHT;
-export type Colour = keyof Palette;
+export type Colors = typeof LIGHT;
+export type ColorName = keyof Colors;
 
-export function usePalette(): Palette {
+export function useColors(): Colors {
   return useColorScheme() === "dark" ? DARK : LIGHT;
 }
 
 export type Tone = "neutral" | "news" | "good" | "danger";
 
-export const TONES: Record<Tone, { ink: Colour; ground: Colour }> = {
+export const TONES: Record<Tone, { ink: ColorName; ground: ColorName }> = {
   neutral: { ink: "text", ground: "field" },
   news: { ink: "news", ground: "newsGround" },
   good: { ink: "good", ground: "goodGround" },

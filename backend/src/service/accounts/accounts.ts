@@ -20,7 +20,7 @@ import { openMemberships } from "../membership/ledger";
 import { signal } from "../notices/notices";
 import { temporaryDeadline, temporaryPasswordColumns } from "./credentials";
 import { recordAccountEvent } from "./history";
-import { livingMember } from "./lookup";
+import { unerasedMember } from "./lookup";
 import { readMember } from "./memberViews";
 
 const DEFAULT_REMINDER_MINUTES = 60;
@@ -145,7 +145,7 @@ export async function changeAccount(
   id: string,
   { fullName, email, role }: BodyOf<typeof api.changeMember>,
 ): Promise<Member> {
-  const member = await livingMember(tx, id);
+  const member = await unerasedMember(tx, id);
   if (fullName && fullName !== member.fullName) {
     await updateRow(tx, "member", id, nameColumns(fullName));
     await recordAccountEvent(tx, id, "name_changed");

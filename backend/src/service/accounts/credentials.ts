@@ -25,7 +25,7 @@ import { signedOut, type Caller } from "../../security/tokens";
 import { isoOf } from "../../utils/clock";
 import { found, invalidField, Refusal } from "../../utils/refusal";
 import { recordAccountEvent } from "./history";
-import { livingMember } from "./lookup";
+import { unerasedMember } from "./lookup";
 import { readMember } from "./memberViews";
 import { endSignIns } from "./signIns";
 
@@ -48,7 +48,7 @@ export async function resetPassword(
   id: string,
   passwordHash: string,
 ): Promise<Member> {
-  const { email } = await livingMember(tx, id);
+  const { email } = await unerasedMember(tx, id);
   await updateRow(tx, "member", id, temporaryPasswordColumns(tx, passwordHash));
   await endSignIns(tx, id, "reset");
   await forgiveGuesses(tx, email);
@@ -62,7 +62,7 @@ export async function replaceUnusedPassword(
   id: string,
   passwordHash: string,
 ): Promise<boolean> {
-  const member = await livingMember(tx, id);
+  const member = await unerasedMember(tx, id);
   if (member.passwordUnused)
     await updateRow(
       tx,
@@ -101,7 +101,7 @@ export async function preparePasswordChange(
   { currentPassword, newPassword }: BodyOf<typeof api.changePassword>,
 ): Promise<(tx: Tx) => Promise<Member>> {
   const scope = await store.read();
-  const member = await livingMember(scope, caller.memberId);
+  const member = await unerasedMember(scope, caller.memberId);
   await proveCurrentPassword(store, caller, member, currentPassword);
   await refuseWeakPassword("newPassword", newPassword, member, scope.gym.name);
   if (

@@ -13,7 +13,7 @@ import { withdrawFromClasses } from "../booking/promotion";
 import { moveRequest } from "../requests/requestStates";
 import { nameColumns, refuseLosingLastStaff } from "./accounts";
 import { recordAccountEvent } from "./history";
-import { livingMember } from "./lookup";
+import { unerasedMember } from "./lookup";
 import { readMember } from "./memberViews";
 import { endSignIns, listDevices } from "./signIns";
 
@@ -21,7 +21,7 @@ export async function countCommitments(
   scope: Scope,
   id: string,
 ): Promise<ReplyOf<typeof api.commitments>> {
-  await livingMember(scope, id);
+  await unerasedMember(scope, id);
   return {
     bookings: (await unstartedBookings(scope, id, scope.now)).length,
     waitlistEntries: (await entriesOfMember(scope, id, scope.now)).length,
@@ -31,14 +31,14 @@ export async function countCommitments(
 }
 
 export async function signOutEverywhere(tx: Tx, id: string): Promise<Member> {
-  await livingMember(tx, id);
+  await unerasedMember(tx, id);
   await endSignIns(tx, id, "staff");
   await recordAccountEvent(tx, id, "signed_out_everywhere");
   return readMember(tx, id);
 }
 
 export async function deactivate(tx: Tx, id: string): Promise<Member> {
-  const member = await livingMember(tx, id);
+  const member = await unerasedMember(tx, id);
   if (member.active) {
     await refuseLosingLastStaff(tx, member);
     await updateRow(tx, "member", id, { active: 0 });
@@ -53,7 +53,7 @@ export async function deactivate(tx: Tx, id: string): Promise<Member> {
 }
 
 export async function reactivate(tx: Tx, id: string): Promise<Member> {
-  if (!(await livingMember(tx, id)).active) {
+  if (!(await unerasedMember(tx, id)).active) {
     await updateRow(tx, "member", id, { active: 1 });
     await recordAccountEvent(tx, id, "reactivated");
   }
@@ -62,7 +62,7 @@ export async function reactivate(tx: Tx, id: string): Promise<Member> {
 
 /** Bookings and ledger rows stay, under no name, so that rosters and totals still add up. */
 export async function erase(tx: Tx, id: string): Promise<Member> {
-  const member = await livingMember(tx, id);
+  const member = await unerasedMember(tx, id);
   if (member.active) throw new Refusal("MEMBER_ACTIVE");
   await forgiveGuesses(tx, member.email);
   await forgetTraces(tx, id);

@@ -4,7 +4,7 @@ import { findRow } from "../../repository/rows";
 import { found, Refusal } from "../../utils/refusal";
 
 /** A member whom staff can still act on. */
-export async function livingMember(
+export async function unerasedMember(
   scope: Scope,
   id: string,
 ): Promise<MemberRow> {

@@ -12,50 +12,53 @@ import {
   holdsPlace,
   type BookingFilter,
 } from "../../repository/bookings";
-import { findVenue, type Venue } from "../../repository/classes";
+import { findClassToBook, type ClassToBook } from "../../repository/classes";
 import { findRow, updateRow } from "../../repository/rows";
 import { entriesOfMember, findWaiting } from "../../repository/waitlists";
 import { found, ownedBy, Refusal, refuseIf } from "../../utils/refusal";
 import { payingObjection, type Claim } from "../membership/paying";
 import { withClasses } from "./classViews";
-import { bookingView, joinQueue, releasePlace, takePlace } from "./places";
+import { bookingView, joinQueue, cancelPlace, takePlace } from "./places";
 import { fillPlaces, offerPlacesTo } from "./promotion";
 
 /** A class that members may book now. To them, a draft does not exist. */
-export async function openVenue(tx: Tx, sessionId: string): Promise<Venue> {
-  const venue = found(await findVenue(tx, sessionId));
-  if (venue.weekStatus === "draft") throw new Refusal("NOT_FOUND");
-  if (venue.status === "cancelled") throw new Refusal("CLASS_CANCELLED");
-  if (venue.startsAt <= tx.now) throw new Refusal("CLASS_STARTED");
-  return venue;
+export async function bookableClass(
+  tx: Tx,
+  sessionId: string,
+): Promise<ClassToBook> {
+  const gymClass = found(await findClassToBook(tx, sessionId));
+  if (gymClass.weekStatus === "draft") throw new Refusal("NOT_FOUND");
+  if (gymClass.status === "cancelled") throw new Refusal("CLASS_CANCELLED");
+  if (gymClass.startsAt <= tx.now) throw new Refusal("CLASS_STARTED");
+  return gymClass;
 }
 
 /** Books the place, or returns null where the class is full and the member is free to queue. */
 async function bookIfRoom(
   tx: Tx,
   claim: Claim,
-  venue: Venue,
+  gymClass: ClassToBook,
 ): Promise<Booking | null> {
-  if (await holdsPlace(tx, claim.memberId, venue.id))
+  if (await holdsPlace(tx, claim.memberId, gymClass.id))
     throw new Refusal("ALREADY_BOOKED");
-  refuseIf(await payingObjection(tx, claim, venue.localDate));
-  const waiting = await findWaiting(tx, claim.memberId, venue.id);
-  if (venue.freePlaces <= 0) {
+  refuseIf(await payingObjection(tx, claim, gymClass.localDate));
+  const waiting = await findWaiting(tx, claim.memberId, gymClass.id);
+  if (gymClass.freePlaces <= 0) {
     if (waiting) throw new Refusal("ALREADY_WAITLISTED");
     return null;
   }
   // Someone queued for lack of sessions can still take a free place with a credit.
   if (waiting)
     await updateRow(tx, "waitlistEntry", waiting.id, { status: "promoted" });
-  return takePlace(tx, claim, venue, claim.creditId ? "makeup" : "manual");
+  return takePlace(tx, claim, gymClass, claim.creditId ? "makeup" : "manual");
 }
 
 export async function book(
   tx: Tx,
   claim: Claim,
-  venue: Venue,
+  gymClass: ClassToBook,
 ): Promise<Booking> {
-  const booking = await bookIfRoom(tx, claim, venue);
+  const booking = await bookIfRoom(tx, claim, gymClass);
   if (!booking) throw new Refusal("CLASS_FULL");
   return booking;
 }
@@ -63,12 +66,12 @@ export async function book(
 export async function bookOrQueue(
   tx: Tx,
   claim: Claim,
-  venue: Venue,
+  gymClass: ClassToBook,
 ): Promise<ReplyOf<typeof api.joinWaitlist>> {
-  const booking = await bookIfRoom(tx, claim, venue);
+  const booking = await bookIfRoom(tx, claim, gymClass);
   return booking
     ? { booking }
-    : { waitlistEntry: await joinQueue(tx, claim, venue.id) };
+    : { waitlistEntry: await joinQueue(tx, claim, gymClass.id) };
 }
 
 export async function cancelOwnBooking(
@@ -78,18 +81,18 @@ export async function cancelOwnBooking(
 ): Promise<CancelledBooking> {
   const booking = ownedBy(memberId, await findRow(tx, "booking", bookingId));
   if (booking.cancelledAt) throw new Refusal("ALREADY_CANCELLED");
-  const venue = await openVenue(tx, booking.sessionId);
+  const gymClass = await bookableClass(tx, booking.sessionId);
   const late = isLateCancel(
-    venue.startsAt,
+    gymClass.startsAt,
     tx.nowMs,
     tx.gym.cancelCutoffMinutes,
   );
-  const cancelled = await releasePlace(
+  const cancelled = await cancelPlace(
     tx,
     booking,
-    late ? { as: "late", classDate: venue.localDate } : { as: "early" },
+    late ? { as: "late", classDate: gymClass.localDate } : { as: "early" },
   );
-  await fillPlaces(tx, venue.id);
+  await fillPlaces(tx, gymClass.id);
   await offerPlacesTo(tx, memberId);
   return cancelled;
 }

@@ -1,7 +1,7 @@
 // Classes as one member sees them.
 import {
   indexedBy,
-  type ClassStanding,
+  type MyPlace,
   type GymClass,
   type MyClass,
   type Week,
@@ -15,7 +15,7 @@ import type { Caller } from "../../security/tokens";
 import { found, Refusal } from "../../utils/refusal";
 import { bookingView } from "./places";
 
-export const NO_STANDING: ClassStanding = {
+export const NO_PLACE: MyPlace = {
   booking: null,
   waitlistEntry: null,
 };
@@ -27,22 +27,22 @@ export function spanOf(classes: GymClass[]): Span {
   return [ends[0] ?? "", ends.at(-1) ?? ""];
 }
 
-export async function standingsOf(
+export async function placesOf(
   scope: Scope,
   memberId: string,
   span: Span,
-): Promise<Map<string, ClassStanding>> {
-  const standings = new Map<string, ClassStanding>();
+): Promise<Map<string, MyPlace>> {
+  const places = new Map<string, MyPlace>();
   for (const row of await placesEnding(scope, memberId, ...span)) {
-    standings.set(row.sessionId, {
+    places.set(row.sessionId, {
       booking: bookingView(scope, row),
       waitlistEntry: null,
     });
   }
   for (const entry of await entriesOfMember(scope, memberId, scope.now)) {
-    standings.set(entry.sessionId, { booking: null, waitlistEntry: entry });
+    places.set(entry.sessionId, { booking: null, waitlistEntry: entry });
   }
-  return standings;
+  return places;
 }
 
 export async function asSeenBy(
@@ -50,10 +50,10 @@ export async function asSeenBy(
   memberId: string,
   classes: GymClass[],
 ): Promise<MyClass[]> {
-  const standings = await standingsOf(scope, memberId, spanOf(classes));
+  const places = await placesOf(scope, memberId, spanOf(classes));
   return classes.map((gymClass) => ({
     ...gymClass,
-    ...(standings.get(gymClass.id) ?? NO_STANDING),
+    ...(places.get(gymClass.id) ?? NO_PLACE),
   }));
 }
 

@@ -11,7 +11,7 @@ import {
   insertBooking,
   type BookingRow,
 } from "../../repository/bookings";
-import type { Venue } from "../../repository/classes";
+import type { ClassToBook } from "../../repository/classes";
 import { insertRow, newId } from "../../repository/rows";
 import { endOfQueue } from "../../repository/waitlists";
 import {
@@ -38,17 +38,17 @@ export function bookingView<
 export async function takePlace(
   tx: Tx,
   { memberId, creditId }: Claim,
-  venue: Pick<Venue, "id" | "endsAt">,
+  gymClass: Pick<ClassToBook, "id" | "endsAt">,
   source: Booking["source"],
 ): Promise<Booking> {
   const row: BookingRow = {
     id: newId(),
     memberId,
-    sessionId: venue.id,
+    sessionId: gymClass.id,
     status: "booked",
     source,
     creditId,
-    endsAt: venue.endsAt,
+    endsAt: gymClass.endsAt,
     createdAt: tx.now,
     cancelledAt: null,
     cancelledAs: null,
@@ -79,24 +79,24 @@ export async function joinQueue(
   return { ...entry, position: rank };
 }
 
-type Release =
+type Cancellation =
   | { as: "early" | "class" }
   | { as: "late"; classDate: string }
   | { as: "staff"; refund: boolean };
 
 /** Cancels a booking and refunds it in kind. The caller offers the place on. */
-export async function releasePlace(
+export async function cancelPlace(
   tx: Tx,
   booking: BookingRow,
-  release: Release,
+  cancellation: Cancellation,
 ): Promise<CancelledBooking> {
   const changes = {
     status: "cancelled",
     cancelledAt: tx.now,
-    cancelledAs: release.as,
+    cancelledAs: cancellation.as,
   } as const;
   const cancelled = bookingView(tx, await changeBooking(tx, booking, changes));
-  if (release.as === "staff" && !release.refund)
+  if (cancellation.as === "staff" && !cancellation.refund)
     return { ...cancelled, refund: "none", credit: null };
 
   let creditId = booking.creditId;
@@ -105,10 +105,10 @@ export async function releasePlace(
       tx,
       creditId,
       booking.id,
-      release.as === "class" || release.as === "staff",
+      cancellation.as === "class" || cancellation.as === "staff",
     );
-  else if (release.as === "late")
-    creditId = await grantForLateCancel(tx, booking, release.classDate);
+  else if (cancellation.as === "late")
+    creditId = await grantForLateCancel(tx, booking, cancellation.classDate);
   else
     await moveSessions(
       tx,
@@ -117,7 +117,7 @@ export async function releasePlace(
       { reason: "refunded", bookingId: booking.id },
     );
 
-  const refund = cancelOutcome(cancelled.paidWith, release.as === "late");
+  const refund = cancelOutcome(cancelled.paidWith, cancellation.as === "late");
   return {
     ...cancelled,
     refund,

@@ -1,26 +1,26 @@
 import { objectionText, sayClass, type WaitlistEntry } from "@gym/contract";
 import type { Tx } from "../../db/store";
 import { unstartedBookings } from "../../repository/bookings";
-import { findVenue, type Venue } from "../../repository/classes";
+import { findClassToBook, type ClassToBook } from "../../repository/classes";
 import { updateRow } from "../../repository/rows";
 import { entriesOfMember, queueOfClass } from "../../repository/waitlists";
 import { found } from "../../utils/refusal";
 import { payingObjection } from "../membership/paying";
 import { notify } from "../notices/notices";
-import { releasePlace, takePlace } from "./places";
+import { cancelPlace, takePlace } from "./places";
 
 export async function expireEntry(
   tx: Tx,
   entry: WaitlistEntry,
-  venue: Venue,
+  gymClass: ClassToBook,
   why: string,
 ): Promise<void> {
   await updateRow(tx, "waitlistEntry", entry.id, { status: "expired" });
   await notify(tx, entry.memberId, {
     type: "waitlist_expired",
     title: "You are off the waitlist",
-    body: `${sayClass(venue)}. ${why}.`,
-    sessionId: venue.id,
+    body: `${sayClass(gymClass)}. ${why}.`,
+    sessionId: gymClass.id,
   });
 }
 
@@ -29,23 +29,23 @@ async function promote(
   sessionId: string,
   whoCannotPay: "expires" | "keeps waiting",
 ): Promise<void> {
-  const venue = found(await findVenue(tx, sessionId));
-  let free = venue.startsAt > tx.now ? venue.freePlaces : 0;
+  const gymClass = found(await findClassToBook(tx, sessionId));
+  let free = gymClass.startsAt > tx.now ? gymClass.freePlaces : 0;
   if (free <= 0) return;
   for (const entry of await queueOfClass(tx, sessionId)) {
-    const objection = await payingObjection(tx, entry, venue.localDate);
+    const objection = await payingObjection(tx, entry, gymClass.localDate);
     if (objection) {
       if (whoCannotPay === "expires")
-        await expireEntry(tx, entry, venue, objectionText(objection));
+        await expireEntry(tx, entry, gymClass, objectionText(objection));
       continue;
     }
     await updateRow(tx, "waitlistEntry", entry.id, { status: "promoted" });
     // Whoever freed the place did not book this person.
-    await takePlace({ ...tx, actorId: null }, entry, venue, "waitlist");
+    await takePlace({ ...tx, actorId: null }, entry, gymClass, "waitlist");
     await notify(tx, entry.memberId, {
       type: "waitlist_promoted",
       title: "You got a place",
-      body: `You are now booked in ${sayClass(venue)}.`,
+      body: `You are now booked in ${sayClass(gymClass)}.`,
       sessionId,
     });
     if (--free === 0) return;
@@ -72,7 +72,7 @@ export async function withdrawFromClasses(
     await updateRow(tx, "waitlistEntry", entry.id, { status: "left" });
   }
   for (const booking of await unstartedBookings(tx, memberId, tx.now)) {
-    await releasePlace(tx, booking, { as: "staff", refund: true });
+    await cancelPlace(tx, booking, { as: "staff", refund: true });
     await fillPlaces(tx, booking.sessionId);
   }
 }

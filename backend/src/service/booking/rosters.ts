@@ -16,7 +16,7 @@ import {
   peopleCancelledWith,
   type BookingRow,
 } from "../../repository/bookings";
-import { findVenue, type Venue } from "../../repository/classes";
+import { findClassToBook, type ClassToBook } from "../../repository/classes";
 import { findRow } from "../../repository/rows";
 import { queueOfClass } from "../../repository/waitlists";
 import { found, Refusal } from "../../utils/refusal";
@@ -24,7 +24,7 @@ import { book, leaveQueue } from "./bookings";
 import { readClass } from "./classViews";
 import { listCredits } from "../membership/credits";
 import { notify, signal } from "../notices/notices";
-import { bookingView, releasePlace } from "./places";
+import { bookingView, cancelPlace } from "./places";
 import { fillPlaces, offerPlacesTo } from "./promotion";
 
 export async function readRoster(
@@ -55,13 +55,13 @@ export async function bookAtDesk(
   sessionId: string,
   { memberId, withCredit }: BodyOf<typeof api.bookFor>,
 ): Promise<Booking> {
-  const venue = found(await findVenue(tx, sessionId));
+  const gymClass = found(await findClassToBook(tx, sessionId));
   found(await findRow(tx, "member", memberId));
-  if (venue.weekStatus === "draft") throw new Refusal("WEEK_NOT_PUBLISHED");
-  if (venue.status === "cancelled") throw new Refusal("CLASS_CANCELLED");
-  if (venue.endsAt <= tx.now) throw new Refusal("CLASS_ENDED");
+  if (gymClass.weekStatus === "draft") throw new Refusal("WEEK_NOT_PUBLISHED");
+  if (gymClass.status === "cancelled") throw new Refusal("CLASS_CANCELLED");
+  if (gymClass.endsAt <= tx.now) throw new Refusal("CLASS_ENDED");
   const credit = withCredit
-    ? bestCredit(await listCredits(tx, memberId, tx.today), venue.localDate)
+    ? bestCredit(await listCredits(tx, memberId, tx.today), gymClass.localDate)
     : undefined;
   if (withCredit && !credit)
     throw new Refusal({
@@ -71,12 +71,12 @@ export async function bookAtDesk(
   const booking = await book(
     tx,
     { memberId, creditId: credit?.id ?? null },
-    venue,
+    gymClass,
   );
   await notify(tx, memberId, {
     type: "booked_by_staff",
     title: "The gym booked you in",
-    body: `${sayClass(venue)}.`,
+    body: `${sayClass(gymClass)}.`,
     sessionId,
   });
   return booking;
@@ -85,24 +85,24 @@ export async function bookAtDesk(
 async function placeOnRoster(
   tx: Tx,
   bookingId: string,
-): Promise<[BookingRow, Venue]> {
+): Promise<[BookingRow, ClassToBook]> {
   const booking = found(await findRow(tx, "booking", bookingId));
   if (booking.cancelledAt) throw new Refusal("ALREADY_CANCELLED");
-  return [booking, found(await findVenue(tx, booking.sessionId))];
+  return [booking, found(await findClassToBook(tx, booking.sessionId))];
 }
 
 function tellOfRemoval(
   tx: Tx,
   memberId: string,
-  venue: Venue,
+  gymClass: ClassToBook,
   detail: string,
 ): Promise<void> {
-  const body = `${sayClass(venue)}. ${detail}`;
+  const body = `${sayClass(gymClass)}. ${detail}`;
   return notify(tx, memberId, {
     type: "removed_by_staff",
     title: "The gym took you off a class",
     body,
-    sessionId: venue.id,
+    sessionId: gymClass.id,
   });
 }
 
@@ -111,15 +111,15 @@ export async function removeFromRoster(
   bookingId: string,
   refund: boolean,
 ): Promise<CancelledBooking> {
-  const [booking, venue] = await placeOnRoster(tx, bookingId);
-  const cancelled = await releasePlace(tx, booking, { as: "staff", refund });
+  const [booking, gymClass] = await placeOnRoster(tx, bookingId);
+  const cancelled = await cancelPlace(tx, booking, { as: "staff", refund });
   await tellOfRemoval(
     tx,
     booking.memberId,
-    venue,
+    gymClass,
     `Your ${PAYMENT_WORDS[cancelled.paidWith]} ${refund ? "is back" : "was not refunded"}.`,
   );
-  await fillPlaces(tx, venue.id);
+  await fillPlaces(tx, gymClass.id);
   await offerPlacesTo(tx, booking.memberId);
   return cancelled;
 }
@@ -135,7 +135,7 @@ export async function removeFromQueue(
   await tellOfRemoval(
     tx,
     entry.memberId,
-    found(await findVenue(tx, entry.sessionId)),
+    found(await findClassToBook(tx, entry.sessionId)),
     "You are no longer on its waitlist.",
   );
   return entry;
@@ -146,8 +146,8 @@ export async function markNoShow(
   bookingId: string,
   noShow: boolean,
 ): Promise<Booking> {
-  const [booking, venue] = await placeOnRoster(tx, bookingId);
-  if (venue.startsAt > tx.now) throw new Refusal("CLASS_NOT_STARTED");
+  const [booking, gymClass] = await placeOnRoster(tx, bookingId);
+  if (gymClass.startsAt > tx.now) throw new Refusal("CLASS_NOT_STARTED");
   await signal(tx, booking.memberId, "data");
   return bookingView(
     tx,

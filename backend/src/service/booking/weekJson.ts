@@ -1,7 +1,7 @@
 import {
   classSchema,
-  standingSchema,
-  type ClassStanding,
+  myPlaceSchema,
+  type MyPlace,
   type Week,
 } from "@gym/contract";
 import { perRevision } from "../../db/perRevision";
@@ -11,10 +11,10 @@ import { findRow } from "../../repository/rows";
 import type { Caller } from "../../security/tokens";
 import { found } from "../../utils/refusal";
 import {
-  NO_STANDING,
+  NO_PLACE,
   type Span,
   spanOf,
-  standingsOf,
+  placesOf,
   refuseDraft,
 } from "./classViews";
 
@@ -37,10 +37,10 @@ const sharedWeek = perRevision(
   },
 );
 
-const closingJson = (standing: ClassStanding): string =>
-  `,${JSON.stringify(standingSchema.parse(standing)).slice(1)}`;
+const closingJson = (place: MyPlace): string =>
+  `,${JSON.stringify(myPlaceSchema.parse(place)).slice(1)}`;
 
-const NO_STANDING_JSON = closingJson(NO_STANDING);
+const NO_PLACE_JSON = closingJson(NO_PLACE);
 
 /** The reply of `GET /weeks/:id/sessions`, the busiest read. */
 export async function weekJson(
@@ -50,10 +50,10 @@ export async function weekJson(
 ): Promise<string> {
   const { week, span, classes } = await sharedWeek(scope, weekId);
   refuseDraft(week, caller);
-  const standings = await standingsOf(scope, caller.memberId, span);
+  const places = await placesOf(scope, caller.memberId, span);
   const items = classes.map(({ id, openJson }) => {
-    const standing = standings.get(id);
-    return openJson + (standing ? closingJson(standing) : NO_STANDING_JSON);
+    const place = places.get(id);
+    return openJson + (place ? closingJson(place) : NO_PLACE_JSON);
   });
   return `{"items":[${items.join()}]}`;
 }

@@ -16,7 +16,7 @@ import { findMembership } from "../../repository/memberships";
 import { updateRow } from "../../repository/rows";
 import { invalidField, Refusal } from "../../utils/refusal";
 import { recordAccountEvent } from "../accounts/history";
-import { livingMember } from "../accounts/lookup";
+import { unerasedMember } from "../accounts/lookup";
 import { readMember } from "../accounts/memberViews";
 import { offerPlacesTo, withdrawFromClasses } from "../booking/promotion";
 import { notify, signal } from "../notices/notices";
@@ -26,7 +26,7 @@ async function existingMembership(
   tx: Tx,
   memberId: string,
 ): Promise<Membership> {
-  await livingMember(tx, memberId);
+  await unerasedMember(tx, memberId);
   const membership = await findMembership(tx, memberId);
   if (!membership) throw new Refusal("NO_MEMBERSHIP");
   return membership;
@@ -50,7 +50,7 @@ export async function extendMembership(
   memberId: string,
   months: PlanMonths,
 ): Promise<string> {
-  await livingMember(tx, memberId);
+  await unerasedMember(tx, memberId);
   const membership = await findMembership(tx, memberId);
   const endDate = renewedEndDate(membership?.endDate, months, tx.today);
   if (membership) await setEndDate(tx, membership, endDate);

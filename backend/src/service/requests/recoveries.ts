@@ -16,7 +16,7 @@ import {
 } from "@gym/contract";
 import type { Scope, Tx } from "../../db/store";
 import { missesSince } from "../../repository/bookings";
-import { bookableClasses, findVenue } from "../../repository/classes";
+import { bookableClasses, findClassToBook } from "../../repository/classes";
 import {
   countRecoveriesSince,
   creditsOfRequests,
@@ -25,9 +25,9 @@ import { pendingRequestsOf, type RequestRow } from "../../repository/requests";
 import { entriesOnCredits } from "../../repository/waitlists";
 import { isoOf } from "../../utils/clock";
 import { found, Refusal, refuseIf } from "../../utils/refusal";
-import { livingMember } from "../accounts/lookup";
+import { unerasedMember } from "../accounts/lookup";
 import { readMember } from "../accounts/memberViews";
-import { book, openVenue } from "../booking/bookings";
+import { book, bookableClass } from "../booking/bookings";
 import { asSeenBy } from "../booking/classViews";
 import { expireEntry } from "../booking/promotion";
 import { readMembership } from "../membership/balance";
@@ -55,7 +55,7 @@ export async function askForRecovery(
   memberId: string,
   input: BodyOf<typeof api.askRecovery>,
 ): Promise<RecoveryRequest> {
-  if (!(await livingMember(tx, memberId)).active)
+  if (!(await unerasedMember(tx, memberId)).active)
     throw new Refusal("ACCOUNT_INACTIVE");
   const pending = (await pendingRequestsOf(tx, memberId, tx.today)).flatMap(
     askedRange,
@@ -91,9 +91,9 @@ export async function approveRecovery(
 
   let body = `You have one extra session for ${sayRange(range)}.`;
   if (terms.sessionId) {
-    const venue = await openVenue(tx, terms.sessionId);
-    await book(tx, { memberId, creditId }, venue);
-    body = `You are booked in ${sayClass(venue)}.`;
+    const gymClass = await bookableClass(tx, terms.sessionId);
+    await book(tx, { memberId, creditId }, gymClass);
+    body = `You are booked in ${sayClass(gymClass)}.`;
   }
   await notify(tx, memberId, {
     type: "recovery_decided",
@@ -108,7 +108,7 @@ export async function grantAtDesk(
   memberId: string,
   terms: BodyOf<typeof api.grantRecovery>,
 ): Promise<MemberRequest> {
-  if (!(await livingMember(tx, memberId)).active)
+  if (!(await unerasedMember(tx, memberId)).active)
     throw new Refusal("MEMBER_INACTIVE");
   const { fromDate, toDate } = terms;
   refuseIf(grantObjection(terms, await readMembership(tx, memberId), tx.today));
@@ -146,7 +146,7 @@ export async function revokeRecovery(
     await expireEntry(
       tx,
       entry,
-      found(await findVenue(tx, entry.sessionId)),
+      found(await findClassToBook(tx, entry.sessionId)),
       "Its make-up was taken back",
     );
   }

@@ -26,7 +26,7 @@ import { found, invalidField, Refusal } from "../../utils/refusal";
 import { instantOf } from "../../utils/zone";
 import { readClass } from "../booking/classViews";
 import { notify, signal } from "../notices/notices";
-import { releasePlace } from "../booking/places";
+import { cancelPlace } from "../booking/places";
 import { fillPlaces, offerPlacesTo } from "../booking/promotion";
 
 type Timing = Pick<GymClass, "localDate" | "localTime" | "durationMin">;
@@ -183,7 +183,7 @@ export async function cancelClass(
     await tell(entry.memberId, "You were on its waitlist.");
   }
   for (const booking of await bookingsOfClass(tx, id)) {
-    const { paidWith } = await releasePlace(tx, booking, { as: "class" });
+    const { paidWith } = await cancelPlace(tx, booking, { as: "class" });
     await tell(booking.memberId, `Your ${PAYMENT_WORDS[paidWith]} is back.`);
     await offerPlacesTo(tx, booking.memberId);
   }

@@ -3,7 +3,7 @@ import type { Scope, Tx } from "../../db/store";
 import { slotsOfMember } from "../../repository/fixedSlots";
 import { findRow, insertRow, newId, updateRow } from "../../repository/rows";
 import { found, Refusal } from "../../utils/refusal";
-import { livingMember } from "../accounts/lookup";
+import { unerasedMember } from "../accounts/lookup";
 import { signal } from "../notices/notices";
 
 export async function listFixedSlots(
@@ -19,7 +19,7 @@ export async function addFixedSlot(
   memberId: string,
   slot: BodyOf<typeof api.addFixedSlot>,
 ): Promise<FixedSlot> {
-  await livingMember(tx, memberId);
+  await unerasedMember(tx, memberId);
   const { name } = found(await findRow(tx, "classType", slot.classTypeId));
   const exists = (await slotsOfMember(tx, memberId)).some(
     (other) =>

@@ -28,7 +28,7 @@ function useOfflineCopy(): void {
 }
 
 /** Runs while a member is signed in. */
-export function MemberKeeper(): null {
+export function MemberEffects(): null {
   const { reminderMinutes, calendarSync } = useMe();
   const { permission } = useNotifyPermission();
   // A hidden tab has no live stream, and must not remind of a class that has been cancelled.

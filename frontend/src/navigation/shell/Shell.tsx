@@ -3,7 +3,7 @@ import { useEffect, useRef, type ReactElement, type ReactNode } from "react";
 import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SheetHost } from "../../components/SheetHost";
-import { Strip } from "../../components/Banner";
+import { Banner } from "../../components/Banner";
 import { ToastHost } from "../../components/ToastHost";
 import { COLUMN_WIDTH } from "../../constants/layout";
 import { useAccount } from "../../context/account";
@@ -11,10 +11,10 @@ import { closeAllSheets, leaveSheets } from "../../context/sheets";
 import { hideToast } from "../../context/toasts";
 import { useAppMode } from "../../hooks/useAppMode";
 import { useOnline } from "../../hooks/useServer";
-import { AccountKeeper } from "../screens/access/AccountEffects";
-import { MemberKeeper } from "./MemberEffects";
+import { AccountEffects } from "../screens/access/AccountEffects";
+import { MemberEffects } from "./MemberEffects";
 import { NotificationHint } from "../screens/notices/NotificationHint";
-import { StaffKeeper } from "./StaffEffects";
+import { StaffEffects } from "./StaffEffects";
 import { VersionWatch } from "../screens/releases/VersionWatch";
 
 type Props = {
@@ -54,9 +54,9 @@ export function Shell({ state, children }: Props): ReactElement {
       <View style={styles.banners}>
         <VersionWatch atRest={state.index === 0 && !!member} />
         {!online && (
-          <Strip
+          <Banner
             testID="offline"
-            glyph="cloud-offline-outline"
+            icon="cloud-offline-outline"
             text="Offline"
           />
         )}
@@ -67,8 +67,8 @@ export function Shell({ state, children }: Props): ReactElement {
       </View>
       {member && (
         <View key={member.id}>
-          <AccountKeeper />
-          {member.role === "member" ? <MemberKeeper /> : <StaffKeeper />}
+          <AccountEffects />
+          {member.role === "member" ? <MemberEffects /> : <StaffEffects />}
         </View>
       )}
       <SheetHost />

@@ -8,7 +8,7 @@ import { useServer } from "../../hooks/useServer";
 import { useWhenQuiet } from "../../hooks/useWhenQuiet";
 import { GymIdentitySheet } from "../screens/planning/GymIdentitySheet";
 
-export function StaffKeeper(): null {
+export function StaffEffects(): null {
   const settings = useServer(api.settings, {}).data;
   const unconfirmed = useAppMode() === "staff" && settings?.confirmed === false;
   useWhenQuiet(

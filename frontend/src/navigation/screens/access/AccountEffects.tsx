@@ -10,7 +10,7 @@ import { useWhenQuiet } from "../../../hooks/useWhenQuiet";
 import { PasswordSheet } from "./PasswordForm";
 
 /** Runs for anyone signed in: keeps their record fresh, and asks once a launch for a password of their own. */
-export function AccountKeeper(): null {
+export function AccountEffects(): null {
   const me = useMe();
   const online = useOnline();
   const mode = useAppMode();

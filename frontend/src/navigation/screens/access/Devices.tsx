@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { call } from "../../../api/call";
 import { Button } from "../../../components/Button";
 import { ItemCard } from "../../../components/ItemCard";
-import { Down } from "../../../components/Stacks";
+import { VStack } from "../../../components/Stacks";
 import { Page } from "../../../components/Page";
 import { Loaded } from "../../../components/States";
 import { signOut } from "../../../context/account";
@@ -41,7 +41,7 @@ function DeviceCard({ device }: { device: SignedInDevice }): ReactElement {
 export function Devices(): ReactElement {
   return (
     <Page label="Your account" title="Signed-in devices">
-      <Down>
+      <VStack>
         <Loaded query={useServer(api.devices, {})}>
           {({ items }) =>
             items.map((device) => (
@@ -49,7 +49,7 @@ export function Devices(): ReactElement {
             ))
           }
         </Loaded>
-      </Down>
+      </VStack>
     </Page>
   );
 }

@@ -10,7 +10,7 @@ export function PasswordExpired(): ReactElement {
   return (
     <Splash
       testID="PasswordExpired"
-      glyph="key"
+      icon="key"
       title="Choose your password"
       subtitle="Your temporary one has expired. If you sign out now, you will need a new one from the gym."
     >

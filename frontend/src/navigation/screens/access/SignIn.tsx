@@ -5,7 +5,7 @@ import { Button } from "../../../components/Button";
 import { Callout } from "../../../components/Callout";
 import { Field, PasswordField, VERBATIM } from "../../../components/Field";
 import { Splash } from "../../../components/Splash";
-import { Words } from "../../../components/AppText";
+import { AppText } from "../../../components/AppText";
 import { signIn, useAccount } from "../../../context/account";
 import { useDeviceMemory } from "../../../device/deviceMemory";
 import { useForm } from "../../../hooks/useForm";
@@ -27,7 +27,7 @@ export function SignIn(): ReactElement {
     <Splash
       testID="SignIn"
       display
-      glyph="barbell"
+      icon="barbell"
       title={gymName}
       subtitle="Sign in to book your classes"
     >
@@ -52,9 +52,9 @@ export function SignIn(): ReactElement {
       />
       <Callout text={form.failure?.message} />
       <Button label="Sign in" pending={form.submitting} onPress={form.submit} />
-      <Words kind="detail" colour="secondary" centred>
+      <AppText kind="detail" color="secondary" centered>
         {REFUSALS.ACCOUNT_INACTIVE[1]}
-      </Words>
+      </AppText>
     </Splash>
   );
 }

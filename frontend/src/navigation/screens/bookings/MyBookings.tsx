@@ -3,9 +3,9 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { ClassCard } from "../../../components/ClassCard";
 import { Page } from "../../../components/Page";
-import { RoundButton } from "../../../components/IconButton";
+import { IconButton } from "../../../components/IconButton";
 import { Section } from "../../../components/Section";
-import { EmptyBox, Loaded, ShowMore } from "../../../components/States";
+import { EmptyState, Loaded, ShowMore } from "../../../components/States";
 import { Tag } from "../../../components/Tag";
 import { useServerPages } from "../../../hooks/useServer";
 import { useUnreadAlerts } from "../notices/useUnreadAlerts";
@@ -28,8 +28,8 @@ export function MyBookings(): ReactElement {
       label="Your classes"
       title="My Bookings"
       actions={
-        <RoundButton
-          glyph="notifications-outline"
+        <IconButton
+          icon="notifications-outline"
           label={unread ? "Alerts, some new" : "Alerts"}
           marked={unread}
           onPress={() => navigation.navigate("Alerts")}
@@ -41,7 +41,7 @@ export function MyBookings(): ReactElement {
         <Loaded query={past}>
           {({ items }) =>
             items.length === 0 ? (
-              <EmptyBox text="The classes that you attend will show here" />
+              <EmptyState text="The classes that you attend will show here" />
             ) : (
               items.map(({ id, status, session }) => (
                 <ClassCard

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { Button } from "../../../components/Button";
 import { ClassCard } from "../../../components/ClassCard";
 import { Section } from "../../../components/Section";
-import { EmptyBox, Loaded } from "../../../components/States";
+import { EmptyState, Loaded } from "../../../components/States";
 import { SwipeAction } from "../../../components/SwipeAction";
 import { Tag } from "../../../components/Tag";
 import { UPCOMING } from "../../../context/deviceSync";
@@ -65,7 +65,7 @@ export function UpcomingBookings({ open }: { open: Open }): ReactElement {
         <>
           <Section label="Upcoming">
             {items.length === 0 && (
-              <EmptyBox
+              <EmptyState
                 text={
                   open
                     ? "Nothing booked yet. Pick a class on Schedule."

@@ -5,7 +5,7 @@ import { Button } from "../../../components/Button";
 import { Callout } from "../../../components/Callout";
 import { confirm } from "../../../components/Confirmation";
 import { ItemCard } from "../../../components/ItemCard";
-import { Down } from "../../../components/Stacks";
+import { VStack } from "../../../components/Stacks";
 import { columnStyle, Page } from "../../../components/Page";
 import { Tag, type TagProps } from "../../../components/Tag";
 import { useMemberImport } from "./useMemberImport";
@@ -93,14 +93,14 @@ export function ImportMembers(): ReactElement {
         contentContainerStyle={[columnStyle, styles.list]}
         renderItem={({ item }) => <RowCard row={item} done={done} />}
         ListHeaderComponent={
-          <Down gap={14} style={styles.header}>
+          <VStack gap={14} style={styles.header}>
             <Callout text={state.job?.message} />
             {job ? (
               <Finishing job={job} slips={issued} />
             ) : (
               <Choosing {...state} />
             )}
-          </Down>
+          </VStack>
         }
       />
     </Page>

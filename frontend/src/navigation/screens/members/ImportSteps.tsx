@@ -5,9 +5,9 @@ import type { CallFailure } from "../../../api/failure";
 import { Button } from "../../../components/Button";
 import { Callout } from "../../../components/Callout";
 import { Figures } from "../../../components/Figures";
-import { Across } from "../../../components/Stacks";
+import { HStack } from "../../../components/Stacks";
 import { RowGroup, SwitchRow } from "../../../components/Rows";
-import { Words } from "../../../components/AppText";
+import { AppText } from "../../../components/AppText";
 import { files } from "../../../device/files";
 import { useSlipIssuer } from "../access/useSlipIssuer";
 import type { MemberImport } from "./useMemberImport";
@@ -43,10 +43,10 @@ export function Choosing({
   const skipped = rows?.filter(({ action }) => action === "skip").length ?? 0;
   return (
     <>
-      <Words colour="secondary">
+      <AppText color="secondary">
         {fileName ??
           "Choose a CSV file with a name and an e-mail for each member, and end dates and sessions left if you have them. You see what will happen first."}
-      </Words>
+      </AppText>
       <Button
         needsServer
         look={rows ? "outline" : "main"}
@@ -68,7 +68,7 @@ export function Choosing({
         text={failure && problemsOf(failure)}
       />
       {asksOrder && (
-        <Across>
+        <HStack>
           <Button
             grow
             look="outline"
@@ -81,7 +81,7 @@ export function Choosing({
             label="Month first"
             onPress={() => setOptions({ dateOrder: "mdy" })}
           />
-        </Across>
+        </HStack>
       )}
       {rows && (
         <Figures

@@ -3,12 +3,12 @@ import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactElement } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 import { Button } from "../../../components/Button";
-import { RoundButton } from "../../../components/IconButton";
+import { IconButton } from "../../../components/IconButton";
 import { ItemCard } from "../../../components/ItemCard";
 import { columnStyle, Page } from "../../../components/Page";
 import { Pills } from "../../../components/Pills";
-import { Across, Down } from "../../../components/Stacks";
-import { EmptyBox, Loaded, ShowMore } from "../../../components/States";
+import { HStack, VStack } from "../../../components/Stacks";
+import { EmptyState, Loaded, ShowMore } from "../../../components/States";
 import { openSheet } from "../../../context/sheets";
 import { useGymClock } from "../../../hooks/useGymClock";
 import { useServer } from "../../../hooks/useServer";
@@ -51,8 +51,8 @@ export function Members(): ReactElement {
       title="Members"
       actions={
         <>
-          <RoundButton
-            glyph="document-text-outline"
+          <IconButton
+            icon="document-text-outline"
             label="Import or export"
             onPress={() => navigation.navigate("ImportMembers")}
           />
@@ -61,8 +61,8 @@ export function Members(): ReactElement {
       }
       pinned={
         <>
-          <Across>
-            <Down grow>{box}</Down>
+          <HStack>
+            <VStack grow>{box}</VStack>
             <Button
               compact
               label="New"
@@ -72,7 +72,7 @@ export function Members(): ReactElement {
                 settings && openSheet(<NewMemberSheet settings={settings} />)
               }
             />
-          </Across>
+          </HStack>
           <Pills
             filter
             label="Show"
@@ -98,7 +98,7 @@ export function Members(): ReactElement {
         <Loaded query={members}>
           {({ items }) =>
             items.length === 0 ? (
-              <EmptyBox text="Nobody matches" />
+              <EmptyState text="Nobody matches" />
             ) : (
               items.map((member) => (
                 <ItemCard
@@ -112,14 +112,14 @@ export function Members(): ReactElement {
           }
         </Loaded>
         {members.data?.activeCount === 0 ? (
-          <EmptyBox text="Add members one at a time with New, or all at once from a spreadsheet">
+          <EmptyState text="Add members one at a time with New, or all at once from a spreadsheet">
             <Button
               compact
               look="outline"
               label="Import a list"
               onPress={() => navigation.navigate("ImportMembers")}
             />
-          </EmptyBox>
+          </EmptyState>
         ) : (
           <ShowMore pages={members} />
         )}

@@ -3,7 +3,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { Row, RowGroup } from "../../../components/Rows";
 import { Section } from "../../../components/Section";
-import { EmptyBox, Loaded } from "../../../components/States";
+import { EmptyState, Loaded } from "../../../components/States";
 import { bookedClasses, UPCOMING } from "../../../context/deviceSync";
 import { useServer } from "../../../hooks/useServer";
 import { joined } from "../../../utils/phrases";
@@ -20,11 +20,11 @@ export function ComingClassesSection({
     { params: { id: memberId }, ...UPCOMING },
     { staleTime: 0 },
   );
-  const row = (gymClass: GymClass, standing?: string): ReactElement => (
+  const row = (gymClass: GymClass, status?: string): ReactElement => (
     <Row
       key={gymClass.id}
       label={gymClass.name}
-      detail={joined(sayWhen(gymClass), standing)}
+      detail={joined(sayWhen(gymClass), status)}
       onPress={() => navigation.navigate("Roster", { id: gymClass.id })}
     />
   );
@@ -43,7 +43,7 @@ export function ComingClassesSection({
           return rows.length > 0 ? (
             <RowGroup>{rows}</RowGroup>
           ) : (
-            <EmptyBox text="Nothing booked" />
+            <EmptyState text="Nothing booked" />
           );
         }}
       </Loaded>

@@ -12,7 +12,7 @@ import type { ReactElement } from "react";
 import { Page } from "../../../components/Page";
 import { Row, RowGroup } from "../../../components/Rows";
 import { Section } from "../../../components/Section";
-import { EmptyBox, Loaded, ShowMore } from "../../../components/States";
+import { EmptyState, Loaded, ShowMore } from "../../../components/States";
 import { useServer, useServerPages } from "../../../hooks/useServer";
 import { joined, sayStamp } from "../../../utils/phrases";
 
@@ -82,7 +82,7 @@ export function MemberHistory({
         <Loaded query={ledger}>
           {({ items }) =>
             items.length === 0 ? (
-              <EmptyBox text="No sessions yet" />
+              <EmptyState text="No sessions yet" />
             ) : (
               <RowGroup>
                 {items.map((line) => (

@@ -16,7 +16,7 @@ import { confirm } from "../../../components/Confirmation";
 import { Page } from "../../../components/Page";
 import { Row, RowGroup } from "../../../components/Rows";
 import { Section } from "../../../components/Section";
-import { EmptyBox, Loaded } from "../../../components/States";
+import { EmptyState, Loaded } from "../../../components/States";
 import { openSheet } from "../../../context/sheets";
 import { useGymClock } from "../../../hooks/useGymClock";
 import { useServer } from "../../../hooks/useServer";
@@ -95,7 +95,7 @@ function MembershipSection({ member }: { member: Member }): ReactElement {
   );
 }
 
-function sayStanding(member: Member, today: string): string {
+function sayHeading(member: Member, today: string): string {
   if (!member.active) return "Deactivated";
   return member.role === "staff"
     ? "Staff"
@@ -108,7 +108,7 @@ export function MemberPage({
   const navigation = useNavigation();
   const { today } = useGymClock();
   const query = useServer(api.member, { params }, { staleTime: 0 });
-  const label = query.data && sayStanding(query.data, today);
+  const label = query.data && sayHeading(query.data, today);
   return (
     <Page
       label={label ?? "Membership and access"}
@@ -118,7 +118,7 @@ export function MemberPage({
         {(member) => (
           <>
             {member.erased && (
-              <EmptyBox text="This member's personal data has been erased" />
+              <EmptyState text="This member's personal data has been erased" />
             )}
             {!member.erased && member.role === "member" && (
               <>

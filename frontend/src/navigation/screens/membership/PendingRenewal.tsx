@@ -1,6 +1,6 @@
 import { api, type RenewalRequest } from "@gym/contract";
 import { type ReactElement } from "react";
-import { Words } from "../../../components/AppText";
+import { AppText } from "../../../components/AppText";
 import { Card } from "../../../components/Card";
 import { Loaded } from "../../../components/States";
 import { useServer } from "../../../hooks/useServer";
@@ -23,13 +23,13 @@ export function PendingRenewal({
       request={request}
       possible={!!member.data}
       summary={
-        <Words kind="small">
+        <AppText kind="small">
           Take the payment at the desk, outside the app.
-        </Words>
+        </AppText>
       }
     >
       <Card>
-        <Words kind="heading">{requestTitle(request)}</Words>
+        <AppText kind="heading">{requestTitle(request)}</AppText>
       </Card>
       <Loaded query={member}>
         {({ membership }) => (

@@ -4,7 +4,7 @@ import { Button } from "../../../components/Button";
 import { Page } from "../../../components/Page";
 import { Row, RowGroup } from "../../../components/Rows";
 import { Section } from "../../../components/Section";
-import { EmptyBox, Loaded } from "../../../components/States";
+import { EmptyState, Loaded } from "../../../components/States";
 import { openSheet } from "../../../context/sheets";
 import { useGymClock } from "../../../hooks/useGymClock";
 import { useMe } from "../../../hooks/useMe";
@@ -48,7 +48,7 @@ export function Profile(): ReactElement {
         <Loaded query={useServer(api.myFixedSlots, {})}>
           {({ items }) =>
             items.length === 0 ? (
-              <EmptyBox text="You have no fixed slots" />
+              <EmptyState text="You have no fixed slots" />
             ) : (
               <RowGroup>
                 {items.map((slot) => (

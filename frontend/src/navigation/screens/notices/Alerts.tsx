@@ -2,9 +2,9 @@ import { api, sayWhen } from "@gym/contract";
 import { useFocusEffect } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { ItemCard } from "../../../components/ItemCard";
-import { Down } from "../../../components/Stacks";
+import { VStack } from "../../../components/Stacks";
 import { Page } from "../../../components/Page";
-import { EmptyBox, Loaded, ShowMore } from "../../../components/States";
+import { EmptyState, Loaded, ShowMore } from "../../../components/States";
 import { useOpenNotice } from "./useOpenNotice";
 import { useServerPages } from "../../../hooks/useServer";
 import { useUnreadAlerts } from "./useUnreadAlerts";
@@ -15,11 +15,11 @@ export function Alerts(): ReactElement {
   useFocusEffect(useUnreadAlerts().markRead);
   return (
     <Page label="The last 90 days" title="Alerts">
-      <Down>
+      <VStack>
         <Loaded query={notices}>
           {({ items }) =>
             items.length === 0 ? (
-              <EmptyBox text="Changes to your classes and answers to your requests will show here" />
+              <EmptyState text="Changes to your classes and answers to your requests will show here" />
             ) : (
               items.map((notice) => (
                 <ItemCard
@@ -33,7 +33,7 @@ export function Alerts(): ReactElement {
           }
         </Loaded>
         <ShowMore pages={notices} />
-      </Down>
+      </VStack>
     </Page>
   );
 }

@@ -1,7 +1,7 @@
 import { api } from "@gym/contract";
 import type { ReactElement } from "react";
-import { RoundButton } from "../../../components/IconButton";
-import { Strip } from "../../../components/Banner";
+import { IconButton } from "../../../components/IconButton";
+import { Banner } from "../../../components/Banner";
 import { bookedClasses, UPCOMING } from "../../../context/deviceSync";
 import { useDeviceMemory } from "../../../device/deviceMemory";
 import { notifier } from "../../../device/notifier";
@@ -38,9 +38,9 @@ export function NotificationHint(): ReactElement | null {
     return null;
   const turnOn = permission === "askable" ? askNow : notifier.openSettings;
   return (
-    <Strip
+    <Banner
       testID="notification-hint"
-      glyph="notifications-off-outline"
+      icon="notifications-off-outline"
       text={
         turnOn
           ? "Get class reminders and alerts"
@@ -48,9 +48,9 @@ export function NotificationHint(): ReactElement | null {
       }
       action={turnOn && { label: "Turn on", run: () => void turnOn() }}
       trailing={
-        <RoundButton
+        <IconButton
           bare
-          glyph="close"
+          icon="close"
           label="Dismiss"
           onPress={() =>
             useDeviceMemory.setState({ notificationHintDismissed: true })

@@ -3,7 +3,7 @@ import { api, WEEKDAY_NAMES, type ClassType } from "@gym/contract";
 import type { ReactElement } from "react";
 import { Button } from "../../../components/Button";
 import { Field } from "../../../components/Field";
-import { Down } from "../../../components/Stacks";
+import { VStack } from "../../../components/Stacks";
 import { Pills } from "../../../components/Pills";
 import { openSheet } from "../../../context/sheets";
 import type { FieldControl } from "../../../hooks/useForm";
@@ -23,7 +23,7 @@ export function ClassTypeField(control: FieldControl<string>): ReactElement {
   const addType = (): void =>
     openSheet(<ClassTypeSheet onSaved={({ id }) => control.onChange(id)} />);
   return (
-    <Down>
+    <VStack>
       <Pills
         label="Class type"
         options={types.map(({ id, name }) => [id, name] as const)}
@@ -35,7 +35,7 @@ export function ClassTypeField(control: FieldControl<string>): ReactElement {
         label="New class type"
         onPress={addType}
       />
-    </Down>
+    </VStack>
   );
 }
 

@@ -5,7 +5,7 @@ import { Callout } from "../../../components/Callout";
 import { confirm } from "../../../components/Confirmation";
 import { FormSheet } from "../../../components/FormSheet";
 import { Pills } from "../../../components/Pills";
-import { RoundButton } from "../../../components/IconButton";
+import { IconButton } from "../../../components/IconButton";
 import { Row, RowGroup } from "../../../components/Rows";
 import { Section } from "../../../components/Section";
 import { Loaded } from "../../../components/States";
@@ -98,9 +98,9 @@ export function FixedSlotsSection({ memberId }: Props): ReactElement {
                 label={slot.name}
                 detail={saySlot(slot)}
                 trailing={
-                  <RoundButton
+                  <IconButton
                     bare
-                    glyph="close"
+                    icon="close"
                     label={`Remove ${slot.name}, ${saySlot(slot)}`}
                     onPress={() => confirmRemoval(slot)}
                   />

@@ -12,8 +12,8 @@ import { Button } from "../../../components/Button";
 import { ClassCard } from "../../../components/ClassCard";
 import { ClassesByDay } from "../../../components/ClassesByDay";
 import { confirm } from "../../../components/Confirmation";
-import { Across } from "../../../components/Stacks";
-import { EmptyBox, Loaded } from "../../../components/States";
+import { HStack } from "../../../components/Stacks";
+import { EmptyState, Loaded } from "../../../components/States";
 import { Tag } from "../../../components/Tag";
 import { openSheet } from "../../../context/sheets";
 import { useServer } from "../../../hooks/useServer";
@@ -56,7 +56,7 @@ export function PlannedWeek({
     });
   return (
     <>
-      <Across>
+      <HStack>
         <Button
           grow
           compact
@@ -83,7 +83,7 @@ export function PlannedWeek({
             onPress={() => navigation.navigate("Publish", params)}
           />
         )}
-      </Across>
+      </HStack>
       {shown.length < all.length && (
         <Button
           look="quiet"
@@ -94,7 +94,7 @@ export function PlannedWeek({
       <Loaded query={classes}>
         {() =>
           all.length === 0 ? (
-            <EmptyBox
+            <EmptyState
               text={
                 draft
                   ? "No classes yet. Add some, or discard this draft and build it from the template."

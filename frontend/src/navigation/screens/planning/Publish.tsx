@@ -14,7 +14,7 @@ import { Figures } from "../../../components/Figures";
 import { Page } from "../../../components/Page";
 import { Row, RowGroup } from "../../../components/Rows";
 import { Section } from "../../../components/Section";
-import { EmptyBox, Loaded } from "../../../components/States";
+import { EmptyState, Loaded } from "../../../components/States";
 import { useGoBack } from "../../../hooks/useGoBack";
 import { useServer } from "../../../hooks/useServer";
 import { useWrite } from "../../../hooks/useWrite";
@@ -106,7 +106,7 @@ export function Publish({
           items.length > 0 ? (
             <Outcomes enrolments={items} />
           ) : (
-            <EmptyBox
+            <EmptyState
               text={
                 published
                   ? "This week is published"

@@ -4,7 +4,7 @@ import { Button } from "../../../components/Button";
 import { Page } from "../../../components/Page";
 import { Row, RowGroup } from "../../../components/Rows";
 import { Section } from "../../../components/Section";
-import { EmptyBox, Loaded } from "../../../components/States";
+import { EmptyState, Loaded } from "../../../components/States";
 import { openSheet } from "../../../context/sheets";
 import { useServer } from "../../../hooks/useServer";
 import { joined } from "../../../utils/phrases";
@@ -22,7 +22,7 @@ export function Template(): ReactElement {
       <Loaded query={useServer(api.template, {})}>
         {({ items }) =>
           items.length === 0 ? (
-            <EmptyBox text="Add the classes that run every week" />
+            <EmptyState text="Add the classes that run every week" />
           ) : (
             [...groupedBy(items, ({ weekday }) => weekday)].map(
               ([weekday, ofDay]) => (

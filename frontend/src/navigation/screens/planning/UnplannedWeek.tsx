@@ -3,8 +3,8 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { call } from "../../../api/call";
 import { Button } from "../../../components/Button";
-import { Down } from "../../../components/Stacks";
-import { EmptyBox } from "../../../components/States";
+import { VStack } from "../../../components/Stacks";
+import { EmptyState } from "../../../components/States";
 import { useServer } from "../../../hooks/useServer";
 import { useWrite } from "../../../hooks/useWrite";
 
@@ -28,8 +28,8 @@ export function UnplannedWeek({
     return "Draft ready";
   });
   return (
-    <Down>
-      <EmptyBox
+    <VStack>
+      <EmptyState
         text={
           hasTemplate
             ? "This week is not planned yet"
@@ -56,6 +56,6 @@ export function UnplannedWeek({
         pending={create.pendingWith === false}
         onPress={() => create.run(false)}
       />
-    </Down>
+    </VStack>
   );
 }

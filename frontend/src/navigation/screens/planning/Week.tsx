@@ -14,8 +14,8 @@ import {
 import { useState, type ReactElement } from "react";
 import { Callout } from "../../../components/Callout";
 import { Page } from "../../../components/Page";
-import { RoundButton } from "../../../components/IconButton";
-import { EmptyBox, Loaded } from "../../../components/States";
+import { IconButton } from "../../../components/IconButton";
+import { EmptyState, Loaded } from "../../../components/States";
 import { Tag } from "../../../components/Tag";
 import { useGymClock } from "../../../hooks/useGymClock";
 import { useServer } from "../../../hooks/useServer";
@@ -54,13 +54,13 @@ export function Week({
       title="Week"
       actions={
         <>
-          <RoundButton
-            glyph="chevron-back"
+          <IconButton
+            icon="chevron-back"
             label="Earlier week"
             onPress={step(-1)}
           />
-          <RoundButton
-            glyph="chevron-forward"
+          <IconButton
+            icon="chevron-forward"
             label="Later week"
             onPress={step(1)}
           />
@@ -75,7 +75,7 @@ export function Week({
           week ? (
             <PlannedWeek week={week} today={today} />
           ) : monday < mondayOf(today) ? (
-            <EmptyBox text="Nothing was planned for this week" />
+            <EmptyState text="Nothing was planned for this week" />
           ) : (
             <UnplannedWeek monday={monday} onLeftOut={setLeftOut} />
           )

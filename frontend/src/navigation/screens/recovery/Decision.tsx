@@ -6,12 +6,12 @@ import {
 } from "@gym/contract";
 import type { StaticScreenProps } from "@react-navigation/native";
 import { useState, type ReactElement } from "react";
-import { Words } from "../../../components/AppText";
+import { AppText } from "../../../components/AppText";
 import { Button } from "../../../components/Button";
 import { Card } from "../../../components/Card";
-import { RoundButton } from "../../../components/IconButton";
+import { IconButton } from "../../../components/IconButton";
 import { Page } from "../../../components/Page";
-import { Across, Down } from "../../../components/Stacks";
+import { HStack, VStack } from "../../../components/Stacks";
 import { Loaded } from "../../../components/States";
 import { openSheet } from "../../../context/sheets";
 import { useGymClock } from "../../../hooks/useGymClock";
@@ -44,19 +44,19 @@ function PendingRecovery({
   return (
     <PendingPage request={request} {...grant}>
       <Card>
-        <Across>
-          <Down grow gap={2}>
-            <Words kind="heading">{sayRange(changed ?? request)}</Words>
+        <HStack>
+          <VStack grow gap={2}>
+            <AppText kind="heading">{sayRange(changed ?? request)}</AppText>
             {changed && (
-              <Words kind="small">Asked for {sayRange(request)}</Words>
+              <AppText kind="small">Asked for {sayRange(request)}</AppText>
             )}
-          </Down>
-          <RoundButton
-            glyph="calendar-outline"
+          </VStack>
+          <IconButton
+            icon="calendar-outline"
             label="Change dates"
             onPress={changeDates}
           />
-        </Across>
+        </HStack>
         <Quoted text={request.note} />
       </Card>
       {panel}

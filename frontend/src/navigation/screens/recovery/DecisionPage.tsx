@@ -3,9 +3,9 @@ import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactElement, type ReactNode } from "react";
 import { call } from "../../../api/call";
 import { Button } from "../../../components/Button";
-import { Across } from "../../../components/Stacks";
+import { HStack } from "../../../components/Stacks";
 import { Page } from "../../../components/Page";
-import { RoundButton } from "../../../components/IconButton";
+import { IconButton } from "../../../components/IconButton";
 import { openSheet } from "../../../context/sheets";
 import { useGymClock } from "../../../hooks/useGymClock";
 import { useWrite } from "../../../hooks/useWrite";
@@ -32,8 +32,8 @@ export function RequestPage({
       label={`${request.kind} request · ${sayDaysAgo(request.timeline[0]?.localDate ?? today, today)}`}
       title={request.memberName}
       actions={
-        <RoundButton
-          glyph="person-outline"
+        <IconButton
+          icon="person-outline"
           label="Open member"
           onPress={() =>
             navigation.navigate("MemberPage", { id: request.memberId })
@@ -82,7 +82,7 @@ export function PendingPage({
   const footer = (
     <>
       {summary}
-      <Across>
+      <HStack>
         <Button
           grow
           needsServer
@@ -99,7 +99,7 @@ export function PendingPage({
           pending={approve.pending}
           onPress={() => approve.run()}
         />
-      </Across>
+      </HStack>
     </>
   );
   return (

@@ -1,11 +1,11 @@
 import { api, sayRange } from "@gym/contract";
 import type { StaticScreenProps } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { Words } from "../../../components/AppText";
+import { AppText } from "../../../components/AppText";
 import { Callout } from "../../../components/Callout";
 import { ClassesByDay } from "../../../components/ClassesByDay";
 import { Page } from "../../../components/Page";
-import { EmptyBox, Loaded } from "../../../components/States";
+import { EmptyState, Loaded } from "../../../components/States";
 import { useGoBack } from "../../../hooks/useGoBack";
 import { useGymClock } from "../../../hooks/useGymClock";
 import { useServer } from "../../../hooks/useServer";
@@ -37,16 +37,16 @@ export function FindClass({
       title="Find a class"
     >
       {credit && credit.status !== "available" ? (
-        <EmptyBox text={SPENT[credit.status]} />
+        <EmptyState text={SPENT[credit.status]} />
       ) : (
         <Loaded query={classes}>
           {({ items, awaitsPublishing }) => (
             <>
               {credit && (
-                <Words colour="secondary">
+                <AppText color="secondary">
                   {sayCreditOrigin(credit)}. It costs no session.{" "}
                   {sayUseBy(credit.expiresOn, balance?.membership)}.
-                </Words>
+                </AppText>
               )}
               <ClassesByDay withMonth classes={items}>
                 {(gymClass) => (
@@ -67,7 +67,7 @@ export function FindClass({
                   }
                 />
               ) : (
-                <EmptyBox
+                <EmptyState
                   text={
                     awaitsPublishing
                       ? "The classes for these dates are not published yet. You will be told when they are."

@@ -11,10 +11,10 @@ import { useState, type ReactElement } from "react";
 import { Button } from "../../../components/Button";
 import { ClassCard } from "../../../components/ClassCard";
 import { Figures } from "../../../components/Figures";
-import { Glyph } from "../../../components/Icon";
+import { Icon } from "../../../components/Icon";
 import { Row, RowGroup } from "../../../components/Rows";
-import { Down } from "../../../components/Stacks";
-import { EmptyBox } from "../../../components/States";
+import { VStack } from "../../../components/Stacks";
+import { EmptyState } from "../../../components/States";
 import { joined, sayPlaces } from "../../../utils/phrases";
 import { sayMembership } from "../membership/phrases";
 
@@ -75,10 +75,10 @@ export function ClassChoice({
 }: ChoiceProps): ReactElement {
   const [all, setAll] = useState(false);
   if (classes.length === 0)
-    return <EmptyBox text="No published class has room in these dates" />;
+    return <EmptyState text="No published class has room in these dates" />;
   return (
     <>
-      <Down role="radiogroup" aria-label="Class to book">
+      <VStack role="radiogroup" aria-label="Class to book">
         {classes
           .slice(0, all ? undefined : CLASSES_AT_FIRST)
           .map((gymClass) => {
@@ -91,7 +91,7 @@ export function ClassChoice({
                 detail={sayPlaces(gymClass)}
                 checked={checked}
                 trailing={
-                  <Glyph
+                  <Icon
                     name={checked ? "checkmark-circle" : "ellipse-outline"}
                     size={24}
                   />
@@ -100,7 +100,7 @@ export function ClassChoice({
               />
             );
           })}
-      </Down>
+      </VStack>
       {!all && classes.length > CLASSES_AT_FIRST && (
         <Button
           look="quiet"

@@ -8,7 +8,7 @@ import type { ReactElement } from "react";
 import { PickerField } from "../../../components/Field";
 import { Pills } from "../../../components/Pills";
 import { RangeSheet } from "../../../components/RangeSheet";
-import { Down } from "../../../components/Stacks";
+import { VStack } from "../../../components/Stacks";
 import { openSheet } from "../../../context/sheets";
 import { presetRange, RANGE_PRESETS } from "./recoveryRanges";
 
@@ -45,7 +45,7 @@ export function RangeField({ label, ...props }: Props): ReactElement {
     return fromDate === value.fromDate && toDate === value.toDate;
   });
   return (
-    <Down gap={14}>
+    <VStack gap={14}>
       <Pills
         label={label}
         options={RANGE_PRESETS.map((preset) => [preset, preset] as const)}
@@ -57,9 +57,9 @@ export function RangeField({ label, ...props }: Props): ReactElement {
       <PickerField
         label="Dates"
         text={sayRange(value)}
-        glyph="calendar-outline"
+        icon="calendar-outline"
         onPress={() => chooseRange(props)}
       />
-    </Down>
+    </VStack>
   );
 }

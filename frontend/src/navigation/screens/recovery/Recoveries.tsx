@@ -1,6 +1,6 @@
 import { api, daysApart, sayCount, type RecoveryRequest } from "@gym/contract";
 import { useState, type ReactElement } from "react";
-import { Words } from "../../../components/AppText";
+import { AppText } from "../../../components/AppText";
 import { Button } from "../../../components/Button";
 import { Section } from "../../../components/Section";
 import { Loaded, ShowMore } from "../../../components/States";
@@ -26,10 +26,10 @@ export function Recoveries({ today }: { today: string }): ReactElement {
   const old = all.filter((request) => !current.includes(request));
   return (
     <Section label="Recovery">
-      <Words kind="small">
+      <AppText kind="small">
         A recovery session is one extra class that the gym can grant you, free,
         when you have missed training.
-      </Words>
+      </AppText>
       <Button
         needsServer
         look="outline"

@@ -2,7 +2,7 @@ import { api } from "@gym/contract";
 import type { StaticScreenProps } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { Page } from "../../../components/Page";
-import { EmptyBox, Loaded } from "../../../components/States";
+import { EmptyState, Loaded } from "../../../components/States";
 import { useServerPages } from "../../../hooks/useServer";
 import { RecoveryCard } from "./RecoveryCard";
 
@@ -18,7 +18,7 @@ export function Recovery({
           return request ? (
             <RecoveryCard request={request} />
           ) : (
-            <EmptyBox text="That request is not here. Your requests are on Sessions." />
+            <EmptyState text="That request is not here. Your requests are on Sessions." />
           );
         }}
       </Loaded>

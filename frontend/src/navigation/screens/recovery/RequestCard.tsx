@@ -8,17 +8,17 @@ import {
   type RequestStage,
 } from "./requestStory";
 import { Card } from "../../../components/Card";
-import { Across, Down } from "../../../components/Stacks";
+import { HStack, VStack } from "../../../components/Stacks";
 import { Tag, type TagProps } from "../../../components/Tag";
 import { Timeline } from "./Timeline";
-import { Words } from "../../../components/AppText";
+import { AppText } from "../../../components/AppText";
 
 const STAGE_TAGS: Record<RequestStage, TagProps> = {
   pending: { label: "Pending" },
   approved: { label: "Approved", tone: "good" },
   queued: { label: "Waitlisted" },
-  booked: { label: "Booked", tone: "good", glyph: "checkmark" },
-  attended: { label: "Attended", tone: "good", glyph: "checkmark" },
+  booked: { label: "Booked", tone: "good", icon: "checkmark" },
+  attended: { label: "Attended", tone: "good", icon: "checkmark" },
   missed: { label: "Missed" },
   lapsed: { label: "Not used" },
   rejected: { label: "Rejected", tone: "danger" },
@@ -44,9 +44,9 @@ export function Quoted({
 }): ReactElement | null {
   if (!text) return null;
   return (
-    <Words kind="detail" colour="secondary" selectable style={styles.quote}>
+    <AppText kind="detail" color="secondary" selectable style={styles.quote}>
       {by && `${by}: `}“{text}”
-    </Words>
+    </AppText>
   );
 }
 
@@ -63,19 +63,19 @@ export function RequestCard({
 }: Props): ReactElement {
   return (
     <Card testID="request">
-      <Down gap={4}>
-        <Across>
-          <Words kind="heading" style={styles.title}>
+      <VStack gap={4}>
+        <HStack>
+          <AppText kind="heading" style={styles.title}>
             {requestTitle(request)}
-          </Words>
+          </AppText>
           <StageTag request={request} />
-        </Across>
+        </HStack>
         <Quoted
           by={forStaff ? "Member" : "You"}
           text={request.kind === "recovery" && request.note}
         />
         <Quoted by="The gym" text={request.reason} />
-      </Down>
+      </VStack>
       <Timeline steps={storyOf(request, forStaff)} />
       {children}
     </Card>

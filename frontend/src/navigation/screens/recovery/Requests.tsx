@@ -6,7 +6,7 @@ import { Page } from "../../../components/Page";
 import { Pills } from "../../../components/Pills";
 import { StageTag } from "./RequestCard";
 import { Section } from "../../../components/Section";
-import { EmptyBox, Loaded, ShowMore } from "../../../components/States";
+import { EmptyState, Loaded, ShowMore } from "../../../components/States";
 import { Tag } from "../../../components/Tag";
 import { useGymClock } from "../../../hooks/useGymClock";
 import { useServerPages } from "../../../hooks/useServer";
@@ -108,7 +108,7 @@ export function Requests(): ReactElement {
           <Loaded query={pages}>
             {({ items }) =>
               items.length === 0 ? (
-                <EmptyBox text={empty} />
+                <EmptyState text={empty} />
               ) : (
                 items.map((request) => (
                   <Entry key={request.id} request={request} today={today} />

@@ -1,41 +1,41 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
-import { useRoom } from "../../../hooks/useBreakpoints";
+import { useBreakpoints } from "../../../hooks/useBreakpoints";
 import type { StoryStep } from "./requestStory";
-import { Glyph } from "../../../components/Icon";
-import { Across, Down } from "../../../components/Stacks";
-import { Words } from "../../../components/AppText";
+import { Icon } from "../../../components/Icon";
+import { HStack, VStack } from "../../../components/Stacks";
+import { AppText } from "../../../components/AppText";
 
-const GLYPHS = {
+const ICONS = {
   done: "checkmark-circle",
   next: "ellipse-outline",
   stopped: "close-circle",
 } as const;
 
 export function Timeline({ steps }: { steps: StoryStep[] }): ReactElement {
-  const Line = useRoom().stacked ? Down : Across;
+  const Line = useBreakpoints().stacked ? VStack : HStack;
   return (
-    <Down role="list">
+    <VStack role="list">
       {steps.map(({ text, when, state }) => (
-        <Across key={text} top role="listitem">
-          <Glyph
-            name={GLYPHS[state]}
+        <HStack key={text} top role="listitem">
+          <Icon
+            name={ICONS[state]}
             size={19}
-            colour={state === "stopped" ? "secondary" : "text"}
+            color={state === "stopped" ? "secondary" : "text"}
           />
           <Line grow gap={0} style={styles.line}>
-            <Words kind="detail" style={styles.text}>
+            <AppText kind="detail" style={styles.text}>
               {text}
-            </Words>
+            </AppText>
             {!!when && (
-              <Words kind="small" style={styles.when}>
+              <AppText kind="small" style={styles.when}>
                 {when}
-              </Words>
+              </AppText>
             )}
           </Line>
-        </Across>
+        </HStack>
       ))}
-    </Down>
+    </VStack>
   );
 }
 

@@ -14,7 +14,7 @@ import { useState, type ReactElement } from "react";
 import { Callout } from "../../../components/Callout";
 import { Section } from "../../../components/Section";
 import { Loaded } from "../../../components/States";
-import { Words } from "../../../components/AppText";
+import { AppText } from "../../../components/AppText";
 import { useGymClock } from "../../../hooks/useGymClock";
 import { useServer } from "../../../hooks/useServer";
 import { Facts, ClassChoice } from "./GrantPanel";
@@ -70,10 +70,10 @@ export function useGrant(memberId: string, range: DayRange): Grant {
   const summary = objection ? (
     <Callout text={objectionText(objection)} />
   ) : (
-    <Words kind="small" aria-live="polite">
+    <AppText kind="small" aria-live="polite">
       Grants one extra session, for {sayRange(range)}
       {chosen && `, and books ${sayClass(chosen)}`}.
-    </Words>
+    </AppText>
   );
   return {
     member,

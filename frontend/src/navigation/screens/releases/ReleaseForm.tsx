@@ -17,9 +17,9 @@ import { Callout } from "../../../components/Callout";
 import { Card } from "../../../components/Card";
 import { confirm } from "../../../components/Confirmation";
 import { Field, VERBATIM } from "../../../components/Field";
-import { Across, Down } from "../../../components/Stacks";
+import { HStack, VStack } from "../../../components/Stacks";
 import { Section } from "../../../components/Section";
-import { UpdateCard, UpdateStrip } from "./UpdateNotice";
+import { UpdateCard, UpdateBanner } from "./UpdateNotice";
 import { useForm } from "../../../hooks/useForm";
 
 const STORES = { ios: "the App Store", android: "Google Play" };
@@ -95,9 +95,9 @@ export function ReleaseForm({
   const minimum = form.values.minimum.trim();
   return (
     <>
-      <Down gap={16}>
-        <Across top gap={12}>
-          <Down grow>
+      <VStack gap={16}>
+        <HStack top gap={12}>
+          <VStack grow>
             <Field
               label="Latest"
               {...VERBATIM}
@@ -105,8 +105,8 @@ export function ReleaseForm({
               hint="Older apps show the banner."
               {...form.field("latest")}
             />
-          </Down>
-          <Down grow>
+          </VStack>
+          <VStack grow>
             <Field
               label="Minimum"
               {...VERBATIM}
@@ -114,8 +114,8 @@ export function ReleaseForm({
               hint="Older apps are blocked."
               {...form.field("minimum")}
             />
-          </Down>
-        </Across>
+          </VStack>
+        </HStack>
         <Callout
           tone="news"
           text={
@@ -144,10 +144,10 @@ export function ReleaseForm({
           pending={form.submitting}
           onPress={form.submit}
         />
-      </Down>
+      </VStack>
       <Section label="What members will see">
-        <Down testID="preview">
-          <UpdateStrip latest={latest} onOpen={ignore} onUpdate={ignore} />
+        <VStack testID="preview">
+          <UpdateBanner latest={latest} onOpen={ignore} onUpdate={ignore} />
           <Card flush>
             <UpdateCard
               latest={latest}
@@ -156,7 +156,7 @@ export function ReleaseForm({
               onLater={ignore}
             />
           </Card>
-        </Down>
+        </VStack>
       </Section>
     </>
   );

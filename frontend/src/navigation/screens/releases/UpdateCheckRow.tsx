@@ -6,9 +6,9 @@ import { updateHeadline } from "./UpdateNotice";
 import { openUpdateCard } from "./updating";
 
 export function UpdateCheckRow(): ReactElement {
-  const { release, standing, check } = useRelease();
+  const { release, status, check } = useRelease();
   const checking = useMutation({ mutationFn: check });
-  if (standing === "behind" && release) {
+  if (status === "behind" && release) {
     return (
       <Row
         label="Check for updates"

@@ -1,12 +1,12 @@
 // The banner and the card. The staff screen previews the same two.
 import type { ReactElement } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
-import { usePalette } from "../../../theme/colors";
+import { useColors } from "../../../theme/colors";
 import { Button } from "../../../components/Button";
-import { Glyph } from "../../../components/Icon";
-import { Across, Down } from "../../../components/Stacks";
-import { Strip } from "../../../components/Banner";
-import { Words } from "../../../components/AppText";
+import { Icon } from "../../../components/Icon";
+import { HStack, VStack } from "../../../components/Stacks";
+import { Banner } from "../../../components/Banner";
+import { AppText } from "../../../components/AppText";
 
 /** 1.3.0 reads as 1.3. */
 const short = (version: string): string =>
@@ -15,24 +15,24 @@ const short = (version: string): string =>
 export const updateHeadline = (latest: string): string =>
   `Version ${short(latest)} is available`;
 
-type StripProps = {
+type BannerProps = {
   latest: string;
   onOpen: () => void;
   onUpdate: () => void;
   testID?: string;
 };
 
-export function UpdateStrip({
+export function UpdateBanner({
   latest,
   onOpen,
   onUpdate,
   testID,
-}: StripProps): ReactElement {
+}: BannerProps): ReactElement {
   return (
-    <Strip
+    <Banner
       testID={testID}
       tone="news"
-      glyph="arrow-up-circle"
+      icon="arrow-up-circle"
       text={updateHeadline(latest)}
       onPress={onOpen}
       action={{ label: "Update", run: onUpdate }}
@@ -42,14 +42,14 @@ export function UpdateStrip({
 
 export function NewThings({ notes }: { notes: string[] }): ReactElement {
   return (
-    <Down gap={12}>
+    <VStack gap={12}>
       {notes.map((note, index) => (
-        <Across key={index} top gap={10}>
-          <Glyph name="checkmark-circle-outline" size={22} />
-          <Words style={styles.note}>{note}</Words>
-        </Across>
+        <HStack key={index} top gap={10}>
+          <Icon name="checkmark-circle-outline" size={22} />
+          <AppText style={styles.note}>{note}</AppText>
+        </HStack>
       ))}
-    </Down>
+    </VStack>
   );
 }
 
@@ -68,7 +68,7 @@ export function UpdateCard({
   onUpdate,
   onLater,
 }: CardProps): ReactElement {
-  const palette = usePalette();
+  const colors = useColors();
   return (
     <>
       <ScrollView
@@ -76,21 +76,21 @@ export function UpdateCard({
         style={styles.scroll}
         contentContainerStyle={styles.card}
       >
-        <View style={[styles.hero, { backgroundColor: palette.newsGround }]}>
-          <Glyph name="sparkles" size={46} colour="newsFill" />
+        <View style={[styles.hero, { backgroundColor: colors.newsGround }]}>
+          <Icon name="sparkles" size={46} color="newsFill" />
         </View>
-        <Down gap={4}>
-          <Words kind="sheetTitle" level={2}>
+        <VStack gap={4}>
+          <AppText kind="sheetTitle" level={2}>
             Version {short(latest)} is here
-          </Words>
-          {!!installed && <Words kind="small">You have {installed}</Words>}
-        </Down>
+          </AppText>
+          {!!installed && <AppText kind="small">You have {installed}</AppText>}
+        </VStack>
         {notes.length > 0 && <NewThings notes={notes} />}
       </ScrollView>
-      <Down gap={4} style={styles.buttons}>
+      <VStack gap={4} style={styles.buttons}>
         <Button look="news" label="Update" onPress={onUpdate} />
         <Button look="quiet" label="Not now" onPress={onLater} />
-      </Down>
+      </VStack>
     </>
   );
 }

@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import { Button } from "../../../components/Button";
 import { Callout } from "../../../components/Callout";
 import { Card } from "../../../components/Card";
-import { Across } from "../../../components/Stacks";
+import { HStack } from "../../../components/Stacks";
 import { Splash } from "../../../components/Splash";
 import { NewThings } from "./UpdateNotice";
 import { signOut, useAccount } from "../../../context/account";
@@ -27,7 +27,7 @@ export function UpdateRequired(): ReactElement {
   return (
     <Splash
       testID="UpdateRequired"
-      glyph="arrow-up"
+      icon="arrow-up"
       title="Update to continue"
       subtitle={`Version ${installedApp.version} can no longer book classes. Your bookings and sessions are safe.`}
     >
@@ -46,7 +46,7 @@ export function UpdateRequired(): ReactElement {
             : "Could not check. Try again later.")
         }
       />
-      <Across>
+      <HStack>
         <Button
           grow
           look="quiet"
@@ -62,7 +62,7 @@ export function UpdateRequired(): ReactElement {
             onPress={() => void signOut()}
           />
         )}
-      </Across>
+      </HStack>
       {!!release?.notes.length && (
         <Card>
           <NewThings notes={release.notes} />

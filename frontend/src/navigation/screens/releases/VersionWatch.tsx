@@ -1,7 +1,7 @@
 import { MINUTE_MS } from "@gym/contract";
 import { useEffect, useEffectEvent, type ReactElement } from "react";
 import { AccessibilityInfo } from "react-native";
-import { UpdateStrip, updateHeadline } from "./UpdateNotice";
+import { UpdateBanner, updateHeadline } from "./UpdateNotice";
 import { useRefusedAsOutdatedAt } from "../../../context/launch";
 import { useDeviceMemory } from "../../../device/deviceMemory";
 import { useRelease } from "../../../hooks/useRelease";
@@ -16,10 +16,10 @@ export function VersionWatch({
 }: {
   atRest: boolean;
 }): ReactElement | null {
-  const { release, standing, check } = useRelease();
+  const { release, status, check } = useRelease();
   const refusedAt = useRefusedAsOutdatedAt();
   const seen = useDeviceMemory((memory) => memory.versionCardsSeen);
-  const newer = standing === "behind" ? release : undefined;
+  const newer = status === "behind" ? release : undefined;
   const latest = newer?.latest;
 
   const checkNow = useEffectEvent(() => void check());
@@ -27,11 +27,11 @@ export function VersionWatch({
   // Signed out there is no live stream, so a blocked app asks by itself.
   useEffect(() => {
     const timer =
-      standing === "blocked"
+      status === "blocked"
         ? setInterval(() => checkNow(), MINUTE_MS)
         : undefined;
     return () => clearInterval(timer);
-  }, [standing]);
+  }, [status]);
   useEffect(
     () =>
       void (
@@ -48,7 +48,7 @@ export function VersionWatch({
 
   if (!newer) return null;
   return (
-    <UpdateStrip
+    <UpdateBanner
       testID="update-banner"
       latest={newer.latest}
       onOpen={() => openUpdateCard(newer)}

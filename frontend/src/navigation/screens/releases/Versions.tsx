@@ -2,7 +2,7 @@ import {
   api,
   NO_VERSION,
   sayCount,
-  versionStanding,
+  versionStatus,
   type Release,
   type ReleaseReport,
   type StorePlatform,
@@ -15,7 +15,7 @@ import { Page } from "../../../components/Page";
 import { Pills } from "../../../components/Pills";
 import { Row, RowGroup } from "../../../components/Rows";
 import { Section } from "../../../components/Section";
-import { EmptyBox, Loaded } from "../../../components/States";
+import { EmptyState, Loaded } from "../../../components/States";
 import { installedApp } from "../../../device/installedApp";
 import { useServer } from "../../../hooks/useServer";
 import { useWrite } from "../../../hooks/useWrite";
@@ -27,7 +27,7 @@ const PLATFORMS = [
   ["ios", "iOS"],
   ["android", "Android"],
 ] as const;
-const STANDINGS = {
+const STATUS_WORDS = {
   current: "Up to date",
   behind: "Sees the banner",
   blocked: "Blocked",
@@ -76,14 +76,14 @@ function DevicesInUse({
   return (
     <Section label="Devices active in the last 30 days">
       {devices.length === 0 ? (
-        <EmptyBox text="None yet" />
+        <EmptyState text="None yet" />
       ) : (
         <RowGroup>
           {devices.map(({ version, count }) => (
             <Row
               key={version}
               label={version}
-              detail={STANDINGS[versionStanding(version, current)]}
+              detail={STATUS_WORDS[versionStatus(version, current)]}
               value={sayCount(count, "device")}
             />
           ))}

@@ -7,7 +7,7 @@ import { Callout } from "../../../components/Callout";
 import { Pills } from "../../../components/Pills";
 import { Row, RowGroup } from "../../../components/Rows";
 import { Sheet } from "../../../components/Sheet";
-import { EmptyBox, Loaded } from "../../../components/States";
+import { EmptyState, Loaded } from "../../../components/States";
 import { useCloseSheet } from "../../../context/sheets";
 import { useGymClock } from "../../../hooks/useGymClock";
 import { makeChange } from "../../../hooks/useWrite";
@@ -67,7 +67,7 @@ export function BookSomeoneSheet({
           );
           if (active.length === 0)
             return (
-              <EmptyBox text="Nobody matches who is active and not yet booked" />
+              <EmptyState text="Nobody matches who is active and not yet booked" />
             );
           return (
             <RowGroup>

@@ -6,7 +6,7 @@ import { Button } from "../../../components/Button";
 import { confirm, type Choice } from "../../../components/Confirmation";
 import { Row, RowGroup } from "../../../components/Rows";
 import { Section } from "../../../components/Section";
-import { EmptyBox } from "../../../components/States";
+import { EmptyState } from "../../../components/States";
 import { openSheet } from "../../../context/sheets";
 import { hasEnded, hasStarted } from "../../../utils/classTimes";
 import { joined } from "../../../utils/phrases";
@@ -99,7 +99,7 @@ export function RosterPeople({
     <>
       <Section label="Booked">
         {bookings.length === 0 ? (
-          <EmptyBox text="Nobody is booked" />
+          <EmptyState text="Nobody is booked" />
         ) : (
           <RowGroup>
             {bookings.map((booking) => (

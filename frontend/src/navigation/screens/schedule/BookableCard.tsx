@@ -5,7 +5,7 @@ import { Button } from "../../../components/Button";
 import { ClassCard } from "../../../components/ClassCard";
 import { Tag } from "../../../components/Tag";
 import { useTakePlace } from "./useTakePlace";
-import { standingTag } from "./placeTags";
+import { placeTag } from "./placeTags";
 
 type Props = {
   gymClass: MyClass;
@@ -26,7 +26,7 @@ export const BookableCard = memo(function BookableCard({
 }: Props): ReactElement {
   const navigation = useNavigation();
   const take = useTakePlace(gymClass, onTaken);
-  const tag = standingTag(gymClass, nowMs);
+  const tag = placeTag(gymClass, nowMs);
   const full = gymClass.freePlaces <= 0;
   const label = full
     ? "Waitlist"

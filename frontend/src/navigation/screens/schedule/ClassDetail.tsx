@@ -7,13 +7,13 @@ import {
 } from "@gym/contract";
 import type { StaticScreenProps } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { Words } from "../../../components/AppText";
+import { AppText } from "../../../components/AppText";
 import { Button } from "../../../components/Button";
 import { Callout } from "../../../components/Callout";
 import { Figures } from "../../../components/Figures";
 import { Page } from "../../../components/Page";
 import { Row, RowGroup } from "../../../components/Rows";
-import { Down } from "../../../components/Stacks";
+import { VStack } from "../../../components/Stacks";
 import { Loaded } from "../../../components/States";
 import { Tag } from "../../../components/Tag";
 import { useGymClock } from "../../../hooks/useGymClock";
@@ -24,7 +24,7 @@ import { useGiveUpPlace } from "../bookings/useGiveUpPlace";
 import { AddToCalendar } from "../notices/CalendarControls";
 import { sayCreditOrigin } from "../recovery/phrases";
 import { BookingObstacle } from "./BookingObstacle";
-import { standingTag } from "./placeTags";
+import { placeTag } from "./placeTags";
 import { useMyClass } from "./useMyClass";
 import { useTakePlace } from "./useTakePlace";
 
@@ -38,7 +38,7 @@ function Actions({ gymClass }: { gymClass: MyClass }): ReactElement {
 
   if (booking) {
     return (
-      <Down>
+      <VStack>
         <AddToCalendar gymClass={gymClass} />
         <Button
           needsServer
@@ -46,18 +46,18 @@ function Actions({ gymClass }: { gymClass: MyClass }): ReactElement {
           label="Cancel booking"
           onPress={() => cancel(booking, gymClass)}
         />
-      </Down>
+      </VStack>
     );
   }
   const onlyCredit = !!credit && balance.remaining === 0;
   return (
-    <Down>
+    <VStack>
       {balance && <BookingObstacle balance={balance} />}
       {waitlistEntry && freePlaces > 0 && (
-        <Words kind="small">
+        <AppText kind="small">
           There is room. You are booked as soon as you have a session and a
           membership for this day.
-        </Words>
+        </AppText>
       )}
       {!waitlistEntry && !onlyCredit && (
         <Button
@@ -76,12 +76,12 @@ function Actions({ gymClass }: { gymClass: MyClass }): ReactElement {
             pending={takeWithCredit.pending}
             onPress={() => takeWithCredit.run(credit.id)}
           />
-          <Words kind="small" centred>
+          <AppText kind="small" centered>
             {joined(
               sayCreditOrigin(credit),
               `use by ${sayDay(credit.expiresOn)}`,
             )}
-          </Words>
+          </AppText>
         </>
       )}
       {waitlistEntry && (
@@ -92,7 +92,7 @@ function Actions({ gymClass }: { gymClass: MyClass }): ReactElement {
           onPress={() => leave(waitlistEntry.id, gymClass)}
         />
       )}
-    </Down>
+    </VStack>
   );
 }
 
@@ -112,7 +112,7 @@ export function ClassDetail({
     >
       <Loaded query={query}>
         {(gymClass) => {
-          const tag = standingTag(gymClass, nowMs);
+          const tag = placeTag(gymClass, nowMs);
           const cancelled = gymClass.status === "cancelled";
           return (
             <>
@@ -127,7 +127,9 @@ export function ClassDetail({
                   Minutes: gymClass.durationMin,
                 }}
               />
-              {!!gymClass.description && <Words>{gymClass.description}</Words>}
+              {!!gymClass.description && (
+                <AppText>{gymClass.description}</AppText>
+              )}
               <RowGroup>
                 {!!gymClass.instructor && (
                   <Row label="Instructor" value={gymClass.instructor} />

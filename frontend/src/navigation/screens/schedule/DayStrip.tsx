@@ -2,9 +2,9 @@ import { daysOfWeek, sayDay } from "@gym/contract";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Tappable } from "../../../components/Tappable";
-import { Words } from "../../../components/AppText";
+import { AppText } from "../../../components/AppText";
 import { feelSelection } from "../../../device/haptics";
-import { usePalette } from "../../../theme/colors";
+import { useColors } from "../../../theme/colors";
 
 type Props = {
   monday: string;
@@ -19,7 +19,7 @@ export function DayStrip({
   marked,
   onChoose,
 }: Props): ReactElement {
-  const palette = usePalette();
+  const colors = useColors();
   return (
     <View role="radiogroup" aria-label="Show classes from" style={styles.strip}>
       {daysOfWeek(monday).map((day) => {
@@ -37,22 +37,22 @@ export function DayStrip({
             }}
             style={[
               styles.day,
-              day === chosen && { backgroundColor: palette.text },
+              day === chosen && { backgroundColor: colors.text },
             ]}
           >
-            <Words
+            <AppText
               kind="slot"
-              colour={day === chosen ? ink : "secondary"}
+              color={day === chosen ? ink : "secondary"}
 
               style={styles.weekday}
             >
               {sayDay(day, "weekday")}
-            </Words>
-            <Words kind="time" colour={ink}>
+            </AppText>
+            <AppText kind="time" color={ink}>
               {sayDay(day, "day")}
-            </Words>
+            </AppText>
             <View
-              style={[styles.dot, mine && { backgroundColor: palette[ink] }]}
+              style={[styles.dot, mine && { backgroundColor: colors[ink] }]}
             />
           </Tappable>
         );

@@ -13,8 +13,8 @@ import type { ScrollView } from "react-native";
 import { Button } from "../../../components/Button";
 import { ClassesByDay } from "../../../components/ClassesByDay";
 import { Page } from "../../../components/Page";
-import { RoundButton } from "../../../components/IconButton";
-import { EmptyBox, Loaded } from "../../../components/States";
+import { IconButton } from "../../../components/IconButton";
+import { EmptyState, Loaded } from "../../../components/States";
 import { useGymClock } from "../../../hooks/useGymClock";
 import { useServer } from "../../../hooks/useServer";
 import { useWeekChoice } from "./useWeekChoice";
@@ -56,7 +56,7 @@ export function Schedule(): ReactElement {
     const shown = items.filter(({ localDate }) => localDate >= fromDay);
     if (shown.length === 0)
       return (
-        <EmptyBox
+        <EmptyState
           text={
             items.length > 0
               ? "No more classes this week"
@@ -71,7 +71,7 @@ export function Schedule(): ReactElement {
               onPress={later}
             />
           )}
-        </EmptyBox>
+        </EmptyState>
       );
     return (
       <ClassesByDay
@@ -98,13 +98,13 @@ export function Schedule(): ReactElement {
       scrollRef={scroller}
       actions={
         <>
-          <RoundButton
-            glyph="chevron-back"
+          <IconButton
+            icon="chevron-back"
             label="Earlier week"
             onPress={earlier}
           />
-          <RoundButton
-            glyph="chevron-forward"
+          <IconButton
+            icon="chevron-forward"
             label="Later week"
             onPress={later}
           />
@@ -127,7 +127,7 @@ export function Schedule(): ReactElement {
           week ? (
             <Loaded query={classes}>{list}</Loaded>
           ) : (
-            <EmptyBox text="No schedule published yet" />
+            <EmptyState text="No schedule published yet" />
           )
         }
       </Loaded>

@@ -3,14 +3,14 @@ import type { TagProps } from "../../../components/Tag";
 import { hasEnded, hasStarted } from "../../../utils/classTimes";
 
 export const BOOKING_TAGS: Record<Booking["status"], TagProps> = {
-  booked: { label: "Booked", tone: "good", glyph: "checkmark" },
+  booked: { label: "Booked", tone: "good", icon: "checkmark" },
   attended: { label: "Attended", tone: "good" },
   no_show: { label: "No-show" },
   cancelled: { label: "Cancelled by gym", tone: "danger" },
 };
 
 /** Where the member stands in a class. Undefined where they are free to book it. */
-export function standingTag(
+export function placeTag(
   gymClass: MyClass,
   nowMs: number,
 ): TagProps | undefined {

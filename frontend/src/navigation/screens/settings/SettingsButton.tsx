@@ -1,12 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { RoundButton } from "../../../components/IconButton";
+import { IconButton } from "../../../components/IconButton";
 
 export function SettingsButton(): ReactElement {
   const navigation = useNavigation();
   return (
-    <RoundButton
-      glyph="settings-outline"
+    <IconButton
+      icon="settings-outline"
       label="Settings"
       onPress={() => navigation.navigate("GymSettings")}
     />
