@@ -1,4 +1,5 @@
 // Builds the server and the web app into dist/, each only if its sources have changed.
+// Given "server" or "web", it builds only that one.
 import { createHash } from "node:crypto";
 import {
   existsSync,
@@ -29,6 +30,7 @@ async function whenChanged(
   sources: string[],
   build: () => Promise<void>,
 ): Promise<void> {
+  if (process.argv[2] && process.argv[2] !== name) return;
   const hash = createHash("sha256");
   for (const file of [
     "package.json",

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { problem } from "./messages/message";
 
 export function characterCount(text: string): number {
   return [...text].length;
@@ -6,60 +7,60 @@ export function characterCount(text: string): number {
 
 function boundedText(max: number, forbidden: RegExp): z.ZodString {
   return z
-    .string("Enter some text")
+    .string(problem("field.text"))
     .trim()
     .refine(
       (text) => characterCount(text) <= max,
-      `Use at most ${max} characters`,
+      problem("field.tooLong", { max }),
     )
-    .refine((text) => !forbidden.test(text), "Remove the control characters");
+    .refine(
+      (text) => !forbidden.test(text),
+      problem("field.controlCharacters"),
+    );
 }
 
 /** One line of text, which may be empty. */
 export const line = (max: number): z.ZodString => boundedText(max, /\p{Cc}/u);
 
 export const requiredLine = (max: number): z.ZodString =>
-  line(max).min(1, "Fill this in");
+  line(max).min(1, problem("field.required"));
 
 /** Text that may run over several lines. */
 export const prose = (max: number): z.ZodString =>
   boundedText(max, /[^\P{Cc}\n\r\t]/u);
 
 export function wholeNumber(min: number, max: number): z.ZodInt {
-  const message = `Enter a whole number from ${min} to ${max}`;
+  const message = problem("field.wholeNumber", { min, max });
   return z.int(message).min(min, message).max(max, message);
 }
 
-export const id = z.guid("That is not an id");
+export const id = z.guid(problem("field.id"));
 export const byId = z.object({ id });
 
 export const day = z.iso
-  .date("Choose a real date")
-  .refine(
-    (date) => date >= "2000" && date < "2200",
-    "Choose a date from 2000 to 2199",
-  );
+  .date(problem("field.day"))
+  .refine((date) => date >= "2000" && date < "2200", problem("field.dayRange"));
 
 export const clockTime = z
-  .string("Enter a time such as 18:00")
-  .regex(/^([01]\d|2[0-3]):[0-5]\d$/, "Enter a time such as 18:00");
+  .string(problem("field.time"))
+  .regex(/^([01]\d|2[0-3]):[0-5]\d$/, problem("field.time"));
 
 export const weekday = wholeNumber(1, 7);
 
 export const emailAddress = z
-  .string("Enter an e-mail address")
+  .string(problem("field.email"))
   .trim()
   .toLowerCase()
-  .max(254, "That address is too long")
+  .max(254, problem("field.emailTooLong"))
   .regex(
     /^[^\s@,;<>\p{Cc}]+@([^\s@,;<>.\p{Cc}]+\.)+[^\s@,;<>.\p{Cc}]+$/u,
-    "Enter an e-mail address, such as name@example.com",
+    problem("field.emailShape"),
   );
 
 export const pageQuery = z.object({
   cursor: z
     .string()
-    .regex(/^[\w-]{1,800}$/, "That is not a cursor")
+    .regex(/^[\w-]{1,800}$/, problem("field.cursor"))
     .optional(),
   limit: z.coerce.number<number>().pipe(wholeNumber(1, 200)).default(50),
 });
@@ -77,6 +78,14 @@ export function listOf<T extends z.ZodType>(
 export interface Listing<T> {
   items: T[];
   nextCursor?: string;
+}
+
+/** An enum in a reply. A value from a newer server reads as `unknownAs`, so that an installed app keeps working. */
+export function openEnum<const T extends readonly string[]>(
+  values: T,
+  unknownAs: T[number],
+): z.ZodCatch<z.ZodEnum<z.core.util.ToEnum<T[number]>>> {
+  return z.enum(values).catch(unknownAs as never);
 }
 
 export const nothing = z.object({});

@@ -1,13 +1,20 @@
 import type { z } from "zod";
-import { byId } from "./fields";
+import type { Topic } from "./live";
+import type { Permission } from "./permissions";
 
 /** One HTTP route. The server, its OpenAPI document and the app all read this. */
 export interface RouteSpec {
   method: "GET" | "POST" | "PUT" | "PATCH" | "DELETE";
   url: string;
   summary: string;
-  /** Left out, the route needs a token. */
-  access?: "public" | "staff";
+  /** The permission that the caller needs, or "public" for a route that needs no token. */
+  access: Permission | "public";
+  /** For a read, or a write's facts: an app that shows it reads it again when one of these changes. */
+  follows?: readonly Topic[];
+  /** What a person is shown before they confirm this write. `previewOf` is the route that answers with it. */
+  facts?: z.ZodType;
+  /** Set by `previewOf`. */
+  previews?: true;
   params?: z.ZodType;
   query?: z.ZodType;
   body?: z.ZodType;
@@ -40,10 +47,42 @@ export type ReplyOf<R extends RouteSpec> = z.output<R["reply"]>;
 
 export type BodyOf<R extends RouteSpec> = z.output<R["body"]>;
 
-export const staffById = { access: "staff", params: byId } as const;
+export type FactsOf<R extends RouteSpec> = z.output<R["facts"]>;
 
+export type ConfirmedRoute = RouteSpec & { facts: z.ZodType };
+
+export type PreviewOf<R extends ConfirmedRoute> = Omit<
+  R,
+  "facts" | "reply" | "url" | "summary"
+> & {
+  reply: R["facts"];
+  url: string;
+  summary: string;
+};
+
+/** The same call with `/preview` added. It does the write, answers with its facts, and undoes it. */
+export function previewOf<R extends ConfirmedRoute>({
+  facts,
+  ...spec
+}: R): PreviewOf<R> {
+  return {
+    ...spec,
+    url: `${spec.url}/preview`,
+    summary: `Preview, changing nothing: ${spec.summary}`,
+    reply: facts,
+    previews: true,
+  } as unknown as PreviewOf<R>;
+}
+
+type Shown = { method: "GET" } | { facts: z.ZodType };
+
+/** Whatever a screen can show must say what it follows, or it does not compile. */
 export function defineRoutes<const T extends Record<string, RouteSpec>>(
-  routes: T,
+  routes: T & {
+    [K in keyof T]: T[K] extends Shown
+      ? { follows: readonly Topic[] }
+      : unknown;
+  },
 ): T {
   return routes;
 }

@@ -1,21 +1,10 @@
-// Visits every screen in the navigator, on the sample gym. A screen that is added to PATHS is visited too, or fails here.
-import { PATHS } from "../../frontend/src/navigation/paths";
+// Visits every screen in the navigator, on the sample gym. A screen that is added to SCREENS is visited too, or fails here.
+import { can } from "@gym/contract";
+import { SCREENS } from "../../frontend/src/navigation/paths";
 import { Person } from "../../testkit/person";
 import { DEMO_PASSWORD } from "../../testkit/gyms";
 
 const SPECIAL = ["SignIn", "PasswordExpired", "UpdateRequired", "BookingsOnly"];
-const MEMBER = [
-  "Schedule",
-  "MyBookings",
-  "Sessions",
-  "Profile",
-  "ClassDetail",
-  "FindClass",
-  "Recovery",
-  "Alerts",
-  "Devices",
-  "Privacy",
-];
 
 export const MAYA = { email: "member@demo.test", password: DEMO_PASSWORD };
 
@@ -52,13 +41,14 @@ export async function settled(app) {
 
 /** Each ordinary screen, with who can open it. Without `ids`, only those that need none. */
 export function stopsOf(ids) {
-  return Object.entries(PATHS)
+  return Object.entries(SCREENS)
     .filter(
-      ([name, path]) => !SPECIAL.includes(name) && (ids || !path.includes(":")),
+      ([name, { path }]) =>
+        !SPECIAL.includes(name) && (ids || !path.includes(":")),
     )
-    .map(([name, path]) => ({
+    .map(([name, { path, needs }]) => ({
       name,
-      who: MEMBER.includes(name) ? "member" : "staff",
+      who: !needs || can("member", needs) ? "member" : "staff",
       path: path.replace(/:\w+/, ids?.[name]),
     }));
 }

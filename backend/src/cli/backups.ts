@@ -5,7 +5,6 @@ import { backUpNow } from "../db/backups";
 import { openStore } from "../db/open";
 import { withSnapshot, writeSnapshot } from "../db/snapshots";
 import { hasAnyAccount } from "../repository/members";
-import { signal } from "../service/notices/notices";
 import { isoOf } from "../utils/clock";
 import { print, withStore } from "./shell";
 
@@ -42,7 +41,6 @@ export function restore(file: string, force: boolean): Promise<void> {
       }
       await store.write(null, async (tx) => {
         await load(tx);
-        await signal(tx, "everyone", "access");
       });
       print(`Restored ${file}`);
     } finally {

@@ -8,21 +8,11 @@ import {
 } from "fastify-type-provider-zod";
 import { VERSION } from "../config/environment";
 import { Refusal } from "../utils/refusal";
-import { accessEndpoints } from "./access";
-import { balanceEndpoints } from "./balance";
-import { bookingEndpoints } from "./bookings";
 import { answerError, loggableError } from "./errors";
-import { fixedSlotEndpoints } from "./fixedSlots";
-import { healthEndpoints } from "./health";
 import { guardRoutes } from "./gate";
-import { crashEndpoints, gymEndpoints } from "./gym";
-import { memberListEndpoints } from "./memberLists";
-import { memberEndpoints } from "./members";
-import { noticeEndpoints } from "./notices";
-import { releaseEndpoints } from "./releases";
-import { requestEndpoints } from "./requests";
+import { ALL_ENDPOINTS } from "./endpoints";
+import { crashEndpoints } from "./gym";
 import { addEndpoints, type Resources } from "./routing";
-import { scheduleEndpoints } from "./schedule";
 import { serveWebApp } from "./webApp";
 
 const MAX_BODY_BYTES = 64 * 1024;
@@ -95,20 +85,7 @@ export async function addRoutes(
     },
     transform: jsonSchemaTransform,
   });
-  addEndpoints(app, resources, [
-    ...accessEndpoints,
-    ...balanceEndpoints,
-    ...bookingEndpoints,
-    ...fixedSlotEndpoints,
-    ...gymEndpoints,
-    ...healthEndpoints,
-    ...memberEndpoints,
-    ...memberListEndpoints,
-    ...noticeEndpoints,
-    ...releaseEndpoints,
-    ...requestEndpoints,
-    ...scheduleEndpoints,
-  ]);
+  addEndpoints(app, resources, ALL_ENDPOINTS);
   addEndpoints(app, resources, crashEndpoints, { rateLimit: CRASH_REPORTS });
   let document: string | undefined;
   app.get(

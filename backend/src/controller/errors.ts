@@ -1,23 +1,34 @@
-import { IMPORT_TOO_LARGE } from "@gym/contract";
+import { IMPORT_TOO_LARGE, inLocale } from "@gym/contract";
 import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
 import { hasZodFastifySchemaValidationErrors } from "fastify-type-provider-zod";
+import type { z } from "zod";
+import { localeOf } from "./locale";
 import { isOutage } from "../db/engine";
 import { invalidField, invalidInput, Refusal } from "../utils/refusal";
 
+const PROBLEMS_LISTED = 20;
+const PARTS = { body: "body", params: "params", querystring: "query" } as const;
+
+/** Fastify validates without knowing the caller's language, so the input is checked again in it. */
+function problemsOf(
+  { validationContext }: FastifyError,
+  request: FastifyRequest,
+): [field: string, message: string][] {
+  const part = validationContext as keyof typeof PARTS;
+  const schema = request.routeOptions.schema?.[part] as z.ZodType;
+  const issues = inLocale(
+    localeOf(request),
+    () => schema.safeParse(request[PARTS[part]]).error?.issues ?? [],
+  );
+  return issues
+    .slice(0, PROBLEMS_LISTED)
+    .map(({ path, message }) => [path.join(".") || "body", message]);
+}
+
 function refusalFor(error: FastifyError, request: FastifyRequest): Refusal {
   if (error instanceof Refusal) return error;
-  if (hasZodFastifySchemaValidationErrors(error)) {
-    const fieldOf = (path: string): string =>
-      path.slice(1).replaceAll("/", ".") || "body";
-    return invalidInput(
-      error.validation
-        .slice(0, 20)
-        .map((issue) => [
-          fieldOf(issue.instancePath),
-          issue.message ?? "Not valid",
-        ]),
-    );
-  }
+  if (hasZodFastifySchemaValidationErrors(error))
+    return invalidInput(problemsOf(error, request));
   const { statusCode = 500 } = error;
   if (statusCode === 413) {
     const isList = request.routeOptions.config.spec?.consumes;
@@ -42,11 +53,12 @@ export function answerError(
   request: FastifyRequest,
   reply: FastifyReply,
 ): void {
-  const { status, body } = refusalFor(error, request);
+  const refusal = refusalFor(error, request);
+  const body = refusal.bodyIn(localeOf(request));
   if (body.retryAfterSeconds)
     reply.header("retry-after", body.retryAfterSeconds);
   reply
-    .code(status)
+    .code(refusal.status)
     .header("cache-control", "no-store")
     .type("application/json")
     .send(body);

@@ -1,12 +1,18 @@
 // What every request passes before its body is read.
-import { platformSchema, VERSION_PATTERN, type RouteSpec } from "@gym/contract";
+import {
+  can,
+  platformSchema,
+  VERSION_PATTERN,
+  type Role,
+  type RouteSpec,
+} from "@gym/contract";
 import type { FastifyInstance, FastifyRequest } from "fastify";
 import type { Scope, Store } from "../db/store";
 import { identify, temporaryHasExpired, type Caller } from "../security/tokens";
 import { refuseOutdated } from "../service/releases/releases";
 import { noteClient, type Client } from "../service/accounts/signIns";
 import { Refusal } from "../utils/refusal";
-import { sharedTurn } from "../utils/turns";
+import { localeOf } from "./locale";
 
 declare module "fastify" {
   interface FastifyContextConfig {
@@ -34,25 +40,30 @@ export function clientOf({ headers }: FastifyRequest): Client {
   };
 }
 
+/** A route outside the contract names no permission, so nobody has it. */
+function refuseWithoutPermission(role: Role, spec?: RouteSpec): void {
+  if (!spec || spec.access === "public") throw new Refusal("NOT_ALLOWED");
+  if (can(role, spec.access)) return;
+  throw new Refusal(can("staff", spec.access) ? "STAFF_ONLY" : "NOT_ALLOWED");
+}
+
 /** Every route, present or future, needs a token unless it opts out. */
 export function guardRoutes(app: FastifyInstance, store: Store): void {
   app.decorateRequest("scope").decorateRequest("caller");
   app.addHook("onRequest", async (request) => {
     const { spec, open } = request.routeOptions.config;
     if (open || request.is404) return;
-    // Requests that arrive together then take each step together, which is a tenth faster in a rush.
-    await sharedTurn();
     const caller =
       spec?.access === "public"
         ? undefined
         : await identify(store, request.headers.authorization);
     const scope = await store.read(caller?.revision);
     Object.assign(request, { caller, scope });
+    scope.locale = localeOf(request);
     const client = clientOf(request);
 
     if (caller) {
-      if (spec?.access === "staff" && caller.role !== "staff")
-        throw new Refusal("STAFF_ONLY");
+      refuseWithoutPermission(caller.role, spec);
       if (!spec?.whenPasswordExpired && temporaryHasExpired(caller, scope.now))
         throw new Refusal("PASSWORD_CHANGE_REQUIRED");
       await noteClient(store, caller, client);

@@ -1,7 +1,11 @@
 // Turns the contract's routes and their handlers into Fastify routes.
 import {
+  fingerprintOf,
   MAX_IMPORT_BYTES,
+  previewOf,
   refusalSchema,
+  SHOWN_HEADER,
+  type FactsOf,
   type ParsedInput,
   type ReplyOf,
   type RouteSpec,
@@ -20,7 +24,7 @@ import {
   type Repeatable,
 } from "../service/gym/idempotency";
 import type { LiveHub } from "../service/live/liveHub";
-import { invalidField } from "../utils/refusal";
+import { invalidField, Refusal } from "../utils/refusal";
 
 const MAX_KEY_LENGTH = 200;
 
@@ -42,6 +46,14 @@ export type Call<R extends RouteSpec> = ParsedInput<R> & {
     work: (tx: Tx) => Promise<T>,
     onRepeat?: (tx: Tx, first: T) => Promise<T>,
   ) => Promise<T>;
+  /**
+   * A write that a person confirms. `work` does it, and also returns the facts that they must have been shown.
+   * It is undone if those are not the facts that they were shown, or if this call is only the route's preview.
+   */
+  confirmed: <T extends object>(
+    work: (tx: Tx) => Promise<{ facts: FactsOf<R>; answer: T }>,
+    onRepeat?: (tx: Tx, first: T) => Promise<T>,
+  ) => Promise<T>;
   /** For a write with nothing to answer. */
   perform: (work: (tx: Tx) => Promise<void>) => Promise<Record<string, never>>;
   firstAnswer: () => Promise<ReplyOf<R> | undefined>;
@@ -59,10 +71,18 @@ export function endpoints<T extends Record<string, RouteSpec>>(
   routes: T,
   handlers: { [K in keyof T]: Handler<T[K]> },
 ): Endpoint[] {
-  return Object.entries(routes).map(([name, spec]) => [
-    spec,
-    handlers[name] as Endpoint[1],
-  ]);
+  return Object.entries(routes).flatMap(([name, spec]): Endpoint[] => {
+    const handler = handlers[name] as Endpoint[1];
+    const { facts } = spec;
+    if (!facts) return [[spec, handler]];
+    return [
+      [spec, handler],
+      [
+        previewOf({ ...spec, facts }),
+        (call) => handler(call).catch(factsOfPreview),
+      ],
+    ];
+  });
 }
 
 // A fast hash of a password would be as good as the password.
@@ -93,18 +113,57 @@ function repeatableOf({
   };
 }
 
+class Preview extends Error {
+  constructor(readonly facts: unknown) {
+    super("preview");
+  }
+}
+
+function factsOfPreview(error: unknown): unknown {
+  if (error instanceof Preview) return error.facts;
+  throw error;
+}
+
+/** A caller that sends no fingerprint was shown nothing, and takes the facts as they are. */
+function refuseIfChanged({ headers }: FastifyRequest, facts: unknown): void {
+  const shown = headers[SHOWN_HEADER];
+  if (shown && shown !== fingerprintOf(facts))
+    throw new Refusal({ code: "FACTS_CHANGED", facts });
+}
+
 function callOf(
   resources: Resources,
   request: FastifyRequest,
   reply: FastifyReply,
 ): Call<Required<RouteSpec>> {
   const { params, query, body, scope, caller } = request;
+  const actorId = caller?.memberId ?? null;
+  const { spec } = request.routeOptions.config;
+  const forCaller = (tx: Tx): Tx => ({ ...tx, locale: scope.locale });
   const write: Call<RouteSpec>["write"] = (work, onRepeat) => {
+    if (spec?.previews)
+      throw new Error("A route with facts must use `confirmed`");
     const repeatable = repeatableOf(request);
-    return resources.store.write(
-      caller?.memberId ?? null,
-      repeatable ? (tx) => atMostOnce(tx, repeatable, work, onRepeat) : work,
+    return resources.store.write(actorId, (tx) =>
+      repeatable
+        ? atMostOnce(forCaller(tx), repeatable, work, onRepeat)
+        : work(forCaller(tx)),
     );
+  };
+  const confirmed: Call<RouteSpec>["confirmed"] = async (work, onRepeat) => {
+    if (spec?.previews) {
+      const { facts } = await resources.store.rehearse(
+        (tx) => work(forCaller(tx)),
+        actorId,
+      );
+      // The handler's own answer is never sent for a preview, so it stops here.
+      throw new Preview(facts);
+    }
+    return write(async (tx) => {
+      const { facts, answer } = await work(tx);
+      refuseIfChanged(request, spec?.facts?.parse(facts));
+      return answer;
+    }, onRepeat);
   };
   return {
     params,
@@ -116,6 +175,7 @@ function callOf(
     scope,
     caller: caller as Caller,
     write,
+    confirmed,
     perform: (work) => write((tx) => work(tx).then(() => ({}))),
     firstAnswer: async () => {
       const repeatable = repeatableOf(request);
@@ -130,7 +190,7 @@ function schemaOf(spec: RouteSpec): FastifySchema {
     : spec.reply;
   return {
     summary: spec.summary,
-    tags: [spec.access ?? "signed in"],
+    tags: [spec.access],
     security: spec.access === "public" ? [] : [{ bearer: [] }],
     ...(spec.params && { params: spec.params }),
     ...(spec.query && { querystring: spec.query }),

@@ -1,3 +1,4 @@
+import { type Locale } from "@gym/contract";
 import { EventEmitter } from "node:events";
 import { isoOf, type Clock } from "../utils/clock";
 import { momentAt } from "../utils/zone";
@@ -10,6 +11,8 @@ import { Writer } from "./writer";
 /** The gym at one moment: what every rule is judged against. */
 export interface Scope extends Sql {
   gym: Row<"gym">;
+  /** The caller's, or the gym's where there is no caller. */
+  locale: Locale;
   /** Changes with every commit, on any server. */
   revision: string;
   nowMs: number;
@@ -79,8 +82,11 @@ export class Store extends EventEmitter<{ commit: [] }> {
   }
 
   /** Runs a write for its result, then undoes it. */
-  async rehearse<T>(work: (tx: Tx) => Promise<T>): Promise<T> {
-    return this.write<never>(null, async (tx) => {
+  async rehearse<T>(
+    work: (tx: Tx) => Promise<T>,
+    actorId: string | null = null,
+  ): Promise<T> {
+    return this.write<never>(actorId, async (tx) => {
       throw new Rehearsed(await work(tx));
     }).catch((error: unknown) => {
       if (error instanceof Rehearsed) return error.value as T;
@@ -116,6 +122,7 @@ export class Store extends EventEmitter<{ commit: [] }> {
       dialect: on.dialect,
       run: on.run,
       gym,
+      locale: { language: gym.language, clock: gym.clock },
       revision: gym.stamp,
       nowMs,
       now,

@@ -46,6 +46,17 @@ async function runBatch(open: Sql, batch: Unit[]): Promise<(() => void)[]> {
   }
   // Whatever a server keeps in memory is good only while this stamp stands.
   if (writes > 0) await stampQuery.all(open, { stamp: randomUUID() });
+  if (writes > 0)
+    await open.db
+      .insertInto("signal")
+      .values(
+        ["notices" as const, "data" as const].map((topic) => ({
+          audience: "everyone",
+          topic,
+          at: new Date().toISOString(),
+        })),
+      )
+      .execute();
   return answers;
 }
 

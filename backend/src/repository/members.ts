@@ -1,7 +1,7 @@
 import type { AccessState, Listing, PageQuery, Role } from "@gym/contract";
-import { sql } from "kysely";
+import { sql, type SelectQueryBuilder } from "kysely";
 import type { Sql } from "../db/engine";
-import type { Row } from "../db/tables";
+import type { Row, Tables } from "../db/tables";
 import { pageOf } from "./paging";
 
 export type MemberRow = Row<"member">;
@@ -14,7 +14,9 @@ export const accessState = sql<AccessState>`case
 
 export type ListedMember = MemberRow & { access: AccessState };
 
-export const listed = ({ db }: Sql) =>
+export const listed = ({
+  db,
+}: Sql): SelectQueryBuilder<Tables, "member", ListedMember> =>
   db.selectFrom("member").selectAll().select(accessState.as("access"));
 
 export function findMember(

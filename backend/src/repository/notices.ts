@@ -1,4 +1,4 @@
-import type { Listing, PageQuery } from "@gym/contract";
+import { type Listing, type PageQuery, type Role } from "@gym/contract";
 import type { Sql } from "../db/engine";
 import { prepared, type Slots } from "../db/prepared";
 import type { Row } from "../db/tables";
@@ -86,4 +86,16 @@ export function duePushes(
   limit: number,
 ): Promise<DuePush[]> {
   return dueQuery.all(on, { now, limit });
+}
+
+export function activeAccounts(
+  { db }: Sql,
+  roles: Role[],
+): Promise<{ id: string }[]> {
+  return db
+    .selectFrom("member")
+    .select("id")
+    .where("active", "=", 1)
+    .where("role", "in", roles)
+    .execute();
 }

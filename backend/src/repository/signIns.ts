@@ -21,7 +21,7 @@ const holders = (db: Db) =>
 const accessQuery = prepared((db, p: Slots<{ hash: string }>) =>
   holders(db)
     .crossJoin("revision")
-    .select(["accessUntil", "temporaryUntil", "stamp as revision"])
+    .select(["accessUntil", "temporaryUntil", "language", "stamp as revision"])
     .where("accessHash", "=", p.hash),
 );
 

@@ -5,6 +5,7 @@ import {
   HOUR_MS,
   MINUTE_MS,
   type AppPlatform,
+  type Language,
   type Role,
   type TokenPair,
 } from "@gym/contract";
@@ -97,6 +98,7 @@ export interface Caller {
   appVersion: string | null;
   accessUntil: string;
   temporaryUntil: string | null;
+  language: Language | null;
   /** The database's revision when this was read. */
   revision: string;
 }

@@ -1,22 +1,43 @@
 import {
+  DEFAULT_LOCALE,
   fieldObjection,
+  inLocale,
   objectionText,
-  REFUSALS,
+  REFUSAL_STATUS,
+  say,
+  type Locale,
   type Objection,
   type RefusalBody,
   type RefusalCode,
+  type Wording,
 } from "@gym/contract";
+import { addAllCatalogues } from "@gym/contract/catalogues";
+
+addAllCatalogues();
 
 /** An expected no. Thrown inside a write, it undoes all of that write. */
 export class Refusal extends Error {
   readonly status: number;
-  readonly body: RefusalBody;
+  readonly objection: Objection;
 
   constructor(why: RefusalCode | Objection) {
     const objection = typeof why === "string" ? { code: why } : why;
-    super(objectionText(objection));
-    this.status = REFUSALS[objection.code][0];
-    this.body = { ...objection, message: this.message };
+    super(inLocale(DEFAULT_LOCALE, () => objectionText(objection)));
+    this.status = REFUSAL_STATUS[objection.code];
+    this.objection = objection;
+  }
+
+  bodyIn(locale: Locale): RefusalBody {
+    const { fields, ...rest } = this.objection;
+    return inLocale(locale, () => ({
+      ...rest,
+      message: objectionText(rest),
+      fields:
+        fields &&
+        Object.fromEntries(
+          Object.entries(fields).map(([field, why]) => [field, say(why)]),
+        ),
+    }));
   }
 }
 
@@ -24,7 +45,7 @@ export function refuseIf(objection: Objection | null): void {
   if (objection) throw new Refusal(objection);
 }
 
-export function invalidField(field: string, message: string): Refusal {
+export function invalidField(field: string, message: Wording): Refusal {
   return new Refusal(fieldObjection(field, message));
 }
 

@@ -8,6 +8,7 @@ import {
   platformSchema,
   wholeNumber,
 } from "../fields";
+import { LANGUAGES } from "../messages/locale";
 import { defineRoutes } from "../route";
 import { memberSchema } from "./members";
 
@@ -62,6 +63,8 @@ export const accessRoutes = defineRoutes({
   me: {
     method: "GET",
     url: "/me",
+    access: "ownAccount",
+    follows: ["account", "balance"],
     whenPasswordExpired: true,
     summary: "The caller",
     reply: memberSchema,
@@ -69,11 +72,14 @@ export const accessRoutes = defineRoutes({
   changePreferences: {
     method: "PATCH",
     url: "/me",
-    summary: "Change the reminder lead time (0 is off) or calendar sync",
+    access: "ownAccount",
+    summary:
+      "Change the reminder lead time (0 is off), calendar sync or language",
     body: z
       .object({
         reminderMinutes: wholeNumber(0, 10_080),
         calendarSync: z.boolean(),
+        language: z.enum(LANGUAGES).nullable(),
       })
       .partial(),
     reply: memberSchema,
@@ -81,6 +87,7 @@ export const accessRoutes = defineRoutes({
   changePassword: {
     method: "PUT",
     url: "/me/password",
+    access: "ownAccount",
     whenOutdated: true,
     whenPasswordExpired: true,
     summary: "Choose a password and sign out every other device",
@@ -93,12 +100,15 @@ export const accessRoutes = defineRoutes({
   devices: {
     method: "GET",
     url: "/me/devices",
+    access: "ownAccount",
+    follows: ["devices"],
     summary: "Where the caller is signed in",
     reply: listOf(deviceSchema),
   },
   signOutDevice: {
     method: "DELETE",
     url: "/me/devices/:id",
+    access: "ownAccount",
     whenOutdated: true,
     summary: "End one of the caller's sign-ins",
     params: byId,

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import {
+  byId,
   day,
   listOf,
   momentSchema,
@@ -7,7 +8,7 @@ import {
   requiredLine,
   wholeNumber,
 } from "../fields";
-import { defineRoutes, staffById } from "../route";
+import { defineRoutes } from "../route";
 import { creditSchema } from "./credits";
 import { memberAction } from "./members";
 import { membershipSchema } from "./memberships";
@@ -54,6 +55,8 @@ export const balanceRoutes = defineRoutes({
   balance: {
     method: "GET",
     url: "/me/sessions",
+    access: "ownAccount",
+    follows: ["balance", "bookings"],
     summary:
       "Sessions left and attended, and the credits that end within the last 90 days or later",
     reply: balanceSchema,
@@ -84,9 +87,11 @@ export const balanceRoutes = defineRoutes({
     body: z.object({ endDate: day, suspended: z.boolean() }).partial(),
   },
   ledger: {
-    ...staffById,
     method: "GET",
     url: "/members/:id/ledger",
+    access: "manageMembers",
+    follows: ["balance", "account"],
+    params: byId,
     summary: "Every change to a balance, newest first",
     query: pageQuery,
     reply: listOf(ledgerLineSchema),

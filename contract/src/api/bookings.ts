@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { byId, id, listOf, pageQuery } from "../fields";
-import { defineRoutes, staffById } from "../route";
+import { defineRoutes } from "../route";
 import { creditSchema } from "./credits";
 import { classSchema } from "./schedule";
 
@@ -77,6 +77,7 @@ export const bookingRoutes = defineRoutes({
   book: {
     method: "POST",
     url: "/bookings",
+    access: "holdPlaces",
     summary: "Book a place with a session, or with the credit given",
     body: placeInput,
     reply: z.object({ booking: bookingSchema }),
@@ -84,6 +85,7 @@ export const bookingRoutes = defineRoutes({
   joinWaitlist: {
     method: "POST",
     url: "/waitlist",
+    access: "holdPlaces",
     summary: "Queue for a full class, or book it if a place has opened",
     body: placeInput,
     reply: z.object({
@@ -94,6 +96,7 @@ export const bookingRoutes = defineRoutes({
   cancelBooking: {
     method: "DELETE",
     url: "/bookings/:id",
+    access: "holdPlaces",
     whenOutdated: true,
     summary: "Cancel one of the caller's bookings",
     params: byId,
@@ -102,6 +105,7 @@ export const bookingRoutes = defineRoutes({
   leaveWaitlist: {
     method: "DELETE",
     url: "/waitlist/:id",
+    access: "holdPlaces",
     whenOutdated: true,
     summary: "Leave a waitlist",
     params: byId,
@@ -110,22 +114,28 @@ export const bookingRoutes = defineRoutes({
   myBookings: {
     method: "GET",
     url: "/me/bookings",
+    access: "ownAccount",
+    follows: ["bookings", "classes"],
     summary:
       "The caller's bookings, latest class first, and their waitlist entries",
     ...heldPlaces,
   },
   memberBookings: {
-    ...staffById,
     method: "GET",
     url: "/members/:id/bookings",
+    access: "manageMembers",
+    follows: ["bookings", "classes"],
+    params: byId,
     summary:
       "A member's bookings, latest class first, and their waitlist entries",
     ...heldPlaces,
   },
   roster: {
-    ...staffById,
     method: "GET",
     url: "/sessions/:id/roster",
+    access: "viewRosters",
+    follows: ["bookings", "classes", "account"],
+    params: byId,
     summary: "Who is booked and who waits",
     reply: z.object({
       ...withClass,
@@ -138,32 +148,36 @@ export const bookingRoutes = defineRoutes({
     }),
   },
   bookFor: {
-    ...staffById,
     method: "POST",
     url: "/sessions/:id/roster",
+    access: "takeAttendance",
+    params: byId,
     summary: "Book a member in, on a session or on the make-up that ends first",
     body: z.object({ memberId: id, withCredit: z.boolean().default(false) }),
     reply: bookingSchema,
   },
   removeBooking: {
-    ...staffById,
     method: "POST",
     url: "/bookings/:id/remove",
+    access: "manageRosters",
+    params: byId,
     summary: "Take a member off a roster",
     body: z.object({ refund: z.boolean() }),
     reply: cancelledSchema,
   },
   removeWaiting: {
-    ...staffById,
     method: "POST",
     url: "/waitlist/:id/remove",
+    access: "manageRosters",
+    params: byId,
     summary: "Take a member off a waitlist",
     reply: waitlistEntrySchema,
   },
   markNoShow: {
-    ...staffById,
     method: "PUT",
     url: "/bookings/:id/no-show",
+    access: "takeAttendance",
+    params: byId,
     summary: "Mark a no-show, or take the mark back",
     body: z.object({ noShow: z.boolean() }),
     reply: bookingSchema,
@@ -171,6 +185,8 @@ export const bookingRoutes = defineRoutes({
   weekClasses: {
     method: "GET",
     url: "/weeks/:id/sessions",
+    access: "viewSchedule",
+    follows: ["classes", "bookings"],
     summary: "A week's classes, with the caller's place in each",
     params: byId,
     reply: listOf(myClassSchema),
@@ -178,6 +194,8 @@ export const bookingRoutes = defineRoutes({
   gymClass: {
     method: "GET",
     url: "/sessions/:id",
+    access: "viewSchedule",
+    follows: ["classes", "bookings"],
     summary: "One class",
     params: byId,
     reply: myClassSchema,

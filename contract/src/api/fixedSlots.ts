@@ -1,6 +1,6 @@
 import { z } from "zod";
-import { clockTime, id, listOf, nothing, weekday } from "../fields";
-import { defineRoutes, staffById } from "../route";
+import { byId, clockTime, id, listOf, nothing, weekday } from "../fields";
+import { defineRoutes } from "../route";
 import { memberAction } from "./members";
 
 export const fixedSlotSchema = z.object({
@@ -18,13 +18,17 @@ export const fixedSlotRoutes = defineRoutes({
   myFixedSlots: {
     method: "GET",
     url: "/me/fixed-slots",
+    access: "ownAccount",
+    follows: ["slots", "planning"],
     summary: "The caller's fixed slots",
     reply: listOf(fixedSlotSchema),
   },
   fixedSlots: {
-    ...staffById,
     method: "GET",
     url: "/members/:id/fixed-slots",
+    access: "manageMembers",
+    follows: ["slots", "planning"],
+    params: byId,
     summary: "A member's fixed slots",
     reply: listOf(fixedSlotSchema),
   },
@@ -36,9 +40,10 @@ export const fixedSlotRoutes = defineRoutes({
     reply: fixedSlotSchema,
   },
   removeFixedSlot: {
-    ...staffById,
     method: "DELETE",
     url: "/fixed-slots/:id",
+    access: "manageMembers",
+    params: byId,
     summary: "Remove a fixed slot. Its bookings stand",
     reply: nothing,
   },

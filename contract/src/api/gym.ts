@@ -2,20 +2,34 @@ import { z } from "zod";
 import {
   line,
   nothing,
+  openEnum,
   platformSchema,
   prose,
   requiredLine,
   wholeNumber,
 } from "../fields";
+import { LANGUAGES } from "../messages/locale";
 import { defineRoutes } from "../route";
 
 const planSize = wholeNumber(0, 2000);
 const planSessions = z.object({ 3: planSize, 6: planSize, 12: planSize });
 
-const settingsSchema = z.object({
+const clock = z.literal([12, 24]);
+
+/** The settings that every app needs. Null means that the gym has not turned one on. */
+const publicSettings = z.object({
   name: z.string(),
   timeZone: z.string(),
+  language: openEnum(LANGUAGES, "en"),
+  clock,
   cancelCutoffMinutes: z.number(),
+  waitlistCutoffMinutes: z.number().nullable(),
+  maxUpcomingBookings: z.number().nullable(),
+});
+
+const settingsSchema = publicSettings.extend({
+  weeksAhead: z.number().nullable(),
+  staffNeedSecondFactor: z.boolean(),
   planSessions,
   /** False until staff have confirmed the name and time zone. */
   confirmed: z.boolean(),
@@ -28,6 +42,12 @@ export const settingsChange = z
     timeZone: requiredLine(64),
     cancelCutoffMinutes: wholeNumber(0, 10_080),
     planSessions: planSessions.partial(),
+    language: z.enum(LANGUAGES),
+    clock,
+    waitlistCutoffMinutes: wholeNumber(0, 10_080).nullable(),
+    maxUpcomingBookings: wholeNumber(0, 200).nullable(),
+    weeksAhead: wholeNumber(0, 12).nullable(),
+    staffNeedSecondFactor: z.boolean(),
   })
   .partial();
 
@@ -36,11 +56,9 @@ export const gymRoutes = defineRoutes({
     method: "GET",
     url: "/gym",
     access: "public",
+    follows: ["gym"],
     summary: "The gym's name, clock and cancel cutoff",
-    reply: z.object({
-      name: z.string(),
-      timeZone: z.string(),
-      cancelCutoffMinutes: z.number(),
+    reply: publicSettings.extend({
       now: z.string(),
       today: z.string(),
       utcOffsetMinutes: z.number(),
@@ -49,14 +67,15 @@ export const gymRoutes = defineRoutes({
   settings: {
     method: "GET",
     url: "/settings",
-    access: "staff",
+    access: "manageSettings",
+    follows: ["gym"],
     summary: "The gym's settings",
     reply: settingsSchema,
   },
   changeSettings: {
     method: "PATCH",
     url: "/settings",
-    access: "staff",
+    access: "manageSettings",
     summary:
       "Change settings. In a new zone, coming classes keep their clock times",
     body: settingsChange,

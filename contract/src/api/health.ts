@@ -6,6 +6,7 @@ export const healthRoutes = defineRoutes({
     method: "GET",
     url: "/health",
     access: "public",
+    follows: [],
     summary: "Whether the server can reach its database",
     reply: z.object({ status: z.literal("ok"), version: z.string() }),
   },

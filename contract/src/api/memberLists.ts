@@ -39,7 +39,7 @@ export const memberListRoutes = defineRoutes({
   importMembers: {
     method: "POST",
     url: "/members/import",
-    access: "staff",
+    access: "manageMembers",
     summary:
       "Import a CSV file, all or nothing. Above 100 new members the answer is 202, and its passwords work once the job is done",
     query: z.object({
@@ -63,7 +63,8 @@ export const memberListRoutes = defineRoutes({
   importJob: {
     method: "GET",
     url: "/imports/:id",
-    access: "staff",
+    access: "manageMembers",
+    follows: ["server"],
     summary: "How far an import has come",
     params: byId,
     reply: importJobSchema,
@@ -71,7 +72,8 @@ export const memberListRoutes = defineRoutes({
   exportMembers: {
     method: "GET",
     url: "/members/export",
-    access: "staff",
+    access: "manageMembers",
+    follows: [],
     summary: "Members and balances, as CSV that the import reads back",
     produces: "text/csv",
     reply: z.string(),
@@ -79,7 +81,8 @@ export const memberListRoutes = defineRoutes({
   members: {
     method: "GET",
     url: "/members",
-    access: "staff",
+    access: "manageMembers",
+    follows: ["account", "balance"],
     summary: "Members and staff by name. Search ignores case and accents",
     query: pageQuery.extend({
       search: line(100).optional(),

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import {
+  byId,
   day,
   emailAddress,
   listOf,
@@ -8,11 +9,12 @@ import {
   requiredLine,
   wholeNumber,
 } from "../fields";
-import { defineRoutes, staffById } from "../route";
+import { LANGUAGES } from "../messages/locale";
+import { ROLES } from "../permissions";
+import { defineRoutes } from "../route";
 import { membershipSchema } from "./memberships";
 
-export const roleSchema = z.enum(["member", "staff"]);
-export type Role = z.infer<typeof roleSchema>;
+export const roleSchema = z.enum(ROLES);
 
 export const accessStateSchema = z.enum([
   "never_signed_in",
@@ -31,6 +33,8 @@ export const memberSchema = z.object({
   active: z.boolean(),
   reminderMinutes: z.number(),
   calendarSync: z.boolean(),
+  /** Null for the gym's. */
+  language: z.enum(LANGUAGES).nullable().catch(null),
   createdAt: z.string(),
   access: accessStateSchema,
   /** Null once the person has a password of their own. */
@@ -91,7 +95,8 @@ const credentialsSchema = z.object({
 export type Credentials = z.infer<typeof credentialsSchema>;
 
 export const memberAction = {
-  ...staffById,
+  access: "manageMembers",
+  params: byId,
   method: "POST",
   reply: memberSchema,
 } as const;
@@ -100,16 +105,18 @@ export const memberRoutes = defineRoutes({
   createMember: {
     method: "POST",
     url: "/members",
-    access: "staff",
+    access: "manageMembers",
     summary:
       "Make an account. Its temporary password is shown only in this reply",
     body: newMember,
     reply: credentialsSchema,
   },
   member: {
-    ...staffById,
     method: "GET",
     url: "/members/:id",
+    access: "manageMembers",
+    follows: ["account", "balance"],
+    params: byId,
     summary: "One member",
     reply: memberSchema,
   },
@@ -134,9 +141,11 @@ export const memberRoutes = defineRoutes({
     summary: "End every sign-in",
   },
   commitments: {
-    ...staffById,
     method: "GET",
     url: "/members/:id/commitments",
+    access: "manageMembers",
+    follows: ["bookings", "requests", "devices"],
+    params: byId,
     summary: "What a deactivation would cancel",
     reply: z.object({
       bookings: z.number(),
@@ -161,9 +170,11 @@ export const memberRoutes = defineRoutes({
     summary: "Erase a deactivated member's personal data",
   },
   accountHistory: {
-    ...staffById,
     method: "GET",
     url: "/members/:id/history",
+    access: "manageMembers",
+    follows: ["account"],
+    params: byId,
     summary: "Who did what to this account, newest first",
     query: pageQuery,
     reply: listOf(

@@ -6,23 +6,13 @@ import {
   platformSchema,
   requiredLine,
 } from "../fields";
+import type { MessageKey } from "../messages/types";
 import { defineRoutes } from "../route";
 
-export type NoticeType =
-  | "waitlist_promoted"
-  | "waitlist_expired"
-  | "waitlisted_at_publish"
-  | "fixed_slots_booked"
-  | "class_cancelled"
-  | "class_changed"
-  | "booked_by_staff"
-  | "removed_by_staff"
-  | "membership_changed"
-  | "recovery_decided"
-  | "recovery_revoked"
-  | "renewal_decided"
-  | "credit_ending"
-  | "credit_week_published";
+type NoticeTypeIn<K> = K extends `notice.${infer Type}` ? Type : never;
+
+/** Each kind of alert is declared by its usual title, the message `notice.TYPE`. */
+export type NoticeType = NoticeTypeIn<MessageKey>;
 
 /** What a push carries: enough to show a notice and open its subject. */
 export const pushedNoticeSchema = z.object({
@@ -49,6 +39,8 @@ export const noticeRoutes = defineRoutes({
   notices: {
     method: "GET",
     url: "/me/notices",
+    access: "ownAccount",
+    follows: ["notices"],
     summary: "The caller's notices, newest first",
     query: pageQuery,
     reply: listOf(noticeSchema),
@@ -56,6 +48,8 @@ export const noticeRoutes = defineRoutes({
   stream: {
     method: "GET",
     url: "/me/stream",
+    access: "ownAccount",
+    follows: [],
     summary:
       "Server-sent events. The data of each is ready, notices, data, app-version or access",
     produces: "text/event-stream",
@@ -64,6 +58,7 @@ export const noticeRoutes = defineRoutes({
   registerPushToken: {
     method: "PUT",
     url: "/me/device-token",
+    access: "ownAccount",
     summary: "Claim this device's push token",
     body: z.object({ token: requiredLine(1000), platform: platformSchema }),
     reply: z.object({

@@ -70,7 +70,7 @@ const releaseReportSchema = z.object({
 export type ReleaseReport = z.infer<typeof releaseReportSchema>;
 
 const forPlatform = {
-  access: "staff",
+  access: "manageReleases",
   params: z.object({ platform: storePlatform }),
 } as const;
 
@@ -79,6 +79,7 @@ export const releaseRoutes = defineRoutes({
     method: "GET",
     url: "/app-version",
     access: "public",
+    follows: ["releases"],
     summary:
       "The latest and minimum versions. Both are 0.0.0 until staff set them",
     query: z.object({ platform: platformSchema.optional() }),
@@ -88,6 +89,7 @@ export const releaseRoutes = defineRoutes({
     ...forPlatform,
     method: "GET",
     url: "/app-version/:platform",
+    follows: ["releases", "devices"],
     summary: "A platform's versions, the devices on each, and recent changes",
     reply: releaseReportSchema,
   },

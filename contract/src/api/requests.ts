@@ -8,7 +8,7 @@ import {
   pageQuery,
   prose,
 } from "../fields";
-import { defineRoutes, staffById } from "../route";
+import { defineRoutes } from "../route";
 import { MAX_NOTE_LENGTH, requestStatus } from "../rules/recovery";
 import { planMonths } from "./balance";
 import { bookingStatus, myClassSchema } from "./bookings";
@@ -89,6 +89,7 @@ export const requestRoutes = defineRoutes({
   askRecovery: {
     method: "POST",
     url: "/recovery-requests",
+    access: "holdPlaces",
     summary: "Ask for a recovery session",
     body: recoveryInput,
     reply: recoverySchema,
@@ -96,6 +97,8 @@ export const requestRoutes = defineRoutes({
   myRecoveries: {
     method: "GET",
     url: "/recovery-requests",
+    access: "ownAccount",
+    follows: ["requests", "balance", "bookings"],
     summary: "The caller's recovery requests, newest first",
     query: pageQuery,
     reply: listOf(recoverySchema),
@@ -103,6 +106,7 @@ export const requestRoutes = defineRoutes({
   withdrawRecovery: {
     method: "DELETE",
     url: "/recovery-requests/:id",
+    access: "holdPlaces",
     summary: "Withdraw a pending request",
     params: byId,
     reply: recoverySchema,
@@ -110,6 +114,7 @@ export const requestRoutes = defineRoutes({
   askRenewal: {
     method: "POST",
     url: "/renewal-requests",
+    access: "holdPlaces",
     summary: "Ask for a renewal. Payment happens at the gym",
     body: z.object({ months: planMonths }),
     reply: renewalSchema,
@@ -117,6 +122,8 @@ export const requestRoutes = defineRoutes({
   myRenewals: {
     method: "GET",
     url: "/renewal-requests",
+    access: "ownAccount",
+    follows: ["requests"],
     summary: "The caller's renewal requests, newest first",
     query: pageQuery,
     reply: listOf(renewalSchema),
@@ -124,6 +131,7 @@ export const requestRoutes = defineRoutes({
   withdrawRenewal: {
     method: "DELETE",
     url: "/renewal-requests/:id",
+    access: "holdPlaces",
     summary: "Withdraw a pending request",
     params: byId,
     reply: renewalSchema,
@@ -131,7 +139,8 @@ export const requestRoutes = defineRoutes({
   requests: {
     method: "GET",
     url: "/requests",
-    access: "staff",
+    access: "decideRequests",
+    follows: ["requests", "account", "balance"],
     summary:
       "Pending requests, oldest first; with any other status, or none, the latest change first",
     query: pageQuery.extend({
@@ -141,16 +150,19 @@ export const requestRoutes = defineRoutes({
     reply: listOf(requestSchema).extend({ pendingCount: z.number() }),
   },
   request: {
-    ...staffById,
     method: "GET",
     url: "/requests/:id",
+    access: "decideRequests",
+    follows: ["requests", "account", "balance", "bookings"],
+    params: byId,
     summary: "One request",
     reply: requestSchema,
   },
   decide: {
-    ...staffById,
     method: "POST",
     url: "/requests/:id/decision",
+    access: "decideRequests",
+    params: byId,
     summary:
       "Approve or reject. An approval may change the dates and book a class",
     body: z.object({
@@ -162,25 +174,29 @@ export const requestRoutes = defineRoutes({
     reply: requestSchema,
   },
   revoke: {
-    ...staffById,
     method: "POST",
     url: "/requests/:id/revoke",
+    access: "decideRequests",
+    params: byId,
     summary: "Take back an approved recovery whose credit is unused",
     body: z.object({ reason: note.min(1, "Give the member a reason") }),
     reply: requestSchema,
   },
   recoveryFacts: {
-    ...staffById,
     method: "GET",
     url: "/members/:id/recovery-facts",
+    access: "decideRequests",
+    follows: ["account", "balance", "bookings", "classes", "weeks"],
+    params: byId,
     summary: "What bears on granting a member a recovery for these days",
     query: z.object({ fromDate: day, toDate: day }),
     reply: factsSchema,
   },
   grantRecovery: {
-    ...staffById,
     method: "POST",
     url: "/members/:id/recoveries",
+    access: "decideRequests",
+    params: byId,
     summary: "Grant a recovery that was asked for at the desk",
     body: z.object({ ...grantTerms, fromDate: day, toDate: day }),
     reply: requestSchema,
@@ -188,6 +204,8 @@ export const requestRoutes = defineRoutes({
   creditClasses: {
     method: "GET",
     url: "/me/credits/:id/sessions",
+    access: "ownAccount",
+    follows: ["balance", "bookings", "classes", "weeks"],
     summary: "The coming classes that a credit can pay for",
     params: byId,
     reply: listOf(myClassSchema).extend({ awaitsPublishing: z.boolean() }),

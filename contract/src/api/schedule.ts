@@ -1,5 +1,6 @@
 import { z } from "zod";
 import {
+  byId,
   clockTime,
   day,
   line,
@@ -10,7 +11,7 @@ import {
   weekday,
   wholeNumber,
 } from "../fields";
-import { defineRoutes, staffById } from "../route";
+import { defineRoutes } from "../route";
 
 const capacity = wholeNumber(1, 10_000);
 const instructor = line(60);
@@ -103,26 +104,29 @@ const enrolmentSchema = z.object({
 });
 export type Enrolment = z.infer<typeof enrolmentSchema>;
 
-const staff = { access: "staff" } as const;
+const planner = { access: "planClasses" } as const;
 
 export const scheduleRoutes = defineRoutes({
   weeks: {
     method: "GET",
     url: "/weeks",
+    access: "viewSchedule",
+    follows: ["weeks"],
     summary:
       "The latest 104 published weeks, oldest first. Staff may include drafts",
     query: z.object({ include: z.literal("drafts").optional() }),
     reply: listOf(weekSchema),
   },
   classTypes: {
-    ...staff,
+    ...planner,
     method: "GET",
     url: "/class-types",
+    follows: ["planning"],
     summary: "Class types",
     reply: listOf(classTypeSchema),
   },
   createClassType: {
-    ...staff,
+    ...planner,
     method: "POST",
     url: "/class-types",
     summary: "Add a class type",
@@ -130,23 +134,25 @@ export const scheduleRoutes = defineRoutes({
     reply: classTypeSchema,
   },
   changeClassType: {
-    ...staffById,
     method: "PUT",
     url: "/class-types/:id",
+    access: "planClasses",
+    params: byId,
     summary:
       "Change a class type. Existing classes keep their length and capacity",
     body: classTypeInput,
     reply: classTypeSchema,
   },
   template: {
-    ...staff,
+    ...planner,
     method: "GET",
     url: "/template",
+    follows: ["planning"],
     summary: "The weekly template",
     reply: listOf(templateClassSchema),
   },
   addTemplateClass: {
-    ...staff,
+    ...planner,
     method: "POST",
     url: "/template",
     summary: "Add a class to the template",
@@ -154,22 +160,24 @@ export const scheduleRoutes = defineRoutes({
     reply: templateClassSchema,
   },
   changeTemplateClass: {
-    ...staffById,
     method: "PUT",
     url: "/template/:id",
+    access: "planClasses",
+    params: byId,
     summary: "Change a class of the template",
     body: templateClassFields,
     reply: templateClassSchema,
   },
   dropTemplateClass: {
-    ...staffById,
     method: "DELETE",
     url: "/template/:id",
+    access: "planClasses",
+    params: byId,
     summary: "Drop a class from the template",
     reply: nothing,
   },
   createWeek: {
-    ...staff,
+    ...planner,
     method: "POST",
     url: "/weeks",
     summary: "Start a draft week, empty or from the template",
@@ -180,38 +188,44 @@ export const scheduleRoutes = defineRoutes({
     reply: weekSchema.extend({ leftOut: z.array(z.string()) }),
   },
   dropWeek: {
-    ...staffById,
     method: "DELETE",
     url: "/weeks/:id",
+    access: "planClasses",
+    params: byId,
     summary: "Discard a draft week",
     reply: nothing,
   },
   publishPreview: {
-    ...staffById,
     method: "GET",
     url: "/weeks/:id/publish",
+    access: "planClasses",
+    follows: ["classes", "slots", "balance", "account"],
+    params: byId,
     summary: "What publishing would do with each fixed slot",
     reply: listOf(enrolmentSchema),
   },
   publish: {
-    ...staffById,
     method: "POST",
     url: "/weeks/:id/publish",
+    access: "planClasses",
+    params: byId,
     summary: "Publish a week and enrol its fixed slots",
     reply: weekSchema.extend({ enrolled: z.number(), waitlisted: z.number() }),
   },
   addClass: {
-    ...staffById,
     method: "POST",
     url: "/weeks/:id/sessions",
+    access: "planClasses",
+    params: byId,
     summary: "Add a class to a week",
     body: classInput,
     reply: classSchema,
   },
   changeClass: {
-    ...staffById,
     method: "PATCH",
     url: "/sessions/:id",
+    access: "planClasses",
+    params: byId,
     summary: "Change a class and alert those booked or waiting",
     body: z
       .object({
@@ -226,17 +240,19 @@ export const scheduleRoutes = defineRoutes({
     reply: classSchema,
   },
   cancelClass: {
-    ...staffById,
     method: "POST",
     url: "/sessions/:id/cancel",
+    access: "planClasses",
+    params: byId,
     summary: "Cancel a class and refund everyone",
     body: z.object({ changeNote: changeNote.optional() }),
     reply: classSchema,
   },
   dropClass: {
-    ...staffById,
     method: "DELETE",
     url: "/sessions/:id",
+    access: "planClasses",
+    params: byId,
     summary: "Drop a class from a draft",
     reply: nothing,
   },

@@ -1,5 +1,6 @@
 import { type GymClass } from "../api/schedule";
-import { sayCount, sayWhen } from "./wording";
+import { sayWhen } from "../messages/formats";
+import { sayCount } from "./wording";
 
 type Placing = Pick<
   GymClass,

@@ -1,8 +1,9 @@
-import type { Role } from "../api/members";
 import { characterCount } from "../fields";
+import type { Role } from "../permissions";
 
 export const MIN_PASSWORD_LENGTH: Record<Role, number> = {
   member: 10,
+  coach: 15,
   staff: 15,
 };
 const MAX_PASSWORD_LENGTH = 256;

@@ -1,7 +1,7 @@
 import { type Membership } from "../api/memberships";
 import type { Objection } from "../refusals";
 import { laterDay, plusMonths, type DayRange } from "./days";
-import { sayDay } from "./wording";
+import { sayDay } from "../messages/formats";
 
 type Term = Pick<Membership, "startDate" | "endDate" | "status">;
 

@@ -1,5 +1,6 @@
 import {
   api,
+  currentLocale,
   type ReplyOf,
   type RouteInput,
   type RouteSpec,
@@ -11,13 +12,12 @@ import { createListeners } from "../utils/listeners";
 import { setReachable } from "./connection";
 import { failureOf, signedOutFailure, type CallFailure } from "./failure";
 import { http } from "./http";
-import { dropKey, dropKeys, keepKey, keyFor } from "./retryKeys";
 
 /** The server has ended this device's sign-in. */
 export const signInEnded = createListeners<CallFailure>();
 export const refused = createListeners<CallFailure>();
 
-interface AnyInput {
+export interface AnyInput {
   params?: Record<string, string>;
   query?: object;
   body?: unknown;
@@ -108,38 +108,41 @@ async function sendSignedIn(
 }
 
 /** Calls one route of the contract, and checks its reply. Rejects with a CallFailure. */
-export async function call<R extends RouteSpec>(
+export async function exchange<R extends RouteSpec>(
   spec: R,
-  ...[input]: CallArgs<R>
+  input: AnyInput,
+  {
+    headers = {},
+    signal,
+  }: {
+    headers?: Record<string, string | undefined>;
+    signal?: AbortSignal;
+  } = {},
 ): Promise<ReplyOf<R>> {
-  const request = requestFor(spec, (input ?? {}) as AnyInput);
-  const repeatable = spec.method !== "GET" && !spec.url.startsWith("/auth/");
-  const write = repeatable
-    ? JSON.stringify([
-        request.method,
-        request.url,
-        request.params,
-        spec.consumes ? request.data.length : request.data,
-      ])
-    : undefined;
-  const key = write && keyFor(write);
   const incidental = INCIDENTAL.includes(spec);
   try {
     const data = await (spec.access === "public" ? send : sendSignedIn)(
-      request,
-      { "Idempotency-Key": key },
+      { ...requestFor(spec, input), signal },
+      { ...headers, "Accept-Language": currentLocale().language },
     );
     const reply = spec.reply.parse(data) as ReplyOf<R>;
     if (!incidental) setReachable(true);
-    if (write && !incidental) dropKeys();
     return reply;
   } catch (error) {
     const failure = failureOf(error);
-    if (write && key && failure.unanswered) keepKey(write, key);
-    else if (write) dropKey(write);
+    // A read that the app itself gave up says nothing about the connection.
+    if (signal?.aborted) throw failure;
     if (failure.unanswered && !failure.is("SERVER_FAULT") && !incidental)
       setReachable(false);
     refused.emit(failure);
     throw failure;
   }
+}
+
+/** For a read, or a write that is the same however often it is made. Any other write belongs to an intent. */
+export function call<R extends RouteSpec>(
+  spec: R,
+  ...[input]: CallArgs<R>
+): Promise<ReplyOf<R>> {
+  return exchange(spec, (input ?? {}) as AnyInput);
 }

@@ -1,6 +1,6 @@
 import {
-  REFUSALS,
   refusalSchema,
+  t,
   type RefusalBody,
   type RefusalCode,
 } from "@gym/contract";
@@ -39,7 +39,7 @@ const local = (code: keyof typeof LOCAL_TEXT, status = 0): CallFailure =>
 
 export function signedOutFailure(): CallFailure {
   return new CallFailure(
-    { code: "TOKEN_INVALID", message: REFUSALS.TOKEN_INVALID[1] },
+    { code: "TOKEN_INVALID", message: t("refusal.TOKEN_INVALID") },
     401,
   );
 }

@@ -1,6 +1,10 @@
+import { t } from "@gym/contract";
 import { useMutation } from "@tanstack/react-query";
-import type { ReactElement, ReactNode } from "react";
+import { useRef, type ReactElement, type ReactNode } from "react";
+import type { Send } from "../api/intent";
 import { openSheet, useCloseSheet } from "../context/sheets";
+import { useIntent } from "../hooks/useIntent";
+import { useSheetGuard } from "../hooks/useSheetGuard";
 import { makeChange, type Outcome } from "../hooks/useWrite";
 import { Button, type ButtonLook } from "./Button";
 import { Callout } from "./Callout";
@@ -9,7 +13,7 @@ import { Sheet } from "./Sheet";
 export interface Choice {
   label: string;
   look?: ButtonLook;
-  run: () => Promise<Outcome> | Outcome;
+  run: (send: Send) => Promise<Outcome> | Outcome;
 }
 
 type Props = {
@@ -18,6 +22,8 @@ type Props = {
   intro?: string;
   choices: Choice[];
   keep?: string;
+  /** Shown above the choices, until a failure takes its place. */
+  warning?: string;
   children?: ReactNode;
 };
 
@@ -26,17 +32,32 @@ export function Confirmation({
   title,
   intro,
   choices,
-  keep = "Not now",
+  keep = t("common.notNow"),
+  warning,
   children,
 }: Props): ReactElement {
   const close = useCloseSheet();
+  const send = useIntent();
+  // Set at once, unlike the pending state, so that a double tap sends one call.
+  const underWay = useRef(false);
   const { mutate, isPending, variables, error } = useMutation({
-    mutationFn: (choice: Choice) => makeChange(async () => choice.run()),
+    mutationFn: (choice: Choice) => makeChange(async () => choice.run(send)),
     onSuccess: close,
+    onError: () => (underWay.current = false),
   });
+  const choose = (choice: Choice): void => {
+    if (underWay.current) return;
+    underWay.current = true;
+    mutate(choice);
+  };
+  // A write cannot be called back, so the sheet stays until it has an answer.
+  useSheetGuard(isPending, () => {});
   const footer = (
     <>
-      <Callout text={error?.message} />
+      <Callout
+        tone={error ? "danger" : "news"}
+        text={error?.message ?? warning}
+      />
       {choices.map((choice) => (
         <Button
           key={choice.label}
@@ -44,10 +65,10 @@ export function Confirmation({
           look={choice.look}
           pending={isPending && variables.label === choice.label}
           disabled={isPending && variables.label !== choice.label}
-          onPress={() => mutate(choice)}
+          onPress={() => choose(choice)}
         />
       ))}
-      <Button look="quiet" label={keep} onPress={close} />
+      <Button look="quiet" label={keep} disabled={isPending} onPress={close} />
     </>
   );
   return (

@@ -1,3 +1,4 @@
+import { t } from "@gym/contract";
 import type { ReactElement, ReactNode } from "react";
 import { useCloseSheet } from "../context/sheets";
 import type { FormState } from "../hooks/useForm";
@@ -16,6 +17,8 @@ type Props = {
   /** Stops the form from being sent. */
   blocked?: boolean;
   cancel?: string;
+  /** Shown above the main button, until a failure takes its place. */
+  warning?: string;
   /** Under the main button, where it stays in view. */
   extra?: ReactNode;
   children: ReactNode;
@@ -28,15 +31,22 @@ export function FormSheet({
   action,
   look,
   blocked,
-  cancel = "Cancel",
+  cancel = t("common.cancel"),
+  warning,
   extra,
   children,
 }: Props): ReactElement {
   const close = useCloseSheet();
-  useSheetGuard(form.dirty, () => confirmDiscard(close));
+  // A write cannot be called back, so the sheet stays until it has an answer.
+  useSheetGuard(form.dirty || form.submitting, () => {
+    if (!form.submitting) confirmDiscard(close);
+  });
   const footer = (
     <>
-      <Callout text={form.failure?.message} />
+      <Callout
+        tone={form.failure ? "danger" : "news"}
+        text={form.failure?.message ?? warning}
+      />
       <Button
         label={action}
         look={look}
@@ -48,6 +58,7 @@ export function FormSheet({
       <Button
         look="quiet"
         label={cancel}
+        disabled={form.submitting}
         onPress={form.dirty ? () => confirmDiscard(close) : close}
       />
     </>

@@ -2,7 +2,6 @@ import { api, type BodyOf, type Member } from "@gym/contract";
 import { create } from "zustand";
 import { keepPersonalCache, personalCache } from "../api/caches";
 import { call } from "../api/call";
-import { dropKeys } from "../api/retryKeys";
 import { useDeviceMemory } from "../device/deviceMemory";
 import { installedApp } from "../device/installedApp";
 import { forgetPersonalValues, personalValue } from "../device/storage";
@@ -54,7 +53,6 @@ async function wipe(): Promise<void> {
     );
   await clearDevice();
   personalCache.clear();
-  dropKeys();
   await forgetPersonalValues();
 }
 

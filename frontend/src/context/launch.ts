@@ -5,6 +5,7 @@ import { refused, signInEnded } from "../api/call";
 import { watchConnection } from "../api/connection";
 import { reportCrash } from "../api/crashReports";
 import { appEvents } from "../device/appEvents";
+import { loadCatalogue } from "../device/catalogues";
 import { useDeviceMemory } from "../device/deviceMemory";
 import { tokenVault } from "../device/tokenVault";
 import { resumeAccount, signOut } from "./account";
@@ -33,6 +34,7 @@ export async function launch(): Promise<void> {
   wired = true;
   await Promise.all([
     useDeviceMemory.persist.rehydrate(),
+    loadCatalogue("en"),
     keepPublicCache(),
     resumeAccount(),
   ]);

@@ -1,8 +1,10 @@
-import type { Role } from "@gym/contract";
+import { can } from "@gym/contract";
 import { useAccount } from "../context/account";
 import { useRelease } from "./useRelease";
 
-export type AppMode = Role | "signedOut" | "passwordExpired" | "outdated";
+/** "desk" is the screens of whoever works at the gym. */
+export type AppMode =
+  "member" | "desk" | "signedOut" | "passwordExpired" | "outdated";
 
 /** Which set of screens there is. An expired password comes first, because until it is replaced nobody can even cancel. */
 export function useAppMode(): AppMode {
@@ -10,5 +12,6 @@ export function useAppMode(): AppMode {
   const { status } = useRelease();
   if (member?.temporaryExpired) return "passwordExpired";
   if (status === "blocked") return "outdated";
-  return member?.role ?? "signedOut";
+  if (!member) return "signedOut";
+  return can(member.role, "holdPlaces") ? "member" : "desk";
 }

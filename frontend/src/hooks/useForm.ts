@@ -1,7 +1,10 @@
+import { valuesBefore } from "@gym/contract";
 import { useFormik } from "formik";
-import { useState } from "react";
+import { useRef, useState } from "react";
 import type { z } from "zod";
 import { failureOf, type CallFailure } from "../api/failure";
+import type { Send } from "../api/intent";
+import { useIntent } from "./useIntent";
 import { makeChange, type Outcome } from "./useWrite";
 
 export interface FieldControl<T> {
@@ -25,13 +28,36 @@ export interface Form<V> extends FormState {
   refusal: CallFailure | undefined;
 }
 
+/** For a form that changes something that exists. */
+export interface Edit<I> {
+  /** Only the fields that the person changed. */
+  changes: Partial<I>;
+  /** What those fields held when the person began to change them. */
+  shown: Partial<I>;
+}
+
+function editOf<I extends object>(input: I, now: I, before: I): Edit<I> {
+  const changed = Object.entries(input).filter(
+    ([field]) =>
+      JSON.stringify(now[field as keyof I]) !==
+      JSON.stringify(before[field as keyof I]),
+  );
+  const changes = Object.fromEntries(changed) as Partial<I>;
+  return { changes, shown: valuesBefore(before, changes) };
+}
+
 interface FormOptions<V, S extends z.ZodType> {
+  /** A field follows this, as it changes, until the person edits that field. */
   initial: V;
   /** The contract's own schema, so that the form and the server agree. */
   schema: S;
   /** From what was typed to what the schema takes. */
   toInput?: (values: V) => unknown;
-  submit: (input: z.output<S>, values: V) => Promise<Outcome>;
+  submit: (
+    input: z.output<S>,
+    send: Send,
+    edit: Edit<z.output<S>>,
+  ) => Promise<Outcome>;
 }
 
 /** Forms are flat, so a problem belongs to whichever part of its path names a field. */
@@ -54,25 +80,41 @@ export function useForm<V extends object, S extends z.ZodType>({
   submit,
 }: FormOptions<V, S>): Form<V> {
   const [refusal, setRefusal] = useState<CallFailure>();
-  const formik = useFormik<V>({
-    initialValues: initial,
-    validate: (values) =>
+  const send = useIntent();
+  // What each edited field held before its first edit.
+  const [replaced, setReplaced] = useState<Partial<V>>({});
+  // Set at once, unlike Formik's state, so that a double tap sends one call.
+  const underWay = useRef(false);
+
+  const formik = useFormik<Partial<V>>({
+    initialValues: {},
+    validate: (edits) =>
       byField(
         initial,
         schema
-          .safeParse(toInput(values))
+          .safeParse(toInput({ ...initial, ...edits }))
           .error?.issues.map((issue) => [
             issue.path.join("."),
             issue.message,
           ]) ?? [],
       ),
-    onSubmit: async (values) => {
+    onSubmit: async (edits) => {
       setRefusal(undefined);
-      await makeChange(() =>
-        submit(schema.parse(toInput(values)), values),
-      ).catch((error: unknown) => setRefusal(failureOf(error)));
+      const now = toInput({ ...initial, ...edits });
+      const input = schema.parse(now);
+      const before = toInput({ ...initial, ...replaced });
+      const edit = editOf(input as object, now as object, before as object);
+      await makeChange(() => submit(input, send, edit)).catch(
+        (error: unknown) => {
+          const failure = failureOf(error);
+          setRefusal(failure);
+          // The person has now been told, so their next try may replace the newer values.
+          if (failure.is("FACTS_CHANGED")) setReplaced({});
+        },
+      );
     },
   });
+  const values = { ...initial, ...formik.values };
   const refusedFields = byField(
     initial,
     Object.entries(refusal?.refusal.fields ?? {}),
@@ -83,19 +125,27 @@ export function useForm<V extends object, S extends z.ZodType>({
   };
   const set = (changes: Partial<V>): void => {
     setRefusal(undefined);
-    void formik.setValues((values) => ({ ...values, ...changes }));
+    setReplaced((earlier) => ({
+      ...valuesBefore(initial, changes),
+      ...earlier,
+    }));
+    void formik.setValues((edits) => ({ ...edits, ...changes }));
   };
   return {
-    values: formik.values,
+    values,
     field: (name) => ({
-      value: formik.values[name],
+      value: values[name],
       onChange: (value) => set({ [name]: value } as unknown as Partial<V>),
       error: errors[name] as string | undefined,
     }),
     set,
-    submit: () => void (formik.isSubmitting || formik.submitForm()),
+    submit: () => {
+      if (underWay.current) return;
+      underWay.current = true;
+      void formik.submitForm().finally(() => (underWay.current = false));
+    },
     submitting: formik.isSubmitting,
-    dirty: formik.dirty,
+    dirty: JSON.stringify(values) !== JSON.stringify(initial),
     refusal,
     failure: Object.keys(refusedFields).some((name) => name in initial)
       ? undefined

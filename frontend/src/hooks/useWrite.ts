@@ -1,9 +1,12 @@
+import { t } from "@gym/contract";
+import { NavigationContext } from "@react-navigation/native";
 import { useMutation } from "@tanstack/react-query";
-import { useRef } from "react";
+import { useContext, useEffect, useRef } from "react";
 import { refreshScreens } from "../api/caches";
 import { failureOf } from "../api/failure";
-import { feelRefusal, feelSuccess } from "../device/haptics";
+import { newIntent, type Send } from "../api/intent";
 import { showToast, type ToastMessage } from "../context/toasts";
+import { feelRefusal, feelSuccess } from "../device/haptics";
 
 /** What to say once a change is made, if anything. */
 export type Outcome = string | ToastMessage | undefined | void;
@@ -33,22 +36,34 @@ export interface Write<A> {
   pendingWith: A | undefined;
 }
 
+interface Attempt<A> {
+  argument: A;
+  send: Send;
+  /** Holds the values of the tap, so that Retry sends the same ones whatever has been read since. */
+  change: () => Promise<Outcome>;
+  /** Set at once, unlike the pending state, so that a double tap sends one call. */
+  underWay: boolean;
+}
+
 /** A change made by one tap. It stays pending until the screen shows the result, and a failure is a toast. */
 export function useWrite<A = void>(
-  change: (argument: A) => Promise<Outcome>,
+  change: (argument: A, send: Send) => Promise<Outcome>,
 ): Write<A> {
-  // Set at once, unlike the pending state, so that a double tap sends one call.
-  const inFlight = useRef(new Set<A>());
+  const last = useRef<Attempt<A>>(undefined);
+  // A screen is read again when it comes back into view, so a tap after that means something new.
+  const navigation = useContext(NavigationContext);
+  useEffect(
+    () => navigation?.addListener("blur", () => (last.current = undefined)),
+    [navigation],
+  );
+
   const mutation = useMutation({
-    onSettled: (_data, _error, argument) => inFlight.current.delete(argument),
-    mutationFn: async (argument: A) =>
-      (await makeChange(() => change(argument))).refreshed,
-    onError: (error, argument) => {
+    mutationFn: async (attempt: Attempt<A>) =>
+      (await makeChange(attempt.change)).refreshed,
+    onSettled: (_data, _error, attempt) => (attempt.underWay = false),
+    onError: (error, attempt) => {
       const failure = failureOf(error);
-      const retry = {
-        label: "Retry",
-        run: (): void => mutation.mutate(argument),
-      };
+      const retry = { label: t("common.retry"), run: () => start(attempt) };
       showToast({
         title: failure.message,
         tone: "danger",
@@ -56,13 +71,28 @@ export function useWrite<A = void>(
       });
     },
   });
+
+  function start(attempt: Attempt<A>): void {
+    if (attempt.underWay) return;
+    attempt.underWay = true;
+    mutation.mutate(attempt);
+  }
+
   return {
     run: (argument) => {
-      if (inFlight.current.has(argument)) return;
-      inFlight.current.add(argument);
-      mutation.mutate(argument);
+      const again =
+        last.current?.argument === argument ? last.current : undefined;
+      if (again?.underWay) return;
+      const send = again?.send ?? newIntent();
+      last.current = {
+        argument,
+        send,
+        change: () => change(argument, send),
+        underWay: false,
+      };
+      start(last.current);
     },
     pending: mutation.isPending,
-    pendingWith: mutation.isPending ? mutation.variables : undefined,
+    pendingWith: mutation.isPending ? mutation.variables.argument : undefined,
   };
 }

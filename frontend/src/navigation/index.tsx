@@ -73,20 +73,16 @@ const StaffTabs = createBottomTabNavigator({
   }),
 });
 
-const useRole = (): string | undefined =>
-  useAccount(({ member }) => member?.role);
-const useIsNobody = (): boolean => useRole() === undefined;
-const useIsMember = (): boolean => useRole() === "member";
-const useIsStaff = (): boolean => useRole() === "staff";
-
+const useIsNobody = (): boolean => useAccount(({ member }) => !member);
 const useSignedOutMode = (): boolean => useAppMode() === "signedOut";
 const usePasswordExpiredMode = (): boolean =>
   useAppMode() === "passwordExpired";
 const useOutdatedMode = (): boolean => useAppMode() === "outdated";
 const useMemberMode = (): boolean => useAppMode() === "member";
-const useStaffMode = (): boolean => useAppMode() === "staff";
+const useDeskMode = (): boolean => useAppMode() === "desk";
 
 const OWN_ACCOUNT = linked({
+  Alerts: { screen: Alerts },
   Devices: { screen: Devices },
   Privacy: { screen: Privacy },
 });
@@ -109,8 +105,8 @@ const RootStack = createNativeStackNavigator({
       screens: linked({
         UpdateRequired: { screen: UpdateRequired },
         SignIn: { screen: SignIn, if: useIsNobody },
-        BookingsOnly: { screen: BookingsOnly, if: useIsMember },
-        Versions: { screen: Versions, if: useIsStaff },
+        BookingsOnly: { screen: BookingsOnly },
+        Versions: { screen: Versions },
       }),
     },
     Member: {
@@ -121,13 +117,12 @@ const RootStack = createNativeStackNavigator({
           ClassDetail: { screen: ClassDetail },
           FindClass: { screen: FindClass },
           Recovery: { screen: Recovery },
-          Alerts: { screen: Alerts },
         }),
         ...OWN_ACCOUNT,
       },
     },
     Staff: {
-      if: useStaffMode,
+      if: useDeskMode,
       screens: {
         StaffTabs,
         ...linked({

@@ -4,9 +4,17 @@ import { people } from "./001-people";
 import { classes } from "./002-classes";
 import { messages } from "./003-messages";
 import { tallies } from "./004-tallies";
+import { secondRelease } from "./005";
+import type { Migration } from "./steps";
 
 /** Forward only: add to the end, and never edit one that has been released. */
-const MIGRATIONS = [people, classes, messages, tallies];
+const MIGRATIONS: Migration[] = [
+  people,
+  classes,
+  messages,
+  tallies,
+  secondRelease,
+];
 
 export const SCHEMA_VERSION = MIGRATIONS.length;
 
@@ -41,8 +49,11 @@ export async function migrate(tx: Sql): Promise<void> {
   const applied = await schemaVersion(tx);
   for (const [index, migration] of MIGRATIONS.entries()) {
     if (index < applied) continue;
-    for (const statement of migration(SERIAL[tx.dialect]).split(";\n")) {
-      await sql.raw(statement).execute(tx.db);
+    for (const step of [migration(SERIAL[tx.dialect])].flat()) {
+      if (typeof step !== "string") await step(tx);
+      else
+        for (const statement of step.split(";\n"))
+          await sql.raw(statement).execute(tx.db);
     }
     await tx.db
       .insertInto("migration")

@@ -1,6 +1,7 @@
 // Making and correcting accounts. Only staff and the server's own shell reach this.
 import type { api, BodyOf, Member } from "@gym/contract";
 import { insertRows } from "../../db/bulk";
+import { flagOf } from "../../db/columns";
 import type { Scope, Store, Tx } from "../../db/store";
 import {
   countActive,
@@ -17,7 +18,6 @@ import {
 import { foldText } from "../../utils/folding";
 import { Refusal } from "../../utils/refusal";
 import { openMemberships } from "../membership/ledger";
-import { signal } from "../notices/notices";
 import { temporaryDeadline, temporaryPasswordColumns } from "./credentials";
 import { recordAccountEvent } from "./history";
 import { unerasedMember } from "./lookup";
@@ -168,9 +168,7 @@ export async function changeAccount(
       id,
       role === "staff" ? "made_staff" : "made_member",
     );
-    await signal(tx, id, "access");
   }
-  await signal(tx, id, "data");
   return readMember(tx, id);
 }
 
@@ -179,11 +177,10 @@ export async function changePreferences(
   id: string,
   input: BodyOf<typeof api.changePreferences>,
 ): Promise<Member> {
-  const calendarSync =
-    input.calendarSync === undefined ? undefined : input.calendarSync ? 1 : 0;
   await updateRow(tx, "member", id, {
     reminderMinutes: input.reminderMinutes,
-    calendarSync,
+    calendarSync: flagOf(input.calendarSync),
+    language: input.language,
   });
   return readMember(tx, id);
 }

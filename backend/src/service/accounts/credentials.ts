@@ -1,7 +1,7 @@
 // Passwords being issued by the gym and chosen by their owners.
 import {
   DAY_MS,
-  REFUSALS,
+  msg,
   TEMPORARY_PASSWORD_DAYS,
   type api,
   type BodyOf,
@@ -90,7 +90,7 @@ async function proveCurrentPassword(
   if (!right)
     throw new Refusal({
       code: "WRONG_PASSWORD",
-      fields: { currentPassword: REFUSALS.WRONG_PASSWORD[1] },
+      fields: { currentPassword: msg("refusal.WRONG_PASSWORD") },
     });
 }
 

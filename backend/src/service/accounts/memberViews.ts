@@ -24,6 +24,7 @@ export function memberView(
     active: row.active === 1,
     reminderMinutes: row.reminderMinutes,
     calendarSync: row.calendarSync === 1,
+    language: row.language,
     createdAt: row.createdAt,
     access: row.access,
     temporaryUntil: moment(row.temporaryUntil),

@@ -33,7 +33,6 @@ import {
 import { found, Refusal } from "../../utils/refusal";
 import { momentAt } from "../../utils/zone";
 import { readMember } from "./memberViews";
-import { signal } from "../notices/notices";
 
 /** What an app says of itself in its headers. */
 export interface Client {
@@ -103,7 +102,6 @@ async function end(
   why: SignInEnd,
 ): Promise<void> {
   await markSignInsEnded(tx, signInIds, why);
-  await signal(tx, memberId, "access");
 }
 
 export async function endSignIns(

@@ -23,7 +23,7 @@ import { found, Refusal } from "../../utils/refusal";
 import { book, leaveQueue } from "./bookings";
 import { readClass } from "./classViews";
 import { listCredits } from "../membership/credits";
-import { notify, signal } from "../notices/notices";
+import { notify } from "../notices/notices";
 import { bookingView, cancelPlace } from "./places";
 import { fillPlaces, offerPlacesTo } from "./promotion";
 
@@ -148,7 +148,6 @@ export async function markNoShow(
 ): Promise<Booking> {
   const [booking, gymClass] = await placeOnRoster(tx, bookingId);
   if (gymClass.startsAt > tx.now) throw new Refusal("CLASS_NOT_STARTED");
-  await signal(tx, booking.memberId, "data");
   return bookingView(
     tx,
     await changeBooking(tx, booking, { status: noShow ? "no_show" : "booked" }),

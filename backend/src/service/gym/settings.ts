@@ -1,9 +1,9 @@
 import type { api, BodyOf, GymSettings, ReplyOf } from "@gym/contract";
 import type { Scope, Tx } from "../../db/store";
+import { flagOf } from "../../db/columns";
 import type { Row } from "../../db/tables";
 import { updateGym } from "../../repository/gym";
 import { knownZone, utcOffsetMinutes } from "../../utils/zone";
-import { signal } from "../notices/notices";
 import { rezoneClasses } from "../schedule/timeZone";
 
 export function publicFacts({
@@ -25,8 +25,11 @@ export function settingsOf(gym: Row<"gym">): GymSettings {
     ...gym,
     planSessions: { 3: gym.plan3, 6: gym.plan6, 12: gym.plan12 },
     confirmed: gym.confirmed === 1,
+    staffNeedSecondFactor: gym.staffNeedSecondFactor === 1,
   };
 }
+
+const offAtZero = <T>(setting: T): T | null => (setting === 0 ? null : setting);
 
 export async function changeSettings(
   tx: Tx,
@@ -42,8 +45,13 @@ export async function changeSettings(
     plan3: input.planSessions?.[3],
     plan6: input.planSessions?.[6],
     plan12: input.planSessions?.[12],
+    language: input.language,
+    clock: input.clock,
+    waitlistCutoffMinutes: offAtZero(input.waitlistCutoffMinutes),
+    maxUpcomingBookings: offAtZero(input.maxUpcomingBookings),
+    weeksAhead: offAtZero(input.weeksAhead),
+    staffNeedSecondFactor: flagOf(input.staffNeedSecondFactor),
     confirmed: input.timeZone ? 1 : undefined,
   });
-  await signal(tx, "everyone", "data");
   return settingsOf(tx.gym);
 }

@@ -18,7 +18,6 @@ import { generatePassword, hashPassword } from "../../security/passwords";
 import { found, Refusal } from "../../utils/refusal";
 import { insertAccounts, type NewAccount } from "../accounts/accounts";
 import { resetPassword } from "../accounts/credentials";
-import { signal } from "../notices/notices";
 import type { ListedPerson } from "./reading";
 
 const ANSWERED_WHEN_DONE = 100;
@@ -176,7 +175,6 @@ async function commit(tx: Tx, job: Job, rows: HashedRow[]): Promise<void> {
     rows.filter((row) => !row.memberId).map((row) => accountOf(row, tx.today)),
     job.id,
   );
-  await signal(tx, "staff", "data");
 }
 
 async function hashAndCommit(

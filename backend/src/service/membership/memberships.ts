@@ -19,7 +19,7 @@ import { recordAccountEvent } from "../accounts/history";
 import { unerasedMember } from "../accounts/lookup";
 import { readMember } from "../accounts/memberViews";
 import { offerPlacesTo, withdrawFromClasses } from "../booking/promotion";
-import { notify, signal } from "../notices/notices";
+import { notify } from "../notices/notices";
 import { moveSessions, openEmptyMembership } from "./ledger";
 
 async function existingMembership(
@@ -83,7 +83,6 @@ export async function adjustSessions(
     { reason: "adjusted", note: reason },
   );
   await offerPlacesTo(tx, memberId);
-  await signal(tx, memberId, "data");
   return readMember(tx, memberId);
 }
 
@@ -127,6 +126,5 @@ export async function changeMembership(
     await setSuspended(tx, membership, suspended);
   }
   await offerPlacesTo(tx, memberId);
-  await signal(tx, memberId, "data");
   return readMember(tx, memberId);
 }

@@ -1,12 +1,16 @@
-import type {
-  Listing,
-  LiveTopic,
-  Notice,
-  NoticeType,
-  PageQuery,
+import {
+  rolesThatCan,
+  type Listing,
+  type Notice,
+  type NoticeType,
+  type PageQuery,
+  type Permission,
+  type Wording,
 } from "@gym/contract";
+import { sayStored, storeWording } from "../../db/columns";
 import type { Scope, Tx } from "../../db/store";
 import {
+  activeAccounts,
   deviceTokensLike,
   noticesOfMember,
   phoneTokensOf,
@@ -17,20 +21,12 @@ import type { Row } from "../../db/tables";
 import type { Caller } from "../../security/tokens";
 import { momentAt } from "../../utils/zone";
 
-/** Tells open apps, after the commit, that something has changed. `audience` is a member's id, "staff" or "everyone". */
-export async function signal(
-  tx: Tx,
-  audience: string,
-  topic: LiveTopic,
-): Promise<void> {
-  await insertRow(tx, "signal", { audience, topic, at: tx.now });
-}
-
 export interface NoticeDraft {
   type: NoticeType;
-  title: string;
+  /** In place of the type's usual title. */
+  title?: Wording;
   /** Shown on lock screens: never a member's note or staff's reason. */
-  body: string;
+  body: Wording;
   sessionId?: string;
   requestId?: string | null;
   creditId?: string;
@@ -43,7 +39,7 @@ export async function notify(
 ): Promise<void> {
   const {
     type,
-    title,
+    title = { key: `notice.${type}` },
     body,
     sessionId = null,
     requestId = null,
@@ -54,14 +50,13 @@ export async function notify(
     id,
     memberId,
     type,
-    title,
-    body,
+    title: storeWording(title),
+    body: storeWording(body),
     sessionId,
     requestId,
     creditId,
     at: tx.now,
   });
-  await signal(tx, memberId, "notices");
   if (!tx.relaying) return;
   for (const token of await phoneTokensOf(tx, memberId)) {
     await insertRow(tx, "pushJob", {
@@ -82,6 +77,8 @@ export async function listNotices(
   const rows = await noticesOfMember(scope, memberId, page);
   return mapPage(rows, (row) => ({
     ...row,
+    title: sayStored(scope.locale, row.title),
+    body: sayStored(scope.locale, row.body),
     ...momentAt(row.at, scope.gym.timeZone),
   }));
 }
@@ -108,4 +105,14 @@ export async function claimPushToken(
     });
   }
   return { relayed: tx.relaying };
+}
+
+/** Alerts every active account that has a permission. */
+export async function notifyThoseWhoCan(
+  tx: Tx,
+  permission: Permission,
+  draft: NoticeDraft,
+): Promise<void> {
+  for (const { id } of await activeAccounts(tx, rolesThatCan(permission)))
+    await notify(tx, id, draft);
 }

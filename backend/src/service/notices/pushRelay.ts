@@ -1,5 +1,6 @@
 // Posts notices to a relay that the gym runs itself, in the request format of gorush.
-import { HOUR_MS, pushedNoticeSchema } from "@gym/contract";
+import { DEFAULT_LOCALE, HOUR_MS, pushedNoticeSchema } from "@gym/contract";
+import { sayStored } from "../../db/columns";
 import type { Store, Tx } from "../../db/store";
 import { duePushes, type DuePush } from "../../repository/notices";
 import { deleteRow, updateRow } from "../../repository/rows";
@@ -14,7 +15,11 @@ const FIRST_RETRY_MS = 15_000;
 const MAX_ATTEMPTS = 12;
 
 function relayed(push: DuePush): object {
-  const notice = pushedNoticeSchema.parse(push);
+  const notice = pushedNoticeSchema.parse({
+    ...push,
+    title: sayStored(DEFAULT_LOCALE, push.title),
+    body: sayStored(DEFAULT_LOCALE, push.body),
+  });
   const common = { notif_id: push.id, tokens: [push.token], priority: "high" };
   // expo-notifications reads an iOS push's data from `body`. On Android it shows a data-only push
   // itself, from `title` and `message`, and wants `body` as JSON text.

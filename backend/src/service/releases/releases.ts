@@ -15,7 +15,6 @@ import { devicesByVersion } from "../../repository/signIns";
 import { isoOf } from "../../utils/clock";
 import { Refusal } from "../../utils/refusal";
 import { momentAt } from "../../utils/zone";
-import { signal } from "../notices/notices";
 import type { Client } from "../accounts/signIns";
 
 const ACTIVE_DAYS = 30;
@@ -71,7 +70,6 @@ export async function announceRelease(
     actorId: tx.actorId,
     at: tx.now,
   });
-  await signal(tx, "everyone", "app-version");
   return release;
 }
 

@@ -10,7 +10,6 @@ import {
 import { insertRow, newId, updateRow } from "../../repository/rows";
 import { found, Refusal } from "../../utils/refusal";
 import { startOfDay } from "../../utils/zone";
-import { signal } from "../notices/notices";
 
 export async function requestRow(
   scope: Scope,
@@ -33,8 +32,6 @@ async function record(
     reason,
     at,
   });
-  await signal(tx, "staff", "data");
-  await signal(tx, request.memberId, "data");
 }
 
 type Asked = Pick<RequestRow, "kind" | "memberId"> &

@@ -25,7 +25,7 @@ import { isoOf } from "../../utils/clock";
 import { found, invalidField, Refusal } from "../../utils/refusal";
 import { instantOf } from "../../utils/zone";
 import { readClass } from "../booking/classViews";
-import { notify, signal } from "../notices/notices";
+import { notify } from "../notices/notices";
 import { cancelPlace } from "../booking/places";
 import { fillPlaces, offerPlacesTo } from "../booking/promotion";
 
@@ -73,9 +73,6 @@ export async function insertClass(
   return row.id;
 }
 
-const announce = (tx: Tx, week: Week): Promise<void> =>
-  signal(tx, week.status === "published" ? "everyone" : "staff", "data");
-
 export async function addClass(
   tx: Tx,
   weekId: string,
@@ -83,7 +80,6 @@ export async function addClass(
 ): Promise<GymClass> {
   const week = found(await findRow(tx, "week", weekId));
   const id = await insertClass(tx, week, input);
-  await announce(tx, week);
   return readClass(tx, id);
 }
 
@@ -157,7 +153,6 @@ export async function changeClass(
   else if (moved)
     for (const { memberId } of await queueOfClass(tx, id))
       await offerPlacesTo(tx, memberId);
-  await announce(tx, week);
   return readClass(tx, id);
 }
 
@@ -166,7 +161,7 @@ export async function cancelClass(
   id: string,
   changeNote: string | undefined,
 ): Promise<GymClass> {
-  const [gymClass, week] = await changeableClass(tx, id);
+  const [gymClass] = await changeableClass(tx, id);
   await updateRow(tx, "classSession", id, {
     status: "cancelled",
     changeNote: changeNote || null,
@@ -187,7 +182,6 @@ export async function cancelClass(
     await tell(booking.memberId, `Your ${PAYMENT_WORDS[paidWith]} is back.`);
     await offerPlacesTo(tx, booking.memberId);
   }
-  await announce(tx, week);
   return readClass(tx, id);
 }
 
@@ -197,5 +191,4 @@ export async function dropClass(tx: Tx, id: string): Promise<void> {
   );
   if (week.status === "published") throw new Refusal("WEEK_PUBLISHED");
   await deleteRow(tx, "classSession", id);
-  await announce(tx, week);
 }

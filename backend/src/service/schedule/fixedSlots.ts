@@ -4,7 +4,6 @@ import { slotsOfMember } from "../../repository/fixedSlots";
 import { findRow, insertRow, newId, updateRow } from "../../repository/rows";
 import { found, Refusal } from "../../utils/refusal";
 import { unerasedMember } from "../accounts/lookup";
-import { signal } from "../notices/notices";
 
 export async function listFixedSlots(
   scope: Scope,
@@ -35,12 +34,10 @@ export async function addFixedSlot(
     active: 1,
     createdAt: tx.now,
   });
-  await signal(tx, memberId, "data");
   return { ...row, name, active: true };
 }
 
 export async function removeFixedSlot(tx: Tx, id: string): Promise<void> {
-  const { memberId } = found(await findRow(tx, "fixedSlot", id));
+  found(await findRow(tx, "fixedSlot", id));
   await updateRow(tx, "fixedSlot", id, { active: 0 });
-  await signal(tx, memberId, "data");
 }

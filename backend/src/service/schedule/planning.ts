@@ -1,14 +1,15 @@
 // Class types, the weekly template and draft weeks.
 import {
   plusDays,
+  say,
   weekdayOf,
   type api,
   type BodyOf,
   type ClassType,
   type Listing,
   type ReplyOf,
-  type Week,
   type TemplateClass,
+  type Week,
 } from "@gym/contract";
 import type { Scope, Tx } from "../../db/store";
 import {
@@ -26,7 +27,6 @@ import {
 } from "../../repository/rows";
 import { found, invalidField, Refusal } from "../../utils/refusal";
 import { insertClass } from "./classes";
-import { signal } from "../notices/notices";
 
 type ClassTypeInput = BodyOf<typeof api.createClassType>;
 
@@ -108,12 +108,11 @@ export async function createWeek(
       localTime: planned.time,
     }).catch((error: unknown) => {
       const skippedTime =
-        error instanceof Refusal && error.body.fields?.localTime;
+        error instanceof Refusal && error.objection.fields?.localTime;
       if (!skippedTime) throw error;
-      leftOut.push(`${planned.name}: ${skippedTime}`);
+      leftOut.push(`${planned.name}: ${say(skippedTime)}`);
     });
   }
-  await signal(tx, "staff", "data");
   return { ...week, leftOut };
 }
 
@@ -121,5 +120,4 @@ export async function dropWeek(tx: Tx, id: string): Promise<void> {
   if (found(await findRow(tx, "week", id)).status === "published")
     throw new Refusal("WEEK_PUBLISHED");
   await deleteRow(tx, "week", id);
-  await signal(tx, "staff", "data");
 }

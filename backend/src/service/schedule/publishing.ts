@@ -1,10 +1,10 @@
 import {
   groupedBy,
   objectionText,
-  REFUSALS,
   sayClass,
   sayCount,
   sayRange,
+  t,
   weekdayOf,
   weekRange,
   type Enrolment,
@@ -19,7 +19,7 @@ import { found } from "../../utils/refusal";
 import { joinQueue, takePlace } from "../booking/places";
 import { tellCreditHolders } from "../membership/creditAlerts";
 import { payingObjection } from "../membership/paying";
-import { notify, signal } from "../notices/notices";
+import { notify } from "../notices/notices";
 
 type Outcome = Pick<Enrolment, "outcome" | "why">;
 
@@ -36,7 +36,7 @@ async function enrol(
   const gymClass = running.find((match) => match.freePlaces > 0) ?? running[0];
   if (!gymClass) return { outcome: "skipped", why: "The class is cancelled" };
   if (gymClass.startsAt <= tx.now)
-    return { outcome: "skipped", why: REFUSALS.CLASS_STARTED[1] };
+    return { outcome: "skipped", why: t("refusal.CLASS_STARTED") };
 
   const claim = { memberId: slot.memberId, creditId: null };
   const unpaid = await payingObjection(tx, claim, gymClass.localDate);
@@ -113,6 +113,5 @@ export async function publishWeek(
   const enrolments = await enrolFixedSlots(tx, week);
   await tellTheEnrolled(tx, week, enrolments);
   await tellCreditHolders(tx, week);
-  await signal(tx, "everyone", "data");
   return { week, enrolments };
 }

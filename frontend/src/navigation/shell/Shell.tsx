@@ -1,3 +1,4 @@
+import { can } from "@gym/contract";
 import type { NavigationState } from "@react-navigation/native";
 import { useEffect, useRef, type ReactElement, type ReactNode } from "react";
 import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
@@ -68,7 +69,11 @@ export function Shell({ state, children }: Props): ReactElement {
       {member && (
         <View key={member.id}>
           <AccountEffects />
-          {member.role === "member" ? <MemberEffects /> : <StaffEffects />}
+          {can(member.role, "holdPlaces") ? (
+            <MemberEffects />
+          ) : (
+            <StaffEffects />
+          )}
         </View>
       )}
       <SheetHost />

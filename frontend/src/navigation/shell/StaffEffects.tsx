@@ -4,13 +4,18 @@ import { signOut } from "../../context/account";
 import { openSheet } from "../../context/sheets";
 import { appEvents } from "../../device/appEvents";
 import { useAppMode } from "../../hooks/useAppMode";
+import { useCan } from "../../hooks/useCan";
 import { useServer } from "../../hooks/useServer";
 import { useWhenQuiet } from "../../hooks/useWhenQuiet";
 import { GymIdentitySheet } from "../screens/planning/GymIdentitySheet";
 
 export function StaffEffects(): null {
-  const settings = useServer(api.settings, {}).data;
-  const unconfirmed = useAppMode() === "staff" && settings?.confirmed === false;
+  const settings = useServer(
+    api.settings,
+    {},
+    { enabled: useCan("manageSettings") },
+  ).data;
+  const unconfirmed = useAppMode() === "desk" && settings?.confirmed === false;
   useWhenQuiet(
     unconfirmed && "gym",
     250,

@@ -21,7 +21,10 @@ export function AccountEffects(): null {
   );
   useLiveUpdates(mode !== "passwordExpired");
   useWhenQuiet(
-    online && mode === me.role && !!me.temporaryUntil && me.role,
+    online &&
+      (mode === "member" || mode === "desk") &&
+      !!me.temporaryUntil &&
+      me.role,
     0,
     () => openSheet(<PasswordSheet />),
   );

@@ -1,4 +1,4 @@
-import { REFUSALS, signInInput } from "@gym/contract";
+import { signInInput, t } from "@gym/contract";
 import { useRef, type ReactElement } from "react";
 import type { TextInput } from "react-native";
 import { Button } from "../../../components/Button";
@@ -53,7 +53,7 @@ export function SignIn(): ReactElement {
       <Callout text={form.failure?.message} />
       <Button label="Sign in" pending={form.submitting} onPress={form.submit} />
       <AppText kind="detail" color="secondary" centered>
-        {REFUSALS.ACCOUNT_INACTIVE[1]}
+        {t("refusal.ACCOUNT_INACTIVE")}
       </AppText>
     </Splash>
   );

@@ -23,7 +23,8 @@ export function UpdateRequired(): ReactElement {
   const role = useAccount(({ member }) => member?.role);
   const { release, check } = useRelease();
   const checking = useMutation({ mutationFn: check });
-  const [label, screen] = WAYS_ON[role ?? "nobody"];
+  const [label, screen] =
+    WAYS_ON[role === "coach" ? "nobody" : (role ?? "nobody")];
   return (
     <Splash
       testID="UpdateRequired"

@@ -1,0 +1,3 @@
+import type { Migration } from "../steps";
+
+export const planning: Migration = () => [];

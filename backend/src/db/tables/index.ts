@@ -1,0 +1,58 @@
+// Dates are YYYY-MM-DD and instants ISO 8601 in UTC, both as text, so that they sort alike on both databases.
+import type { LiveTopic } from "@gym/contract";
+import type { Generated, Selectable } from "kysely";
+import { accessTables, type AccessTables } from "./access";
+import { bookingTables, type BookingTables } from "./booking";
+import { gymTables, type GymTables } from "./gym";
+import { membersTables, type MembersTables } from "./members";
+import { membershipTables, type MembershipTables } from "./membership";
+import { noticesTables, type NoticesTables } from "./notices";
+import { planningTables, type PlanningTables } from "./planning";
+import { releasesTables, type ReleasesTables } from "./releases";
+import { requestsTables, type RequestsTables } from "./requests";
+import { serverTables, type ServerTables } from "./server";
+
+export type { SignInEnd } from "./access";
+
+export interface Tables
+  extends
+    GymTables,
+    AccessTables,
+    MembershipTables,
+    PlanningTables,
+    RequestsTables,
+    BookingTables,
+    NoticesTables,
+    ReleasesTables,
+    MembersTables,
+    ServerTables {
+  migration: { version: number };
+  revision: { stamp: string };
+  /** `audience` is a member's id, "staff" or "everyone". */
+  signal: {
+    seq: Generated<number>;
+    audience: string;
+    topic: LiveTopic;
+    at: string;
+  };
+}
+
+export type Row<T extends keyof Tables> = Selectable<Tables[T]>;
+
+export const TABLE_SIGNALS = {
+  ...gymTables,
+  ...accessTables,
+  ...membershipTables,
+  ...planningTables,
+  ...requestsTables,
+  ...bookingTables,
+  ...noticesTables,
+  ...releasesTables,
+  ...membersTables,
+  ...serverTables,
+};
+
+/** What a backup holds, each table after those that it refers to. */
+export const DATA_TABLES = Object.keys(
+  TABLE_SIGNALS,
+) as (keyof typeof TABLE_SIGNALS)[];

@@ -1,0 +1,15 @@
+export const booking = {
+  "refusal.ALREADY_BOOKED": "Already booked in this class",
+  "refusal.ALREADY_CANCELLED": "That booking is already cancelled",
+  "refusal.ALREADY_WAITLISTED": "Already on the waitlist for this class",
+  "refusal.CLASS_CANCELLED": "The gym has cancelled this class",
+  "refusal.CLASS_ENDED": "This class is over",
+  "refusal.CLASS_FULL": "This class is full",
+  "refusal.CLASS_NOT_STARTED": "This class has not started yet",
+  "refusal.CLASS_STARTED": "This class has already started",
+  "refusal.NOT_WAITING": "That waitlist entry is no longer waiting",
+  "notice.waitlist_promoted": "You got a place",
+  "notice.waitlist_expired": "You are off the waitlist",
+  "notice.booked_by_staff": "The gym booked you in",
+  "notice.removed_by_staff": "The gym took you off a class",
+} as const;

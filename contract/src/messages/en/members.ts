@@ -1,0 +1,3 @@
+export const members = {
+  "refusal.IMPORT_CONFLICT": "The members changed during the import",
+} as const;

@@ -1,0 +1,4 @@
+import type { dates as english } from "../en/dates";
+import type { Translation } from "../types";
+
+export const dates: Translation<typeof english> = {};

@@ -1,0 +1,8 @@
+export const commonRefusals = {
+  INVALID_INPUT: 400,
+  STAFF_ONLY: 403,
+  NOT_ALLOWED: 403,
+  NOT_FOUND: 404,
+  FACTS_CHANGED: 409,
+  IDEMPOTENCY_KEY_REUSED: 409,
+};

@@ -1,0 +1,3 @@
+export const membersRefusals = {
+  IMPORT_CONFLICT: 409,
+};

@@ -1,0 +1,7 @@
+export const planningRefusals = {
+  CAPACITY_TOO_LOW: 409,
+  SLOT_EXISTS: 409,
+  WEEK_EXISTS: 409,
+  WEEK_NOT_PUBLISHED: 409,
+  WEEK_PUBLISHED: 409,
+};

@@ -1,0 +1,4 @@
+export const releasesRefusals = {
+  NOTHING_TO_RESTORE: 409,
+  UPDATE_REQUIRED: 426,
+};

@@ -1,0 +1,8 @@
+export const requestsRefusals = {
+  ALREADY_DECIDED: 409,
+  CREDIT_IN_USE: 409,
+  CREDIT_NOT_VALID: 409,
+  NOT_APPROVED: 409,
+  RANGE_OVERLAPS: 409,
+  TOO_MANY_PENDING: 409,
+};

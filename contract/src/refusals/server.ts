@@ -1,0 +1,6 @@
+export const serverRefusals = {
+  TOO_LARGE: 413,
+  TOO_MANY_ATTEMPTS: 429,
+  SERVER_FAULT: 500,
+  UNAVAILABLE: 503,
+};
