@@ -12,10 +12,7 @@ import { startPushRelay } from "./service/notices/pushRelay";
 
 export interface ServerOptions {
   store: Store;
-  environment: Pick<
-    Environment,
-    "HOST" | "PORT" | "TRUST_PROXY" | "PUSH_RELAY_URL"
-  >;
+  environment: Environment;
   webDir: string;
   logTo?: HttpOptions["logTo"];
   /** Runs before the routes are added. */

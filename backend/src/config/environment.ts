@@ -27,6 +27,20 @@ const trustProxy = z
     "must be true, or the proxy's addresses with commas between",
   );
 
+const isOrigin = (entry: string): boolean =>
+  /^https?:\/\//.test(entry) && URL.canParse(entry);
+
+const origins = z
+  .string()
+  .transform((value) => value.split(",").map((entry) => entry.trim()))
+  .refine(
+    (entries) => entries.every(isOrigin),
+    "must be http or https addresses with commas between",
+  )
+  .transform((entries) => entries.map((entry) => new URL(entry).origin));
+
+const folder = z.string().transform((path) => resolve(path));
+
 const environmentSchema = z.object({
   PORT: z.coerce
     .number(PORT_HELP)
@@ -35,10 +49,8 @@ const environmentSchema = z.object({
     .max(65_535, PORT_HELP)
     .default(8080),
   HOST: z.string().default("127.0.0.1"),
-  DATA_DIR: z
-    .string()
-    .default("data")
-    .transform((path) => resolve(path)),
+  DATA_DIR: folder.prefault("data"),
+  BACKUP_DIR: folder.optional(),
   DATABASE_URL: z
     .string()
     .regex(/^postgres(ql)?:\/\//, "must start with postgres://")
@@ -48,6 +60,11 @@ const environmentSchema = z.object({
   PUSH_RELAY_URL: z
     .url({ protocol: /^https?$/, error: "must be an http or https address" })
     .optional(),
+  APP_ID: z
+    .string()
+    .regex(/^[\w.-]+$/, "must be the app's bundle identifier")
+    .optional(),
+  WEB_PUSH_ORIGINS: origins.default([]),
 });
 
 export type Environment = z.infer<typeof environmentSchema>;
