@@ -14,6 +14,7 @@ export interface MemberFilter extends PageQuery {
   search?: string;
   access?: AccessState;
   role?: Role;
+  notInClass?: string;
   membership?: "lapsed";
 }
 
@@ -25,6 +26,19 @@ export function searchMembers(
   let query = listed(on).where("erasedAt", "is", null);
   if (filter.access) query = query.where(accessState, "=", filter.access);
   if (filter.role) query = query.where("role", "=", filter.role);
+  if (filter.notInClass)
+    query = query
+      .where("active", "=", 1)
+      .where("role", "=", "member")
+      .where(
+        "id",
+        "not in",
+        on.db
+          .selectFrom("booking")
+          .select("memberId")
+          .where("sessionId", "=", filter.notInClass)
+          .where("cancelledAt", "is", null),
+      );
   if (filter.membership)
     query = query.where("active", "=", 1).where(
       "id",

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { byId, line, listOf, pageQuery } from "../fields";
+import { byId, id, line, listOf, pageQuery } from "../fields";
 import { defineRoutes } from "../route";
 import { accessStateSchema, memberSchema, roleSchema } from "./members";
 
@@ -88,6 +88,9 @@ export const memberListRoutes = defineRoutes({
       search: line(100).optional(),
       access: accessStateSchema.optional(),
       role: roleSchema.optional(),
+      notInClass: id
+        .optional()
+        .describe("Only active members who hold no place in this class"),
       membership: z
         .literal("lapsed")
         .optional()
