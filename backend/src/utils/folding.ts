@@ -20,3 +20,26 @@ export function foldText(text: string): string {
     .toLowerCase()
     .replace(/[ßæœøłđðþı’]/g, (letter) => UNSPLIT[letter] ?? letter);
 }
+
+const withoutPunctuation = (text: string): string =>
+  foldText(text).replace(/[^\p{L}\p{N}\s]|\p{Lm}/gu, "");
+
+/** What a search looks through. Punctuation is left out, so that "obrien" finds O'Brien and "5550101" finds 555-0101. */
+export function searchTextOf(person: {
+  fullName: string;
+  email?: string | null;
+  phone?: string | null;
+  note?: string | null;
+}): string {
+  const { fullName, email, phone, note } = person;
+  return withoutPunctuation(
+    [fullName, email, phone?.replace(/\s/g, ""), note].join(" "),
+  ).trim();
+}
+
+/** The runs of letters and digits in a text, without case or accents. */
+export function wordsOf(text: string): string[] {
+  return foldText(text)
+    .split(/[^\p{L}\p{N}]|\p{Lm}/u)
+    .filter(Boolean);
+}
