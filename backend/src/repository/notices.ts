@@ -1,4 +1,9 @@
-import { type Listing, type PageQuery, type Role } from "@gym/contract";
+import {
+  chunksOf,
+  type Listing,
+  type PageQuery,
+  type Role,
+} from "@gym/contract";
 import type { Sql } from "../db/engine";
 import { prepared, type Slots } from "../db/prepared";
 import type { Row } from "../db/tables";
@@ -35,19 +40,37 @@ export async function lastSignalSeq({ db }: Sql): Promise<number> {
   return row?.seq ?? 0;
 }
 
-const phonesQuery = prepared((db, p: Slots<{ memberId: string }>) =>
-  db
-    .selectFrom("deviceToken")
-    .select("id")
-    .where("memberId", "=", p.memberId)
-    .where("platform", "<>", "web"),
-);
+/** Well below either database's limit on the values in one statement. */
+const ROWS_A_STATEMENT = 500;
 
-export function phoneTokensOf(
-  on: Sql,
-  memberId: string,
-): Promise<{ id: string }[]> {
-  return phonesQuery.all(on, { memberId });
+export async function insertNotices(
+  { db }: Sql,
+  rows: Omit<Row<"notice">, "seq">[],
+): Promise<void> {
+  for (const chunk of chunksOf(rows, ROWS_A_STATEMENT))
+    await db.insertInto("notice").values(chunk).execute();
+}
+
+/** The devices that a push can reach: browsers that have subscribed, and phones where there is a relay. */
+export async function reachableDevices(
+  { db }: Sql,
+  memberIds: string[],
+  relaying: boolean,
+): Promise<Pick<Row<"deviceToken">, "id" | "memberId">[]> {
+  const devices = [];
+  for (const chunk of chunksOf(memberIds, ROWS_A_STATEMENT)) {
+    const found = await db
+      .selectFrom("deviceToken")
+      .select(["id", "memberId"])
+      .where("memberId", "in", chunk)
+      .where((eb) => {
+        const subscribed = eb("p256dh", "is not", null);
+        return relaying ? subscribed.or("platform", "<>", "web") : subscribed;
+      })
+      .execute();
+    devices.push(...found);
+  }
+  return devices;
 }
 
 export function deviceTokensLike(
@@ -62,7 +85,7 @@ export function deviceTokensLike(
     .execute();
 }
 
-export type DuePush = Row<"notice"> &
+export type DuePush = Row<"pushJob"> &
   Pick<Row<"deviceToken">, "token" | "platform"> & {
     jobId: string;
     attempts: number;
@@ -71,10 +94,9 @@ export type DuePush = Row<"notice"> &
 const dueQuery = prepared((db, p: Slots<{ now: string; limit: number }>) =>
   db
     .selectFrom("pushJob")
-    .innerJoin("notice", "notice.id", "pushJob.noticeId")
     .innerJoin("deviceToken", "deviceToken.id", "pushJob.deviceTokenId")
-    .selectAll("notice")
-    .select(["pushJob.id as jobId", "attempts", "token", "platform"])
+    .selectAll("pushJob")
+    .select(["pushJob.id as jobId", "token", "platform"])
     .where("dueAt", "<=", p.now)
     .orderBy("pushJob.id")
     .limit(p.limit),

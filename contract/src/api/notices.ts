@@ -27,7 +27,14 @@ export const pushedNoticeSchema = z.object({
 });
 export type PushedNotice = z.infer<typeof pushedNoticeSchema>;
 
-const noticeSchema = pushedNoticeSchema.extend(momentSchema.shape);
+const noticeSchema = pushedNoticeSchema.extend({
+  ...momentSchema.shape,
+  detail: z
+    .string()
+    .nullable()
+    .default(null)
+    .describe("What is shown only inside the app, never on a lock screen"),
+});
 export type Notice = z.infer<typeof noticeSchema>;
 
 /** The live stream names what has changed, and the app then reads it. */

@@ -1,8 +1,8 @@
 import {
+  groupBy,
   rolesThatCan,
   type Listing,
   type Notice,
-  type NoticeType,
   type PageQuery,
   type Permission,
   type Wording,
@@ -12,61 +12,75 @@ import type { Scope, Tx } from "../../db/store";
 import {
   activeAccounts,
   deviceTokensLike,
+  insertNotices,
   noticesOfMember,
-  phoneTokensOf,
+  reachableDevices,
 } from "../../repository/notices";
 import { mapPage } from "../../repository/paging";
 import { deleteRow, insertRow, newId } from "../../repository/rows";
 import type { Row } from "../../db/tables";
 import type { Caller } from "../../security/tokens";
 import { momentAt } from "../../utils/zone";
+import { contentOf, queuePushes, type PushDraft } from "./pushQueue";
 
-export interface NoticeDraft {
-  type: NoticeType;
-  /** In place of the type's usual title. */
-  title?: Wording;
-  /** Shown on lock screens: never a member's note or staff's reason. */
-  body: Wording;
-  sessionId?: string;
-  requestId?: string | null;
-  creditId?: string;
+export interface NoticeDraft extends PushDraft {
+  /** Shown only inside the app, under the body. */
+  detail?: Wording | null;
 }
 
-export async function notify(
+export type AddressedDraft = NoticeDraft & { memberId: string };
+
+/** Stores the notices, and queues a push for each device of their readers that can get one. */
+export async function notifyMany(
+  tx: Tx,
+  drafts: AddressedDraft[],
+): Promise<void> {
+  const notices = drafts.map((draft) => ({ ...draft, id: newId() }));
+  await insertNotices(
+    tx,
+    notices.map((notice) => ({
+      id: notice.id,
+      memberId: notice.memberId,
+      ...contentOf(notice),
+      detail: notice.detail ? storeWording(notice.detail) : null,
+      at: tx.now,
+    })),
+  );
+  const devices = groupBy(
+    await reachableDevices(
+      tx,
+      [...new Set(drafts.map(({ memberId }) => memberId))],
+      tx.relaying,
+    ),
+    ({ memberId }) => memberId,
+  );
+  await queuePushes(
+    tx,
+    notices.flatMap((notice) =>
+      (devices.get(notice.memberId) ?? []).map((device) => ({
+        ...notice,
+        noticeId: notice.id,
+        deviceTokenId: device.id,
+      })),
+    ),
+  );
+}
+
+export function notify(
   tx: Tx,
   memberId: string,
   draft: NoticeDraft,
 ): Promise<void> {
-  const {
-    type,
-    title = { key: `notice.${type}` },
-    body,
-    sessionId = null,
-    requestId = null,
-    creditId = null,
-  } = draft;
-  const id = newId();
-  await insertRow(tx, "notice", {
-    id,
-    memberId,
-    type,
-    title: storeWording(title),
-    body: storeWording(body),
-    sessionId,
-    requestId,
-    creditId,
-    at: tx.now,
-  });
-  if (!tx.relaying) return;
-  for (const token of await phoneTokensOf(tx, memberId)) {
-    await insertRow(tx, "pushJob", {
-      id: newId(),
-      noticeId: id,
-      deviceTokenId: token.id,
-      attempts: 0,
-      dueAt: tx.now,
-    });
-  }
+  return notifyMany(tx, [{ ...draft, memberId }]);
+}
+
+/** Those of the members who have a device that shows an alert while the app is closed. */
+export async function membersWithAlerts(
+  scope: Scope & { relaying?: boolean },
+  memberIds: string[],
+): Promise<Set<string>> {
+  const devices = await reachableDevices(scope, memberIds, !!scope.relaying);
+  return new Set(devices.map(({ memberId }) => memberId));
 }
 
 export async function listNotices(
@@ -79,6 +93,7 @@ export async function listNotices(
     ...row,
     title: sayStored(scope.locale, row.title),
     body: sayStored(scope.locale, row.body),
+    detail: row.detail && sayStored(scope.locale, row.detail),
     ...momentAt(row.at, scope.gym.timeZone),
   }));
 }
@@ -101,6 +116,8 @@ export async function claimPushToken(
       memberId,
       signInId,
       ...device,
+      p256dh: null,
+      auth: null,
       updatedAt: tx.now,
     });
   }
@@ -113,6 +130,9 @@ export async function notifyThoseWhoCan(
   permission: Permission,
   draft: NoticeDraft,
 ): Promise<void> {
-  for (const { id } of await activeAccounts(tx, rolesThatCan(permission)))
-    await notify(tx, id, draft);
+  const readers = await activeAccounts(tx, rolesThatCan(permission));
+  await notifyMany(
+    tx,
+    readers.map(({ id }) => ({ ...draft, memberId: id })),
+  );
 }

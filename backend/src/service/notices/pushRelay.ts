@@ -17,10 +17,15 @@ const MAX_ATTEMPTS = 12;
 function relayed(push: DuePush): object {
   const notice = pushedNoticeSchema.parse({
     ...push,
+    id: push.noticeId,
     title: sayStored(DEFAULT_LOCALE, push.title),
     body: sayStored(DEFAULT_LOCALE, push.body),
   });
-  const common = { notif_id: push.id, tokens: [push.token], priority: "high" };
+  const common = {
+    notif_id: notice.id,
+    tokens: [push.token],
+    priority: "high",
+  };
   // expo-notifications reads an iOS push's data from `body`. On Android it shows a data-only push
   // itself, from `title` and `message`, and wants `body` as JSON text.
   return push.platform === "ios"
