@@ -1,5 +1,5 @@
 import {
-  groupBy,
+  groupedBy,
   rolesThatCan,
   type Listing,
   type Notice,
@@ -46,7 +46,7 @@ export async function notifyMany(
       at: tx.now,
     })),
   );
-  const devices = groupBy(
+  const devices = groupedBy(
     await reachableDevices(
       tx,
       [...new Set(drafts.map(({ memberId }) => memberId))],
