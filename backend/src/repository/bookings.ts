@@ -4,7 +4,6 @@ import type { Sql } from "../db/engine";
 import { prepared, type Slots } from "../db/prepared";
 import type { Row } from "../db/tables";
 import { pageOf } from "./paging";
-import { insertRow, updateRow } from "./rows";
 
 export type BookingRow = Row<"booking">;
 
@@ -30,7 +29,7 @@ const spanQuery = prepared(
   (db, p: Slots<{ memberId: string; from: string; to: string }>) =>
     db
       .selectFrom("booking")
-      .select(["id", "sessionId", "status", "source", "creditId", "endsAt"])
+      .select(["id", "sessionId", "status", "source", "paidWith", "endsAt"])
       .where("memberId", "=", p.memberId)
       .where("endsAt", ">=", p.from)
       .where("endsAt", "<=", p.to)
@@ -89,6 +88,7 @@ export function unstartedBookings(
     .where("booking.endsAt", ">", now)
     .where("cancelledAt", "is", null)
     .where("startsAt", ">", now)
+    .orderBy("startsAt")
     .execute();
 }
 
@@ -132,58 +132,16 @@ export function bookingsOfMember(
   return pageOf(query, ["booking.endsAt", "booking.id"], "desc", filter);
 }
 
-const heldQuery = prepared((db, p: Slots<{ memberId: string; by: number }>) =>
-  db
-    .updateTable("membership")
-    .set((eb) => ({ placesHeld: eb("placesHeld", "+", p.by) }))
-    .where("memberId", "=", p.memberId),
-);
-
-const ATTENDING: BookingRow["status"][] = ["booked", "attended"];
-
-/** Keeps `placesHeld` true as a booking goes from one status, or none, to another. */
-async function recount(
-  on: Sql,
-  memberId: string,
-  from: BookingRow["status"] | null,
-  to: BookingRow["status"],
-): Promise<void> {
-  const by =
-    Number(ATTENDING.includes(to)) - Number(!!from && ATTENDING.includes(from));
-  if (by !== 0) await heldQuery.all(on, { memberId, by });
-}
-
-export async function insertBooking(on: Sql, row: BookingRow): Promise<void> {
-  await insertRow(on, "booking", row);
-  await recount(on, row.memberId, null, row.status);
-}
-
-export async function changeBooking(
-  on: Sql,
-  row: BookingRow,
-  changes: Pick<BookingRow, "status"> & Partial<BookingRow>,
-): Promise<BookingRow> {
-  await updateRow(on, "booking", row.id, changes);
-  await recount(on, row.memberId, row.status, changes.status);
-  return { ...row, ...changes };
-}
-
 const attendedQuery = prepared(
-  (db, p: Slots<{ memberId: string; now: string }>) => {
-    const coming = db
+  (db, p: Slots<{ memberId: string; now: string }>) =>
+    db
       .selectFrom("booking")
       .select((eb) => eb.fn.countAll<number>().as("count"))
       .where("memberId", "=", p.memberId)
-      .where("endsAt", ">", p.now)
-      .where("status", "in", ATTENDING);
-    return db
-      .selectFrom("membership")
-      .select((eb) => eb("placesHeld", "-", coming).as("count"))
-      .where("memberId", "=", p.memberId);
-  },
+      .where("endsAt", "<=", p.now)
+      .where("status", "in", ["booked", "attended"]),
 );
 
-/** All of a member's places less the coming ones, which takes no longer after years of classes. */
 export async function countAttended(
   on: Sql,
   memberId: string,
@@ -219,6 +177,20 @@ export async function moveBookingEnds(
   await db
     .updateTable("booking")
     .set({ endsAt })
+    .where("sessionId", "=", sessionId)
+    .where("cancelledAt", "is", null)
+    .execute();
+}
+
+/** Those booked did not choose the new time, so they may cancel freely. Nobody is ticked in for it yet. */
+export async function excuseMovedBookings(
+  { db }: Sql,
+  sessionId: string,
+  endsAt: string,
+): Promise<void> {
+  await db
+    .updateTable("booking")
+    .set({ endsAt, freeCancel: 1, status: "booked" })
     .where("sessionId", "=", sessionId)
     .where("cancelledAt", "is", null)
     .execute();

@@ -2,6 +2,7 @@ import type { WaitlistEntry } from "@gym/contract";
 import { sql } from "kysely";
 import type { Db, Sql } from "../db/engine";
 import { prepared, type Slots } from "../db/prepared";
+import type { Row } from "../db/tables";
 
 // Written into the query, not bound, so that SQLite can use its partial indexes.
 const WAITING = sql.lit("waiting" as const);
@@ -85,7 +86,7 @@ const queueQuery = prepared((db, p: Slots<{ sessionId: string }>) =>
 export async function queueOfClass(
   on: Sql,
   sessionId: string,
-): Promise<(WaitlistEntry & { fullName: string })[]> {
+): Promise<(Row<"waitlistEntry"> & { fullName: string })[]> {
   const entries = await queueQuery.all(on, { sessionId });
   return entries.map((entry, index) => ({ ...entry, position: index + 1 }));
 }

@@ -11,7 +11,7 @@ export const bookingStatus = z.enum([
   "no_show",
 ]);
 export const bookingSource = z.enum(["manual", "fixed", "waitlist", "makeup"]);
-export const paidWith = z.enum(["session", "credit"]);
+export const paidWith = z.enum(["session", "credit", "plan"]);
 
 export const myPlaceSchema = z.object({
   booking: z

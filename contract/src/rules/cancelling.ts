@@ -9,11 +9,15 @@ export function isLateCancel(
   return Date.parse(startsAt) - nowMs < cutoffMinutes * MINUTE_MS;
 }
 
-/** What a member's own cancel gives back. */
-export function cancelOutcome(
-  paidWith: "session" | "credit",
-  late: boolean,
-): "session" | "same_credit" | "new_credit" {
+export type PaidWith = "session" | "credit" | "plan";
+export type Refund = "session" | "same_credit" | "new_credit" | "none";
+
+/** How a cancel is treated: refunded in full, as a late cancel, or with nothing given back. */
+export type CancelTerms = "refunded" | "late" | "forfeited";
+
+/** What a cancel gives back. A plan spent nothing, so it gets nothing. */
+export function cancelOutcome(paidWith: PaidWith, terms: CancelTerms): Refund {
+  if (terms === "forfeited" || paidWith === "plan") return "none";
   if (paidWith === "credit") return "same_credit";
-  return late ? "new_credit" : "session";
+  return terms === "late" ? "new_credit" : "session";
 }

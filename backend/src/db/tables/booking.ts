@@ -1,13 +1,20 @@
 import type { Booking, WaitlistEntry } from "@gym/contract";
+import type { Flag } from "../columns";
 import type { Signals } from "./signals";
 
 export interface BookingTables {
-  booking: Omit<Booking, "paidWith"> & {
+  booking: Booking & {
     /** A copy of the class's, so that one index serves a member's whole history. */
     endsAt: string;
-    cancelledAs: "early" | "late" | "class" | "staff" | null;
+    /** Set where the member never chose the time, so that no cancel of theirs is late. */
+    freeCancel: Flag;
+    /** The first three are the member's own cancels. "excused" is one of a booking with `freeCancel`. */
+    cancelledAs: "early" | "late" | "excused" | "class" | "staff" | null;
   };
-  waitlistEntry: WaitlistEntry;
+  waitlistEntry: WaitlistEntry & {
+    /** When the member was last told of a free place after the waitlist cutoff. */
+    offeredAt: string | null;
+  };
 }
 
 export const bookingTables: Signals<BookingTables> = {

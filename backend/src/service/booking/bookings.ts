@@ -1,5 +1,4 @@
 import {
-  isLateCancel,
   type api,
   type Booking,
   type CancelledBooking,
@@ -18,7 +17,13 @@ import { entriesOfMember, findWaiting } from "../../repository/waitlists";
 import { found, ownedBy, Refusal, refuseIf } from "../../utils/refusal";
 import { payingObjection, type Claim } from "../membership/paying";
 import { withClasses } from "./classViews";
-import { bookingView, joinQueue, cancelPlace, takePlace } from "./places";
+import {
+  bookingView,
+  joinQueue,
+  cancelPlace,
+  pastCancelCutoff,
+  takePlace,
+} from "./places";
 import { fillPlaces, offerPlacesTo } from "./promotion";
 
 /** A class that members may book now. To them, a draft does not exist. */
@@ -82,16 +87,10 @@ export async function cancelOwnBooking(
   const booking = ownedBy(memberId, await findRow(tx, "booking", bookingId));
   if (booking.cancelledAt) throw new Refusal("ALREADY_CANCELLED");
   const gymClass = await bookableClass(tx, booking.sessionId);
-  const late = isLateCancel(
-    gymClass.startsAt,
-    tx.nowMs,
-    tx.gym.cancelCutoffMinutes,
-  );
-  const cancelled = await cancelPlace(
-    tx,
-    booking,
-    late ? { as: "late", classDate: gymClass.localDate } : { as: "early" },
-  );
+  const timing = pastCancelCutoff(tx, gymClass.startsAt) ? "late" : "early";
+  const cancelled = await cancelPlace(tx, booking, {
+    as: booking.freeCancel ? "excused" : timing,
+  });
   await fillPlaces(tx, gymClass.id);
   await offerPlacesTo(tx, memberId);
   return cancelled;

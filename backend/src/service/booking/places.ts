@@ -1,19 +1,19 @@
 // Taking and giving up a place in a class, with its payment. Every path to a booking ends here.
 import {
   cancelOutcome,
+  isLateCancel,
   type Booking,
   type CancelledBooking,
+  type CancelTerms,
   type WaitlistEntry,
 } from "@gym/contract";
+import { flagOf } from "../../db/columns";
 import type { Scope, Tx } from "../../db/store";
-import {
-  changeBooking,
-  insertBooking,
-  type BookingRow,
-} from "../../repository/bookings";
+import type { BookingRow } from "../../repository/bookings";
 import type { ClassToBook } from "../../repository/classes";
-import { insertRow, newId } from "../../repository/rows";
+import { findRow, insertRow, newId, updateRow } from "../../repository/rows";
 import { endOfQueue } from "../../repository/waitlists";
+import { found } from "../../utils/refusal";
 import {
   grantForLateCancel,
   readCredit,
@@ -23,40 +23,45 @@ import { moveCredit, moveSessions } from "../membership/ledger";
 import { type Claim } from "../membership/paying";
 
 /** A booking is attended once its class is over, whatever is stored. */
-export function bookingView<
-  T extends Pick<BookingRow, "status" | "endsAt" | "creditId">,
->(scope: Scope, row: T): T & Pick<Booking, "paidWith"> {
+export function bookingView<T extends Pick<BookingRow, "status" | "endsAt">>(
+  scope: Scope,
+  row: T,
+): T {
   const over = row.status === "booked" && row.endsAt <= scope.now;
-  return {
-    paidWith: row.creditId ? "credit" : "session",
-    ...row,
-    status: over ? "attended" : row.status,
-  };
+  return over ? { ...row, status: "attended" } : row;
+}
+
+export function pastCancelCutoff(scope: Scope, startsAt: string): boolean {
+  return isLateCancel(startsAt, scope.nowMs, scope.gym.cancelCutoffMinutes);
 }
 
 /** The caller has checked that there is room and that the claim can be paid for. */
 export async function takePlace(
   tx: Tx,
   { memberId, creditId }: Claim,
-  gymClass: Pick<ClassToBook, "id" | "endsAt">,
+  gymClass: Pick<ClassToBook, "id" | "startsAt" | "endsAt">,
   source: Booking["source"],
 ): Promise<Booking> {
+  const automatic = source === "waitlist" || source === "fixed";
   const row: BookingRow = {
     id: newId(),
     memberId,
     sessionId: gymClass.id,
     status: "booked",
     source,
+    paidWith: creditId ? "credit" : "session",
     creditId,
     endsAt: gymClass.endsAt,
+    freeCancel: flagOf(automatic && pastCancelCutoff(tx, gymClass.startsAt)),
     createdAt: tx.now,
     cancelledAt: null,
     cancelledAs: null,
   };
-  await insertBooking(tx, row);
+  await insertRow(tx, "booking", row);
   const cause = { reason: "booked", bookingId: row.id } as const;
   if (creditId) await moveCredit(tx, { id: creditId, memberId }, "used", cause);
-  else await moveSessions(tx, memberId, { used: 1 }, cause);
+  else if (row.paidWith === "session")
+    await moveSessions(tx, memberId, { used: 1 }, cause);
   return bookingView(tx, row);
 }
 
@@ -75,52 +80,45 @@ export async function joinQueue(
     creditId,
     createdAt: tx.now,
   };
-  await insertRow(tx, "waitlistEntry", entry);
+  await insertRow(tx, "waitlistEntry", { ...entry, offeredAt: null });
   return { ...entry, position: rank };
 }
 
 type Cancellation =
-  | { as: "early" | "class" }
-  | { as: "late"; classDate: string }
+  | { as: "early" | "late" | "excused" | "class" }
   | { as: "staff"; refund: boolean };
+
+function termsOf(cancellation: Cancellation): CancelTerms {
+  if (cancellation.as === "staff" && !cancellation.refund) return "forfeited";
+  return cancellation.as === "late" ? "late" : "refunded";
+}
 
 /** Cancels a booking and refunds it in kind. The caller offers the place on. */
 export async function cancelPlace(
   tx: Tx,
   booking: BookingRow,
   cancellation: Cancellation,
-): Promise<CancelledBooking> {
+): Promise<CancelledBooking & { paidWith: "session" | "credit" }> {
   const changes = {
     status: "cancelled",
     cancelledAt: tx.now,
     cancelledAs: cancellation.as,
   } as const;
-  const cancelled = bookingView(tx, await changeBooking(tx, booking, changes));
-  if (cancellation.as === "staff" && !cancellation.refund)
-    return { ...cancelled, refund: "none", credit: null };
+  await updateRow(tx, "booking", booking.id, changes);
 
-  let creditId = booking.creditId;
-  if (creditId)
-    await returnCredit(
-      tx,
-      creditId,
-      booking.id,
-      cancellation.as === "class" || cancellation.as === "staff",
-    );
-  else if (cancellation.as === "late")
-    creditId = await grantForLateCancel(tx, booking, cancellation.classDate);
-  else
-    await moveSessions(
-      tx,
-      booking.memberId,
-      { used: -1 },
-      { reason: "refunded", bookingId: booking.id },
-    );
-
-  const refund = cancelOutcome(cancelled.paidWith, cancellation.as === "late");
-  return {
-    ...cancelled,
-    refund,
-    credit: creditId ? await readCredit(tx, creditId) : null,
-  };
+  const refund = cancelOutcome(booking.paidWith, termsOf(cancellation));
+  let creditId: string | undefined;
+  if (refund === "session") {
+    const cause = { reason: "refunded", bookingId: booking.id } as const;
+    await moveSessions(tx, booking.memberId, { used: -1 }, cause);
+  } else if (refund === "same_credit") {
+    creditId = found(booking.creditId ?? undefined);
+    const ownChoice = cancellation.as === "early" || cancellation.as === "late";
+    await returnCredit(tx, creditId, booking.id, !ownChoice);
+  } else if (refund === "new_credit") {
+    const missed = found(await findRow(tx, "classSession", booking.sessionId));
+    creditId = await grantForLateCancel(tx, booking, missed.localDate);
+  }
+  const credit = creditId ? await readCredit(tx, creditId) : null;
+  return { ...booking, ...changes, refund, credit } as never;
 }

@@ -12,12 +12,11 @@ import {
 import type { Scope, Tx } from "../../db/store";
 import {
   bookingsOfClass,
-  changeBooking,
   peopleCancelledWith,
   type BookingRow,
 } from "../../repository/bookings";
 import { findClassToBook, type ClassToBook } from "../../repository/classes";
-import { findRow } from "../../repository/rows";
+import { findRow, updateRow } from "../../repository/rows";
 import { queueOfClass } from "../../repository/waitlists";
 import { found, Refusal } from "../../utils/refusal";
 import { book, leaveQueue } from "./bookings";
@@ -148,8 +147,7 @@ export async function markNoShow(
 ): Promise<Booking> {
   const [booking, gymClass] = await placeOnRoster(tx, bookingId);
   if (gymClass.startsAt > tx.now) throw new Refusal("CLASS_NOT_STARTED");
-  return bookingView(
-    tx,
-    await changeBooking(tx, booking, { status: noShow ? "no_show" : "booked" }),
-  );
+  const status = noShow ? "no_show" : "booked";
+  await updateRow(tx, "booking", bookingId, { status });
+  return bookingView<BookingRow>(tx, { ...booking, status });
 }

@@ -12,4 +12,15 @@ export const booking = {
   "notice.waitlist_expired": "You are off the waitlist",
   "notice.booked_by_staff": "The gym booked you in",
   "notice.removed_by_staff": "The gym took you off a class",
+  "notice.waitlist_place_open": "A place is free",
+  "booking.alert.promoted": "You are now booked in {{gymClass:class}}.",
+  "booking.alert.expired": "{{gymClass:class}}. {{why}}.",
+  "booking.alert.placeOpen":
+    "{{gymClass:class}}. Everyone waiting has been told, and the first to book has it.",
+  "booking.paid.session": "It took one session.",
+  "booking.paid.credit": "A make-up paid for it.",
+  "booking.paid.plan": "Your plan covers it.",
+  "booking.refunded.session": "Your session is back.",
+  "booking.refunded.credit": "Your make-up is back.",
+  "booking.refunded.plan": "It cost you nothing.",
 } as const;

@@ -41,13 +41,16 @@ export function useGiveUpPlace(): GiveUpPlace {
   return {
     cancel: ({ id, paidWith }, gymClass) => {
       const promise = {
+        none: "",
         session: "You get your session back.",
         same_credit: "You get your make-up back, with the same use-by date.",
         new_credit: `It starts in less than ${sayMinutes(cutoff)}, so the session is not refunded. You get a make-up instead. ${sayUseBy(lateCreditExpiry(gymClass.localDate), membership)}.`,
       }[
         cancelOutcome(
           paidWith,
-          isLateCancel(gymClass.startsAt, readNow(), cutoff),
+          isLateCancel(gymClass.startsAt, readNow(), cutoff)
+            ? "late"
+            : "refunded",
         )
       ];
       confirm({

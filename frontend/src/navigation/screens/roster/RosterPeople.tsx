@@ -1,4 +1,4 @@
-import { api, PAYMENT_WORDS, type ReplyOf } from "@gym/contract";
+import { api, type ReplyOf } from "@gym/contract";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { call } from "../../../api/call";
@@ -50,7 +50,7 @@ function offerForBooking(
         () => `${fullName} is removed`,
       ),
   });
-  const intro = `Paid with a ${PAYMENT_WORDS[paidWith]}. Someone who is removed is told.`;
+  const intro = `Paid with a ${paidWith === "credit" ? "make-up" : paidWith}. Someone who is removed is told.`;
   confirm({
     title: fullName,
     intro,

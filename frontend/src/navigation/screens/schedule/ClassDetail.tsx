@@ -1,10 +1,4 @@
-import {
-  api,
-  bestCredit,
-  PAYMENT_WORDS,
-  sayDay,
-  type MyClass,
-} from "@gym/contract";
+import { api, bestCredit, sayDay, type MyClass } from "@gym/contract";
 import type { StaticScreenProps } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { AppText } from "../../../components/AppText";
@@ -145,7 +139,7 @@ export function ClassDetail({
                 {gymClass.booking && (
                   <Row
                     label="Paid with"
-                    value={`A ${PAYMENT_WORDS[gymClass.booking.paidWith]}`}
+                    value={`A ${gymClass.booking.paidWith === "credit" ? "make-up" : gymClass.booking.paidWith}`}
                   />
                 )}
               </RowGroup>
