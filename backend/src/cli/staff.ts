@@ -10,7 +10,7 @@ export function addStaff(
   email: string | undefined,
   name: string | undefined,
 ): Promise<void> {
-  const input = checked(newMember, {
+  const input = checked(newMember.extend({ email: emailAddress }), {
     email,
     fullName: name ?? email?.split("@")[0],
     role: "staff",

@@ -1,7 +1,7 @@
 import { accessRoutes } from "@gym/contract";
 import { changePreferences } from "../service/accounts/accounts";
 import { preparePasswordChange } from "../service/accounts/credentials";
-import { readMember } from "../service/accounts/memberViews";
+import { readOwnAccount } from "../service/accounts/memberViews";
 import {
   listDevices,
   refresh,
@@ -20,7 +20,7 @@ export const accessEndpoints = endpoints(accessRoutes, {
     await resources.store.write(null, (tx) => signOut(tx, body.refreshToken));
     return {};
   },
-  me: ({ scope, caller }) => readMember(scope, caller.memberId),
+  me: ({ scope, caller }) => readOwnAccount(scope, caller.memberId),
   changePreferences: ({ write, caller, body }) =>
     write((tx) => changePreferences(tx, caller.memberId, body)),
   // A repeat is looked for first, because by then its current password is no longer current.

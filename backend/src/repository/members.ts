@@ -8,6 +8,7 @@ export type MemberRow = Row<"member">;
 
 export const accessState = sql<AccessState>`case
   when member.active = 0 then 'deactivated'
+  when member."passwordHash" is null then 'no_sign_in'
   when member."lastSignInAt" is null then 'never_signed_in'
   when member."temporaryUntil" is not null then 'temporary'
   else 'active' end`;

@@ -1,39 +1,56 @@
+// How passwords are made, stored and checked.
 import { randomBytes, randomInt } from "node:crypto";
-import { passwordLengthProblem, type Role } from "@gym/contract";
-import { hash, verify } from "@node-rs/argon2";
-import { foldText } from "../utils/folding";
-import { invalidField } from "../utils/refusal";
+import { hash, hashSync, verify } from "@node-rs/argon2";
 
-// Argon2id (the library's default) with 19 MiB and two passes.
-const COST = { memoryCost: 19_456, timeCost: 2, parallelism: 1 };
-
-export function hashPassword(password: string): Promise<string> {
-  return hash(password.normalize("NFC"), COST);
+interface Cost {
+  memoryCost: number;
+  timeCost: number;
 }
+
+// Both are salted Argon2id. A password that a person thought of needs a slow hash, because it can be guessed.
+const CHOSEN_COST: Cost = { memoryCost: 19_456, timeCost: 2 };
+// A generated one has 79 random bits, which no hardware can search, so a light hash loses nothing and lets
+// an import issue thousands in a second.
+const GENERATED_COST: Cost = { memoryCost: 256, timeCost: 1 };
+
+const prefixOf = ({ memoryCost, timeCost }: Cost): string =>
+  `$argon2id$v=19$m=${memoryCost},t=${timeCost},p=1$`;
 
 const unpadded = (bytes: number): string =>
   randomBytes(bytes).toString("base64").replaceAll("=", "");
 
 /** Well formed, and the hash of no known password. */
-export const UNMATCHABLE_HASH = `$argon2id$v=19$m=${COST.memoryCost},t=${COST.timeCost},p=${COST.parallelism}$${unpadded(16)}$${unpadded(32)}`;
+const decoyHash = (cost: Cost): string =>
+  `${prefixOf(cost)}${unpadded(16)}$${unpadded(32)}`;
 
-/** Takes as long for an unknown account as for a known one. */
-export function passwordMatches(
-  passwordHash: string | undefined,
-  password: string,
-): Promise<boolean> {
-  return verify(passwordHash ?? UNMATCHABLE_HASH, password.normalize("NFC"));
+const CHOSEN_DECOY = decoyHash(CHOSEN_COST);
+const GENERATED_DECOY = decoyHash(GENERATED_COST);
+
+export function hashPassword(password: string): Promise<string> {
+  return hash(password.normalize("NFC"), CHOSEN_COST);
 }
 
 // No 0, 1, i, l or o, which are misread. Sixteen of these carry 79 bits.
 const READABLE = "abcdefghjkmnpqrstuvwxyz23456789";
+const CODE_LENGTH = 16;
+const BARE_CODE = new RegExp(`^[${READABLE}]{${CODE_LENGTH}}$`);
 
+const inGroups = (code: string): string => code.replace(/(.{4})(?=.)/g, "$1-");
+
+/** Four groups of four characters that are easy to read aloud. */
 export function generatePassword(): string {
-  const group = (): string =>
-    Array.from({ length: 4 }, () => READABLE[randomInt(READABLE.length)]).join(
-      "",
-    );
-  return Array.from({ length: 4 }, group).join("-");
+  return inGroups(
+    Array.from(
+      { length: CODE_LENGTH },
+      () => READABLE[randomInt(READABLE.length)],
+    ).join(""),
+  );
+}
+
+/** What was typed, as it was generated, whatever its capitals, spaces and hyphens. Undefined if it cannot be a generated password. */
+export function asGenerated(typed: string): string | undefined {
+  const bare = typed.toLowerCase().replace(/[\s\p{Pd}]/gu, "");
+  return BARE_CODE.test(bare) ? inGroups(bare) : undefined;
 }
 
 export interface IssuedPassword {
@@ -41,58 +58,43 @@ export interface IssuedPassword {
   passwordHash: string;
 }
 
-export async function issuePassword(
-  password = generatePassword(),
-): Promise<IssuedPassword> {
-  return { password, passwordHash: await hashPassword(password) };
+/** A new temporary password. It takes about a tenth of a millisecond. */
+export function issueGeneratedPassword(): IssuedPassword {
+  const password = generatePassword();
+  return { password, passwordHash: hashSync(password, GENERATED_COST) };
 }
 
-const SHORT_REPEAT = /^(?=.{0,31}$)(.{1,3})\1+$/u;
-const MIN_OWN_LETTERS = 4;
-
-/** True when, with the words of these names taken out, hardly a letter is left. */
-function isMadeOf(password: string, names: string[]): boolean {
-  const letters = foldText(password).replace(/\P{L}/gu, "");
-  const words = names
-    .flatMap((name) => foldText(name).match(/\p{L}{2,}/gu) ?? [])
-    .sort((a, b) => b.length - a.length);
-  const rest = words.reduce((left, word) => left.replaceAll(word, ""), letters);
-  return letters.length - rest.length >= 3 && rest.length < MIN_OWN_LETTERS;
+interface StoredPassword {
+  passwordHash: string | null;
+  temporaryUntil: string | null;
 }
 
-interface Owner {
-  role: Role;
-  fullName: string;
-  email: string;
-}
+/**
+ * A temporary password is also accepted as people copy it from a slip. The work done depends only on what
+ * was typed, so the time taken says nothing about the account, or whether there is one.
+ */
+export async function passwordMatches(
+  account: StoredPassword | undefined,
+  typed: string,
+): Promise<boolean> {
+  const stored = account?.passwordHash ?? CHOSEN_DECOY;
+  const [slowHash, lightHash] = stored.startsWith(prefixOf(GENERATED_COST))
+    ? [CHOSEN_DECOY, stored]
+    : [stored, GENERATED_DECOY];
+  const exact = typed.normalize("NFC");
+  const generated = asGenerated(exact);
 
-async function weaknessOf(
-  password: string,
-  owner: Owner,
-  gymName: string,
-): Promise<string | undefined> {
-  const lengthProblem = passwordLengthProblem(password, owner.role);
-  if (lengthProblem) return lengthProblem;
-  const { COMMON_PASSWORDS } = await import("./commonPasswords");
-  if (COMMON_PASSWORDS.has(password.toLowerCase())) {
-    return "That is one of the most common passwords. Choose another";
+  let matches = await verify(lightHash, generated ?? exact);
+  // Version 1.0.0 stored generated passwords with the slow hash, so each reading is tried against that too.
+  for (const reading of new Set([exact, exact.trim(), generated ?? exact])) {
+    const allowed = reading === exact || Boolean(account?.temporaryUntil);
+    if ((await verify(slowHash, reading)) && allowed) matches = true;
   }
-  if (SHORT_REPEAT.test(password))
-    return "A few characters over and over are easy to guess";
-  const personal = [owner.fullName, owner.email];
-  if (isMadeOf(password, personal))
-    return "A password made of your name or e-mail is easy to guess";
-  if (isMadeOf(password, [gymName, "gym", ...personal]))
-    return "A password made of the gym's name is easy to guess";
-  return undefined;
+  return matches;
 }
 
-export async function refuseWeakPassword(
-  field: string,
-  password: string,
-  owner: Owner,
-  gymName: string,
-): Promise<void> {
-  const weakness = await weaknessOf(password, owner, gymName);
-  if (weakness) throw invalidField(field, weakness);
+export async function issuePassword(typed?: string): Promise<IssuedPassword> {
+  return typed === undefined
+    ? issueGeneratedPassword()
+    : { password: typed, passwordHash: await hashPassword(typed) };
 }

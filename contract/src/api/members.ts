@@ -3,9 +3,13 @@ import {
   byId,
   day,
   emailAddress,
+  id,
+  line,
   listOf,
   momentSchema,
+  openEnum,
   pageQuery,
+  prose,
   requiredLine,
   wholeNumber,
 } from "../fields";
@@ -17,6 +21,7 @@ import { membershipSchema } from "./memberships";
 export const roleSchema = z.enum(ROLES);
 
 export const accessStateSchema = z.enum([
+  "no_sign_in",
   "never_signed_in",
   "temporary",
   "active",
@@ -27,16 +32,22 @@ export type AccessState = z.infer<typeof accessStateSchema>;
 export const memberSchema = z.object({
   id: z.string(),
   authSubject: z.string(),
-  email: z.string(),
+  /** Null for a member who has no address, and so no sign-in. */
+  email: z.string().nullable(),
   fullName: z.string(),
-  role: roleSchema,
+  phone: z.string().nullable().default(null),
+  /** Only staff see it, so it is left out of a person's own record. */
+  note: z.string().nullish(),
+  /** The instructor on the timetable that a coach or a member of staff is. */
+  instructorName: z.string().nullable().default(null),
+  role: openEnum(ROLES, "member"),
   active: z.boolean(),
   reminderMinutes: z.number(),
   calendarSync: z.boolean(),
   /** Null for the gym's. */
   language: z.enum(LANGUAGES).nullable().catch(null),
   createdAt: z.string(),
-  access: accessStateSchema,
+  access: openEnum(accessStateSchema.options, "active"),
   /** Null once the person has a password of their own. */
   temporaryUntil: momentSchema.nullable(),
   temporaryExpired: z.boolean(),
@@ -50,9 +61,15 @@ export const MAX_SESSIONS = 100_000;
 export const ENDS_BEFORE_START = "The end cannot come before the start";
 export const fullName = requiredLine(100);
 
+export const phoneNumber = line(40);
+export const staffNote = prose(1000);
+
 export const newMember = z.object({
   fullName,
-  email: emailAddress,
+  email: emailAddress.nullish(),
+  phone: phoneNumber.nullish(),
+  note: staffNote.nullish(),
+  instructorName: line(100).nullish(),
   temporaryPassword: z.string().optional(),
   role: roleSchema.default("member"),
   membership: z
@@ -60,6 +77,7 @@ export const newMember = z.object({
       startDate: day,
       endDate: day,
       sessionsTotal: wholeNumber(0, MAX_SESSIONS),
+      planId: id.optional(),
     })
     .refine((term) => term.startDate <= term.endDate, {
       path: ["endDate"],
@@ -68,7 +86,7 @@ export const newMember = z.object({
     .optional(),
 });
 
-const accountActionSchema = z.enum([
+const ACCOUNT_ACTIONS = [
   "created",
   "imported",
   "reset",
@@ -84,8 +102,18 @@ const accountActionSchema = z.enum([
   "suspended",
   "resumed",
   "end_date_changed",
-]);
-export type AccountAction = z.infer<typeof accountActionSchema>;
+] as const;
+export type AccountAction = (typeof ACCOUNT_ACTIONS)[number];
+
+const accountEventSchema = momentSchema.extend({
+  seq: z.number(),
+  action: openEnum(ACCOUNT_ACTIONS, "created"),
+  /** What the value was and became: text, a role, a date, or two dates with a slash between them. */
+  from: z.string().nullable(),
+  to: z.string().nullable(),
+  by: z.string().nullable(),
+});
+export type AccountEvent = z.infer<typeof accountEventSchema>;
 
 const credentialsSchema = z.object({
   member: memberSchema,
@@ -125,8 +153,15 @@ export const memberRoutes = defineRoutes({
     method: "PATCH",
     url: "/members/:id",
     summary: "Correct a name or e-mail, or change a role",
-    body: z
-      .object({ fullName, email: emailAddress, role: roleSchema })
+    body: newMember
+      .pick({
+        fullName: true,
+        email: true,
+        phone: true,
+        note: true,
+        instructorName: true,
+      })
+      .extend({ role: roleSchema })
       .partial(),
   },
   resetPassword: {
@@ -177,12 +212,6 @@ export const memberRoutes = defineRoutes({
     params: byId,
     summary: "Who did what to this account, newest first",
     query: pageQuery,
-    reply: listOf(
-      momentSchema.extend({
-        seq: z.number(),
-        action: accountActionSchema,
-        by: z.string().nullable(),
-      }),
-    ),
+    reply: listOf(accountEventSchema),
   },
 });

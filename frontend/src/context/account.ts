@@ -68,7 +68,7 @@ export async function signIn(
     body: { ...credentials, deviceName: installedApp.deviceName },
   });
   await inTurn(async () => {
-    useDeviceMemory.setState({ lastEmail: member.email });
+    useDeviceMemory.setState({ lastEmail: credentials.email });
     await storedMember.write(member);
     await tokenVault.write(tokens);
     await enter(member);

@@ -10,31 +10,45 @@ import {
   type MemberRow,
 } from "../../repository/members";
 import { newId, updateRow } from "../../repository/rows";
-import {
-  issuePassword,
-  refuseWeakPassword,
-  type IssuedPassword,
-} from "../../security/passwords";
-import { foldText } from "../../utils/folding";
+import { issuePassword, type IssuedPassword } from "../../security/passwords";
+import { refuseWeakPassword } from "../../security/strength";
+import { foldText, searchTextOf } from "../../utils/folding";
 import { Refusal } from "../../utils/refusal";
 import { openMemberships } from "../membership/ledger";
-import { temporaryDeadline, temporaryPasswordColumns } from "./credentials";
+import {
+  NO_PASSWORD,
+  temporaryDeadline,
+  temporaryPasswordColumns,
+} from "./credentials";
 import { recordAccountEvent } from "./history";
 import { unerasedMember } from "./lookup";
-import { readMember } from "./memberViews";
+import { readMember, readOwnAccount } from "./memberViews";
 
 const DEFAULT_REMINDER_MINUTES = 60;
 
 type NewMember = BodyOf<typeof api.createMember>;
 
 export interface NewAccount extends Omit<NewMember, "temporaryPassword"> {
-  passwordHash: string;
+  /** Without one, the person has no sign-in. */
+  passwordHash?: string | null;
+  active?: boolean;
 }
 
-export function nameColumns(
-  fullName: string,
-): Pick<MemberRow, "fullName" | "foldedName"> {
-  return { fullName, foldedName: foldText(fullName) };
+type Details = Pick<MemberRow, "fullName" | "email" | "phone" | "staffNote">;
+
+/** A person's details, with the columns that sorting and search derive from them. */
+export function detailColumns({
+  fullName,
+  email,
+  phone,
+  staffNote,
+}: Details): Details & Pick<MemberRow, "foldedName" | "searchText"> {
+  const details = { fullName, email, phone, staffNote };
+  return {
+    ...details,
+    foldedName: foldText(fullName),
+    searchText: searchTextOf({ ...details, note: staffNote }),
+  };
 }
 
 /** In bulk, so that a large import holds up other writes only briefly. Returns the new ids. */
@@ -44,14 +58,21 @@ export async function insertAccounts(
   importId: string | null,
 ): Promise<string[]> {
   const people = accounts.map((account) => ({ ...account, id: newId() }));
-  const members = people.map(({ id, email, fullName, role, passwordHash }) => ({
+  const members = people.map(({ id, email, passwordHash, ...person }) => ({
     id,
     authSubject: id,
-    email,
-    role,
-    ...nameColumns(fullName),
-    ...temporaryPasswordColumns(tx, passwordHash),
-    active: 1 as const,
+    role: person.role,
+    instructorName: person.instructorName || null,
+    ...detailColumns({
+      fullName: person.fullName,
+      email: email ?? null,
+      phone: person.phone || null,
+      staffNote: person.note || null,
+    }),
+    ...(email && passwordHash
+      ? temporaryPasswordColumns(tx, passwordHash)
+      : NO_PASSWORD),
+    active: flagOf(person.active ?? true),
     reminderMinutes: DEFAULT_REMINDER_MINUTES,
     calendarSync: 0 as const,
     createdAt: tx.now,
@@ -103,7 +124,7 @@ export async function createAccount(
   tx: Tx,
   account: NewAccount,
 ): Promise<Member> {
-  await refuseTakenEmail(tx, account.email);
+  if (account.email) await refuseTakenEmail(tx, account.email);
   const [id = ""] = await insertAccounts(tx, [account], null);
   return readMember(tx, id);
 }
@@ -147,7 +168,7 @@ export async function changeAccount(
 ): Promise<Member> {
   const member = await unerasedMember(tx, id);
   if (fullName && fullName !== member.fullName) {
-    await updateRow(tx, "member", id, nameColumns(fullName));
+    await updateRow(tx, "member", id, detailColumns({ ...member, fullName }));
     await recordAccountEvent(tx, id, "name_changed");
   }
   if (email && email !== member.email) {
@@ -182,5 +203,5 @@ export async function changePreferences(
     calendarSync: flagOf(input.calendarSync),
     language: input.language,
   });
-  return readMember(tx, id);
+  return readOwnAccount(tx, id);
 }

@@ -10,11 +10,8 @@ import {
 import type { Scope, Store, Tx } from "../../db/store";
 import type { MemberRow } from "../../repository/members";
 import { findRow, updateRow } from "../../repository/rows";
-import {
-  hashPassword,
-  passwordMatches,
-  refuseWeakPassword,
-} from "../../security/passwords";
+import { hashPassword, passwordMatches } from "../../security/passwords";
+import { refuseWeakPassword } from "../../security/strength";
 import {
   forgiveGuesses,
   guessFromDevice,
@@ -26,7 +23,7 @@ import { isoOf } from "../../utils/clock";
 import { found, invalidField, Refusal } from "../../utils/refusal";
 import { recordAccountEvent } from "./history";
 import { unerasedMember } from "./lookup";
-import { readMember } from "./memberViews";
+import { readMember, readOwnAccount } from "./memberViews";
 import { endSignIns } from "./signIns";
 
 export const temporaryDeadline = (scope: Scope): string =>
@@ -43,6 +40,12 @@ export function temporaryPasswordColumns(
   };
 }
 
+export const NO_PASSWORD = {
+  passwordHash: null,
+  temporaryUntil: null,
+  passwordUnused: 0,
+} as const;
+
 export async function resetPassword(
   tx: Tx,
   id: string,
@@ -51,7 +54,7 @@ export async function resetPassword(
   const { email } = await unerasedMember(tx, id);
   await updateRow(tx, "member", id, temporaryPasswordColumns(tx, passwordHash));
   await endSignIns(tx, id, "reset");
-  await forgiveGuesses(tx, email);
+  if (email) await forgiveGuesses(tx, email);
   await recordAccountEvent(tx, id, "reset");
   return readMember(tx, id);
 }
@@ -83,9 +86,9 @@ async function proveCurrentPassword(
     if (member.temporaryUntil) return;
     throw invalidField("currentPassword", "Enter your current password");
   }
-  const guess = guessFromDevice(member.email, caller.signInId);
+  const guess = guessFromDevice(member.email ?? "", caller.signInId);
   await refuseWhileWaiting(await store.read(), guess);
-  const right = await passwordMatches(member.passwordHash, password);
+  const right = await passwordMatches(member, password);
   await store.write(null, (tx) => recordGuess(tx, guess, right));
   if (!right)
     throw new Refusal({
@@ -104,10 +107,7 @@ export async function preparePasswordChange(
   const member = await unerasedMember(scope, caller.memberId);
   await proveCurrentPassword(store, caller, member, currentPassword);
   await refuseWeakPassword("newPassword", newPassword, member, scope.gym.name);
-  if (
-    member.temporaryUntil &&
-    (await passwordMatches(member.passwordHash, newPassword))
-  ) {
+  if (member.temporaryUntil && (await passwordMatches(member, newPassword))) {
     throw invalidField(
       "newPassword",
       "That is the temporary password. Choose one of your own",
@@ -126,6 +126,6 @@ export async function preparePasswordChange(
     });
     await endSignIns(tx, member.id, "password_changed", caller.signInId);
     await recordAccountEvent(tx, member.id, "password_chosen");
-    return readMember(tx, member.id);
+    return readOwnAccount(tx, member.id);
   };
 }

@@ -6,12 +6,12 @@ import { forgetTraces } from "../../repository/members";
 import { pendingRequestsOf } from "../../repository/requests";
 import { updateRow } from "../../repository/rows";
 import { entriesOfMember } from "../../repository/waitlists";
-import { UNMATCHABLE_HASH } from "../../security/passwords";
 import { forgiveGuesses } from "../../security/throttling";
 import { Refusal } from "../../utils/refusal";
 import { withdrawFromClasses } from "../booking/promotion";
 import { moveRequest } from "../requests/requestStates";
-import { nameColumns, refuseLosingLastStaff } from "./accounts";
+import { detailColumns, refuseLosingLastStaff } from "./accounts";
+import { NO_PASSWORD } from "./credentials";
 import { recordAccountEvent } from "./history";
 import { unerasedMember } from "./lookup";
 import { readMember } from "./memberViews";
@@ -64,13 +64,16 @@ export async function reactivate(tx: Tx, id: string): Promise<Member> {
 export async function erase(tx: Tx, id: string): Promise<Member> {
   const member = await unerasedMember(tx, id);
   if (member.active) throw new Refusal("MEMBER_ACTIVE");
-  await forgiveGuesses(tx, member.email);
+  if (member.email) await forgiveGuesses(tx, member.email);
   await forgetTraces(tx, id);
   await updateRow(tx, "member", id, {
-    ...nameColumns("Erased member"),
-    email: `${id}@erased.invalid`,
-    passwordHash: UNMATCHABLE_HASH,
-    temporaryUntil: null,
+    ...detailColumns({
+      fullName: "Erased member",
+      email: null,
+      phone: null,
+      staffNote: null,
+    }),
+    ...NO_PASSWORD,
     lastSignInAt: null,
     erasedAt: tx.now,
   });

@@ -11,14 +11,23 @@ import { insertRow } from "../../repository/rows";
 import { found } from "../../utils/refusal";
 import { momentAt } from "../../utils/zone";
 
+/** Text as it was typed, a role, a date, or two dates with a slash between them. */
+export interface ValueChange {
+  from?: string | null;
+  to?: string | null;
+}
+
 export async function recordAccountEvent(
   tx: Tx,
   memberId: string,
   action: AccountAction,
+  { from = null, to = null }: ValueChange = {},
 ): Promise<void> {
   await insertRow(tx, "accountEvent", {
     memberId,
     action,
+    fromValue: from,
+    toValue: to,
     actorId: tx.actorId,
     at: tx.now,
   });
@@ -32,6 +41,8 @@ export async function listAccountHistory(
   found(await findMember(scope, id));
   return mapPage(await accountEvents(scope, id, page), (row) => ({
     ...row,
+    from: row.fromValue,
+    to: row.toValue,
     ...momentAt(row.at, scope.gym.timeZone),
   }));
 }

@@ -20,6 +20,9 @@ export function memberView(
     authSubject: row.authSubject,
     email: row.email,
     fullName: row.fullName,
+    phone: row.phone,
+    note: row.staffNote,
+    instructorName: row.instructorName,
     role: row.role,
     active: row.active === 1,
     reminderMinutes: row.reminderMinutes,
@@ -33,6 +36,14 @@ export function memberView(
     erased: row.erasedAt !== null,
     membership: membershipView(scope, membership),
   };
+}
+
+/** A person's own record, which leaves out what staff have noted about them. */
+export async function readOwnAccount(
+  scope: Scope,
+  id: string,
+): Promise<Member> {
+  return { ...(await readMember(scope, id)), note: undefined };
 }
 
 export async function readMember(scope: Scope, id: string): Promise<Member> {

@@ -32,7 +32,7 @@ import {
 } from "../../security/tokens";
 import { found, Refusal } from "../../utils/refusal";
 import { momentAt } from "../../utils/zone";
-import { readMember } from "./memberViews";
+import { readOwnAccount } from "./memberViews";
 
 /** What an app says of itself in its headers. */
 export interface Client {
@@ -59,14 +59,16 @@ export async function signIn(
   const guess = guessFromNetwork(email, address);
   const scope = await store.read();
   await refuseWhileWaiting(scope, guess);
-  const checkedHash = (await findMemberByEmail(scope, email))?.passwordHash;
-  const matches = await passwordMatches(checkedHash, password);
+  const checked = await findMemberByEmail(scope, email);
+  const matches = await passwordMatches(checked, password);
 
   return writeThenRefuse(store, async (tx) => {
     // Read again: a reset may have landed while the password was being checked.
     const member = await findMemberByEmail(tx, email);
     const right =
-      matches && member !== undefined && member.passwordHash === checkedHash;
+      matches &&
+      member !== undefined &&
+      member.passwordHash === checked?.passwordHash;
     await recordGuess(tx, guess, right);
     if (!right) return new Refusal("BAD_CREDENTIALS");
     if (!member.active) return new Refusal("ACCOUNT_INACTIVE");
@@ -83,6 +85,9 @@ export async function signIn(
       generation: 0,
       lastSpentHash: null,
       endedAs: null,
+      used: 0,
+      passwordEnteredAt: tx.now,
+      familyHash: null,
     });
     await updateRow(tx, "member", member.id, {
       lastSignInAt: tx.now,
@@ -90,7 +95,7 @@ export async function signIn(
     });
     return {
       ...(await issueTokens(tx, id, 0)),
-      member: await readMember(tx, member.id),
+      member: await readOwnAccount(tx, member.id),
     };
   });
 }

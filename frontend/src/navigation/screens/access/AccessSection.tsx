@@ -102,7 +102,7 @@ export function AccessSection({ member }: Props): ReactElement {
         />
         <Row
           label="Name and e-mail"
-          detail={member.email}
+          detail={member.email ?? undefined}
           onPress={() => openSheet(<DetailsSheet member={member} />)}
         />
         {member.active && (

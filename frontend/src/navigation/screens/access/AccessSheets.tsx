@@ -19,7 +19,7 @@ export function DetailsSheet({
 }: Props): ReactElement {
   const close = useCloseSheet();
   const form = useForm({
-    initial: { fullName, email },
+    initial: { fullName, email: email ?? "" },
     schema: api.changeMember.body,
     submit: (body) =>
       call(api.changeMember, { params: { id }, body })

@@ -62,7 +62,7 @@ export function HandoverSheet({
         </>
       }
     >
-      <CopyBox label="E-mail" text={member.email} />
+      <CopyBox label="E-mail" text={member.email ?? ""} />
       {temporaryPassword ? (
         <CopyBox
           label="Temporary password"

@@ -21,7 +21,7 @@ export function OwnAccount(): ReactElement {
     <>
       <Section label="Your account">
         <RowGroup>
-          <Row label="E-mail" value={me.email} />
+          <Row label="E-mail" value={me.email ?? ""} />
           <Row
             label={
               me.temporaryUntil ? "Choose your password" : "Change password"

@@ -1,10 +1,12 @@
-// The words that go with a temporary password, for sharing and for printing.
-import { TEMPORARY_PASSWORD_DAYS } from "@gym/contract";
+// What goes with a temporary password: as a message, on paper, and as a row for a mail merge.
+import { t, TEMPORARY_PASSWORD_DAYS } from "@gym/contract";
 import { escape } from "html-escaper";
+import { qrDrawing } from "./qrDrawing";
+import { signInLink } from "./signInLink";
 
 export interface Slip {
   fullName: string;
-  email: string;
+  email: string | null;
   temporaryPassword?: string | null;
 }
 
@@ -13,25 +15,48 @@ export interface Issuer {
   address: string;
 }
 
-export function slipText(
-  { gymName, address }: Issuer,
-  { fullName, email, temporaryPassword }: Slip,
-): string {
+export function slipLink({ address }: Issuer, slip: Slip): string {
+  return signInLink(address, {
+    email: slip.email ?? "",
+    password: slip.temporaryPassword ?? "",
+  });
+}
+
+function slipLines({ gymName, address }: Issuer, slip: Slip): string[] {
   return [
-    `${gymName}: access for ${fullName}`,
-    `Use the gym's app, or open ${address}`,
-    `E-mail: ${email}`,
-    `Temporary password: ${temporaryPassword}`,
-    `Sign in within ${TEMPORARY_PASSWORD_DAYS} days and choose your own password.`,
-  ].join("\n");
+    t("slip.heading", { gym: gymName, name: slip.fullName }),
+    t("slip.where", { address }),
+    t("slip.email", { email: slip.email ?? "" }),
+    t("slip.password", { password: slip.temporaryPassword ?? "" }),
+    t("slip.deadline", { count: TEMPORARY_PASSWORD_DAYS }),
+  ];
+}
+
+export function slipText(issuer: Issuer, slip: Slip): string {
+  const link = t("slip.link", { link: slipLink(issuer, slip) });
+  return [...slipLines(issuer, slip), link].join("\n");
+}
+
+const PAPER_STYLE = `<style>
+.slip { display: flex; gap: 16pt; align-items: center; padding: 14pt 0; border-bottom: 1px dashed; break-inside: avoid; font: 11pt/1.5 system-ui, sans-serif }
+.slip svg { flex: none; width: 36mm; height: 36mm }
+.slip p { margin: 0; overflow-wrap: anywhere }
+.slip p:first-child { font-size: 13pt; font-weight: 700 }
+.slip .typed { font: 12pt/1.6 monospace; white-space: pre-wrap }
+</style>`;
+
+function slipHtml(issuer: Issuer, slip: Slip): string {
+  const { size, path } = qrDrawing(slipLink(issuer, slip));
+  const [heading, where, email, password, deadline] = slipLines(
+    issuer,
+    slip,
+  ).map(escape);
+  return `<div class="slip">
+<svg viewBox="0 0 ${size} ${size}" shape-rendering="crispEdges"><path d="${path}"/></svg>
+<div><p>${heading}</p><p>${escape(t("slip.scan"))}</p><p>${where}</p><p class="typed">${email}</p><p class="typed">${password}</p><p>${deadline}</p></div>
+</div>`;
 }
 
 export function slipsHtml(issuer: Issuer, slips: Slip[]): string {
-  const style =
-    "font: 13pt/1.6 monospace; white-space: pre-wrap; break-inside: avoid; margin: 0; padding: 16pt 0; border-bottom: 1px dashed";
-  return slips
-    .map(
-      (slip) => `<pre style="${style}">${escape(slipText(issuer, slip))}</pre>`,
-    )
-    .join("");
+  return PAPER_STYLE + slips.map((slip) => slipHtml(issuer, slip)).join("");
 }
