@@ -69,11 +69,6 @@ export interface AccessTables {
     generation: number;
     lastSpentHash: string | null;
     endedAs: SignInEnd | null;
-    /** Set by the first call that carries its tokens, which shows that they reached a device. */
-    used?: Flag;
-    passwordEnteredAt?: string | null;
-    /** Of the part that all its refresh tokens share, by which a spent one is recognised. */
-    familyHash?: string | null;
   };
   /** A device that has signed in to an account. The id is a hash of the account and the device's own key. */
   knownDevice: { id: string; memberId: string; lastSeenAt: string };

@@ -85,9 +85,6 @@ export async function signIn(
       generation: 0,
       lastSpentHash: null,
       endedAs: null,
-      used: 0,
-      passwordEnteredAt: tx.now,
-      familyHash: null,
     });
     await updateRow(tx, "member", member.id, {
       lastSignInAt: tx.now,
