@@ -11,7 +11,7 @@ import {
 } from "@gym/contract";
 import type { Store, Tx } from "../db/store";
 import type { Row, SignInEnd } from "../db/tables";
-import { insertRow } from "../repository/rows";
+import { insertRow, newId } from "../repository/rows";
 import { findByAccessHash } from "../repository/signIns";
 import { isoOf } from "../utils/clock";
 import { Refusal } from "../utils/refusal";
@@ -55,6 +55,31 @@ export async function issueTokens(
     accessUntil: isoOf(tx.nowMs + ACCESS_MS),
   });
   return pair;
+}
+
+export type DeviceDetails = Partial<
+  Pick<Row<"signIn">, "deviceName" | "platform" | "appVersion">
+>;
+
+/** Signs an account in on one device. The caller has checked who is asking. */
+export async function startSignIn(
+  tx: Tx,
+  memberId: string,
+  device: DeviceDetails = {},
+): Promise<TokenPair> {
+  const { id } = await insertRow(tx, "signIn", {
+    id: newId(),
+    memberId,
+    deviceName: device.deviceName || null,
+    platform: device.platform ?? null,
+    appVersion: device.appVersion ?? null,
+    createdAt: tx.now,
+    lastUsedAt: tx.now,
+    generation: 0,
+    lastSpentHash: null,
+    endedAs: null,
+  });
+  return issueTokens(tx, id, 0);
 }
 
 type Aging = Pick<Row<"signIn">, "platform" | "createdAt" | "lastUsedAt"> & {
