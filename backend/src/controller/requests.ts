@@ -1,16 +1,22 @@
 import { requestRoutes } from "@gym/contract";
+import { readMember } from "../service/accounts/memberViews";
 import { askForRenewal } from "../service/membership/renewals";
 import { classesForCredit } from "../service/requests/creditClasses";
-import { decide, withdraw } from "../service/requests/decisions";
+import { listCredits } from "../service/requests/credits";
+import { decide, markSeen, withdraw } from "../service/requests/decisions";
+import {
+  grantAtDesk,
+  readMemberRecord,
+  revokeRecovery,
+} from "../service/requests/grants";
 import {
   askForRecovery,
-  gatherFacts,
-  grantAtDesk,
-  revokeRecovery,
+  recoveryChoices,
 } from "../service/requests/recoveries";
 import {
   listOwnRequests,
   listRequests,
+  readOwnRecovery,
   readRequest,
 } from "../service/requests/requestViews";
 import { endpoints } from "./routing";
@@ -20,6 +26,12 @@ export const requestEndpoints = endpoints(requestRoutes, {
     write((tx) => askForRecovery(tx, caller.memberId, body)),
   myRecoveries: ({ scope, caller, query }) =>
     listOwnRequests(scope, caller.memberId, "recovery", query),
+  myRecovery: ({ scope, caller, params }) =>
+    readOwnRecovery(scope, caller.memberId, params.id),
+  recoveryChoices: ({ scope, caller, query }) =>
+    recoveryChoices(scope, caller.memberId, query),
+  markRequestSeen: ({ perform, caller, params, body }) =>
+    perform((tx) => markSeen(tx, caller.memberId, params.id, body.status)),
   withdrawRecovery: ({ write, caller, params }) =>
     write((tx) => withdraw(tx, caller.memberId, "recovery", params.id)),
   withdrawRenewal: ({ write, caller, params }) =>
@@ -30,14 +42,18 @@ export const requestEndpoints = endpoints(requestRoutes, {
     listOwnRequests(scope, caller.memberId, "renewal", query),
   requests: ({ scope, query }) => listRequests(scope, query),
   request: ({ scope, params }) => readRequest(scope, params.id),
-  decide: ({ write, params, body }) =>
-    write((tx) => decide(tx, params.id, body)),
-  revoke: ({ write, params, body }) =>
-    write((tx) => revokeRecovery(tx, params.id, body.reason)),
+  decide: ({ confirmed, params, body }) =>
+    confirmed((tx) => decide(tx, params.id, body)),
+  revoke: ({ confirmed, params, body }) =>
+    confirmed((tx) => revokeRecovery(tx, params.id, body.reason)),
   recoveryFacts: ({ scope, params, query }) =>
-    gatherFacts(scope, params.id, query),
-  grantRecovery: ({ write, params, body }) =>
-    write((tx) => grantAtDesk(tx, params.id, body)),
+    readMemberRecord(scope, params.id, query),
+  grantRecovery: ({ confirmed, params, body }) =>
+    confirmed((tx) => grantAtDesk(tx, params.id, body)),
+  memberCredits: async ({ scope, params }) => {
+    const { id } = await readMember(scope, params.id);
+    return { items: await listCredits(scope, id) };
+  },
   creditClasses: ({ scope, caller, params }) =>
     classesForCredit(scope, caller.memberId, params.id),
 });

@@ -1,3 +1,4 @@
+import type { Flag } from "../db/columns";
 import type { Db, Sql } from "../db/engine";
 import type { Row } from "../db/tables";
 
@@ -55,28 +56,25 @@ export async function creditsOfRequests(
     : [];
 }
 
-const unspent = (db: Db) =>
-  db
-    .selectFrom("makeupCredit")
-    .selectAll("makeupCredit")
-    .where("status", "=", "available");
-
-export function lapsedCredits(
+export async function creditsOfBookings(
   { db }: Sql,
-  today: string,
-): Promise<CreditRow[]> {
-  return unspent(db).where("expiresOn", "<", today).execute();
+  bookingIds: string[],
+): Promise<ListedCredit[]> {
+  return bookingIds.length
+    ? credits(db).where("originBookingId", "in", bookingIds).execute()
+    : [];
 }
 
-/** The credits that active members can still use. */
-export function usableCredits(
-  { db }: Sql,
-  today: string,
-): Promise<CreditRow[]> {
-  return unspent(db)
+/** Those stored as available, which includes any that have expired since the timed job last ran. */
+export function unspentCredits({
+  db,
+}: Sql): Promise<(CreditRow & { memberActive: Flag })[]> {
+  return db
+    .selectFrom("makeupCredit")
     .innerJoin("member", "member.id", "makeupCredit.memberId")
-    .where("active", "=", 1)
-    .where("expiresOn", ">=", today)
+    .selectAll("makeupCredit")
+    .select("active as memberActive")
+    .where("makeupCredit.status", "=", "available")
     .execute();
 }
 

@@ -1,4 +1,9 @@
-import type { Listing, PageQuery, RequestStatus } from "@gym/contract";
+import type {
+  DayRange,
+  Listing,
+  PageQuery,
+  RequestStatus,
+} from "@gym/contract";
 import { sql } from "kysely";
 import type { Db, Sql } from "../db/engine";
 import type { Row } from "../db/tables";
@@ -7,8 +12,14 @@ import { pageOf } from "./paging";
 /** `status` is as of today: a pending request past its last day is expired, whatever is stored. */
 export type RequestRow = Row<"request"> & { memberName: string };
 
+export type RecoveryRow = RequestRow & DayRange & { answerBy: string };
+
+export function isRecovery(row: RequestRow): row is RecoveryRow {
+  return row.kind === "recovery";
+}
+
 const statusOn = (today: string) =>
-  sql<RequestStatus>`case when request.status = 'pending' and "toDate" < ${today} then 'expired' else request.status end`;
+  sql<RequestStatus>`case when request.status = 'pending' and "answerBy" < ${today} then 'expired' else request.status end`;
 
 const requests = (db: Db, today: string) =>
   db
@@ -16,21 +27,24 @@ const requests = (db: Db, today: string) =>
     .innerJoin("member", "member.id", "request.memberId")
     .select([
       "request.id",
-      "kind",
-      "memberId",
-      "fromDate",
-      "toDate",
-      "note",
-      "months",
-      "reason",
-      "decidedBy",
-    ])
-    .select([
+      "request.kind",
+      "request.memberId",
+      "request.fromDate",
+      "request.toDate",
+      "request.answerBy",
+      "request.sessionId",
+      "request.missedBookingId",
+      "request.note",
+      "request.months",
+      "request.grantedMonths",
+      "request.reason",
+      "request.decidedBy",
+      "request.seenStatus",
+      "request.remindedAt",
       "request.createdAt",
-      "changedAt",
-      "fullName as memberName",
-      statusOn(today).as("status"),
-    ]);
+      "request.changedAt",
+    ])
+    .select(["fullName as memberName", statusOn(today).as("status")]);
 
 const storedPending = (db: Db, today: string) =>
   requests(db, today).where("request.status", "=", "pending");
@@ -45,19 +59,47 @@ export function findRequest(
   return requests(db, today).where("request.id", "=", id).executeTakeFirst();
 }
 
+/** Oldest first. */
 export function pendingRequestsOf(
   { db }: Sql,
   memberId: string,
   today: string,
 ): Promise<RequestRow[]> {
-  return pending(db, today).where("memberId", "=", memberId).execute();
+  return pending(db, today)
+    .where("memberId", "=", memberId)
+    .orderBy("request.id")
+    .execute();
 }
 
-export function lapsedRequests(
+export async function pendingRecoveries(
   { db }: Sql,
   today: string,
+): Promise<RecoveryRow[]> {
+  return (await pending(db, today).execute()).filter(isRecovery);
+}
+
+/** Those that have expired, and are still stored as pending. */
+export async function lapsedRequests(
+  { db }: Sql,
+  today: string,
+): Promise<RecoveryRow[]> {
+  const rows = await storedPending(db, today)
+    .where(statusOn(today), "=", "expired")
+    .execute();
+  return rows.filter(isRecovery);
+}
+
+/** The pending and approved requests that name one of a member's missed classes. */
+export function requestsForMisses(
+  { db }: Sql,
+  memberIds: string[],
+  today: string,
 ): Promise<RequestRow[]> {
-  return storedPending(db, today).where("toDate", "<", today).execute();
+  return requests(db, today)
+    .where("memberId", "in", memberIds)
+    .where("missedBookingId", "is not", null)
+    .where(statusOn(today), "in", ["pending", "approved"])
+    .execute();
 }
 
 export async function countPending(
@@ -121,4 +163,43 @@ export async function eventsOfRequests(
     .where("requestId", "in", ids)
     .orderBy("seq")
     .execute();
+}
+
+export type MissRow = Pick<
+  Row<"booking">,
+  "id" | "memberId" | "creditId" | "status"
+> &
+  Pick<Row<"classSession">, "localDate" | "localTime"> & { name: string };
+
+const withClass = (db: Db) =>
+  db
+    .selectFrom("booking")
+    .innerJoin("classSession", "classSession.id", "booking.sessionId")
+    .innerJoin("classType", "classType.id", "classSession.classTypeId")
+    .select(["booking.id", "booking.memberId", "booking.creditId"])
+    .select(["booking.status", "classType.name", "localDate", "localTime"]);
+
+/** A member's late cancels and no-shows, newest first. */
+export function missesOf(
+  { db }: Sql,
+  memberId: string,
+  since: string,
+): Promise<MissRow[]> {
+  return withClass(db)
+    .where("booking.memberId", "=", memberId)
+    .where("booking.endsAt", ">=", since)
+    .where((eb) =>
+      eb("booking.status", "=", "no_show").or("cancelledAs", "=", "late"),
+    )
+    .orderBy("booking.endsAt", "desc")
+    .execute();
+}
+
+export async function missesById(
+  { db }: Sql,
+  bookingIds: string[],
+): Promise<MissRow[]> {
+  return bookingIds.length
+    ? withClass(db).where("booking.id", "in", bookingIds).execute()
+    : [];
 }

@@ -5,16 +5,21 @@ import {
   id,
   listOf,
   momentSchema,
+  nothing,
+  openEnum,
   pageQuery,
   prose,
 } from "../fields";
+import { problem } from "../messages/message";
 import { defineRoutes } from "../route";
-import { MAX_NOTE_LENGTH, requestStatus } from "../rules/recovery";
+import { MAX_NOTE_LENGTH, REQUEST_STATUSES } from "../rules/recovery";
 import { planMonths } from "./balance";
-import { bookingStatus, myClassSchema } from "./bookings";
+import { myClassSchema } from "./bookings";
 import { creditSchema } from "./credits";
 import { memberSchema } from "./members";
 import { classSchema } from "./schedule";
+
+const requestStatus = openEnum(REQUEST_STATUSES, "expired");
 
 const requestStepSchema = momentSchema.extend({
   status: requestStatus,
@@ -33,20 +38,50 @@ const common = {
   decidedBy: z.string().nullable(),
   createdAt: z.string(),
   timeline: z.array(requestStepSchema),
+  /** Whether its member has yet to see its status. */
+  unseen: z.boolean(),
 };
+
+const namedClass = z.object({
+  name: z.string(),
+  localDate: z.string(),
+  localTime: z.string(),
+});
+
+/** A late cancel or a no-show. */
+const missedClassSchema = namedClass.extend({
+  bookingId: z.string(),
+  lateCancel: z.boolean(),
+  earnedMakeUp: z.boolean(),
+  /** A recovery has been granted for it. */
+  recovered: z.boolean(),
+  /** A request for it is waiting. */
+  pending: z.boolean(),
+});
+export type MissedClass = z.infer<typeof missedClassSchema>;
 
 const recoverySchema = z.object({
   ...common,
   kind: z.literal("recovery"),
   fromDate: z.string(),
   toDate: z.string(),
+  /** The last day on which it can be decided. Closed days move it past `toDate`. */
+  answerBy: z.string(),
   note: z.string(),
+  sessionId: z.string().nullable(),
+  /** The class that the member would like. */
+  session: classSchema.nullable(),
+  /** The class that the member is asking to recover. */
+  missed: missedClassSchema.nullable(),
   /** What the approval granted. Its dates may differ from those asked for. */
   credit: creditSchema.nullable(),
   /** The class that the credit has paid for, or is queued for. */
   place: z
     .object({
-      status: z.enum([...bookingStatus.options, "waiting"]),
+      status: openEnum(
+        ["booked", "cancelled", "attended", "no_show", "waiting"],
+        "booked",
+      ),
       session: classSchema,
     })
     .nullable(),
@@ -57,6 +92,8 @@ const renewalSchema = z.object({
   ...common,
   kind: z.literal("renewal"),
   months: planMonths,
+  /** The months that staff renewed for, which may not be those asked for. */
+  grantedMonths: z.number().nullable(),
 });
 export type RenewalRequest = z.infer<typeof renewalSchema>;
 
@@ -71,19 +108,58 @@ export const recoveryInput = z.object({
   fromDate: day,
   toDate: day,
   note: note.default(""),
+  sessionId: id.nullish(),
+  missedBookingId: id.nullish(),
 });
 
-const grantTerms = { reason: note.optional(), sessionId: id.optional() };
+const grantTerms = {
+  reason: note.optional(),
+  /** The class to book. Left out, it is the one that the member named, if that can be booked. Null books none. */
+  sessionId: id.nullish(),
+  /** Puts the member on the waitlist where that class is full. */
+  queue: z.boolean().optional(),
+};
 
-const factsSchema = z.object({
+/** What granting a recovery will do. */
+const grantFacts = z.object({
+  validFrom: z.string(),
+  expiresOn: z.string(),
+  place: namedClass.extend({ queued: z.boolean() }).nullable(),
+});
+export type GrantFacts = z.infer<typeof grantFacts>;
+
+/** What a decision will do. Each part is null unless it approves a request of that kind. */
+const decisionFacts = z.object({
+  recovery: grantFacts.nullable(),
+  renewal: z.object({ endDate: z.string() }).nullable(),
+});
+export type DecisionFacts = z.infer<typeof decisionFacts>;
+
+const memberRecordSchema = z.object({
   member: memberSchema,
   unusedCredits: z.array(creditSchema),
   lateCancels: z.number(),
   noShows: z.number(),
   recoveriesGranted: z.number(),
+  pendingRequests: z.array(recoverySchema),
+  /** The coming classes in these days that the member is not booked in, full ones too. */
+  classes: z.array(myClassSchema),
   classesWithRoom: z.array(classSchema),
 });
-export type RecoveryFacts = z.infer<typeof factsSchema>;
+export type MemberRecord = z.infer<typeof memberRecordSchema>;
+export type RecoveryFacts = MemberRecord;
+
+const dayRange = z.object({ fromDate: day, toDate: day });
+
+/** All that a grant depends on. */
+const GRANT_TOPICS = [
+  "requests",
+  "account",
+  "balance",
+  "bookings",
+  "classes",
+  "weeks",
+] as const;
 
 export const requestRoutes = defineRoutes({
   askRecovery: {
@@ -98,10 +174,43 @@ export const requestRoutes = defineRoutes({
     method: "GET",
     url: "/recovery-requests",
     access: "ownAccount",
-    follows: ["requests", "balance", "bookings"],
+    follows: ["requests", "balance", "bookings", "classes"],
     summary: "The caller's recovery requests, newest first",
     query: pageQuery,
     reply: listOf(recoverySchema),
+  },
+  myRecovery: {
+    method: "GET",
+    url: "/recovery-requests/:id",
+    access: "ownAccount",
+    follows: ["requests", "balance", "bookings", "classes"],
+    summary: "One of the caller's recovery requests",
+    params: byId,
+    reply: recoverySchema,
+  },
+  recoveryChoices: {
+    method: "GET",
+    url: "/me/recovery-choices",
+    access: "holdPlaces",
+    follows: ["requests", "bookings", "classes", "weeks"],
+    summary:
+      "The classes that the caller can name in a request: coming ones in these days, and missed ones",
+    query: dayRange,
+    reply: z.object({
+      classes: z.array(classSchema),
+      misses: z.array(missedClassSchema),
+    }),
+  },
+  markRequestSeen: {
+    method: "PUT",
+    url: "/me/requests/:id/seen",
+    access: "holdPlaces",
+    whenOutdated: true,
+    summary:
+      "Record that the caller has seen a request of theirs in this status",
+    params: byId,
+    body: z.object({ status: z.enum(REQUEST_STATUSES) }),
+    reply: nothing,
   },
   withdrawRecovery: {
     method: "DELETE",
@@ -144,7 +253,7 @@ export const requestRoutes = defineRoutes({
     summary:
       "Pending requests, oldest first; with any other status, or none, the latest change first",
     query: pageQuery.extend({
-      status: z.enum([...requestStatus.options, "closed"]).optional(),
+      status: z.enum([...REQUEST_STATUSES, "closed"]).optional(),
       kind: z.enum(["recovery", "renewal"]).optional(),
     }),
     reply: listOf(requestSchema).extend({ pendingCount: z.number() }),
@@ -153,7 +262,7 @@ export const requestRoutes = defineRoutes({
     method: "GET",
     url: "/requests/:id",
     access: "decideRequests",
-    follows: ["requests", "account", "balance", "bookings"],
+    follows: ["requests", "account", "balance", "bookings", "classes"],
     params: byId,
     summary: "One request",
     reply: requestSchema,
@@ -171,6 +280,8 @@ export const requestRoutes = defineRoutes({
       fromDate: day.optional(),
       toDate: day.optional(),
     }),
+    facts: decisionFacts,
+    follows: [...GRANT_TOPICS, "gym"],
     reply: requestSchema,
   },
   revoke: {
@@ -179,18 +290,25 @@ export const requestRoutes = defineRoutes({
     access: "decideRequests",
     params: byId,
     summary: "Take back an approved recovery whose credit is unused",
-    body: z.object({ reason: note.min(1, "Give the member a reason") }),
+    body: z.object({ reason: note.min(1, problem("request.reasonNeeded")) }),
+    facts: z.object({
+      validFrom: z.string(),
+      expiresOn: z.string(),
+      /** The classes that the member is waiting for with this make-up. */
+      queuedFor: z.array(namedClass),
+    }),
+    follows: ["requests", "balance", "bookings"],
     reply: requestSchema,
   },
   recoveryFacts: {
     method: "GET",
     url: "/members/:id/recovery-facts",
     access: "decideRequests",
-    follows: ["account", "balance", "bookings", "classes", "weeks"],
+    follows: GRANT_TOPICS,
     params: byId,
     summary: "What bears on granting a member a recovery for these days",
-    query: z.object({ fromDate: day, toDate: day }),
-    reply: factsSchema,
+    query: dayRange,
+    reply: memberRecordSchema,
   },
   grantRecovery: {
     method: "POST",
@@ -198,8 +316,30 @@ export const requestRoutes = defineRoutes({
     access: "decideRequests",
     params: byId,
     summary: "Grant a recovery that was asked for at the desk",
-    body: z.object({ ...grantTerms, fromDate: day, toDate: day }),
+    body: dayRange.extend({
+      ...grantTerms,
+      /** The pending request that it answers. Left out, it is one for the same days, or else the oldest. Null answers none. */
+      requestId: id.nullish(),
+    }),
+    facts: grantFacts.extend({
+      /** The pending request that it closes. */
+      closes: z
+        .object({ id: z.string(), fromDate: z.string(), toDate: z.string() })
+        .nullable(),
+      /** Changes when a colleague grants one meanwhile. */
+      recoveriesGranted: z.number(),
+    }),
+    follows: GRANT_TOPICS,
     reply: requestSchema,
+  },
+  memberCredits: {
+    method: "GET",
+    url: "/members/:id/credits",
+    access: "manageMembers",
+    follows: ["balance"],
+    params: byId,
+    summary: "A member's make-ups that end within the last 90 days or later",
+    reply: listOf(creditSchema),
   },
   creditClasses: {
     method: "GET",

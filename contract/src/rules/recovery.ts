@@ -1,8 +1,14 @@
-import { z } from "zod";
 import { type Membership } from "../api/memberships";
-import type {} from "../api/requests";
+import { msg } from "../messages/message";
 import { fieldObjection, type Objection } from "../refusals";
-import { daysApart, rangesOverlap, type DayRange } from "./days";
+import { lastDayPastClosures } from "./credits";
+import {
+  daysApart,
+  laterDay,
+  plusDays,
+  rangesOverlap,
+  type DayRange,
+} from "./days";
 import { coverObjection } from "./paying";
 
 export const MAX_RECOVERY_DAYS = 31;
@@ -12,6 +18,16 @@ export const MAX_NOTE_LENGTH = 500;
 /** How far back staff see a member's record when they decide. */
 export const MISSES_COUNTED_DAYS = 30;
 export const GRANTS_COUNTED_DAYS = 90;
+
+export const REQUEST_STATUSES = [
+  "pending",
+  "approved",
+  "rejected",
+  "withdrawn",
+  "expired",
+  "revoked",
+] as const;
+export type RequestStatus = (typeof REQUEST_STATUSES)[number];
 
 /** The only changes of state that a request can make. */
 export const REQUEST_MOVES: Record<RequestStatus, readonly RequestStatus[]> = {
@@ -23,6 +39,23 @@ export const REQUEST_MOVES: Record<RequestStatus, readonly RequestStatus[]> = {
   revoked: [],
 };
 
+/**
+ * The days that approving a request grants, unless staff choose others: as many as it has open days left.
+ * Closures then extend them, like any make-up's, to the day on which the request would have expired.
+ */
+export function daysStillOwed(
+  asked: DayRange,
+  closures: DayRange[],
+  today: string,
+): DayRange {
+  const fromDate = laterDay(asked.fromDate, today);
+  const lastDay = lastDayPastClosures(asked, closures);
+  let toDate = fromDate;
+  while (lastDayPastClosures({ fromDate, toDate }, closures) < lastDay)
+    toDate = plusDays(toDate, 1);
+  return { fromDate, toDate };
+}
+
 /** Why a recovery cannot be granted for these days, if it cannot. */
 export function grantObjection(
   range: DayRange,
@@ -30,15 +63,15 @@ export function grantObjection(
   today: string,
 ): Objection | null {
   if (range.fromDate < today)
-    return fieldObjection("fromDate", "Start today or later");
+    return fieldObjection("fromDate", msg("recovery.startToday"));
   if (range.toDate < range.fromDate) {
-    return fieldObjection(
-      "toDate",
-      "The last day cannot come before the first",
-    );
+    return fieldObjection("toDate", msg("recovery.endsBeforeStart"));
   }
   if (daysApart(range.fromDate, range.toDate) >= MAX_RECOVERY_DAYS) {
-    return fieldObjection("toDate", `Choose at most ${MAX_RECOVERY_DAYS} days`);
+    return fieldObjection(
+      "toDate",
+      msg("recovery.tooManyDays", { max: MAX_RECOVERY_DAYS }),
+    );
   }
   return coverObjection(membership, range, today);
 }
@@ -58,13 +91,3 @@ export function askObjection(
     ? { code: "RANGE_OVERLAPS" }
     : null;
 }
-
-export const requestStatus = z.enum([
-  "pending",
-  "approved",
-  "rejected",
-  "withdrawn",
-  "expired",
-  "revoked",
-]);
-export type RequestStatus = z.infer<typeof requestStatus>;

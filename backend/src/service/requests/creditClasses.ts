@@ -1,4 +1,5 @@
 import {
+  creditStatusOn,
   daysApart,
   earlierDay,
   laterDay,
@@ -40,7 +41,10 @@ export async function classesForCredit(
     fromDate: laterDay(credit.validFrom, scope.today),
     toDate: earlierDay(credit.expiresOn, lastCovered),
   };
-  if (credit.status !== "available" || range.fromDate > range.toDate)
+  if (
+    creditStatusOn(credit, scope.today) !== "available" ||
+    range.fromDate > range.toDate
+  )
     return { items: [], awaitsPublishing: false };
 
   const classes = await bookableClasses(scope, range, scope.now);

@@ -1,37 +1,62 @@
 // How a pending request of either kind ends: staff decide it, or its member withdraws it.
-import type { api, BodyOf, MemberRequest } from "@gym/contract";
+import {
+  msg,
+  type api,
+  type BodyOf,
+  type DecisionFacts,
+  type MemberRequest,
+  type RequestStatus,
+} from "@gym/contract";
 import type { Tx } from "../../db/store";
-import { ownedBy, Refusal } from "../../utils/refusal";
-import { notify } from "../notices/notices";
-import { approveRecovery } from "./recoveries";
+import { isRecovery, type RequestRow } from "../../repository/requests";
+import { updateRow } from "../../repository/rows";
+import { found, ownedBy, Refusal } from "../../utils/refusal";
+import { readMembership } from "../membership/balance";
 import { renew } from "../membership/renewals";
+import { notify } from "../notices/notices";
+import { approveRecovery } from "./grants";
 import { moveRequest, requestRow } from "./requestStates";
 import { readRequest } from "./requestViews";
+
+type Decision = BodyOf<typeof api.decide>;
+
+async function reject(
+  tx: Tx,
+  request: RequestRow,
+  { reason }: Decision,
+): Promise<void> {
+  await moveRequest(tx, request, "rejected", reason);
+  await notify(tx, request.memberId, {
+    type: `${request.kind}_decided`,
+    title: msg(`request.alert.${request.kind}Rejected`),
+    body: msg("request.alert.seeAnswer"),
+    requestId: request.id,
+  });
+}
+
+async function approveRenewal(
+  tx: Tx,
+  request: RequestRow,
+  { reason }: Decision,
+): Promise<DecisionFacts["renewal"]> {
+  const months = found(request.months ?? undefined);
+  await moveRequest(tx, request, "approved", reason, { grantedMonths: months });
+  await renew(tx, request.memberId, months, request.id);
+  return readMembership(tx, request.memberId);
+}
 
 export async function decide(
   tx: Tx,
   id: string,
-  input: BodyOf<typeof api.decide>,
-): Promise<MemberRequest> {
+  decision: Decision,
+): Promise<{ facts: DecisionFacts; answer: MemberRequest }> {
   const request = await requestRow(tx, id);
-  if (input.decision === "reject") {
-    await moveRequest(tx, request, "rejected", input.reason);
-    await notify(tx, request.memberId, {
-      type: `${request.kind}_decided`,
-      title:
-        request.kind === "recovery"
-          ? "Recovery session not approved"
-          : "Renewal not approved",
-      body: "Open the request to see the gym's answer.",
-      requestId: id,
-    });
-  } else if (request.months) {
-    await moveRequest(tx, request, "approved", input.reason);
-    await renew(tx, request.memberId, request.months, id);
-  } else {
-    await approveRecovery(tx, request, input);
-  }
-  return readRequest(tx, id);
+  const facts: DecisionFacts = { recovery: null, renewal: null };
+  if (decision.decision === "reject") await reject(tx, request, decision);
+  else if (isRecovery(request))
+    facts.recovery = await approveRecovery(tx, request, decision);
+  else facts.renewal = await approveRenewal(tx, request, decision);
+  return { facts, answer: await readRequest(tx, id) };
 }
 
 export async function withdraw<K extends MemberRequest["kind"]>(
@@ -44,4 +69,16 @@ export async function withdraw<K extends MemberRequest["kind"]>(
   if (request.kind !== kind) throw new Refusal("NOT_FOUND");
   await moveRequest(tx, request, "withdrawn");
   return readRequest<K>(tx, id);
+}
+
+/** A status that the request has since left is ignored, so that its newer answer still counts as unseen. */
+export async function markSeen(
+  tx: Tx,
+  memberId: string,
+  id: string,
+  status: RequestStatus,
+): Promise<void> {
+  const request = ownedBy(memberId, await requestRow(tx, id));
+  if (request.status === status && request.seenStatus !== status)
+    await updateRow(tx, "request", id, { seenStatus: status });
 }

@@ -1,15 +1,26 @@
 // The only code that opens a request or changes its state.
-import { plusDays, REQUEST_MOVES, type RequestStatus } from "@gym/contract";
+import {
+  msg,
+  plusDays,
+  REQUEST_MOVES,
+  type PlanMonths,
+  type RequestStatus,
+  type Wording,
+} from "@gym/contract";
+import { storeWording, type StoredWording } from "../../db/columns";
 import type { Scope, Tx } from "../../db/store";
 import {
   eventsOfRequests,
   findRequest,
+  isRecovery,
   lapsedRequests,
   type RequestRow,
 } from "../../repository/requests";
 import { insertRow, newId, updateRow } from "../../repository/rows";
 import { found, Refusal } from "../../utils/refusal";
 import { startOfDay } from "../../utils/zone";
+import { notify, notifyThoseWhoCan } from "../notices/notices";
+import { extendedLastDay } from "./closedDays";
 
 export async function requestRow(
   scope: Scope,
@@ -20,50 +31,75 @@ export async function requestRow(
 
 async function record(
   tx: Tx,
-  request: { id: string; memberId: string },
+  requestId: string,
   status: RequestStatus,
-  reason: string | null,
+  reason: StoredWording | null,
   at: string,
 ): Promise<void> {
+  const { actorId } = tx;
   await insertRow(tx, "requestEvent", {
-    requestId: request.id,
+    requestId,
     status,
-    actorId: tx.actorId,
+    actorId,
     reason,
     at,
   });
 }
 
 type Asked = Pick<RequestRow, "kind" | "memberId"> &
-  Partial<Pick<RequestRow, "fromDate" | "toDate" | "note" | "months">>;
+  Partial<
+    Pick<
+      RequestRow,
+      | "fromDate"
+      | "toDate"
+      | "sessionId"
+      | "missedBookingId"
+      | "note"
+      | "months"
+    >
+  >;
 
-export async function openRequest(tx: Tx, asked: Asked): Promise<RequestRow> {
-  const blank = {
-    fromDate: null,
-    toDate: null,
-    note: "",
-    months: null,
+/** Stores a request without alerting anyone, for staff who are about to decide it themselves. */
+export async function storeRequest(tx: Tx, asked: Asked): Promise<RequestRow> {
+  const { kind, memberId, fromDate = null, toDate = null } = asked;
+  const id = newId();
+  await insertRow(tx, "request", {
+    id,
+    kind,
+    memberId,
+    fromDate,
+    toDate,
+    answerBy:
+      fromDate && toDate && (await extendedLastDay(tx, { fromDate, toDate })),
+    sessionId: asked.sessionId ?? null,
+    missedBookingId: asked.missedBookingId ?? null,
+    note: asked.note ?? "",
+    months: asked.months ?? null,
+    grantedMonths: null,
     reason: null,
     decidedBy: null,
-  };
-  const row = await insertRow(tx, "request", {
-    id: newId(),
-    ...blank,
-    ...asked,
     status: "pending",
+    seenStatus: "pending",
+    remindedAt: null,
     createdAt: tx.now,
     changedAt: tx.now,
   });
-  await record(tx, row, "pending", null, tx.now);
-  return requestRow(tx, row.id);
+  await record(tx, id, "pending", null, tx.now);
+  return requestRow(tx, id);
 }
 
-const PAST_TENSE = {
-  approved: "approved",
-  rejected: "rejected",
-  withdrawn: "withdrew",
-  revoked: "revoked",
-};
+/** The alert to staff leaves the member's name out, so that erasing the member leaves none behind. */
+export async function openRequest(tx: Tx, asked: Asked): Promise<RequestRow> {
+  const request = await storeRequest(tx, asked);
+  await notifyThoseWhoCan(tx, "decideRequests", {
+    type: "request_received",
+    body: isRecovery(request)
+      ? msg("request.alert.recoveryAsked", { range: request })
+      : msg("request.alert.renewalAsked", { months: request.months ?? 0 }),
+    requestId: request.id,
+  });
+  return request;
+}
 
 /** Tells whoever lost a race what happened, and who did it. */
 export async function refuseUnlessAllowed(
@@ -73,50 +109,59 @@ export async function refuseUnlessAllowed(
 ): Promise<void> {
   const { status } = request;
   if (REQUEST_MOVES[status].includes(to)) return;
-  if (status === "pending") throw new Refusal({ code: "NOT_APPROVED" });
-  if (status === "expired")
-    throw new Refusal({
-      code: "ALREADY_DECIDED",
-      message: "This request expired: its last day has passed",
-    });
+  if (status === "pending") throw new Refusal("NOT_APPROVED");
   const by =
-    (await eventsOfRequests(scope, [request.id])).at(-1)?.by ?? "The gym";
+    (await eventsOfRequests(scope, [request.id])).at(-1)?.by ??
+    msg("request.theGym");
   throw new Refusal({
     code: "ALREADY_DECIDED",
-    message: `${by} already ${PAST_TENSE[status]} this request`,
+    message:
+      status === "expired"
+        ? msg("request.already.expired")
+        : msg(`request.already.${status}`, { by }),
   });
 }
 
+/** `why` is what staff typed, or a message of the server's own. */
 export async function moveRequest(
   tx: Tx,
   request: RequestRow,
   to: RequestStatus,
-  given?: string,
+  why?: Wording,
+  granted: { grantedMonths?: PlanMonths } = {},
 ): Promise<void> {
   await refuseUnlessAllowed(tx, request, to);
-  const reason = given || null;
-  const decidedBy = to === "withdrawn" ? null : tx.actorId;
+  const reason = why ? storeWording(why) : null;
+  const byMember = to === "withdrawn";
   await updateRow(tx, "request", request.id, {
+    ...granted,
     status: to,
+    seenStatus: byMember ? to : undefined,
     reason,
-    decidedBy,
+    decidedBy: byMember ? null : tx.actorId,
     changedAt: tx.now,
   });
-  await record(tx, request, to, reason, tx.now);
+  await record(tx, request.id, to, reason, tx.now);
 }
 
-export function expiryOf(scope: Scope, toDate: string): string {
-  return startOfDay(plusDays(toDate, 1), scope.gym.timeZone);
+/** The instant at which an unanswered request expires. */
+export function expiryOf(scope: Scope, answerBy: string): string {
+  return startOfDay(plusDays(answerBy, 1), scope.gym.timeZone);
 }
 
-/** Stores what reads already show. */
+/** Stores what reads already show, and tells each member. */
 export async function expireRequests(tx: Tx): Promise<void> {
   for (const request of await lapsedRequests(tx, tx.today)) {
-    const at = expiryOf(tx, request.toDate ?? tx.today);
+    const at = expiryOf(tx, request.answerBy);
     await updateRow(tx, "request", request.id, {
       status: "expired",
       changedAt: at,
     });
-    await record(tx, request, "expired", null, at);
+    await record(tx, request.id, "expired", null, at);
+    await notify(tx, request.memberId, {
+      type: "recovery_expired",
+      body: msg("request.alert.expired", { range: request }),
+      requestId: request.id,
+    });
   }
 }

@@ -76,7 +76,7 @@ export function PendingPage({
     openSheet(
       <RejectSheet
         reason={reason}
-        send={(why) => send({ decision: "reject", reason: why })}
+        reject={(why) => send({ decision: "reject", reason: why })}
       />,
     );
   const footer = (

@@ -1,6 +1,7 @@
 import { api } from "@gym/contract";
 import type { ReactElement } from "react";
 import { call } from "../../../api/call";
+import type { Send } from "../../../api/intent";
 import { FormSheet } from "../../../components/FormSheet";
 import { useCloseSheet } from "../../../context/sheets";
 import { useForm } from "../../../hooks/useForm";
@@ -8,17 +9,17 @@ import { ReasonField } from "./ReasonField";
 
 type Props = {
   reason: string;
-  send: (reason: string | undefined) => Promise<string>;
+  reject: (reason: string | undefined, send: Send) => Promise<string>;
 };
 
 /** A rejection is final, so it asks first, with the reason in view. */
-export function RejectSheet({ reason, send }: Props): ReactElement {
+export function RejectSheet({ reason, reject }: Props): ReactElement {
   const close = useCloseSheet();
   const form = useForm({
     initial: { reason },
     schema: api.decide.body.pick({ reason: true }),
-    submit: async (body) => {
-      const outcome = await send(body.reason);
+    submit: async (body, send) => {
+      const outcome = await reject(body.reason, send);
       close();
       return outcome;
     },

@@ -1,0 +1,234 @@
+// Staff's side of a recovery: the record that they see, granting one, and taking one back.
+import {
+  creditRange,
+  creditStatusOn,
+  DAY_MS,
+  daysStillOwed,
+  grantObjection,
+  GRANTS_COUNTED_DAYS,
+  msg,
+  rangesOverlap,
+  stillUsable,
+  type api,
+  type BodyOf,
+  type DayRange,
+  type FactsOf,
+  type GrantFacts,
+  type MemberRecord,
+  type MemberRequest,
+  type RecoveryRequest,
+} from "@gym/contract";
+import type { Scope, Tx } from "../../db/store";
+import { findClassToBook } from "../../repository/classes";
+import {
+  countRecoveriesSince,
+  creditsOfRequests,
+} from "../../repository/credits";
+import { isRecovery, type RecoveryRow } from "../../repository/requests";
+import { entriesOnCredits } from "../../repository/waitlists";
+import { isoOf } from "../../utils/clock";
+import { found, ownedBy, Refusal, refuseIf } from "../../utils/refusal";
+import { unerasedMember } from "../accounts/lookup";
+import { readMember } from "../accounts/memberViews";
+import { book, bookableClass, bookOrQueue } from "../booking/bookings";
+import { expireEntry } from "../booking/promotion";
+import { readMembership } from "../membership/balance";
+import { moveCredit } from "../membership/ledger";
+import { payingObjection, type Claim } from "../membership/paying";
+import { notify } from "../notices/notices";
+import { closedRanges } from "./closedDays";
+import { grantForRecovery, listCredits, readCredit } from "./credits";
+import { recentMisses } from "./misses";
+import { classesOpenTo, pendingRecoveriesOf } from "./recoveries";
+import {
+  moveRequest,
+  refuseUnlessAllowed,
+  requestRow,
+  storeRequest,
+} from "./requestStates";
+import { readRequest, requestViews } from "./requestViews";
+
+type DeskTerms = BodyOf<typeof api.grantRecovery>;
+type Terms = Partial<DeskTerms>;
+
+function recoveriesGranted(scope: Scope, memberId: string): Promise<number> {
+  const since = isoOf(scope.nowMs - GRANTS_COUNTED_DAYS * DAY_MS);
+  return countRecoveriesSince(scope, memberId, since);
+}
+
+export async function readMemberRecord(
+  scope: Scope,
+  memberId: string,
+  range: DayRange,
+): Promise<MemberRecord> {
+  const member = await readMember(scope, memberId);
+  const credits = await listCredits(scope, memberId, scope.today);
+  const misses = await recentMisses(scope, memberId);
+  const pending = await pendingRecoveriesOf(scope, memberId);
+  const classes = await classesOpenTo(scope, memberId, range);
+  const lateCancels = misses.filter(({ lateCancel }) => lateCancel).length;
+  return {
+    member,
+    unusedCredits: stillUsable(credits, scope.today),
+    lateCancels,
+    noShows: misses.length - lateCancels,
+    recoveriesGranted: await recoveriesGranted(scope, memberId),
+    pendingRequests: (await requestViews(scope, pending)) as RecoveryRequest[],
+    classes,
+    classesWithRoom: classes.filter(({ freePlaces }) => freePlaces > 0),
+  };
+}
+
+/** The class that the member named, unless it can no longer be had. The choice is then left to them. */
+async function wantedClassId(
+  tx: Tx,
+  claim: Claim,
+  { sessionId }: RecoveryRow,
+  days: DayRange,
+  queue: boolean | undefined,
+): Promise<string | undefined> {
+  if (!sessionId) return undefined;
+  const wanted = (await classesOpenTo(tx, claim.memberId, days)).find(
+    ({ id }) => id === sessionId,
+  );
+  if (!wanted || (await payingObjection(tx, claim, wanted.localDate)))
+    return undefined;
+  const canQueue = queue && !wanted.waitlistEntry;
+  return wanted.freePlaces > 0 || canQueue ? sessionId : undefined;
+}
+
+async function spendOn(
+  tx: Tx,
+  claim: Claim,
+  sessionId: string,
+  queue: boolean | undefined,
+): Promise<GrantFacts["place"]> {
+  const gymClass = await bookableClass(tx, sessionId);
+  const taken = await (queue ? bookOrQueue : book)(tx, claim, gymClass);
+  const { name, localDate, localTime } = gymClass;
+  return { name, localDate, localTime, queued: "waitlistEntry" in taken };
+}
+
+/** Grants exactly one make-up and, given a class, spends it there. If that class cannot be booked, nothing happens at all. */
+export async function approveRecovery(
+  tx: Tx,
+  request: RecoveryRow,
+  terms: Terms,
+): Promise<GrantFacts> {
+  await moveRequest(tx, request, "approved", terms.reason);
+  const { memberId } = request;
+  const owed = daysStillOwed(request, await closedRanges(tx), tx.today);
+  const range = {
+    fromDate: terms.fromDate ?? owed.fromDate,
+    toDate: terms.toDate ?? owed.toDate,
+  };
+  refuseIf(grantObjection(range, await readMembership(tx, memberId), tx.today));
+  const credit = await readCredit(
+    tx,
+    await grantForRecovery(tx, request, range),
+  );
+
+  const claim = { memberId, creditId: credit.id };
+  const days = creditRange(credit);
+  const sessionId =
+    terms.sessionId === undefined
+      ? await wantedClassId(tx, claim, request, days, terms.queue)
+      : terms.sessionId;
+  const place = sessionId
+    ? await spendOn(tx, claim, sessionId, terms.queue)
+    : null;
+  await notify(tx, memberId, {
+    type: "recovery_decided",
+    body: place
+      ? msg(`request.alert.${place.queued ? "queued" : "booked"}`, {
+          gymClass: place,
+        })
+      : msg("request.alert.granted", { range: days }),
+    requestId: request.id,
+  });
+  return { validFrom: credit.validFrom, expiresOn: credit.expiresOn, place };
+}
+
+async function requestToClose(
+  tx: Tx,
+  memberId: string,
+  terms: DeskTerms,
+): Promise<RecoveryRow | undefined> {
+  if (terms.requestId === null) return undefined;
+  if (terms.requestId) {
+    const named = ownedBy(memberId, await requestRow(tx, terms.requestId));
+    return found(isRecovery(named) ? named : undefined);
+  }
+  const pending = await pendingRecoveriesOf(tx, memberId);
+  return pending.find((asked) => rangesOverlap(asked, terms)) ?? pending[0];
+}
+
+/** Answers the member's pending request, if they have one, so that a colleague cannot grant the same absence again. */
+export async function grantAtDesk(
+  tx: Tx,
+  memberId: string,
+  terms: DeskTerms,
+): Promise<{
+  facts: FactsOf<typeof api.grantRecovery>;
+  answer: MemberRequest;
+}> {
+  if (!(await unerasedMember(tx, memberId)).active)
+    throw new Refusal("MEMBER_INACTIVE");
+  const grantedBefore = await recoveriesGranted(tx, memberId);
+  const closes = await requestToClose(tx, memberId, terms);
+  const { fromDate, toDate } = terms;
+  const request =
+    closes ??
+    ((await storeRequest(tx, {
+      kind: "recovery",
+      memberId,
+      fromDate,
+      toDate,
+    })) as RecoveryRow);
+  const grant = await approveRecovery(tx, request, terms);
+  return {
+    facts: {
+      ...grant,
+      closes: closes ?? null,
+      recoveriesGranted: grantedBefore,
+    },
+    answer: await readRequest(tx, request.id),
+  };
+}
+
+export async function revokeRecovery(
+  tx: Tx,
+  id: string,
+  reason: string,
+): Promise<{ facts: FactsOf<typeof api.revoke>; answer: MemberRequest }> {
+  const request = await requestRow(tx, id);
+  await refuseUnlessAllowed(tx, request, "revoked");
+  const [credit] = await creditsOfRequests(tx, [id]);
+  if (!credit) throw new Refusal("NOT_APPROVED");
+  const status = creditStatusOn(credit, tx.today);
+  if (status !== "available") {
+    throw new Refusal({
+      code: "CREDIT_IN_USE",
+      message: status === "expired" ? msg("makeUp.alreadyExpired") : undefined,
+    });
+  }
+
+  await moveRequest(tx, request, "revoked", reason);
+  await moveCredit(tx, credit, "revoked", { reason: "recovery_revoked" });
+  const queuedFor = [];
+  for (const entry of await entriesOnCredits(tx, [credit.id], tx.now)) {
+    const gymClass = found(await findClassToBook(tx, entry.sessionId));
+    await expireEntry(tx, entry, gymClass, "Its make-up was taken back");
+    queuedFor.push(gymClass);
+  }
+  await notify(tx, request.memberId, {
+    type: "recovery_revoked",
+    body: msg("request.alert.seeWhy"),
+    requestId: id,
+  });
+  const { validFrom, expiresOn } = credit;
+  return {
+    facts: { validFrom, expiresOn, queuedFor },
+    answer: await readRequest(tx, id),
+  };
+}
