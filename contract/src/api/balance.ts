@@ -11,11 +11,18 @@ import {
 import { defineRoutes } from "../route";
 import { creditSchema } from "./credits";
 import { memberAction } from "./members";
-import { membershipSchema } from "./memberships";
+import { membershipSchema, planMonths } from "./memberships";
+import { planRoutes } from "./plans";
+
+export { planMonths };
 
 const balanceSchema = z.object({
   remaining: z.number(),
   attended: z.number(),
+  /** Places held in classes that have not started. */
+  booked: z.number(),
+  /** What counts against the plan's weekly limit, from this week on. A week with nothing is left out. */
+  usedByWeek: z.record(z.string(), z.number()),
   membership: membershipSchema.nullable(),
   credits: z.array(creditSchema),
 });
@@ -31,6 +38,7 @@ const ledgerReasonSchema = z.enum([
   "recovery_granted",
   "recovery_revoked",
   "credit_expired",
+  "credit_restored",
 ]);
 export type LedgerReason = z.infer<typeof ledgerReasonSchema>;
 
@@ -47,11 +55,8 @@ const ledgerLineSchema = momentSchema.extend({
 });
 export type LedgerLine = z.infer<typeof ledgerLineSchema>;
 
-export const PLAN_MONTHS = [3, 6, 12] as const;
-export const planMonths = z.literal(PLAN_MONTHS, "Choose 3, 6 or 12 months");
-export type PlanMonths = z.infer<typeof planMonths>;
-
 export const balanceRoutes = defineRoutes({
+  ...planRoutes,
   balance: {
     method: "GET",
     url: "/me/sessions",

@@ -1,7 +1,7 @@
 import { type Membership } from "../api/memberships";
 import type { Objection } from "../refusals";
 import { laterDay, plusMonths, type DayRange } from "./days";
-import { sayDay } from "../messages/formats";
+import { msg } from "../messages/message";
 
 type Term = Pick<Membership, "startDate" | "endDate" | "status">;
 
@@ -18,13 +18,13 @@ export function coverObjection(
   if (fromDate < membership.startDate) {
     return {
       code: "OUTSIDE_MEMBERSHIP",
-      message: `The membership starts on ${sayDay(membership.startDate)}`,
+      message: msg("membership.startsOn", { day: membership.startDate }),
     };
   }
   if (toDate > membership.endDate) {
     return {
       code: "OUTSIDE_MEMBERSHIP",
-      message: `The membership ends on ${sayDay(membership.endDate)}. Later dates need a renewal`,
+      message: msg("membership.endsOn", { day: membership.endDate }),
     };
   }
   return null;
@@ -43,4 +43,20 @@ export function sessionsLeft(
   membership: Pick<Membership, "sessionsTotal" | "sessionsUsed"> | null,
 ): number {
   return membership ? membership.sessionsTotal - membership.sessionsUsed : 0;
+}
+
+export function isUnlimited(
+  membership: Pick<Membership, "plan"> | null,
+): boolean {
+  return membership?.plan.sessions === null;
+}
+
+/** The pause that covers a day, if one does. */
+export function pauseOn<T extends DayRange>(
+  pauses: T[],
+  day: string,
+): T | undefined {
+  return pauses.find(
+    ({ fromDate, toDate }) => fromDate <= day && day <= toDate,
+  );
 }

@@ -6,24 +6,25 @@ import {
 } from "@gym/contract";
 import { type Scope } from "../../db/store";
 import { countAttended } from "../../repository/bookings";
+import { upcomingPlaces } from "../../repository/limits";
 import { findMembership } from "../../repository/memberships";
-import { listCredits } from "./credits";
+import { listCredits } from "../requests/credits";
+import { countByWeek } from "./paying";
 
 const OLD_CREDITS_SHOWN_DAYS = 90;
 
 export function membershipView(
-  scope: Scope,
+  _scope: Scope,
   row: Membership | undefined,
 ): Membership | null {
-  if (!row || row.status === "suspended") return row ?? null;
-  return { ...row, status: row.endDate < scope.today ? "expired" : "active" };
+  return row ?? null;
 }
 
 export async function readMembership(
   scope: Scope,
   memberId: string,
 ): Promise<Membership | null> {
-  return membershipView(scope, await findMembership(scope, memberId));
+  return (await findMembership(scope, memberId)) ?? null;
 }
 
 export async function readBalance(
@@ -34,6 +35,10 @@ export async function readBalance(
   return {
     remaining: sessionsLeft(membership),
     attended: await countAttended(scope, memberId, scope.now),
+    booked: (await upcomingPlaces(scope, memberId, scope.now)).length,
+    usedByWeek: membership?.plan.perWeek
+      ? await countByWeek(scope, memberId, scope.today)
+      : {},
     membership,
     credits: await listCredits(
       scope,

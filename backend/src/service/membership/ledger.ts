@@ -1,18 +1,19 @@
 // Every change to a balance goes through here, so that the ledger always adds up to it.
-import type {
-  LedgerLine,
-  LedgerReason,
-  Listing,
-  Membership,
-  PageQuery,
+import {
+  FIRST_PLAN_ID,
+  type LedgerLine,
+  type LedgerReason,
+  type Listing,
+  type Membership,
+  type PageQuery,
+  type Wording,
 } from "@gym/contract";
 import { insertRows } from "../../db/bulk";
+import { sayStored, storeWording } from "../../db/columns";
 import type { Scope, Tx } from "../../db/store";
-import type { Row } from "../../db/tables";
 import type { CreditRow } from "../../repository/credits";
 import {
-  appendLine,
-  insertFirstLines,
+  addToSessions,
   ledgerLines,
   type NewLine,
 } from "../../repository/ledger";
@@ -20,11 +21,12 @@ import { mapPage } from "../../repository/paging";
 import { findRow, insertRow, newId, updateRow } from "../../repository/rows";
 import { found } from "../../utils/refusal";
 import { momentAt } from "../../utils/zone";
+import { chosenPlan } from "./plans";
 
 export interface Cause {
   reason: LedgerReason;
   bookingId?: string | null;
-  note?: string;
+  note?: Wording;
 }
 
 function lineFor(
@@ -40,67 +42,61 @@ function lineFor(
     credits,
     bookingId,
     creditId,
-    note: note ?? null,
+    note: note ? storeWording(note) : null,
     actorId: tx.actorId,
     at: tx.now,
   };
 }
 
-type Term = Pick<
+export interface NewMembership extends Pick<
   Membership,
-  "memberId" | "startDate" | "endDate" | "sessionsTotal"
->;
-
-function membershipRow(
-  term: Term,
-  lastLedgerSeq: number | null,
-): Row<"membership"> {
-  return {
-    id: newId(),
-    ...term,
-    sessionsUsed: 0,
-    status: "active",
-    placesHeld: 0,
-    lastLedgerSeq,
-  };
+  "memberId" | "startDate" | "endDate"
+> {
+  sessionsTotal?: number;
+  /** The default plan, if left out. */
+  planId?: string;
+  suspended?: boolean;
 }
 
-/** Memberships that start with sessions in them. In bulk, for imports. */
-export async function openMemberships(tx: Tx, terms: Term[]): Promise<void> {
-  const seqs = await insertFirstLines(
-    tx,
-    terms.map(({ memberId, sessionsTotal }) =>
-      lineFor(tx, memberId, { reason: "opening" }, { sessions: sessionsTotal }),
-    ),
-  );
+/** In bulk, for imports. */
+export async function openMemberships(
+  tx: Tx,
+  terms: NewMembership[],
+): Promise<void> {
+  for (const planId of new Set(terms.map((term) => term.planId)))
+    await chosenPlan(tx, planId);
+  const rows = terms.map((term) => ({
+    id: newId(),
+    memberId: term.memberId,
+    startDate: term.startDate,
+    endDate: term.endDate,
+    sessionsTotal: term.sessionsTotal ?? 0,
+    sessionsUsed: 0,
+    status: term.suspended ? ("suspended" as const) : ("active" as const),
+    planId: term.planId ?? FIRST_PLAN_ID,
+  }));
+  await insertRows(tx, "membership", rows);
   await insertRows(
     tx,
-    "membership",
-    terms.map((term) => membershipRow(term, found(seqs.get(term.memberId)))),
+    "ledger",
+    rows
+      .filter(({ sessionsTotal }) => sessionsTotal > 0)
+      .map(({ memberId, sessionsTotal: sessions }) =>
+        lineFor(tx, memberId, { reason: "opening" }, { sessions }),
+      ),
   );
-}
-
-export async function openEmptyMembership(
-  tx: Tx,
-  memberId: string,
-  endDate: string,
-): Promise<void> {
-  const term = { memberId, startDate: tx.today, endDate, sessionsTotal: 0 };
-  await insertRow(tx, "membership", membershipRow(term, null));
 }
 
 /** Changes how many sessions a membership holds, or how many of them are used. */
-export function moveSessions(
+export async function moveSessions(
   tx: Tx,
   memberId: string,
   { total = 0, used = 0 }: { total?: number; used?: number },
   cause: Cause,
 ): Promise<void> {
-  return appendLine(
-    tx,
-    lineFor(tx, memberId, cause, { sessions: total - used }),
-    used,
-  );
+  const sessions = total - used;
+  await insertRow(tx, "ledger", lineFor(tx, memberId, cause, { sessions }));
+  await addToSessions(tx, { memberId, total, used });
 }
 
 export async function addCredit(
@@ -109,8 +105,9 @@ export async function addCredit(
   cause: Cause,
 ): Promise<void> {
   await insertRow(tx, "makeupCredit", credit);
-  await appendLine(
+  await insertRow(
     tx,
+    "ledger",
     lineFor(tx, credit.memberId, cause, { credits: 1, creditId: credit.id }),
   );
 }
@@ -124,8 +121,9 @@ export async function moveCredit(
 ): Promise<void> {
   await updateRow(tx, "makeupCredit", credit.id, { status });
   const credits = status === "available" ? 1 : -1;
-  await appendLine(
+  await insertRow(
     tx,
+    "ledger",
     lineFor(tx, credit.memberId, cause, { credits, creditId: credit.id }),
   );
 }
@@ -140,6 +138,7 @@ export async function listLedger(
     await ledgerLines(scope, memberId, page),
     ({ name, localDate, localTime, ...row }) => ({
       ...row,
+      note: row.note && sayStored(scope.locale, row.note),
       ...momentAt(row.at, scope.gym.timeZone),
       session:
         name && localDate && localTime ? { name, localDate, localTime } : null,

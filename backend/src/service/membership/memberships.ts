@@ -2,6 +2,7 @@
 import {
   ENDS_BEFORE_START,
   renewedEndDate,
+  msg,
   sayCount,
   sayDay,
   sessionsLeft,
@@ -18,9 +19,11 @@ import { invalidField, Refusal } from "../../utils/refusal";
 import { recordAccountEvent } from "../accounts/history";
 import { unerasedMember } from "../accounts/lookup";
 import { readMember } from "../accounts/memberViews";
-import { offerPlacesTo, withdrawFromClasses } from "../booking/promotion";
+import { offerPlacesTo } from "../booking/promotion";
+import { withdrawFromClasses } from "../booking/withdrawals";
 import { notify } from "../notices/notices";
-import { moveSessions, openEmptyMembership } from "./ledger";
+import { moveSessions, openMemberships } from "./ledger";
+import { chosenPlan } from "./plans";
 
 async function existingMembership(
   tx: Tx,
@@ -54,8 +57,9 @@ export async function extendMembership(
   const membership = await findMembership(tx, memberId);
   const endDate = renewedEndDate(membership?.endDate, months, tx.today);
   if (membership) await setEndDate(tx, membership, endDate);
-  else await openEmptyMembership(tx, memberId, endDate);
-  const total = tx.gym[`plan${months}`];
+  else await openMemberships(tx, [{ memberId, startDate: tx.today, endDate }]);
+  const plan = await chosenPlan(tx, membership?.planId);
+  const total = plan.sessions?.[months] ?? 0;
   await moveSessions(
     tx,
     memberId,
@@ -74,7 +78,7 @@ export async function adjustSessions(
   if (left + count < 0)
     throw new Refusal({
       code: "NO_SESSIONS",
-      message: `Only ${sayCount(left, "session")} left to take`,
+      message: msg("membership.onlyLeft", { count: left }),
     });
   await moveSessions(
     tx,
@@ -127,4 +131,33 @@ export async function changeMembership(
   }
   await offerPlacesTo(tx, memberId);
   return readMember(tx, memberId);
+}
+
+export interface Correction {
+  startDate?: string;
+  endDate?: string;
+  sessionsLeft?: number;
+  planId?: string;
+  suspended?: boolean;
+}
+
+/** Brings a membership in line with an imported list, through the ledger. Whatever is left out stays as it is. */
+export async function correctMembership(
+  tx: Tx,
+  memberId: string,
+  correction: Correction,
+): Promise<void> {
+  const membership = await existingMembership(tx, memberId);
+  const left = sessionsLeft(membership);
+  const total = (correction.sessionsLeft ?? left) - left;
+  if (total !== 0)
+    await moveSessions(
+      tx,
+      memberId,
+      { total },
+      { reason: "adjusted", note: msg("ledger.fromImport") },
+    );
+  const { planId, startDate } = correction;
+  await updateRow(tx, "membership", membership.id, { planId, startDate });
+  await changeMembership(tx, memberId, correction);
 }

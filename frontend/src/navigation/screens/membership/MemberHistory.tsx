@@ -25,6 +25,7 @@ const REASONS: Record<LedgerReason, string> = {
   adjusted: "Changed by staff",
   recovery_granted: "Recovery granted",
   recovery_revoked: "Recovery revoked",
+  credit_restored: "Make-up restored",
   credit_expired: "Make-up expired",
 };
 

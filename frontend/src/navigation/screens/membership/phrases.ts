@@ -1,4 +1,53 @@
-import { PLAN_MONTHS, sayDay, type Membership } from "@gym/contract";
+import {
+  isUnlimited,
+  mondayOf,
+  PLAN_MONTHS,
+  sayDay,
+  sessionsLeft,
+  t,
+  type Balance,
+  type Membership,
+  type PlanMonths,
+} from "@gym/contract";
+import { joined } from "../../../utils/phrases";
+
+export function monthOptions(): [PlanMonths, string][] {
+  return PLAN_MONTHS.map((count) => [count, t("common.months", { count })]);
+}
+
+/** "Unlimited" or "14 sessions left". */
+export function sayLeft(membership: Membership | null): string {
+  return isUnlimited(membership)
+    ? t("membership.unlimited")
+    : t("membership.left", { count: sessionsLeft(membership) });
+}
+
+/** "1 of 2 this week", for the week of `day`. Nothing on a plan with no weekly limit, or for a week that is over. */
+export function sayWeekUse(
+  { membership, usedByWeek }: Pick<Balance, "membership" | "usedByWeek">,
+  today: string,
+  day = today,
+): string | undefined {
+  const limit = membership?.plan.perWeek;
+  const monday = mondayOf(day);
+  if (!limit || monday < mondayOf(today)) return undefined;
+  return t(monday <= today ? "membership.thisWeek" : "membership.thatWeek", {
+    used: usedByWeek[monday] ?? 0,
+    limit,
+  });
+}
+
+/** What a member can still book in the week of `day`: "Unlimited", "1 of 2 this week" or "14 sessions left". */
+export function sayAllowance(
+  balance: Pick<Balance, "membership" | "usedByWeek">,
+  today: string,
+  day = today,
+): string {
+  const weekUse = sayWeekUse(balance, today, day);
+  return weekUse && isUnlimited(balance.membership)
+    ? weekUse
+    : joined(weekUse, sayLeft(balance.membership));
+}
 
 export const PLAN_OPTIONS = PLAN_MONTHS.map(
   (months) => [months, `${months} months`] as const,
