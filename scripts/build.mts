@@ -53,7 +53,10 @@ async function buildServer(): Promise<void> {
   const { build } = await import("esbuild");
   rmSync("dist/chunks", { recursive: true, force: true });
   await build({
-    entryPoints: { cli: "backend/src/cli/main.ts" },
+    entryPoints: {
+      cli: "backend/src/cli/main.ts",
+      backupWorker: "backend/src/db/backups/worker.ts",
+    },
     outdir: "dist",
     outExtension: { ".js": ".mjs" },
     chunkNames: "chunks/[name]-[hash]",

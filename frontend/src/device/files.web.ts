@@ -11,7 +11,7 @@ export const files: Files = {
   pick: async () => {
     const input = element("input", {
       type: "file",
-      accept: ".csv,.tsv,.txt,text/csv",
+      accept: ".csv,.tsv,.txt,.xlsx,text/csv",
     });
     await new Promise((resolve) => {
       input.onchange = input.oncancel = resolve;
