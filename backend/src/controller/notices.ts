@@ -1,10 +1,24 @@
 import { noticeRoutes } from "@gym/contract";
-import { claimPushToken, listNotices } from "../service/notices/notices";
+import { markSeen } from "../repository/notices";
+import { deleteDeviceOf } from "../repository/pushDevices";
+import {
+  checkedDevice,
+  claimDevice,
+  queueTest,
+} from "../service/notices/devices";
+import { listNotices } from "../service/notices/notices";
+import { pushKeys } from "../service/notices/webPush";
 import { endpoints } from "./routing";
 
+declare module "fastify" {
+  interface FastifyInstance {
+    /** The push services that this server allows beside the browsers' own. */
+    webPushOrigins?: string[];
+  }
+}
+
 export const noticeEndpoints = endpoints(noticeRoutes, {
-  notices: ({ scope, caller, query }) =>
-    listNotices(scope, caller.memberId, query),
+  notices: ({ scope, caller, query }) => listNotices(scope, caller, query),
   stream: async ({ resources, caller, reply }) => {
     const response = reply.hijack().raw;
     response.writeHead(200, {
@@ -22,6 +36,19 @@ export const noticeEndpoints = endpoints(noticeRoutes, {
     response.on("close", remove);
     return reply;
   },
-  registerPushToken: ({ write, caller, body }) =>
-    write((tx) => claimPushToken(tx, caller, body)),
+  markNoticesSeen: ({ perform, caller, body }) =>
+    perform((tx) => markSeen(tx, caller.memberId, body.ids)),
+  pushKey: async ({ resources }) => ({
+    publicKey: (await pushKeys(resources.store)).publicKey,
+  }),
+  registerPushToken: ({ write, caller, body, request }) => {
+    const device = checkedDevice(body, {
+      site: request.headers.origin,
+      extraOrigins: request.server.webPushOrigins ?? [],
+    });
+    return write((tx) => claimDevice(tx, caller, device));
+  },
+  removePushToken: ({ perform, caller }) =>
+    perform((tx) => deleteDeviceOf(tx, caller.signInId)),
+  sendTestAlert: ({ write, caller }) => write((tx) => queueTest(tx, caller)),
 });

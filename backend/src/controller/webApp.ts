@@ -3,6 +3,8 @@ import { extname, join } from "node:path";
 import helmet from "@fastify/helmet";
 import fastifyStatic from "@fastify/static";
 import type { FastifyInstance } from "fastify";
+import type { Store } from "../db/store";
+import { webManifest } from "../service/notices/webManifest";
 import { Refusal } from "../utils/refusal";
 
 const POLICY = {
@@ -14,6 +16,7 @@ const POLICY = {
   fontSrc: ["'self'"],
   connectSrc: ["'self'"],
   workerSrc: ["'self'"],
+  manifestSrc: ["'self'"],
   baseUri: ["'none'"],
   formAction: ["'none'"],
   frameAncestors: ["'none'"],
@@ -31,7 +34,7 @@ export async function servedWebVersion(webDir: string): Promise<string> {
 /** Serves the web export under /app/. Only files with a hash in their name are cached, so a reload gets a new build. */
 export async function serveWebApp(
   app: FastifyInstance,
-  { webDir }: { webDir: string },
+  { webDir, store }: { webDir: string; store?: Store },
 ): Promise<void> {
   app.addHook("onRoute", (route) => {
     route.config = { ...route.config, open: true };
@@ -53,6 +56,12 @@ export async function serveWebApp(
 
   for (const url of ["/", "/app"])
     app.get(url, (_request, reply) => reply.redirect("/app/"));
+  app.get("/app/manifest.webmanifest", async (_request, reply) =>
+    reply
+      .header("cache-control", "no-cache")
+      .type("application/manifest+json")
+      .send(webManifest((await store!.read()).gym)),
+  );
   app.get<{ Params: { "*": string } }>("/app/*", (request, reply) => {
     const path = request.params["*"];
     if (path.includes("\0")) throw new Refusal("NOT_FOUND");

@@ -9,13 +9,26 @@ import { prepared, type Slots } from "../db/prepared";
 import type { Row } from "../db/tables";
 import { pageOf } from "./paging";
 
+/** `receipt` is set where the relay has handed the notice over for this sign-in's phone. */
 export function noticesOfMember(
   { db }: Sql,
-  memberId: string,
+  { memberId, signInId }: { memberId: string; signInId: string },
   page: PageQuery,
-): Promise<Listing<Row<"notice">>> {
+): Promise<Listing<Row<"notice"> & { receipt: string | null }>> {
   return pageOf(
-    db.selectFrom("notice").selectAll().where("memberId", "=", memberId),
+    db
+      .selectFrom("notice")
+      .selectAll()
+      .select((eb) =>
+        eb
+          .selectFrom("pushReceipt")
+          .innerJoin("deviceToken", "deviceToken.id", "deviceTokenId")
+          .select("deviceTokenId")
+          .whereRef("noticeId", "=", "notice.id")
+          .where("signInId", "=", signInId)
+          .as("receipt"),
+      )
+      .where("memberId", "=", memberId),
     ["notice.seq"],
     "desc",
     page,
@@ -41,7 +54,7 @@ export async function lastSignalSeq({ db }: Sql): Promise<number> {
 }
 
 /** Well below either database's limit on the values in one statement. */
-const ROWS_A_STATEMENT = 500;
+export const ROWS_A_STATEMENT = 500;
 
 export async function insertNotices(
   { db }: Sql,
@@ -51,63 +64,19 @@ export async function insertNotices(
     await db.insertInto("notice").values(chunk).execute();
 }
 
-/** The devices that a push can reach: browsers that have subscribed, and phones where there is a relay. */
-export async function reachableDevices(
+export async function markSeen(
   { db }: Sql,
-  memberIds: string[],
-  relaying: boolean,
-): Promise<Pick<Row<"deviceToken">, "id" | "memberId">[]> {
-  const devices = [];
-  for (const chunk of chunksOf(memberIds, ROWS_A_STATEMENT)) {
-    const found = await db
-      .selectFrom("deviceToken")
-      .select(["id", "memberId"])
-      .where("memberId", "in", chunk)
-      .where((eb) => {
-        const subscribed = eb("p256dh", "is not", null);
-        return relaying ? subscribed.or("platform", "<>", "web") : subscribed;
-      })
-      .execute();
-    devices.push(...found);
-  }
-  return devices;
-}
-
-export function deviceTokensLike(
-  { db }: Sql,
-  token: string,
-  signInId: string,
-): Promise<Row<"deviceToken">[]> {
-  return db
-    .selectFrom("deviceToken")
-    .selectAll()
-    .where((eb) => eb("token", "=", token).or("signInId", "=", signInId))
+  memberId: string,
+  ids: string[],
+): Promise<void> {
+  if (ids.length === 0) return;
+  await db
+    .updateTable("notice")
+    .set({ seen: 1 })
+    .where("memberId", "=", memberId)
+    .where("id", "in", ids)
+    .where("seen", "=", 0)
     .execute();
-}
-
-export type DuePush = Row<"pushJob"> &
-  Pick<Row<"deviceToken">, "token" | "platform"> & {
-    jobId: string;
-    attempts: number;
-  };
-
-const dueQuery = prepared((db, p: Slots<{ now: string; limit: number }>) =>
-  db
-    .selectFrom("pushJob")
-    .innerJoin("deviceToken", "deviceToken.id", "pushJob.deviceTokenId")
-    .selectAll("pushJob")
-    .select(["pushJob.id as jobId", "token", "platform"])
-    .where("dueAt", "<=", p.now)
-    .orderBy("pushJob.id")
-    .limit(p.limit),
-);
-
-export function duePushes(
-  on: Sql,
-  now: string,
-  limit: number,
-): Promise<DuePush[]> {
-  return dueQuery.all(on, { now, limit });
 }
 
 export function activeAccounts(

@@ -1,13 +1,18 @@
 import { z } from "zod";
 import {
+  id,
   listOf,
+  nothing,
   momentSchema,
   pageQuery,
   platformSchema,
   requiredLine,
 } from "../fields";
+import { problem } from "../messages/message";
 import type { MessageKey } from "../messages/types";
 import { defineRoutes } from "../route";
+
+export * from "../rules/reminders";
 
 type NoticeTypeIn<K> = K extends `notice.${infer Type}` ? Type : never;
 
@@ -34,6 +39,14 @@ const noticeSchema = pushedNoticeSchema.extend({
     .nullable()
     .default(null)
     .describe("What is shown only inside the app, never on a lock screen"),
+  seen: z
+    .boolean()
+    .default(true)
+    .describe("Whether the reader has seen it in Alerts, or opened it"),
+  pushed: z
+    .boolean()
+    .default(false)
+    .describe("Whether the relay has handed it over for the calling phone"),
 });
 export type Notice = z.infer<typeof noticeSchema>;
 
@@ -41,6 +54,29 @@ export type Notice = z.infer<typeof noticeSchema>;
 export type LiveTopic = "ready" | "notices" | "data" | "app-version" | "access";
 
 export const STREAM_HEARTBEAT_MS = 20_000;
+
+/** The Android channel of reminders and pushes. frontend/app.config.ts names it too. */
+export const ANDROID_CHANNEL = "classes";
+
+/** What a browser's `PushSubscription.toJSON()` gives. */
+const subscriptionSchema = z.object({
+  endpoint: requiredLine(2000),
+  keys: z.object({ p256dh: requiredLine(100), auth: requiredLine(30) }),
+});
+export type WebSubscription = z.infer<typeof subscriptionSchema>;
+
+const pushDeviceSchema = z
+  .object({
+    platform: platformSchema,
+    token: requiredLine(1000).optional(),
+    subscription: subscriptionSchema.optional(),
+  })
+  .refine(
+    ({ platform, token, subscription }) =>
+      subscription ? platform === "web" : !!token,
+    { path: ["token"], ...problem("notices.tokenOrSubscription") },
+  );
+export type PushDevice = z.infer<typeof pushDeviceSchema>;
 
 export const noticeRoutes = defineRoutes({
   notices: {
@@ -62,16 +98,49 @@ export const noticeRoutes = defineRoutes({
     produces: "text/event-stream",
     reply: z.string(),
   },
+  markNoticesSeen: {
+    method: "PUT",
+    url: "/me/notices/seen",
+    access: "ownAccount",
+    whenOutdated: true,
+    summary: "Mark some of the caller's notices as seen",
+    body: z.object({ ids: z.array(id).max(200) }),
+    reply: nothing,
+  },
+  pushKey: {
+    method: "GET",
+    url: "/push-key",
+    access: "public",
+    follows: [],
+    summary: "The key that a browser subscribes to Web Push with",
+    reply: z.object({ publicKey: z.string() }),
+  },
   registerPushToken: {
     method: "PUT",
     url: "/me/device-token",
     access: "ownAccount",
-    summary: "Claim this device's push token",
-    body: z.object({ token: requiredLine(1000), platform: platformSchema }),
+    whenOutdated: true,
+    summary: "Claim a phone's push token, or a browser's subscription",
+    body: pushDeviceSchema,
     reply: z.object({
       relayed: z
         .boolean()
-        .describe("Whether this server pushes through a relay"),
+        .describe("Whether this server can push to this device"),
     }),
+  },
+  removePushToken: {
+    method: "DELETE",
+    url: "/me/device-token",
+    access: "ownAccount",
+    whenOutdated: true,
+    summary: "Stop pushes to this device",
+    reply: nothing,
+  },
+  sendTestAlert: {
+    method: "POST",
+    url: "/me/test-alert",
+    access: "ownAccount",
+    summary: "Push a test to this device. `sent` is false if none can reach it",
+    reply: z.object({ sent: z.boolean() }),
   },
 });

@@ -1,6 +1,6 @@
 import type { AppPlatform, NoticeType } from "@gym/contract";
 import type { Generated } from "kysely";
-import type { StoredWording } from "../columns";
+import type { Flag, StoredWording } from "../columns";
 import type { Signals } from "./signals";
 
 /** What a lock screen shows, and what a tap on it opens. */
@@ -20,6 +20,7 @@ export interface NoticesTables {
     memberId: string;
     /** Shown only inside the app. */
     detail: StoredWording | null;
+    seen: Flag;
     at: string;
   };
   deviceToken: {
@@ -32,6 +33,8 @@ export interface NoticesTables {
     /** A browser's keys, which its pushes are encrypted for. */
     p256dh: string | null;
     auth: string | null;
+    /** The https site that a browser subscribed from, which its push service is given as the sender. */
+    site: string | null;
     updatedAt: string;
   };
   pushJob: PushContent & {

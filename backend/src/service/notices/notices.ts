@@ -11,14 +11,12 @@ import { sayStored, storeWording } from "../../db/columns";
 import type { Scope, Tx } from "../../db/store";
 import {
   activeAccounts,
-  deviceTokensLike,
   insertNotices,
   noticesOfMember,
-  reachableDevices,
 } from "../../repository/notices";
 import { mapPage } from "../../repository/paging";
-import { deleteRow, insertRow, newId } from "../../repository/rows";
-import type { Row } from "../../db/tables";
+import { reachableDevices } from "../../repository/pushDevices";
+import { newId } from "../../repository/rows";
 import type { Caller } from "../../security/tokens";
 import { momentAt } from "../../utils/zone";
 import { contentOf, queuePushes, type PushDraft } from "./pushQueue";
@@ -43,6 +41,7 @@ export async function notifyMany(
       memberId: notice.memberId,
       ...contentOf(notice),
       detail: notice.detail ? storeWording(notice.detail) : null,
+      seen: 0,
       at: tx.now,
     })),
   );
@@ -85,43 +84,19 @@ export async function membersWithAlerts(
 
 export async function listNotices(
   scope: Scope,
-  memberId: string,
+  caller: Caller,
   page: PageQuery,
 ): Promise<Listing<Notice>> {
-  const rows = await noticesOfMember(scope, memberId, page);
+  const rows = await noticesOfMember(scope, caller, page);
   return mapPage(rows, (row) => ({
     ...row,
     title: sayStored(scope.locale, row.title),
     body: sayStored(scope.locale, row.body),
     detail: row.detail && sayStored(scope.locale, row.detail),
+    seen: !!row.seen,
+    pushed: !!row.receipt,
     ...momentAt(row.at, scope.gym.timeZone),
   }));
-}
-
-/** A token belongs to the last sign-in that claimed it. Pushes waiting for an earlier owner go with the old row. */
-export async function claimPushToken(
-  tx: Tx,
-  { memberId, signInId }: Caller,
-  device: Pick<Row<"deviceToken">, "token" | "platform">,
-): Promise<{ relayed: boolean }> {
-  const earlier = await deviceTokensLike(tx, device.token, signInId);
-  if (
-    !earlier.some(
-      (row) => row.token === device.token && row.signInId === signInId,
-    )
-  ) {
-    for (const row of earlier) await deleteRow(tx, "deviceToken", row.id);
-    await insertRow(tx, "deviceToken", {
-      id: newId(),
-      memberId,
-      signInId,
-      ...device,
-      p256dh: null,
-      auth: null,
-      updatedAt: tx.now,
-    });
-  }
-  return { relayed: tx.relaying };
 }
 
 /** Alerts every active account that has a permission. */

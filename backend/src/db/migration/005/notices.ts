@@ -3,8 +3,10 @@ import { textToWording, type Migration } from "../steps";
 // SQLite cannot make a column optional, so the table of waiting pushes is built again.
 const TABLES = `
 alter table notice add column detail text;
+alter table notice add column seen integer not null default 1;
 alter table "deviceToken" add column p256dh text;
 alter table "deviceToken" add column auth text;
+alter table "deviceToken" add column site text;
 
 create table "oldPushJob" as select * from "pushJob";
 drop table "pushJob";
@@ -46,7 +48,7 @@ create table "sentReminder" (
   "memberId" text not null references member (id),
   "sessionId" text not null,
   "startsAt" text not null,
-  primary key ("memberId", "sessionId", "startsAt")
+  primary key ("startsAt", "sessionId", "memberId")
 )`;
 
 export const notices: Migration = () => [

@@ -1,0 +1,51 @@
+import { chunksOf } from "@gym/contract";
+import type { Sql } from "../db/engine";
+import type { Row } from "../db/tables";
+import { ROWS_A_STATEMENT } from "./notices";
+
+type ReachableDevice = Pick<Row<"deviceToken">, "id" | "memberId" | "signInId">;
+
+/** The devices that a push can reach: browsers that have subscribed, and phones where there is a relay. */
+export async function reachableDevices(
+  { db }: Sql,
+  memberIds: string[],
+  relaying: boolean,
+): Promise<ReachableDevice[]> {
+  const devices = [];
+  for (const chunk of chunksOf(memberIds, ROWS_A_STATEMENT)) {
+    const found = await db
+      .selectFrom("deviceToken")
+      .select(["id", "memberId", "signInId"])
+      .where("memberId", "in", chunk)
+      .where((eb) => {
+        const subscribed = eb("p256dh", "is not", null);
+        return relaying ? subscribed.or("platform", "<>", "web") : subscribed;
+      })
+      .execute();
+    devices.push(...found);
+  }
+  return devices;
+}
+
+export function devicesWithTokenOrSignIn(
+  { db }: Sql,
+  token: string,
+  signInId: string,
+): Promise<Row<"deviceToken">[]> {
+  return db
+    .selectFrom("deviceToken")
+    .selectAll()
+    .where((eb) => eb("token", "=", token).or("signInId", "=", signInId))
+    .execute();
+}
+
+export async function deleteDeviceOf(
+  { db }: Sql,
+  signInId: string,
+): Promise<void> {
+  await db.deleteFrom("deviceToken").where("signInId", "=", signInId).execute();
+}
+
+export function findPushKeys({ db }: Sql): Promise<Row<"pushKey"> | undefined> {
+  return db.selectFrom("pushKey").selectAll().executeTakeFirst();
+}
