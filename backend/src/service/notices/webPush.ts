@@ -3,7 +3,7 @@ import { setImmediate as nextTurn } from "node:timers/promises";
 import { DAY_MS, HOUR_MS } from "@gym/contract";
 import { LRUCache } from "lru-cache";
 import pLimit from "p-limit";
-import webPush from "web-push";
+import { encrypt, generateVAPIDKeys, getVapidHeaders } from "web-push";
 import type { Store } from "../../db/store";
 import type { Row } from "../../db/tables";
 import { findPushKeys } from "../../repository/pushDevices";
@@ -41,7 +41,7 @@ export async function pushKeys(store: Store): Promise<Row<"pushKey">> {
       null,
       async (tx) =>
         (await findPushKeys(tx)) ??
-        insertRow(tx, "pushKey", webPush.generateVAPIDKeys()),
+        insertRow(tx, "pushKey", generateVAPIDKeys()),
     )
   );
 }
@@ -87,7 +87,7 @@ export function webPushCarrier(store: Store, extraOrigins: string[]): Carrier {
     const key = [service, site, publicKey].join(" ");
     const known = signatures.get(key);
     if (known) return known;
-    const { Authorization } = webPush.getVapidHeaders(
+    const { Authorization } = getVapidHeaders(
       service,
       site,
       publicKey,
@@ -107,7 +107,7 @@ export function webPushCarrier(store: Store, extraOrigins: string[]): Carrier {
       return { outcome: "deviceGone" };
     const request = await inTurn(async () => {
       await nextTurn();
-      const { cipherText } = webPush.encrypt(
+      const { cipherText } = encrypt(
         p256dh,
         auth,
         JSON.stringify(notice),
