@@ -1,5 +1,6 @@
 // node:http also works under jest-expo, which replaces fetch, and it can pick its source address.
 import { request, type IncomingHttpHeaders } from "node:http";
+import type { LiveUpdate } from "@gym/contract";
 import { createParser } from "eventsource-parser";
 
 export interface Sending {
@@ -58,6 +59,8 @@ export function send<T = unknown>(
 }
 
 export interface OpenStream {
+  updates: LiveUpdate[];
+  /** Every topic that the updates have named. */
   topics: string[];
   ended: Promise<void>;
   close: () => void;
@@ -67,6 +70,7 @@ export interface OpenStream {
 export function openStream(
   base: string,
   accessToken: string,
+  onUpdate?: (update: LiveUpdate) => void,
 ): Promise<OpenStream> {
   return new Promise((resolve, reject) => {
     const outgoing = request(
@@ -76,13 +80,20 @@ export function openStream(
         if (response.statusCode !== 200)
           reject(new Error(`The stream answered ${response.statusCode}`));
         const stream: OpenStream = {
+          updates: [],
           topics: [],
           ended: new Promise((done) => response.on("close", done)),
           close: () => outgoing.destroy(),
         };
         const parser = createParser({
-          onEvent: ({ data }) =>
-            data === "ready" ? resolve(stream) : stream.topics.push(data),
+          onEvent: ({ data }) => {
+            if (data === "ready") resolve(stream);
+            if (!data.startsWith("{")) return;
+            const update = JSON.parse(data) as LiveUpdate;
+            stream.updates.push(update);
+            stream.topics.push(...(update.topics ?? []));
+            onUpdate?.(update);
+          },
         });
         response
           .setEncoding("utf8")

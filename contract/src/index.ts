@@ -4,6 +4,7 @@ import { bookingRoutes } from "./api/bookings";
 import { fixedSlotRoutes } from "./api/fixedSlots";
 import { crashRoutes, gymRoutes } from "./api/gym";
 import { healthRoutes } from "./api/health";
+import { liveRoutes } from "./api/live";
 import { memberListRoutes } from "./api/memberLists";
 import { memberRoutes } from "./api/members";
 import { noticeRoutes } from "./api/notices";
@@ -18,6 +19,7 @@ export * from "./api/credits";
 export * from "./api/fixedSlots";
 export * from "./api/gym";
 export * from "./api/health";
+export * from "./api/live";
 export * from "./api/memberLists";
 export * from "./api/members";
 export * from "./api/memberships";
@@ -56,6 +58,7 @@ export const api = {
   ...fixedSlotRoutes,
   ...gymRoutes,
   ...healthRoutes,
+  ...liveRoutes,
   ...memberListRoutes,
   ...memberRoutes,
   ...noticeRoutes,

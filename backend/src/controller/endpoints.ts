@@ -4,6 +4,7 @@ import { bookingEndpoints } from "./bookings";
 import { fixedSlotEndpoints } from "./fixedSlots";
 import { gymEndpoints } from "./gym";
 import { healthEndpoints } from "./health";
+import { liveEndpoints } from "./live";
 import { memberListEndpoints } from "./memberLists";
 import { memberEndpoints } from "./members";
 import { noticeEndpoints } from "./notices";
@@ -18,6 +19,7 @@ export const ALL_ENDPOINTS = [
   ...fixedSlotEndpoints,
   ...gymEndpoints,
   ...healthEndpoints,
+  ...liveEndpoints,
   ...memberEndpoints,
   ...memberListEndpoints,
   ...noticeEndpoints,

@@ -1,20 +1,32 @@
-import { type Locale } from "@gym/contract";
+import { randomUUID } from "node:crypto";
 import { EventEmitter } from "node:events";
+import type { Locale, Topic } from "@gym/contract";
 import { isoOf, type Clock } from "../utils/clock";
 import { momentAt } from "../utils/zone";
+import { Changes } from "./changes";
 import type { Engine, Sql } from "./engine";
-import { perRevision } from "./perRevision";
-import { prepared } from "./prepared";
+import { prepared, type Slots } from "./prepared";
 import type { Row } from "./tables";
+import { watching } from "./watching";
 import { Writer } from "./writer";
+
+/** How far the database has come, on any server. */
+export interface Revision {
+  /** The last commit that changed anything which a screen shows. */
+  seq: number;
+  /** Differs between databases, and after everything has been replaced. */
+  epoch: string;
+  changedAt: Partial<Record<Topic, number>>;
+}
 
 /** The gym at one moment: what every rule is judged against. */
 export interface Scope extends Sql {
   gym: Row<"gym">;
   /** The caller's, or the gym's where there is no caller. */
   locale: Locale;
-  /** Changes with every commit, on any server. */
-  revision: string;
+  revision: Revision;
+  /** Whether notices also go to the push relay. */
+  relaying: boolean;
   nowMs: number;
   now: string;
   today: string;
@@ -23,22 +35,71 @@ export interface Scope extends Sql {
 export interface Tx extends Scope {
   /** Who is making the change. Null for the server itself and its command line. */
   actorId: string | null;
-  /** Whether notices also go to the push relay. */
-  relaying: boolean;
+  /** What this write has changed so far. */
+  changes: Changes;
+}
+
+interface GymState {
+  gym: Row<"gym">;
+  stamp: string;
+  revision: Revision;
+}
+
+/** What the writes of one transaction share. */
+interface Batch {
+  open: Sql;
+  watched: Sql;
+  /** Read by the first write that needs it. `updateGym` keeps it current. */
+  state?: GymState;
+  ofThisWrite: Changes;
+  kept: Changes;
 }
 
 const gymQuery = prepared((db) =>
   db.selectFrom(["gym", "revision"]).selectAll(),
 );
+const signalQuery = prepared((db, p: Slots<{ changes: string; at: string }>) =>
+  db
+    .insertInto("signal")
+    .values({ changes: p.changes, at: p.at })
+    .returning("seq"),
+);
+const stampQuery = prepared((db, p: Slots<{ stamp: string }>) =>
+  db.updateTable("revision").set({ stamp: p.stamp }),
+);
 
-type StampedGym = Row<"gym"> & Row<"revision">;
+async function readGym(on: Sql): Promise<GymState> {
+  const row = await gymQuery.one(on, {});
+  if (!row) throw new Error("The database has no gym row");
+  const { stamp, ...gym } = row;
+  const revision = stamp
+    ? (JSON.parse(stamp) as Revision)
+    : { seq: 0, epoch: randomUUID(), changedAt: {} };
+  return { gym, stamp, revision };
+}
 
-type GymTime = Pick<Scope, "nowMs" | "now" | "today"> & { zone: string };
+/** Stores a transaction's changes with it, for every server's open streams and caches. */
+async function announce(
+  { open, state, kept }: Pick<Batch, "open" | "state" | "kept">,
+  at: string,
+): Promise<void> {
+  if (kept.empty) return;
+  const { epoch, changedAt } = (state ?? (await readGym(open))).revision;
+  const changes = JSON.stringify(kept);
+  const { seq = 0 } = (await signalQuery.one(open, { changes, at })) ?? {};
+  const revision: Revision = {
+    seq,
+    epoch: kept.everything ? randomUUID() : epoch,
+    changedAt: { ...changedAt },
+  };
+  for (const topic of kept.topics) revision.changedAt[topic] = seq;
+  await stampQuery.all(open, { stamp: JSON.stringify(revision) });
+}
 
-async function readGym(on: Sql): Promise<StampedGym> {
-  const gym = await gymQuery.one(on, {});
-  if (!gym) throw new Error("The database has no gym row");
-  return gym;
+/** For a transaction of its own that has replaced the data, such as a restore. */
+export function announceEverything(open: Sql): Promise<void> {
+  const kept = Object.assign(new Changes(), { everything: true });
+  return announce({ open, kept }, isoOf(Date.now()));
 }
 
 class Rehearsed extends Error {
@@ -49,10 +110,8 @@ class Rehearsed extends Error {
 
 /** The database and the clock. Emits "commit" after each of its own commits. */
 export class Store extends EventEmitter<{ commit: [] }> {
-  private readonly writer: Writer;
-  private readonly gymAt = perRevision(() => readGym(this.engine));
-  private lastWritten: { on: Sql; gym: StampedGym } | undefined;
-  private lastTime: GymTime | undefined;
+  private readonly writer: Writer<Batch>;
+  private lastRead: GymState | undefined;
 
   constructor(
     readonly engine: Engine,
@@ -60,25 +119,36 @@ export class Store extends EventEmitter<{ commit: [] }> {
     private readonly relaying = false,
   ) {
     super();
-    this.writer = new Writer(engine, () => this.emit("commit"));
+    this.writer = new Writer<Batch>(
+      engine,
+      async (open, runWrites) => {
+        const batch: Batch = {
+          open,
+          watched: watching(open, (signal, rows) =>
+            batch.ofThisWrite.note(signal, rows),
+          ),
+          ofThisWrite: new Changes(),
+          kept: new Changes(),
+        };
+        await runWrites(batch);
+        await announce(batch, isoOf(clock()));
+      },
+      () => this.emit("commit"),
+    );
   }
 
-  /** A caller that has just read the revision passes it, and saves a query while that revision stands. */
-  async read(revision?: string): Promise<Scope> {
-    const gym = await (revision
-      ? this.gymAt({ revision }, "")
-      : readGym(this.engine));
-    return this.scopeOn(this.engine, gym, null);
+  /** A caller that has just read the revision's stamp passes it, and saves a query while that stamp stands. */
+  async read(stamp?: string): Promise<Scope> {
+    const state =
+      stamp && this.lastRead?.stamp === stamp
+        ? this.lastRead
+        : (this.lastRead = await readGym(this.engine));
+    return this.scopeOn(this.engine, state);
   }
 
-  /** Do no other I/O inside `work`: every other write waits for it, and it may run twice. */
+  /** Do no other I/O inside `work`: every other write waits for it. */
   write<T>(actorId: string | null, work: (tx: Tx) => Promise<T>): Promise<T> {
-    return this.writer.write(async (on) => {
-      // Writes that share a transaction share this row, which `updateGym` keeps current.
-      if (this.lastWritten?.on !== on)
-        this.lastWritten = { on, gym: await readGym(on) };
-      return work(this.scopeOn(on, this.lastWritten.gym, actorId));
-    });
+    return this.writer.write((batch) => this.run(batch, actorId, work));
   }
 
   /** Runs a write for its result, then undoes it. */
@@ -99,36 +169,41 @@ export class Store extends EventEmitter<{ commit: [] }> {
     await this.engine.db.destroy();
   }
 
-  /** In a rush, many calls share a millisecond. */
-  private timeIn(zone: string): GymTime {
-    const nowMs = this.clock();
-    if (this.lastTime?.nowMs !== nowMs || this.lastTime.zone !== zone) {
-      const now = isoOf(nowMs);
-      this.lastTime = {
-        zone,
-        nowMs,
-        now,
-        today: momentAt(now, zone).localDate,
-      };
+  private async run<T>(
+    batch: Batch,
+    actorId: string | null,
+    work: (tx: Tx) => Promise<T>,
+  ): Promise<T> {
+    const changes = (batch.ofThisWrite = new Changes());
+    const scope = this.scopeOn(
+      batch.watched,
+      (batch.state ??= await readGym(batch.open)),
+    );
+    try {
+      const result = await work({ ...scope, actorId, changes });
+      batch.kept.add(changes);
+      return result;
+    } catch (error) {
+      // The write is about to be undone, with any change that it made to the gym's row.
+      if (changes.topics.has("gym")) batch.state = undefined;
+      throw error;
     }
-    return this.lastTime;
   }
 
-  private scopeOn(on: Sql, gym: StampedGym, actorId: string | null): Tx {
-    const { nowMs, now, today } = this.timeIn(gym.timeZone);
-
+  private scopeOn(on: Sql, { gym, revision }: GymState): Scope {
+    const nowMs = this.clock();
+    const now = isoOf(nowMs);
     return {
       db: on.db,
       dialect: on.dialect,
       run: on.run,
       gym,
       locale: { language: gym.language, clock: gym.clock },
-      revision: gym.stamp,
+      revision,
+      relaying: this.relaying,
       nowMs,
       now,
-      today,
-      actorId,
-      relaying: this.relaying,
+      today: momentAt(now, gym.timeZone).localDate,
     };
   }
 }

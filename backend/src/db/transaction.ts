@@ -1,4 +1,4 @@
-import { CompiledQuery, SelectQueryNode, type RootOperationNode } from "kysely";
+import { CompiledQuery } from "kysely";
 import type { Engine, Sql } from "./engine";
 
 export async function inTransaction<T>(
@@ -19,23 +19,4 @@ export async function inTransaction<T>(
       throw error;
     }
   });
-}
-
-/** The same connection, which calls back before each query that is not a select. */
-export function watchingWrites(tx: Sql, onWrite: () => void): Sql {
-  const see = (node: RootOperationNode): RootOperationNode => {
-    if (!SelectQueryNode.is(node)) onWrite();
-    return node;
-  };
-  return {
-    dialect: tx.dialect,
-    db: tx.db.withPlugin({
-      transformQuery: ({ node }) => see(node),
-      transformResult: async ({ result }) => result,
-    }),
-    run: (query, parameters) => {
-      see(query.query);
-      return tx.run(query, parameters);
-    },
-  };
 }

@@ -1,82 +1,71 @@
-import { randomUUID } from "node:crypto";
 import { setImmediate as nextTurn } from "node:timers/promises";
-import { Refusal } from "../utils/refusal";
+import { CompiledQuery } from "kysely";
 import type { Engine, Sql } from "./engine";
-import { prepared, type Slots } from "./prepared";
-import { inTransaction, watchingWrites } from "./transaction";
+import { inTransaction } from "./transaction";
 
 const MAX_BATCH = 256;
 const MAX_GATHER_MS = 10;
 
-interface Unit {
-  work: (tx: Sql) => Promise<unknown>;
+interface Unit<B> {
+  work: (batch: B) => Promise<unknown>;
   resolve: (value: unknown) => void;
   reject: (error: unknown) => void;
 }
 
-/** A write failed part of the way through, so its whole batch has to be undone. */
-class Spoiled extends Error {
-  constructor(
-    readonly index: number,
-    cause: unknown,
-  ) {
-    super("spoiled", { cause });
+const [SAVE, KEEP, UNDO] = [
+  "savepoint one",
+  "release one",
+  "rollback to one",
+].map((text) => CompiledQuery.raw(text)) as [
+  CompiledQuery,
+  CompiledQuery,
+  CompiledQuery,
+];
+
+/** Runs one write inside a savepoint, so that its failure costs its neighbours nothing. Returns how to answer it. */
+async function runUnit<B>(
+  open: Sql,
+  batch: B,
+  unit: Unit<B>,
+): Promise<() => void> {
+  await open.run(SAVE, []);
+  let answer: () => void;
+  try {
+    const value = await unit.work(batch);
+    answer = () => unit.resolve(value);
+  } catch (error) {
+    // Some failures, such as a full disk, end the whole transaction. Every write in it then fails for that cause.
+    await open.run(UNDO, []).catch(() => Promise.reject(error));
+    answer = () => unit.reject(error);
   }
+  await open.run(KEEP, []);
+  return answer;
 }
 
-const stampQuery = prepared((db, p: Slots<{ stamp: string }>) =>
-  db.updateTable("revision").set({ stamp: p.stamp }),
-);
-
-/** Returns how to answer each write. Nearly every refusal comes before its first change, and needs no undoing. */
-async function runBatch(open: Sql, batch: Unit[]): Promise<(() => void)[]> {
-  const answers: (() => void)[] = [];
-  let writes = 0;
-  const tx = watchingWrites(open, () => (writes += 1));
-  for (const [index, unit] of batch.entries()) {
-    const before = writes;
-    try {
-      const value = await unit.work(tx);
-      answers.push(() => unit.resolve(value));
-    } catch (error) {
-      if (writes > before || !(error instanceof Refusal))
-        throw new Spoiled(index, error);
-      answers.push(() => unit.reject(error));
-    }
-  }
-  // Whatever a server keeps in memory is good only while this stamp stands.
-  if (writes > 0) await stampQuery.all(open, { stamp: randomUUID() });
-  if (writes > 0)
-    await open.db
-      .insertInto("signal")
-      .values(
-        ["notices" as const, "data" as const].map((topic) => ({
-          audience: "everyone",
-          topic,
-          at: new Date().toISOString(),
-        })),
-      )
-      .execute();
-  return answers;
-}
+/** Wraps each transaction. `runWrites` gives its argument to every write in it. */
+export type AroundBatch<B> = (
+  open: Sql,
+  runWrites: (batch: B) => Promise<void>,
+) => Promise<void>;
 
 /**
  * The one way to change the database. Writes run one at a time, each all or nothing. Those that
  * wait together share a commit, and so one sync to disk, and none is answered before that commit.
- * A write may be undone and run again, so it must change nothing outside the database.
  */
-export class Writer {
-  private readonly queue: Unit[] = [];
+export class Writer<B = Sql> {
+  private readonly queue: Unit<B>[] = [];
   private draining: Promise<void> | undefined;
 
   constructor(
     private readonly engine: Engine,
+    private readonly around: AroundBatch<B> = (open, runWrites) =>
+      runWrites(open as B),
     private readonly onCommit: () => void = () => {},
   ) {}
 
-  write<T>(work: (tx: Sql) => Promise<T>): Promise<T> {
+  write<T>(work: (batch: B) => Promise<T>): Promise<T> {
     return new Promise<T>((resolve, reject) => {
-      this.queue.push({ work, resolve: resolve as Unit["resolve"], reject });
+      this.queue.push({ work, resolve: resolve as Unit<B>["resolve"], reject });
       this.draining ??= this.drain();
     });
   }
@@ -103,23 +92,20 @@ export class Writer {
     this.draining = undefined;
   }
 
-  private async commit(batch: Unit[]): Promise<void> {
-    if (batch.length === 0) return;
+  private async commit(units: Unit<B>[]): Promise<void> {
+    const answers: (() => void)[] = [];
     try {
-      const answers = await inTransaction(this.engine, this.engine, (tx) =>
-        runBatch(tx, batch),
+      await inTransaction(this.engine, this.engine, (open) =>
+        this.around(open, async (batch) => {
+          for (const unit of units)
+            answers.push(await runUnit(open, batch, unit));
+        }),
       );
-      for (const answer of answers) answer();
-      this.onCommit();
     } catch (error) {
-      if (!(error instanceof Spoiled)) {
-        for (const unit of batch) unit.reject(error);
-        return;
-      }
-      // Rarer than this, and so cheaper, than a savepoint around every write.
-      await this.commit(batch.slice(0, error.index));
-      batch[error.index]?.reject(error.cause);
-      await this.commit(batch.slice(error.index + 1));
+      for (const unit of units) unit.reject(error);
+      return;
     }
+    for (const answer of answers) answer();
+    this.onCommit();
   }
 }

@@ -34,6 +34,8 @@ export const refusalSchema = z.object({
   retryAfterSeconds: z.number().optional(),
   /** With EMAIL_TAKEN: who has the address. */
   memberId: z.string().optional(),
+  /** With UNAVAILABLE: what is wrong with the server. */
+  cause: z.string().optional(),
   /** With FACTS_CHANGED: what the route's preview would now answer. */
   facts: z.unknown().optional(),
 });

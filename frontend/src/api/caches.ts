@@ -1,4 +1,4 @@
-import { DAY_MS, type ReplyOf, type RouteSpec } from "@gym/contract";
+import { DAY_MS, MINUTE_MS, type ReplyOf, type RouteSpec } from "@gym/contract";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
 import { QueryClient, type Query } from "@tanstack/react-query";
@@ -7,7 +7,8 @@ import {
   persistQueryClientSubscribe,
 } from "@tanstack/react-query-persist-client";
 import { personalKey } from "../device/storage";
-import { call, type CallArgs } from "./call";
+import type { CallArgs } from "./call";
+import { read, type ReadContext } from "./reads";
 
 const KEPT_MS = 60 * DAY_MS;
 const SAVE_EVERY_MS = 250;
@@ -16,7 +17,8 @@ function createCache(): QueryClient {
   return new QueryClient({
     defaultOptions: {
       queries: {
-        staleTime: 5000,
+        // The live stream says when a read is out of date.
+        staleTime: 5 * MINUTE_MS,
         gcTime: Infinity,
         retry: false,
         refetchOnReconnect: "always",
@@ -36,11 +38,21 @@ export const publicCache = createCache();
 export const cacheFor = (spec: RouteSpec): QueryClient =>
   spec.access === "public" ? publicCache : personalCache;
 
+export interface RouteQuery<R extends RouteSpec> {
+  queryKey: unknown[];
+  queryFn: (context: ReadContext) => Promise<ReplyOf<R>>;
+  meta: { follows: RouteSpec["follows"] };
+}
+
 export function routeQuery<R extends RouteSpec>(
   spec: R,
   ...args: CallArgs<R>
-): { queryKey: unknown[]; queryFn: () => Promise<ReplyOf<R>> } {
-  return { queryKey: [spec.url, ...args], queryFn: () => call(spec, ...args) };
+): RouteQuery<R> {
+  return {
+    queryKey: [spec.url, ...args],
+    queryFn: (context) => read(spec, args[0] ?? {}, context),
+    meta: { follows: spec.follows },
+  };
 }
 
 /** Restores a cache from the device and keeps saving it there. Returns how to stop saving. */
@@ -72,6 +84,8 @@ async function keepOnDevice(
   await persistQueryClientRestore({ ...options, maxAge: KEPT_MS }).catch(
     () => {},
   );
+  // What was saved may be old, so each is read again when it is first shown.
+  void queryClient.invalidateQueries({ refetchType: "none" });
   const unsubscribe = persistQueryClientSubscribe({
     ...options,
     dehydrateOptions: {
@@ -91,9 +105,20 @@ export const keepPublicCache = (): Promise<() => void> =>
 export const keepPersonalCache = (memberId: string): Promise<() => void> =>
   keepOnDevice(personalCache, personalKey("cache"), memberId);
 
-/** Reads again whatever is on screen. A gym's data is small, and this can never miss a screen. */
+/** Reads again whatever is in view, and marks the rest to be read when it next is. */
 export async function refreshScreens(): Promise<void> {
-  // A first read that is under way may predate the change, and would not be restarted.
-  await personalCache.cancelQueries();
-  await personalCache.invalidateQueries();
+  await refreshWhere(() => true);
+}
+
+export async function refreshWhere(
+  predicate: (query: Query) => boolean,
+): Promise<void> {
+  const refresh = async (cache: QueryClient): Promise<void> => {
+    const chosen = new Set(cache.getQueryCache().findAll({ predicate }));
+    const filter = { predicate: (query: Query) => chosen.has(query) };
+    // A read that is under way may predate the change. A first one would not be started again by itself.
+    await cache.cancelQueries(filter);
+    await cache.invalidateQueries(filter);
+  };
+  await Promise.all([refresh(personalCache), refresh(publicCache)]);
 }

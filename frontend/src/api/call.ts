@@ -6,7 +6,7 @@ import {
   type RouteSpec,
   type TokenPair,
 } from "@gym/contract";
-import type { AxiosRequestConfig } from "axios";
+import type { AxiosRequestConfig, AxiosResponse } from "axios";
 import { tokenVault } from "../device/tokenVault";
 import { createListeners } from "../utils/listeners";
 import { setReachable } from "./connection";
@@ -50,14 +50,12 @@ function requestFor(
 async function send(
   request: AxiosRequestConfig,
   headers: Record<string, string | undefined>,
-): Promise<unknown> {
+): Promise<AxiosResponse> {
   try {
-    return (
-      await http.request({
-        ...request,
-        headers: { ...request.headers, ...headers },
-      })
-    ).data;
+    return await http.request({
+      ...request,
+      headers: { ...request.headers, ...headers },
+    });
   } catch (error) {
     throw failureOf(error);
   }
@@ -95,7 +93,7 @@ function renewed(stale: TokenPair): Promise<TokenPair> {
 async function sendSignedIn(
   request: AxiosRequestConfig,
   headers: Record<string, string | undefined>,
-): Promise<unknown> {
+): Promise<AxiosResponse> {
   const withTokens = ({ accessToken }: TokenPair) =>
     send(request, { ...headers, Authorization: `Bearer ${accessToken}` });
   const tokens = await tokenVault.read();
@@ -107,25 +105,27 @@ async function sendSignedIn(
   });
 }
 
+interface Options {
+  headers?: Record<string, string | undefined>;
+  signal?: AbortSignal;
+  /** Gets a successful reply's headers. */
+  onAnswered?: (headers: AxiosResponse["headers"]) => void;
+}
+
 /** Calls one route of the contract, and checks its reply. Rejects with a CallFailure. */
 export async function exchange<R extends RouteSpec>(
   spec: R,
   input: AnyInput,
-  {
-    headers = {},
-    signal,
-  }: {
-    headers?: Record<string, string | undefined>;
-    signal?: AbortSignal;
-  } = {},
+  { headers = {}, signal, onAnswered }: Options = {},
 ): Promise<ReplyOf<R>> {
   const incidental = INCIDENTAL.includes(spec);
   try {
-    const data = await (spec.access === "public" ? send : sendSignedIn)(
+    const answer = await (spec.access === "public" ? send : sendSignedIn)(
       { ...requestFor(spec, input), signal },
       { ...headers, "Accept-Language": currentLocale().language },
     );
-    const reply = spec.reply.parse(data) as ReplyOf<R>;
+    const reply = spec.reply.parse(answer.data) as ReplyOf<R>;
+    onAnswered?.(answer.headers);
     if (!incidental) setReachable(true);
     return reply;
   } catch (error) {

@@ -1,6 +1,7 @@
 // An intent is one thing that a person means to do. It keeps its Idempotency-Key until the server has
 // answered, so however often it is sent, and whatever else happens meanwhile, the server acts once.
 import {
+  CHANGED_HEADER,
   fingerprintOf,
   SHOWN_HEADER,
   t,
@@ -13,6 +14,7 @@ import {
 import { randomUUID } from "expo-crypto";
 import { exchange, type AnyInput } from "./call";
 import { CallFailure, failureOf } from "./failure";
+import { noteOwnChanges } from "./refreshing";
 
 /** A route that has facts can only be sent with those that the person was shown. */
 export type SendInput<R extends RouteSpec> = RouteInput<R> &
@@ -38,6 +40,7 @@ export function newIntent(): Send {
     unanswered.set(write, key);
     try {
       const reply = await exchange(spec, input, {
+        onAnswered: (headers) => noteOwnChanges(headers[CHANGED_HEADER]),
         headers: {
           "Idempotency-Key": key,
           [SHOWN_HEADER]: spec.facts && fingerprintOf(spec.facts.parse(shown)),

@@ -1,4 +1,4 @@
-import { api, STREAM_HEARTBEAT_MS, type LiveTopic } from "@gym/contract";
+import { api, HEARTBEAT_MS, type LiveUpdate } from "@gym/contract";
 import { createParser } from "eventsource-parser";
 import { fetch } from "expo/fetch";
 import { installedApp } from "../device/installedApp";
@@ -6,13 +6,13 @@ import { tokenVault } from "../device/tokenVault";
 import { call } from "./call";
 import { APP_HEADERS } from "./http";
 
-const SILENCE_MS = 2.5 * STREAM_HEARTBEAT_MS;
+const SILENCE_MS = 2.5 * HEARTBEAT_MS;
 const FIRST_WAIT_MS = 100;
 const LONGEST_WAIT_MS = 15_000;
 
 async function readStream(
   connection: AbortController,
-  onTopic: (topic: LiveTopic) => void,
+  onUpdate: (update: LiveUpdate) => void,
 ): Promise<void> {
   // An ordinary call first: it renews the token, or learns that the sign-in is over or the server away.
   await call(api.me);
@@ -29,7 +29,10 @@ async function readStream(
     });
     if (!response.ok || !response.body) return;
     const parser = createParser({
-      onEvent: ({ data }) => onTopic(data as LiveTopic),
+      onEvent: ({ data, id }) => {
+        if (data === "ready") onUpdate({ seq: Number(id), opened: true });
+        else if (data.startsWith("{")) onUpdate(JSON.parse(data) as LiveUpdate);
+      },
     });
     const [reader, decoder] = [response.body.getReader(), new TextDecoder()];
     for (
@@ -46,9 +49,9 @@ async function readStream(
   }
 }
 
-/** Keeps the server's stream open until stopped. "ready" follows every connection, as the cue to catch up. */
+/** Keeps the server's stream open until stopped. Each connection begins with an update that is `opened`. */
 export function followLiveStream(
-  onTopic: (topic: LiveTopic) => void,
+  onUpdate: (update: LiveUpdate) => void,
 ): () => void {
   let connection: AbortController;
   let retry: ReturnType<typeof setTimeout> | undefined;
@@ -57,9 +60,9 @@ export function followLiveStream(
 
   async function connect(): Promise<void> {
     connection = new AbortController();
-    await readStream(connection, (topic) => {
+    await readStream(connection, (update) => {
       waitMs = FIRST_WAIT_MS;
-      onTopic(topic);
+      onUpdate(update);
     }).catch(() => {});
     if (stopped) return;
     retry = setTimeout(connect, waitMs * (1 + Math.random()));

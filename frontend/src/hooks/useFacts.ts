@@ -36,6 +36,7 @@ export function useFacts<R extends ConfirmedRoute>(
     enabled,
     staleTime: 0,
     gcTime: 0,
+    subscribed: true,
     placeholderData: keepPreviousData,
   });
   const data = query.data as FactsOf<R> | undefined;

@@ -16,7 +16,7 @@ export function useGymClock(): GymClock {
   const { data, dataUpdatedAt } = useServer(
     api.gym,
     {},
-    { staleTime: MINUTE_MS },
+    { staleTime: 60 * MINUTE_MS },
   );
   const [deviceMs, setDeviceMs] = useState(Date.now);
   useEffect(() => {

@@ -1,14 +1,14 @@
 import { focusManager } from "@tanstack/react-query";
 import { useEffect, useSyncExternalStore } from "react";
 import { deliverNewNotices } from "../api/alerts";
-import { publicCache, refreshScreens } from "../api/caches";
 import { followLiveStream } from "../api/liveStream";
+import { applyLiveUpdate } from "../api/refreshing";
 import { useOnline } from "./useServer";
 
 const onFocusChange = (listener: () => void): (() => void) =>
   focusManager.subscribe(listener);
 
-function useForeground(): boolean {
+export function useForeground(): boolean {
   return useSyncExternalStore(onFocusChange, () => focusManager.isFocused());
 }
 
@@ -17,11 +17,13 @@ export function useLiveUpdates(allowed: boolean): void {
   const [online, foreground] = [useOnline(), useForeground()];
   useEffect(() => {
     if (!allowed || !online || !foreground) return undefined;
-    return followLiveStream((topic) => {
-      if (topic === "ready" || topic === "notices")
-        void deliverNewNotices(topic === "ready" ? "missed" : "live");
-      if (topic !== "app-version") void refreshScreens();
-      if (topic !== "notices") void publicCache.invalidateQueries();
+    return followLiveStream((update) => {
+      const { opened, topics } = update;
+      if (opened || topics?.includes("notices"))
+        void deliverNewNotices(opened ? "missed" : "live");
+      // That read also fills the list of alerts.
+      const others = topics?.filter((topic) => topic !== "notices");
+      applyLiveUpdate({ ...update, topics: others });
     });
   }, [allowed, online, foreground]);
 }

@@ -3,23 +3,31 @@ import {
   onlineManager,
   useInfiniteQuery,
   useQuery,
+  type InfiniteData,
+  type UseInfiniteQueryOptions,
   type UseQueryOptions,
   type UseQueryResult,
 } from "@tanstack/react-query";
 import { useSyncExternalStore } from "react";
 import { cacheFor, routeQuery } from "../api/caches";
-import { call, type CallArgs } from "../api/call";
+import type { CallArgs } from "../api/call";
+import { read } from "../api/reads";
+import { useInView } from "./useInView";
 
 type ReadOptions<T> = Omit<UseQueryOptions<T>, "queryKey" | "queryFn">;
 
-/** One GET route, cached. */
+/** One GET route, cached. It follows live changes while its screen is in view. */
 export function useServer<R extends RouteSpec>(
   spec: R,
   input: RouteInput<R>,
   options?: ReadOptions<ReplyOf<R>>,
 ): UseQueryResult<ReplyOf<R>> {
   return useQuery(
-    { ...routeQuery(spec, ...([input] as CallArgs<R>)), ...options },
+    {
+      ...routeQuery(spec, ...([input] as CallArgs<R>)),
+      subscribed: useInView(),
+      ...options,
+    },
     cacheFor(spec),
   );
 }
@@ -39,6 +47,29 @@ export interface Pages<P extends Listing<unknown>> extends Loadable<P> {
   behind: boolean;
 }
 
+type Cursor = string | undefined;
+
+export function pagesQuery<
+  R extends RouteSpec,
+  P extends Listing<unknown> = ReplyOf<R> & Listing<unknown>,
+>(
+  spec: R,
+  input: RouteInput<R> & { query: object },
+): UseInfiniteQueryOptions<P, Error, InfiniteData<P>, unknown[], Cursor> {
+  return {
+    queryKey: [spec.url, input, "pages"],
+    queryFn: (context) =>
+      read(
+        spec,
+        { ...input, query: { ...input.query, cursor: context.pageParam } },
+        context,
+      ) as Promise<P>,
+    meta: { follows: spec.follows },
+    initialPageParam: undefined,
+    getNextPageParam: (page) => page.nextCursor,
+  };
+}
+
 /** A paged GET route. `data` is the first page, with the items of every page read so far. */
 export function useServerPages<
   R extends RouteSpec,
@@ -49,16 +80,8 @@ export function useServerPages<
   { keepPrevious = false } = {},
 ): Pages<P> {
   const query = useInfiniteQuery({
-    queryKey: [spec.url, input, "pages"],
-    queryFn: ({ pageParam }) =>
-      call(
-        spec,
-        ...([
-          { ...input, query: { ...input.query, cursor: pageParam } },
-        ] as CallArgs<R>),
-      ) as Promise<P>,
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
+    ...pagesQuery<R, P>(spec, input),
+    subscribed: useInView(),
     placeholderData: keepPrevious ? (previous) => previous : undefined,
   });
   const pages = query.data?.pages;

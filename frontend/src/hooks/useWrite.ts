@@ -2,29 +2,28 @@ import { t } from "@gym/contract";
 import { NavigationContext } from "@react-navigation/native";
 import { useMutation } from "@tanstack/react-query";
 import { useContext, useEffect, useRef } from "react";
-import { refreshScreens } from "../api/caches";
 import { failureOf } from "../api/failure";
 import { newIntent, type Send } from "../api/intent";
+import { writeThenRefresh } from "../api/refreshing";
 import { showToast, type ToastMessage } from "../context/toasts";
 import { feelRefusal, feelSuccess } from "../device/haptics";
 
 /** What to say once a change is made, if anything. */
 export type Outcome = string | ToastMessage | undefined | void;
 
-/** Makes a change, says how it went, and reads the screens again, also after a refusal: they were probably out of date. */
+/** Makes a change, and says how it went. */
 export async function makeChange(
   change: () => Promise<Outcome>,
 ): Promise<{ refreshed: Promise<void> }> {
   try {
-    const outcome = await change();
+    const { result: outcome, refreshed } = await writeThenRefresh(change);
     if (outcome) {
       feelSuccess();
       showToast(typeof outcome === "string" ? { title: outcome } : outcome);
     }
-    return { refreshed: refreshScreens() };
+    return { refreshed };
   } catch (error) {
     feelRefusal();
-    void refreshScreens();
     throw failureOf(error);
   }
 }

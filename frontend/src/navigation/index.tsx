@@ -7,10 +7,12 @@ import {
   type StaticParamList,
 } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import type { ReactElement, ReactNode } from "react";
 import { InteractionManager, Platform } from "react-native";
 import { enableScreens } from "react-native-screens";
 import { useAccount } from "../context/account";
 import { useAppMode } from "../hooks/useAppMode";
+import { FocusedScreen } from "./FocusedScreen";
 import { linked } from "./linked";
 import { Devices } from "./screens/access/Devices";
 import { PasswordExpired } from "./screens/access/PasswordExpired";
@@ -49,7 +51,12 @@ if (Platform.OS === "web") {
   InteractionManager.setDeadline(16);
 }
 
+const screenLayout = ({ children }: { children: ReactNode }): ReactElement => (
+  <FocusedScreen>{children}</FocusedScreen>
+);
+
 const TABS = {
+  screenLayout,
   screenOptions: { headerShown: false },
   tabBar: (props: BottomTabBarProps) => <TabBar {...props} />,
 };
@@ -90,6 +97,7 @@ const OWN_ACCOUNT = linked({
 // One group exists at a time, and opens on its first screen.
 const RootStack = createNativeStackNavigator({
   layout: ({ children, state }) => <Shell state={state}>{children}</Shell>,
+  screenLayout,
   screenOptions: { headerShown: false },
   groups: {
     SignedOut: {

@@ -1,5 +1,4 @@
 // Dates are YYYY-MM-DD and instants ISO 8601 in UTC, both as text, so that they sort alike on both databases.
-import type { LiveTopic } from "@gym/contract";
 import type { Generated, Selectable } from "kysely";
 import { accessTables, type AccessTables } from "./access";
 import { bookingTables, type BookingTables } from "./booking";
@@ -27,14 +26,10 @@ export interface Tables
     MembersTables,
     ServerTables {
   migration: { version: number };
+  /** A `Revision`, as JSON. */
   revision: { stamp: string };
-  /** `audience` is a member's id, "staff" or "everyone". */
-  signal: {
-    seq: Generated<number>;
-    audience: string;
-    topic: LiveTopic;
-    at: string;
-  };
+  /** One row for each commit, with its `Changes` as JSON. */
+  signal: { seq: Generated<number>; changes: string; at: string };
 }
 
 export type Row<T extends keyof Tables> = Selectable<Tables[T]>;

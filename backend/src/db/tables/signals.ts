@@ -2,7 +2,7 @@ import type { Topic } from "@gym/contract";
 
 /** Who hears when a row of a table changes. Staff always do. */
 export interface Signal<Column = string> {
-  topic: Topic;
+  topic: Topic | Topic[];
   /** The column that names the member whose row it is. */
   member?: Column;
   /** The column that names a class. Everyone hears of a published one. */

@@ -1,93 +1,120 @@
-import { groupedBy, STREAM_HEARTBEAT_MS, type LiveTopic } from "@gym/contract";
+import { can, HEARTBEAT_MS, msg, type Topic } from "@gym/contract";
+import { Changes } from "../../db/changes";
 import type { Store } from "../../db/store";
-import { lastSignalSeq, signalsAfter } from "../../repository/notices";
-import type { Caller } from "../../security/tokens";
+import { roleOfSignIn, signalsAfter } from "../../repository/live";
 import { isoOf } from "../../utils/clock";
 import { startLoop } from "../../utils/loop";
+import { Refusal } from "../../utils/refusal";
+import { Broadcast, type Listener } from "./broadcast";
 
 // Commits by this server, and by others on PostgreSQL, wake the hub at once. Polling is for the
 // command line writing to SQLite, and for a NOTIFY lost during a reconnect.
 const POLL_MS = 500;
-const MAX_STREAMS_A_SIGN_IN = 16;
-
-export interface Listener {
-  caller: Caller;
-  /** Without a topic, a heartbeat. */
-  send: (topic?: LiveTopic) => void;
-  close: () => void;
-}
+export const MAX_STREAMS_AN_ACCOUNT = 40;
 
 export interface LiveHub {
-  /** Returns how to remove the listener. */
-  add: (listener: Listener) => () => void;
+  /** `open` is called only if the account may have another stream. Returns how to remove the listener. */
+  add: (memberId: string, open: () => Listener) => () => void;
   stop: () => Promise<void>;
 }
 
-/** Follows the signal table, and passes each row on to this server's open streams. */
+/** Follows the signal table. What concerns one person is sent at once, and what concerns many goes through the broadcast. */
 export async function startLiveHub(
   store: Store,
   onError: (error: unknown) => void,
 ): Promise<LiveHub> {
-  const listeners = new Set<Listener>();
-  let seen = await lastSignalSeq(store.engine);
+  const byMember = new Map<string, Set<Listener>>();
+  const broadcast = new Broadcast(store, onError);
+  let {
+    today,
+    revision: { seq: seen },
+  } = await store.read();
 
-  const close = (listener: Listener): void => {
-    listeners.delete(listener);
-    listener.close();
-  };
+  const everyone = (): Listener[] =>
+    [...byMember.values()].flatMap((own) => [...own]);
 
-  async function deliver(): Promise<void> {
-    const signals = await signalsAfter(store.engine, seen);
-    if (signals.length === 0) return;
-    seen = signals.at(-1)?.seq ?? seen;
-    const byAudience = groupedBy(signals, (row) => row.audience);
-    for (const listener of listeners) {
-      const { memberId, role } = listener.caller;
-      const audiences =
-        role === "staff"
-          ? ["everyone", "staff", memberId]
-          : ["everyone", memberId];
-      const topics = new Set(
-        audiences
-          .flatMap((audience) => byAudience.get(audience) ?? [])
-          .map((row) => row.topic),
-      );
-      // Every stream of that person closes. Those that are still allowed reconnect.
-      if (topics.has("access")) {
-        listener.send("access");
-        close(listener);
-      } else {
-        for (const topic of topics) listener.send(topic);
-      }
-    }
+  function remove(listener: Listener): void {
+    const { memberId } = listener.caller;
+    const own = byMember.get(memberId);
+    if (own?.delete(listener) && own.size === 0) byMember.delete(memberId);
+    broadcast.remove(listener);
   }
 
-  const loop = startLoop(POLL_MS, deliver, onError);
-  store.on("commit", loop.wake);
-  const stopListening = store.engine.onForeignCommit?.(loop.wake);
-  const heartbeat = setInterval(() => {
+  function close(listener: Listener): void {
+    remove(listener);
+    listener.close();
+  }
+
+  /** The app learns why on its next call, and one that is still allowed connects again. */
+  async function closeIfAccessChanged(listener: Listener): Promise<void> {
+    const { signInId, role } = listener.caller;
+    if ((await roleOfSignIn(store.engine, signInId)) !== role) close(listener);
+  }
+
+  async function tell(listener: Listener, topics: Set<Topic>): Promise<void> {
+    listener.send({ seq: seen, topics: [...topics] });
+    if (topics.has("devices") || topics.has("account"))
+      await closeIfAccessChanged(listener);
+  }
+
+  async function deliver(): Promise<void> {
+    const changes = new Changes();
+    for (const signal of await signalsAfter(store.engine, seen)) {
+      changes.addStored(signal.changes);
+      seen = signal.seq;
+    }
+    if (changes.empty) return;
+    broadcast.add(changes, seen);
+    if (changes.everything)
+      for (const listener of everyone()) await closeIfAccessChanged(listener);
+    for (const [memberId, topics] of changes.byMember)
+      for (const listener of byMember.get(memberId) ?? [])
+        await tell(listener, topics);
+  }
+
+  /** Make-ups, requests and memberships end at midnight without any write. */
+  async function beat(): Promise<void> {
     const now = isoOf(store.clock());
-    for (const listener of listeners) {
+    for (const listener of everyone()) {
       if (listener.caller.accessUntil <= now) close(listener);
       else listener.send();
     }
-  }, STREAM_HEARTBEAT_MS);
+    const scope = await store.read();
+    if (scope.today === today) return;
+    today = scope.today;
+    broadcast.add(Object.assign(new Changes(), { everything: true }), seen);
+  }
+
+  const loop = startLoop(POLL_MS, deliver, onError);
+  const heartbeat = startLoop(HEARTBEAT_MS, beat, onError);
+  store.on("commit", loop.wake);
+  const stopListening = store.engine.onForeignCommit?.(loop.wake);
 
   return {
-    add: (listener) => {
-      const siblings = [...listeners].filter(
-        (other) => other.caller.signInId === listener.caller.signInId,
-      );
-      if (siblings[0] && siblings.length >= MAX_STREAMS_A_SIGN_IN)
-        close(siblings[0]);
-      listeners.add(listener);
-      listener.send("ready");
-      return () => listeners.delete(listener);
+    add: (memberId, open) => {
+      const own = byMember.get(memberId) ?? new Set();
+      if (own.size >= MAX_STREAMS_AN_ACCOUNT)
+        throw new Refusal({
+          code: "TOO_MANY_ATTEMPTS",
+          message: msg("common.tooManyWindows"),
+          retryAfterSeconds: 60,
+        });
+      const listener = open();
+      byMember.set(memberId, own.add(listener));
+      broadcast.join(listener, can(listener.caller.role, "viewRosters"));
+      listener.send({ seq: seen, opened: true });
+      // Access may have been taken away since the gate let this call in.
+      closeIfAccessChanged(listener).catch(onError);
+      return () => remove(listener);
     },
     stop: async () => {
-      clearInterval(heartbeat);
-      listeners.forEach(close);
-      await Promise.all([loop.stop(), stopListening?.()]);
+      everyone().forEach(close);
+      await Promise.all([
+        loop.stop(),
+        heartbeat.stop(),
+        broadcast.stop(),
+        stopListening?.(),
+      ]);
     },
   };
 }

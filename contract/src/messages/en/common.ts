@@ -30,6 +30,8 @@ export const common = {
     "This changed while it was open. Check it before you confirm.",
   "common.earlierTryWorked":
     "Your earlier try had already gone through, so nothing more was done",
+  "common.tooManyWindows":
+    "This account is open in too many windows. Close some of them",
   "common.retry": "Retry",
   "field.text": "Enter some text",
   "field.tooLong": "Use at most {{max}} characters",

@@ -1,30 +1,37 @@
 import { api, MINUTE_MS, mondayOf } from "@gym/contract";
-import { useQueries } from "@tanstack/react-query";
 import { useEffect } from "react";
-import { routeQuery } from "../../api/caches";
+import { personalCache, routeQuery } from "../../api/caches";
 import { bookedClasses, syncDevice, UPCOMING } from "../../context/deviceSync";
 import { useGymClock } from "../../hooks/useGymClock";
+import { useForeground } from "../../hooks/useLiveUpdates";
 import { useMe } from "../../hooks/useMe";
-import { useServer, useServerPages } from "../../hooks/useServer";
+import { pagesQuery, useOnline, useServer } from "../../hooks/useServer";
 import { useAlerts } from "../screens/notices/useAlerts";
 import { useNotifyPermission } from "../screens/notices/useNotifyPermission";
 
 const WEEKS_KEPT_OFFLINE = 3;
 
-/** Reads what must be there offline, whether or not its screen has been opened. */
+/** Reads what must be there offline, whether or not its screen has been opened. Live changes alone do not read it again. */
 function useOfflineCopy(): void {
   const thisMonday = mondayOf(useGymClock().today);
-  const weeks = useServer(api.weeks, { query: {} }).data?.items ?? [];
-  const coming = weeks
+  const [online, foreground] = [useOnline(), useForeground()];
+  const weekIds = (useServer(api.weeks, { query: {} }).data?.items ?? [])
     .filter(({ startDate }) => startDate >= thisMonday)
-    .slice(0, WEEKS_KEPT_OFFLINE);
-  useQueries({
-    queries: coming.map(({ id }) =>
-      routeQuery(api.weekClasses, { params: { id } }),
-    ),
-  });
-  useServer(api.balance, {});
-  useServerPages(api.myRecoveries, { query: {} });
+    .slice(0, WEEKS_KEPT_OFFLINE)
+    .map(({ id }) => id)
+    .join();
+  // Also as the app leaves the foreground, so that the copy is as new as it can be.
+  useEffect(() => {
+    if (!online) return;
+    for (const id of weekIds.split(",").filter(Boolean))
+      void personalCache.prefetchQuery(
+        routeQuery(api.weekClasses, { params: { id } }),
+      );
+    void personalCache.prefetchQuery(routeQuery(api.balance, {}));
+    void personalCache.prefetchInfiniteQuery(
+      pagesQuery(api.myRecoveries, { query: {} }),
+    );
+  }, [weekIds, online, foreground]);
 }
 
 /** Runs while a member is signed in. */

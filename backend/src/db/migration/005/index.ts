@@ -2,6 +2,7 @@ import type { Migration } from "../steps";
 import { access } from "./access";
 import { booking } from "./booking";
 import { gym } from "./gym";
+import { live } from "./live";
 import { members } from "./members";
 import { membership } from "./membership";
 import { notices } from "./notices";
@@ -12,6 +13,7 @@ import { server } from "./server";
 
 export const secondRelease: Migration = (serial) =>
   [
+    live,
     gym,
     access,
     membership,
