@@ -1,16 +1,23 @@
+import { randomUUID } from "node:crypto";
 import { openStream, send } from "./http";
 
 /** Someone who calls the API: signed in, or nobody. `get`, `post` and the rest expect success and return the body. */
 export class Person {
   constructor(base, credentials = {}) {
-    Object.assign(this, { base, headers: {}, ...credentials });
+    Object.assign(this, {
+      base,
+      headers: {},
+      // Signing in again is then no new device, and sends no alert.
+      deviceKey: randomUUID(),
+      ...credentials,
+    });
   }
 
   async signIn(options) {
     const { member, ...tokens } = await this.ok(
       "POST",
       "/auth/login",
-      { email: this.email, password: this.password },
+      { email: this.email, password: this.password, deviceKey: this.deviceKey },
       options,
     );
     return Object.assign(this, tokens, {

@@ -21,7 +21,9 @@ describe("the live stream", () => {
       const before = stream.updates.length;
       const result = await change();
       await expect
-        .poll(() => stream.updates.slice(before).flatMap(({ topics }) => topics))
+        .poll(() =>
+          stream.updates.slice(before).flatMap(({ topics }) => topics),
+        )
         .toContain("account");
       return result;
     };
@@ -39,19 +41,30 @@ describe("the live stream", () => {
     const [booker, onlooker] = [await desk.member(), await desk.member()];
     const [own, other] = [await booker.stream(), await onlooker.stream()];
     await booker.book(gymClass);
-    await expect.poll(() => carried(other, "places")).toEqual({ [gymClass.id]: [9, 0] });
-    await expect.poll(() => own.topics).toEqual(expect.arrayContaining(["bookings", "balance"]));
-    expect(await toldSoFar(desk, other)).not.toMatch(new RegExp(`bookings|balance|${booker.id}`));
+    await expect
+      .poll(() => carried(other, "places"))
+      .toEqual({ [gymClass.id]: [9, 0] });
+    await expect
+      .poll(() => own.topics)
+      .toEqual(expect.arrayContaining(["bookings", "balance"]));
+    expect(await toldSoFar(desk, other)).not.toMatch(
+      new RegExp(`bookings|balance|${booker.id}`),
+    );
   });
 
   it("carries a new rank to whoever moves up a waitlist", async () => {
     const { desk } = await openGym();
     const { gymClass } = await desk.fullClass();
     const [first, second] = [await desk.member(), await desk.member()];
-    const [ahead, behind] = [await first.queue(gymClass), await second.queue(gymClass)];
+    const [ahead, behind] = [
+      await first.queue(gymClass),
+      await second.queue(gymClass),
+    ];
     const stream = await second.stream();
     await first.delete(`/waitlist/${ahead.id}`);
-    await expect.poll(() => carried(stream, "ranks")).toEqual({ [behind.id]: 1 });
+    await expect
+      .poll(() => carried(stream, "ranks"))
+      .toEqual({ [behind.id]: 1 });
   });
 
   it("names a published class that changes, and keeps drafts, refusals and previews to itself", async () => {
@@ -69,7 +82,9 @@ describe("the live stream", () => {
       localDate: "2027-06-08",
       localTime: "18:00",
     });
-    await store.rehearse((tx) => tx.db.updateTable("week").set({ status: "published" }).execute());
+    await store.rehearse((tx) =>
+      tx.db.updateTable("week").set({ status: "published" }).execute(),
+    );
     expect(await toldSoFar(desk, stream)).not.toContain(draft.id);
   });
 
@@ -79,18 +94,28 @@ describe("the live stream", () => {
     const stream = await member.stream();
     const { numUpdatedRows } = await store.write(null, async (tx) => {
       await sql`update membership set "endDate" = '2030-01-01'`.execute(tx.db);
-      return tx.db.updateTable("member").set({ reminderMinutes: 5 }).where("id", "=", member.id).executeTakeFirst();
+      return tx.db
+        .updateTable("member")
+        .set({ reminderMinutes: 5 })
+        .where("id", "=", member.id)
+        .executeTakeFirst();
     });
     expect(numUpdatedRows).toBe(1n);
-    await expect.poll(() => stream.topics.toSorted()).toEqual(["account", "balance"]);
+    await expect
+      .poll(() => stream.topics.toSorted())
+      .toEqual(["account", "balance"]);
   });
 
   it("joins a rush into a few updates", async () => {
     const { desk, crowd } = await openGym();
     const gymClass = await desk.gymClass({ capacity: 100 });
     const stream = await (await desk.member()).stream();
-    await Promise.all((await crowd(100)).map((member) => member.book(gymClass)));
-    await expect.poll(() => carried(stream, "places")).toEqual({ [gymClass.id]: [0, 0] });
+    await Promise.all(
+      (await crowd(100)).map((member) => member.book(gymClass)),
+    );
+    await expect
+      .poll(() => carried(stream, "places"))
+      .toEqual({ [gymClass.id]: [0, 0] });
     expect(stream.updates.length).toBeLessThan(30);
   });
 
@@ -98,10 +123,15 @@ describe("the live stream", () => {
     const { desk } = await openGym();
     const member = await desk.member();
     const streams = [];
-    while (streams.length < MAX_STREAMS_AN_ACCOUNT) streams.push(await member.stream());
-    expect(await member.outcome("GET", "/me/stream")).toBe("429 TOO_MANY_ATTEMPTS");
+    while (streams.length < MAX_STREAMS_AN_ACCOUNT)
+      streams.push(await member.stream());
+    expect(await member.outcome("GET", "/me/stream")).toBe(
+      "429 TOO_MANY_ATTEMPTS",
+    );
     await desk.stream();
     streams[0].close();
-    await expect.poll(() => member.stream().then(Boolean, () => false)).toBe(true);
+    await expect
+      .poll(() => member.stream().then(Boolean, () => false))
+      .toBe(true);
   });
 });

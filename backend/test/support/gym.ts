@@ -6,9 +6,8 @@ import { DIST, startCommand } from "../../../testkit/process";
 import { readEnvironment } from "../../src/config/environment";
 import { openStore } from "../../src/db/open";
 import { DATA_TABLES } from "../../src/db/tables";
-import { insertRow, newId } from "../../src/repository/rows";
 import { hashPassword } from "../../src/security/passwords";
-import { issueTokens } from "../../src/security/tokens";
+import { startSignIn } from "../../src/security/tokens";
 import { startServer } from "../../src/server";
 import {
   createFirstStaff,
@@ -94,19 +93,12 @@ export async function addCrowd(store, url, count, sessionsTotal = 10) {
     for (const [n, memberId] of (
       await insertAccounts(tx, accounts, null)
     ).entries()) {
-      const { id } = await insertRow(tx, "signIn", {
-        id: newId(),
-        memberId,
-        createdAt: tx.now,
-        lastUsedAt: tx.now,
-        generation: 0,
-      });
       people.push(
         new Person(url, {
           id: memberId,
           email: accounts[n].email,
           password: CROWD_PASSWORD,
-          ...(await issueTokens(tx, id, 0)),
+          ...(await startSignIn(tx, memberId)),
         }),
       );
     }
