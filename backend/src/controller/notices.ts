@@ -19,23 +19,6 @@ declare module "fastify" {
 
 export const noticeEndpoints = endpoints(noticeRoutes, {
   notices: ({ scope, caller, query }) => listNotices(scope, caller, query),
-  stream: async ({ resources, caller, reply }) => {
-    const response = reply.hijack().raw;
-    response.writeHead(200, {
-      "content-type": "text/event-stream",
-      "cache-control": "no-store, no-transform",
-      // Or nginx holds events back.
-      "x-accel-buffering": "no",
-      connection: "close",
-    });
-    const remove = resources.hub.add({
-      caller,
-      send: (topic) => response.write(topic ? `data: ${topic}\n\n` : ":\n\n"),
-      close: () => response.end(),
-    });
-    response.on("close", remove);
-    return reply;
-  },
   markNoticesSeen: ({ perform, caller, body }) =>
     perform((tx) => markSeen(tx, caller.memberId, body.ids)),
   pushKey: async ({ resources }) => ({

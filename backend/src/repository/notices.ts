@@ -5,7 +5,6 @@ import {
   type Role,
 } from "@gym/contract";
 import type { Sql } from "../db/engine";
-import { prepared, type Slots } from "../db/prepared";
 import type { Row } from "../db/tables";
 import { pageOf } from "./paging";
 
@@ -33,24 +32,6 @@ export function noticesOfMember(
     "desc",
     page,
   );
-}
-
-const signalsQuery = prepared((db, p: Slots<{ seq: number }>) =>
-  db.selectFrom("signal").selectAll().where("seq", ">", p.seq).orderBy("seq"),
-);
-
-export function signalsAfter(on: Sql, seq: number): Promise<Row<"signal">[]> {
-  return signalsQuery.all(on, { seq });
-}
-
-export async function lastSignalSeq({ db }: Sql): Promise<number> {
-  const row = await db
-    .selectFrom("signal")
-    .select("seq")
-    .orderBy("seq", "desc")
-    .limit(1)
-    .executeTakeFirst();
-  return row?.seq ?? 0;
 }
 
 /** Well below either database's limit on the values in one statement. */

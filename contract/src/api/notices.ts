@@ -50,11 +50,6 @@ const noticeSchema = pushedNoticeSchema.extend({
 });
 export type Notice = z.infer<typeof noticeSchema>;
 
-/** The live stream names what has changed, and the app then reads it. */
-export type LiveTopic = "ready" | "notices" | "data" | "app-version" | "access";
-
-export const STREAM_HEARTBEAT_MS = 20_000;
-
 /** The Android channel of reminders and pushes. frontend/app.config.ts names it too. */
 export const ANDROID_CHANNEL = "classes";
 
@@ -87,16 +82,6 @@ export const noticeRoutes = defineRoutes({
     summary: "The caller's notices, newest first",
     query: pageQuery,
     reply: listOf(noticeSchema),
-  },
-  stream: {
-    method: "GET",
-    url: "/me/stream",
-    access: "ownAccount",
-    follows: [],
-    summary:
-      "Server-sent events. The data of each is ready, notices, data, app-version or access",
-    produces: "text/event-stream",
-    reply: z.string(),
   },
   markNoticesSeen: {
     method: "PUT",
