@@ -5,13 +5,15 @@ import {
   publicFacts,
   settingsOf,
 } from "../service/gym/settings";
+import { listTimeZones } from "../service/schedule/timeZone";
 import { endpoints } from "./routing";
 
 export const gymEndpoints = endpoints(gymRoutes, {
   gym: async ({ scope }) => publicFacts(scope),
-  // The gate has just read the database.
   settings: async ({ scope }) => settingsOf(scope.gym),
-  changeSettings: ({ write, body }) => write((tx) => changeSettings(tx, body)),
+  timeZones: async ({ scope }) => listTimeZones(scope),
+  changeSettings: ({ confirmed, body }) =>
+    confirmed((tx) => changeSettings(tx, body)),
 });
 
 export const crashEndpoints = endpoints(crashRoutes, {

@@ -1,5 +1,6 @@
-import type { DayRange, GymClass, Week } from "@gym/contract";
+import type { DayRange, GymClass, Locale, Week } from "@gym/contract";
 import { sql } from "kysely";
+import { sayStored } from "../db/columns";
 import type { Db, Sql } from "../db/engine";
 import { prepared, type Slots } from "../db/prepared";
 import type { Row } from "../db/tables";
@@ -15,58 +16,130 @@ const classes = (db: Db) =>
   db
     .selectFrom("classSession")
     .innerJoin("classType", "classType.id", "classSession.classTypeId")
+    .innerJoin("week", "week.id", "classSession.weekId")
     .selectAll("classSession")
     .select([
       "name",
       "description",
+      "week.status as weekStatus",
       freePlaces.as("freePlaces"),
       waiting.as("waiting"),
     ])
     .orderBy("startsAt")
     .orderBy("classSession.id");
 
+/** All that is known of a class, with its notes not yet worded. */
+export type ClassRow = Row<"classSession"> &
+  Pick<GymClass, "name" | "description" | "freePlaces" | "waiting"> & {
+    weekStatus: Week["status"];
+  };
+
+type Reader = Sql & { locale: Locale };
+
+/** The one way from a stored class to what a person reads, in their language. */
+export function gymClassOf(
+  { locale }: { locale: Locale },
+  row: ClassRow,
+): GymClass {
+  const changeNote =
+    row.status === "cancelled"
+      ? row.cancelReason
+      : row.changeNote && sayStored(locale, row.changeNote);
+  return { ...row, changeNote };
+}
+
+const worded = async (
+  reader: Reader,
+  rows: Promise<ClassRow[]>,
+): Promise<GymClass[]> => (await rows).map((row) => gymClassOf(reader, row));
+
 const weekQuery = prepared((db, p: Slots<{ weekId: string }>) =>
   classes(db).where("weekId", "=", p.weekId),
 );
 
-export function classesOfWeek(on: Sql, weekId: string): Promise<GymClass[]> {
+export function classRowsOfWeek(on: Sql, weekId: string): Promise<ClassRow[]> {
   return weekQuery.all(on, { weekId });
 }
 
+export function classesOfWeek(on: Reader, weekId: string): Promise<GymClass[]> {
+  return worded(on, classRowsOfWeek(on, weekId));
+}
+
+const rowQuery = prepared((db, p: Slots<{ id: string }>) =>
+  classes(db).where("classSession.id", "=", p.id),
+);
+
+export function findClassRow(
+  on: Sql,
+  id: string,
+): Promise<ClassRow | undefined> {
+  return rowQuery.one(on, { id });
+}
+
 export async function classesById(
-  { db }: Sql,
+  on: Reader,
   ids: string[],
 ): Promise<GymClass[]> {
   return ids.length
-    ? classes(db).where("classSession.id", "in", ids).execute()
+    ? worded(on, classes(on.db).where("classSession.id", "in", ids).execute())
     : [];
+}
+
+/** Every class on these days, drafts and cancelled ones included. */
+export function classRowsWithin(
+  { db }: Sql,
+  { fromDate, toDate = "9" }: { fromDate: string; toDate?: string },
+): Promise<ClassRow[]> {
+  return classes(db)
+    .where("localDate", ">=", fromDate)
+    .where("localDate", "<=", toDate)
+    .execute();
 }
 
 /** Published classes within these days that have not started and are not cancelled. */
 export function bookableClasses(
-  { db }: Sql,
+  on: Reader,
   range: DayRange,
   now: string,
 ): Promise<GymClass[]> {
-  return classes(db)
-    .innerJoin("week", "week.id", "classSession.weekId")
+  const query = classes(on.db)
     .where("week.status", "=", "published")
     .where("classSession.status", "<>", "cancelled")
     .where("localDate", ">=", range.fromDate)
     .where("localDate", "<=", range.toDate)
-    .where("startsAt", ">", now)
-    .execute();
+    .where("startsAt", ">", now);
+  return worded(on, query.execute());
 }
 
-export function comingClasses(
+export function comingClasses({ db }: Sql, now: string): Promise<ClassRow[]> {
+  return classes(db).where("startsAt", ">", now).execute();
+}
+
+/** Whether any booking or waitlist entry, even a cancelled one, names the class. */
+export async function wasEverWanted(
   { db }: Sql,
-  now: string,
-): Promise<Row<"classSession">[]> {
-  return db
-    .selectFrom("classSession")
-    .selectAll()
-    .where("startsAt", ">", now)
-    .execute();
+  sessionId: string,
+): Promise<boolean> {
+  for (const table of ["waitlistEntry", "booking"] as const) {
+    const query = db.selectFrom(table).select("id").limit(1);
+    if (await query.where("sessionId", "=", sessionId).executeTakeFirst())
+      return true;
+  }
+  return false;
+}
+
+export function cancelledBookingsOf(
+  { db }: Sql,
+  sessionIds: string[],
+): Promise<Row<"booking">[]> {
+  return sessionIds.length === 0
+    ? Promise.resolve([])
+    : db
+        .selectFrom("booking")
+        .selectAll()
+        .where("sessionId", "in", sessionIds)
+        .where("cancelledAt", "is not", null)
+        .execute();
 }
 
 /** As much of a class as the booking rules need. */

@@ -1,7 +1,9 @@
-import type { FixedSlot } from "@gym/contract";
+import { can, type FixedSlot, type Regular } from "@gym/contract";
 import { sql } from "kysely";
 import type { Db, Sql } from "../db/engine";
-import type { Row } from "../db/tables";
+
+/** A slot belongs to whichever class has this type, weekday and time. */
+export type SlotPlace = Pick<FixedSlot, "classTypeId" | "weekday" | "time">;
 
 const activeSlots = (db: Db) =>
   db
@@ -23,15 +25,24 @@ export async function slotsOfMember(
   return rows.map((row) => ({ ...row, active: true }));
 }
 
-export type SlotToEnrol = Row<"fixedSlot"> & { name: string; fullName: string };
-
-/** The slots of active members, oldest first. */
-export function slotsToEnrol({ db }: Sql): Promise<SlotToEnrol[]> {
-  return activeSlots(db)
+/** Every slot with its holder, or only those at one place. The oldest comes first. */
+export async function findRegulars(
+  { db }: Sql,
+  place?: SlotPlace,
+): Promise<Regular[]> {
+  let query = activeSlots(db)
     .innerJoin("member", "member.id", "fixedSlot.memberId")
-    .select("fullName")
-    .where("member.active", "=", 1)
+    .select(["fullName", "role", "member.active as hasAccess"])
     .orderBy("fixedSlot.createdAt")
-    .orderBy("fixedSlot.id")
-    .execute();
+    .orderBy("fixedSlot.id");
+  if (place)
+    query = query
+      .where("classTypeId", "=", place.classTypeId)
+      .where("weekday", "=", place.weekday)
+      .where("time", "=", place.time);
+  return (await query.execute()).map(({ role, hasAccess, ...slot }) => ({
+    ...slot,
+    active: true,
+    resting: !hasAccess || !can(role, "holdPlaces"),
+  }));
 }

@@ -1,4 +1,4 @@
-import { MINUTE_MS, sayDay, type GymMoment } from "@gym/contract";
+import { MINUTE_MS, msg, type GymMoment } from "@gym/contract";
 import { LRUCache } from "lru-cache";
 import { Temporal } from "temporal-polyfill";
 import { isoOf } from "./clock";
@@ -37,7 +37,7 @@ export function instantOf(
   if (zoned.toPlainDateTime().equals(wall)) return zoned.epochMilliseconds;
   throw invalidField(
     "localTime",
-    `${localTime} does not exist on ${sayDay(localDate, "full")}, because the clocks go forward for daylight saving`,
+    msg("planning.timeSkipped", { time: localTime, day: localDate }),
   );
 }
 
@@ -55,8 +55,33 @@ export function knownZone(name: string): string {
   } catch {
     // Refused below, like a bare offset.
   }
-  throw invalidField(
-    "timeZone",
-    "Enter a time zone name, such as Europe/Madrid",
-  );
+  throw invalidField("timeZone", msg("planning.zoneUnknown"));
+}
+
+/** Node lists these zones under names that their cities no longer use, and that nobody would search for. */
+const RENAMED: Record<string, string> = {
+  "America/Godthab": "America/Nuuk",
+  "Asia/Calcutta": "Asia/Kolkata",
+  "Asia/Katmandu": "Asia/Kathmandu",
+  "Asia/Rangoon": "Asia/Yangon",
+  "Asia/Saigon": "Asia/Ho_Chi_Minh",
+  "Europe/Kiev": "Europe/Kyiv",
+};
+
+type NamedZone = { id: string; name: string };
+const zonesByLanguage = new Map<string, NamedZone[]>();
+
+/** The zones of real places, which follow daylight saving, and UTC. Each has the name of its time in January. */
+export function namedZones(language: string): NamedZone[] {
+  const nameOf = (timeZone: string): string =>
+    new Intl.DateTimeFormat(language, { timeZone, timeZoneName: "long" })
+      .formatToParts(Date.UTC(2027, 0, 15))
+      .find(({ type }) => type === "timeZoneName")?.value ?? "";
+  const zones =
+    zonesByLanguage.get(language) ??
+    [...new Set([...Intl.supportedValuesOf("timeZone"), "UTC"])]
+      .map((id) => ({ id: RENAMED[id] ?? id, name: nameOf(id) }))
+      .sort((a, b) => a.id.localeCompare(b.id));
+  zonesByLanguage.set(language, zones);
+  return zones;
 }

@@ -1,6 +1,7 @@
 import { z } from "zod";
 import {
   line,
+  listOf,
   nothing,
   openEnum,
   platformSchema,
@@ -10,6 +11,7 @@ import {
 } from "../fields";
 import { LANGUAGES } from "../messages/locale";
 import { defineRoutes } from "../route";
+import { namedClass } from "./schedule/fields";
 
 const planSize = wholeNumber(0, 2000);
 const planSessions = z.object({ 3: planSize, 6: planSize, 12: planSize });
@@ -51,6 +53,15 @@ export const settingsChange = z
   })
   .partial();
 
+const timeZoneSchema = z.object({
+  /** The IANA name, such as Europe/Madrid. */
+  id: z.string(),
+  /** What its time in January is called, in the caller's language. */
+  name: z.string(),
+  utcOffsetMinutes: z.number(),
+});
+export type TimeZoneChoice = z.infer<typeof timeZoneSchema>;
+
 export const gymRoutes = defineRoutes({
   gym: {
     method: "GET",
@@ -72,13 +83,29 @@ export const gymRoutes = defineRoutes({
     summary: "The gym's settings",
     reply: settingsSchema,
   },
+  timeZones: {
+    method: "GET",
+    url: "/time-zones",
+    access: "manageSettings",
+    follows: [],
+    summary: "The time zones that a gym can be in",
+    reply: listOf(timeZoneSchema),
+  },
   changeSettings: {
     method: "PATCH",
     url: "/settings",
     access: "manageSettings",
     summary:
       "Change settings. In a new zone, coming classes keep their clock times",
+    follows: ["gym", "classes"],
     body: settingsChange,
+    /** What each changed setting holds now and, for a new zone, what becomes of the coming classes. */
+    facts: settingsSchema
+      .extend({
+        language: z.string(),
+        rezoning: z.object({ moved: z.number(), kept: z.array(namedClass) }),
+      })
+      .partial(),
     reply: settingsSchema,
   },
 });

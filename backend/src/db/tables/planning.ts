@@ -1,15 +1,35 @@
-import type { ClassType, GymClass, TemplateClass, Week } from "@gym/contract";
-import type { Flag } from "../columns";
+import type {
+  Announcement,
+  ClassType,
+  Closure,
+  GymClass,
+  Substitution,
+  TemplateClass,
+  Week,
+} from "@gym/contract";
+import type { Flag, StoredWording } from "../columns";
 import type { Signals } from "./signals";
 
 export interface PlanningTables {
-  classType: ClassType;
-  templateClass: Omit<TemplateClass, "name">;
-  week: Week;
+  classType: Omit<ClassType, "retired"> & { retired: Flag };
+  templateClass: Omit<TemplateClass, "name" | "durationMin" | "regulars">;
+  week: Week & { fromTemplate: Flag };
+  closure: Omit<Closure, "extendMemberships"> & { extendMemberships: Flag };
   classSession: Omit<
     GymClass,
-    "name" | "description" | "freePlaces" | "waiting"
-  >;
+    "name" | "description" | "freePlaces" | "waiting" | "changeNote"
+  > & {
+    /** Every change since the class was published that still holds. */
+    changeNote: StoredWording | null;
+    cancelReason: string | null;
+    /** The closure that cancelled the class. Removing that closure puts it back on. */
+    closureId: string | null;
+    /** The template class that it stands for, which may have been dropped since. */
+    templateId: string | null;
+    /** Where it was before staff moved this one class. Its regulars have their slots there. */
+    movedFromDate: string | null;
+    movedFromTime: string | null;
+  };
   fixedSlot: {
     id: string;
     memberId: string;
@@ -19,12 +39,20 @@ export interface PlanningTables {
     active: Flag;
     createdAt: string;
   };
+  substitution: Substitution;
+  announcement: Announcement;
+  /** The weeks that staff have been told are missing, so that they are told once. */
+  weekWarning: { startDate: string };
 }
 
 export const planningTables: Signals<PlanningTables> = {
   classType: { topic: "planning" },
   templateClass: { topic: "planning" },
   week: { topic: "weeks", everyone: true },
+  closure: { topic: "weeks", everyone: true },
   classSession: { topic: "classes", class: "id" },
   fixedSlot: { topic: "slots", member: "memberId" },
+  substitution: { topic: "planning" },
+  announcement: { topic: "gym", everyone: true },
+  weekWarning: null,
 };

@@ -1,4 +1,11 @@
-import type { api, BodyOf, GymSettings, ReplyOf } from "@gym/contract";
+import {
+  valuesBefore,
+  type api,
+  type BodyOf,
+  type FactsOf,
+  type GymSettings,
+  type ReplyOf,
+} from "@gym/contract";
 import type { Scope, Tx } from "../../db/store";
 import { flagOf } from "../../db/columns";
 import type { Row } from "../../db/tables";
@@ -34,10 +41,14 @@ const offAtZero = <T>(setting: T): T | null => (setting === 0 ? null : setting);
 export async function changeSettings(
   tx: Tx,
   input: BodyOf<typeof api.changeSettings>,
-): Promise<GymSettings> {
+): Promise<{ facts: FactsOf<typeof api.changeSettings>; answer: GymSettings }> {
+  const before = valuesBefore(settingsOf(tx.gym), input);
   const timeZone =
     input.timeZone === undefined ? tx.gym.timeZone : knownZone(input.timeZone);
-  if (timeZone !== tx.gym.timeZone) await rezoneClasses(tx, timeZone);
+  const rezoning =
+    timeZone === tx.gym.timeZone
+      ? undefined
+      : await rezoneClasses(tx, timeZone);
   await updateGym(tx, {
     name: input.name,
     timeZone,
@@ -53,5 +64,5 @@ export async function changeSettings(
     staffNeedSecondFactor: flagOf(input.staffNeedSecondFactor),
     confirmed: input.timeZone ? 1 : undefined,
   });
-  return settingsOf(tx.gym);
+  return { facts: { ...before, rezoning }, answer: settingsOf(tx.gym) };
 }

@@ -1,18 +1,30 @@
-// Staff adding, changing and cancelling classes.
+// Staff adding, changing, cancelling and dropping one class.
 import {
-  MINUTE_MS,
+  classChanges,
+  inLocale,
   mondayOf,
-  PAYMENT_WORDS,
-  sayCapacityChange,
-  sayClass,
-  sayClassChanges,
+  msg,
+  notesStillTrue,
+  say,
+  valuesBefore,
   type api,
   type BodyOf,
+  type CancelledBooking,
+  type ClassAudience,
+  type FactsOf,
   type GymClass,
   type Week,
+  type Wording,
 } from "@gym/contract";
-import type { Tx } from "../../db/store";
-import { bookingsOfClass, moveBookingEnds } from "../../repository/bookings";
+import { readWording, storeWording } from "../../db/columns";
+import type { Scope, Tx } from "../../db/store";
+import { bookingsOfClass } from "../../repository/bookings";
+import {
+  findClassRow,
+  gymClassOf,
+  wasEverWanted,
+  type ClassRow,
+} from "../../repository/classes";
 import {
   deleteRow,
   findRow,
@@ -21,54 +33,54 @@ import {
   updateRow,
 } from "../../repository/rows";
 import { queueOfClass } from "../../repository/waitlists";
-import { isoOf } from "../../utils/clock";
-import { found, invalidField, Refusal } from "../../utils/refusal";
-import { instantOf } from "../../utils/zone";
-import { readClass } from "../booking/classViews";
-import { notify } from "../notices/notices";
+import { found, Refusal } from "../../utils/refusal";
 import { cancelPlace } from "../booking/places";
-import { fillPlaces, offerPlacesTo } from "../booking/promotion";
+import { followClassChange, offerPlacesTo } from "../booking/promotion";
+import { alertEachOnce, type News } from "./alerts";
+import { offeredClassType } from "./classTypes";
+import { checkedInstants, instantsOf } from "./timing";
 
-type Timing = Pick<GymClass, "localDate" | "localTime" | "durationMin">;
+const readClassRow = async (scope: Scope, id: string): Promise<ClassRow> =>
+  found(await findClassRow(scope, id));
 
-export function instantsOf(
-  { localDate, localTime, durationMin }: Timing,
-  zone: string,
-): Pick<GymClass, "startsAt" | "endsAt"> {
-  const start = instantOf(localDate, localTime, zone);
-  return {
-    startsAt: isoOf(start),
-    endsAt: isoOf(start + durationMin * MINUTE_MS),
-  };
-}
+const readClass = async (scope: Scope, id: string): Promise<GymClass> =>
+  gymClassOf(scope, await readClassRow(scope, id));
 
-function refuseOutsideWeek(week: Week, localDate: string): void {
-  if (mondayOf(localDate) !== week.startDate)
-    throw invalidField("localDate", "Choose a day in that week");
-}
+const bookedIn = ({ capacity, freePlaces }: ClassRow): number =>
+  capacity - freePlaces;
+
+const audienceOf = (row: ClassRow): ClassAudience => ({
+  ...row,
+  booked: bookedIn(row),
+});
 
 export async function insertClass(
   tx: Tx,
   week: Week,
   input: BodyOf<typeof api.addClass>,
+  templateId: string | null = null,
 ): Promise<string> {
   const { classTypeId, localDate, localTime, instructor, room } = input;
-  const { durationMin, defaultCapacity } = found(
-    await findRow(tx, "classType", classTypeId),
-  );
-  refuseOutsideWeek(week, localDate);
-  const timing = { localDate, localTime, durationMin };
+  const type = await offeredClassType(tx, classTypeId);
+  const timing = { localDate, localTime, durationMin: type.durationMin };
+  const published = week.status === "published";
   const row = await insertRow(tx, "classSession", {
     id: newId(),
     weekId: week.id,
     classTypeId,
     ...timing,
-    ...instantsOf(timing, tx.gym.timeZone),
-    capacity: input.capacity ?? defaultCapacity,
+    ...(await checkedInstants(tx, timing, { ...week, published })),
+    capacity: input.capacity ?? type.defaultCapacity,
     instructor,
     room,
     status: "scheduled",
+    sequence: 0,
     changeNote: null,
+    cancelReason: null,
+    closureId: null,
+    templateId,
+    movedFromDate: null,
+    movedFromTime: null,
   });
   return row.id;
 }
@@ -79,116 +91,215 @@ export async function addClass(
   input: BodyOf<typeof api.addClass>,
 ): Promise<GymClass> {
   const week = found(await findRow(tx, "week", weekId));
-  const id = await insertClass(tx, week, input);
-  return readClass(tx, id);
+  return readClass(tx, await insertClass(tx, week, input));
 }
 
-async function changeableClass(tx: Tx, id: string): Promise<[GymClass, Week]> {
-  const gymClass = await readClass(tx, id);
-  const week = found(await findRow(tx, "week", gymClass.weekId));
-  if (gymClass.status === "cancelled") throw new Refusal("CLASS_CANCELLED");
-  if (week.status === "published" && gymClass.endsAt <= tx.now)
+async function changeableClass(tx: Tx, id: string): Promise<ClassRow> {
+  const row = await readClassRow(tx, id);
+  if (row.status === "cancelled") throw new Refusal("CLASS_CANCELLED");
+  if (row.weekStatus === "published" && row.endsAt <= tx.now)
     throw new Refusal("CLASS_ENDED");
-  return [gymClass, week];
+  return row;
 }
 
-async function alertOfChange(
+export type ClassEdits = Partial<
+  Pick<GymClass, "localDate" | "localTime" | "capacity" | "instructor" | "room">
+> & { classTypeId?: string };
+
+/** The class as it would be. Every refusal comes from here, before anything has changed. */
+export async function editedClass(
   tx: Tx,
-  before: GymClass,
-  after: GymClass,
-  staffNote: string | undefined,
-): Promise<void> {
-  const changes = sayClassChanges(before, after);
-  if (staffNote) changes.push(staffNote);
-  // More or fewer places is worth an alert, but no lasting mark on the class.
-  if (changes.length > 0)
-    await updateRow(tx, "classSession", after.id, {
-      status: "changed",
-      changeNote: staffNote || changes.join(" "),
-    });
-  changes.unshift(...sayCapacityChange(before, after));
-  if (changes.length === 0) return;
-  for (const { memberId } of [
-    ...(await bookingsOfClass(tx, after.id)),
-    ...(await queueOfClass(tx, after.id)),
-  ]) {
-    await notify(tx, memberId, {
-      type: "class_changed",
-      title: "Class changed",
-      body: `${sayClass(before)}. ${changes.join(" ")}`,
-      sessionId: after.id,
-    });
+  before: ClassRow,
+  edits: ClassEdits,
+): Promise<ClassRow> {
+  const after = { ...before, ...edits };
+  const published = before.weekStatus === "published";
+  if (after.capacity < bookedIn(before)) throw new Refusal("CAPACITY_TOO_LOW");
+  if (after.classTypeId !== before.classTypeId) {
+    const { name, durationMin } = await offeredClassType(tx, after.classTypeId);
+    Object.assign(after, { name, durationMin });
+    Object.assign(after, instantsOf(after, tx.gym.timeZone));
   }
+  if (
+    after.localDate === before.localDate &&
+    after.localTime === before.localTime
+  )
+    return after;
+  if (published && before.startsAt <= tx.now)
+    throw new Refusal("CLASS_STARTED");
+  const week = { startDate: mondayOf(before.localDate), published };
+  return { ...after, ...(await checkedInstants(tx, after, week)) };
+}
+
+/** Saves an edited class. Returns what changed, and who has to hear of it, which in a draft is nobody. */
+export async function saveClass(
+  tx: Tx,
+  before: ClassRow,
+  after: ClassRow,
+  staffNote = "",
+): Promise<{ says: Wording[]; news: News[] }> {
+  const { id, capacity } = after;
+  const changes = classChanges(before, after);
+  const says: Wording[] = [
+    ...(capacity === before.capacity
+      ? []
+      : [msg("change.capacity.to", { count: capacity })]),
+    ...changes,
+    ...(staffNote ? [staffNote] : []),
+  ];
+  if (says.length === 0) return { says, news: [] };
+
+  const published = before.weekStatus === "published";
+  const earlier = before.changeNote ? [readWording(before.changeNote)] : [];
+  const notes = [
+    ...notesStillTrue(earlier.flat(), changes),
+    ...(staffNote ? [staffNote] : changes),
+  ];
+  // More or fewer places is worth an alert, but no lasting mark on the class.
+  const marked = published && (changes.length > 0 || staffNote !== "");
+  await updateRow(tx, "classSession", id, {
+    classTypeId: after.classTypeId,
+    localDate: after.localDate,
+    localTime: after.localTime,
+    durationMin: after.durationMin,
+    startsAt: after.startsAt,
+    endsAt: after.endsAt,
+    capacity,
+    instructor: after.instructor,
+    room: after.room,
+    movedFromDate: after.movedFromDate,
+    movedFromTime: after.movedFromTime,
+    sequence: before.sequence + 1,
+    ...(marked && { status: "changed", changeNote: storeWording(notes) }),
+  });
+  if (!published) return { says, news: [] };
+
+  const people = [
+    ...(await bookingsOfClass(tx, id)),
+    ...(await queueOfClass(tx, id)),
+  ];
+  const line = [msg("planning.alert.class", { gymClass: before }), ...says];
+  return {
+    says,
+    news: people.map(({ memberId }) => ({
+      memberId,
+      says: line,
+      sessionId: id,
+    })),
+  };
+}
+
+/** Remembers where a class was first planned, unless it is back there. */
+function movedFrom(
+  before: ClassRow,
+  after: ClassRow,
+): Pick<ClassRow, "movedFromDate" | "movedFromTime"> {
+  const movedFromDate = before.movedFromDate ?? before.localDate;
+  const movedFromTime = before.movedFromTime ?? before.localTime;
+  return movedFromDate === after.localDate && movedFromTime === after.localTime
+    ? { movedFromDate: null, movedFromTime: null }
+    : { movedFromDate, movedFromTime };
 }
 
 export async function changeClass(
   tx: Tx,
   id: string,
-  input: BodyOf<typeof api.changeClass>,
-): Promise<GymClass> {
-  const [before, week] = await changeableClass(tx, id);
-  const { changeNote, ...edits } = input;
-  const edited = { ...before, ...edits };
-  refuseOutsideWeek(week, edited.localDate);
-  if (edited.capacity < before.capacity - before.freePlaces)
-    throw new Refusal("CAPACITY_TOO_LOW");
-
-  const moved =
-    edited.localDate !== before.localDate ||
-    edited.localTime !== before.localTime;
-  const instants = moved ? instantsOf(edited, tx.gym.timeZone) : {};
-  const after = { ...edited, ...instants };
-  if (moved && week.status === "published") {
-    if (before.startsAt <= tx.now) throw new Refusal("CLASS_STARTED");
-    if (after.startsAt <= tx.now)
-      throw invalidField("localTime", "That time has already passed");
-    await moveBookingEnds(tx, id, after.endsAt);
+  { changeNote, ...edits }: BodyOf<typeof api.changeClass>,
+): Promise<{ facts: FactsOf<typeof api.changeClass>; answer: GymClass }> {
+  const before = await changeableClass(tx, id);
+  const edited = await editedClass(tx, before, edits);
+  const after = { ...edited, ...movedFrom(before, edited) };
+  const { says, news } = await saveClass(tx, before, after, changeNote);
+  const facts: FactsOf<typeof api.changeClass> = {
+    before: valuesBefore(before, edits),
+  };
+  if (before.weekStatus === "published") {
+    await alertEachOnce(tx, news, () => ({ type: "class_changed" }));
+    await followClassChange(tx, before, after);
+    facts.alert = {
+      ...audienceOf(before),
+      says: inLocale(tx.locale, () => says.map(say)),
+    };
   }
-  await updateRow(tx, "classSession", id, { ...edits, ...instants });
-  if (week.status === "published")
-    await alertOfChange(tx, before, after, changeNote);
+  return { facts, answer: await readClass(tx, id) };
+}
 
-  if (after.capacity > before.capacity) await fillPlaces(tx, id);
-  // On its new day, the class may be one that a waiting member's membership or credit covers.
-  else if (moved)
-    for (const { memberId } of await queueOfClass(tx, id))
-      await offerPlacesTo(tx, memberId);
-  return readClass(tx, id);
+/** Someone who was in a class that the gym has cancelled. Without a refund, they were waiting. */
+export interface Turnout {
+  memberId: string;
+  refund?: CancelledBooking["refund"];
+}
+
+/** Cancels a class and refunds it, alerting nobody. The caller then offers its members their other waits. */
+export async function callOffClass(
+  tx: Tx,
+  { id, sequence }: ClassRow,
+  why: Pick<ClassRow, "cancelReason" | "closureId">,
+): Promise<Turnout[]> {
+  await updateRow(tx, "classSession", id, {
+    status: "cancelled",
+    sequence: sequence + 1,
+    ...why,
+  });
+  const people: Turnout[] = [];
+  for (const entry of await queueOfClass(tx, id)) {
+    await updateRow(tx, "waitlistEntry", entry.id, { status: "expired" });
+    people.push({ memberId: entry.memberId });
+  }
+  for (const booking of await bookingsOfClass(tx, id)) {
+    const { refund } = await cancelPlace(tx, booking, { as: "class" });
+    people.push({ memberId: booking.memberId, refund });
+  }
+  return people;
+}
+
+/** A refund may be what a member needed for a class that they are waiting for. */
+export async function spendRefunds(tx: Tx, people: Turnout[]): Promise<void> {
+  const refunded = people.filter(({ refund }) => refund);
+  for (const memberId of new Set(refunded.map((each) => each.memberId)))
+    await offerPlacesTo(tx, memberId);
+}
+
+function outcomeOf({ refund }: Turnout): Wording {
+  if (!refund) return msg("planning.alert.wasWaiting");
+  if (refund === "session") return msg("planning.alert.sessionBack");
+  return refund === "same_credit" ? msg("planning.alert.makeUpBack") : "";
 }
 
 export async function cancelClass(
   tx: Tx,
   id: string,
-  changeNote: string | undefined,
-): Promise<GymClass> {
-  const [gymClass] = await changeableClass(tx, id);
-  await updateRow(tx, "classSession", id, {
-    status: "cancelled",
-    changeNote: changeNote || null,
+  reason: string | undefined,
+): Promise<{ facts: ClassAudience; answer: GymClass }> {
+  const gymClass = await changeableClass(tx, id);
+  const cancelReason = reason || null;
+  const people = await callOffClass(tx, gymClass, {
+    cancelReason,
+    closureId: null,
   });
-  const tell = (memberId: string, outcome: string): Promise<void> =>
-    notify(tx, memberId, {
-      type: "class_cancelled",
-      title: "Class cancelled",
-      body: `${sayClass(gymClass)}. ${outcome}`,
-      sessionId: id,
-    });
-  for (const entry of await queueOfClass(tx, id)) {
-    await updateRow(tx, "waitlistEntry", entry.id, { status: "expired" });
-    await tell(entry.memberId, "You were on its waitlist.");
-  }
-  for (const booking of await bookingsOfClass(tx, id)) {
-    const { paidWith } = await cancelPlace(tx, booking, { as: "class" });
-    await tell(booking.memberId, `Your ${PAYMENT_WORDS[paidWith]} is back.`);
-    await offerPlacesTo(tx, booking.memberId);
-  }
-  return readClass(tx, id);
+  const news = people.map((person) => ({
+    memberId: person.memberId,
+    says: [msg("planning.alert.class", { gymClass }), outcomeOf(person)],
+    sessionId: id,
+  }));
+  await alertEachOnce(tx, news, () => ({
+    type: "class_cancelled",
+    detail: cancelReason,
+  }));
+  await spendRefunds(tx, people);
+  return { facts: audienceOf(gymClass), answer: await readClass(tx, id) };
 }
 
+/** A published class can be dropped only once it is too late to cancel it, and if it is in nobody's history. */
 export async function dropClass(tx: Tx, id: string): Promise<void> {
-  const week = found(
-    await findRow(tx, "week", (await readClass(tx, id)).weekId),
-  );
-  if (week.status === "published") throw new Refusal("WEEK_PUBLISHED");
+  const { weekStatus, startsAt } = await readClassRow(tx, id);
+  if (weekStatus === "published") {
+    if (startsAt > tx.now) throw new Refusal("WEEK_PUBLISHED");
+    if (await wasEverWanted(tx, id))
+      throw new Refusal({
+        code: "WEEK_PUBLISHED",
+        message: msg("planning.class.inHistory"),
+      });
+  }
   await deleteRow(tx, "classSession", id);
 }

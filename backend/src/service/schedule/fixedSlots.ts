@@ -1,9 +1,31 @@
-import type { api, BodyOf, FixedSlot, Listing } from "@gym/contract";
+import {
+  mondayOf,
+  msg,
+  type api,
+  type BodyOf,
+  type Enrolment,
+  type FixedSlot,
+  type Listing,
+  type Regular,
+} from "@gym/contract";
 import type { Scope, Tx } from "../../db/store";
-import { slotsOfMember } from "../../repository/fixedSlots";
+import {
+  findRegulars,
+  slotsOfMember,
+  type SlotPlace,
+} from "../../repository/fixedSlots";
+import { weeksStarting } from "../../repository/planning";
 import { findRow, insertRow, newId, updateRow } from "../../repository/rows";
 import { found, Refusal } from "../../utils/refusal";
 import { unerasedMember } from "../accounts/lookup";
+import { offeredClassType } from "./classTypes";
+import {
+  enrolmentOf,
+  enrolSlots,
+  slotKey,
+  type SlotOutcome,
+} from "./enrolment";
+import { tellRegulars } from "./slotAlerts";
 
 export async function listFixedSlots(
   scope: Scope,
@@ -13,31 +35,114 @@ export async function listFixedSlots(
   return { items: await slotsOfMember(scope, memberId) };
 }
 
-export async function addFixedSlot(
+export async function listRegulars(
+  scope: Scope,
+  templateId: string,
+): Promise<Listing<Regular>> {
+  const place = found(await findRow(scope, "templateClass", templateId));
+  return { items: await findRegulars(scope, place) };
+}
+
+/** Returns the new slot's id, or nothing if the member has that slot already. Nobody is booked or alerted. */
+export async function giveFixedSlot(
   tx: Tx,
   memberId: string,
-  slot: BodyOf<typeof api.addFixedSlot>,
-): Promise<FixedSlot> {
-  await unerasedMember(tx, memberId);
-  const { name } = found(await findRow(tx, "classType", slot.classTypeId));
-  const exists = (await slotsOfMember(tx, memberId)).some(
-    (other) =>
-      other.classTypeId === slot.classTypeId &&
-      other.weekday === slot.weekday &&
-      other.time === slot.time,
-  );
-  if (exists) throw new Refusal("SLOT_EXISTS");
-  const row = await insertRow(tx, "fixedSlot", {
+  { classTypeId, weekday, time }: SlotPlace,
+): Promise<string | undefined> {
+  const place = { classTypeId, weekday, time };
+  const held = await slotsOfMember(tx, memberId);
+  if (held.some((slot) => slotKey(slot) === slotKey(place))) return undefined;
+  const { id } = await insertRow(tx, "fixedSlot", {
     id: newId(),
     memberId,
-    ...slot,
+    ...place,
     active: 1,
     createdAt: tx.now,
   });
-  return { ...row, name, active: true };
+  return id;
+}
+
+/** Books new slots into their coming classes in the weeks that are already out. */
+async function bookPublishedWeeks(
+  tx: Tx,
+  slotIds: string[],
+): Promise<Enrolment[]> {
+  const slots = (await findRegulars(tx)).filter(({ id }) =>
+    slotIds.includes(id),
+  );
+  const outcomes: SlotOutcome[] = [];
+  for (const week of await weeksStarting(tx, mondayOf(tx.today)))
+    if (week.status === "published")
+      outcomes.push(
+        ...(await enrolSlots(
+          tx,
+          week,
+          slots,
+          (_slot, gymClass) => !!gymClass && gymClass.startsAt > tx.now,
+        )),
+      );
+  await tellRegulars(tx, outcomes, (count) =>
+    msg("planning.alert.bookedAhead", { count }),
+  );
+  return outcomes.map((outcome) => enrolmentOf(tx, outcome));
+}
+
+type Added<T> = { facts: { enrolments: Enrolment[] }; answer: T };
+
+export async function addFixedSlot(
+  tx: Tx,
+  memberId: string,
+  { bookPublished, ...place }: SlotPlace & { bookPublished?: boolean },
+): Promise<Added<FixedSlot>> {
+  await unerasedMember(tx, memberId);
+  const { name } = await offeredClassType(tx, place.classTypeId);
+  const id = await giveFixedSlot(tx, memberId, place);
+  if (!id) throw new Refusal("SLOT_EXISTS");
+  const enrolments = bookPublished ? await bookPublishedWeeks(tx, [id]) : [];
+  return {
+    facts: { enrolments },
+    answer: { id, memberId, ...place, name, active: true },
+  };
+}
+
+/** Seniority follows the order of `memberIds`. A slot that someone has already is left as it is. */
+export async function addRegulars(
+  tx: Tx,
+  { memberIds, templateIds, bookPublished }: BodyOf<typeof api.addRegulars>,
+): Promise<Added<{ added: number }>> {
+  const slotIds: string[] = [];
+  for (const memberId of memberIds) {
+    await unerasedMember(tx, memberId);
+    for (const templateId of templateIds) {
+      const place = found(await findRow(tx, "templateClass", templateId));
+      const id = await giveFixedSlot(tx, memberId, place);
+      if (id) slotIds.push(id);
+    }
+  }
+  const enrolments = bookPublished ? await bookPublishedWeeks(tx, slotIds) : [];
+  return { facts: { enrolments }, answer: { added: slotIds.length } };
 }
 
 export async function removeFixedSlot(tx: Tx, id: string): Promise<void> {
   found(await findRow(tx, "fixedSlot", id));
   await updateRow(tx, "fixedSlot", id, { active: 0 });
+}
+
+/** Moves slots with their seniority. Of two that a member would then have at one place, the older stays. */
+export async function moveSlots(
+  tx: Tx,
+  slots: Regular[],
+  { classTypeId, weekday, time }: SlotPlace,
+): Promise<void> {
+  const place = { classTypeId, weekday, time };
+  const there = await findRegulars(tx, place);
+  for (const slot of slots) {
+    const double = there.find(({ memberId }) => memberId === slot.memberId);
+    // Ids are time-ordered, so the smaller one is the older.
+    if (double && double.id < slot.id) await removeFixedSlot(tx, slot.id);
+    else {
+      if (double) await removeFixedSlot(tx, double.id);
+      await updateRow(tx, "fixedSlot", slot.id, place);
+    }
+  }
 }

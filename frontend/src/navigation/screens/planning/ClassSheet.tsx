@@ -3,9 +3,9 @@ import {
   classInput,
   daysOfWeek,
   mondayOf,
-  sayCapacityChange,
+  say,
   sayClass,
-  sayClassChanges,
+  classChanges,
   sayCount,
   sayDay,
   type GymClass,
@@ -75,8 +75,7 @@ export function ClassSheet({
           <Callout
             tone="news"
             text={[
-              ...sayCapacityChange(gymClass, body),
-              ...sayClassChanges(gymClass, body),
+              ...classChanges(gymClass, { ...gymClass, ...body }).map(say),
             ].join("\n")}
           />
         ),

@@ -1,4 +1,4 @@
-import { api, templateClassFields, type TemplateClass } from "@gym/contract";
+import { api, type TemplateClass } from "@gym/contract";
 import type { ReactElement } from "react";
 import { call } from "../../../api/call";
 import { Callout } from "../../../components/Callout";
@@ -33,7 +33,7 @@ export function TemplateClassSheet({
       time: like?.time ?? "18:00",
       ...detailsOf(like),
     },
-    schema: templateClassFields,
+    schema: api.addTemplateClass.body,
     toInput: (values) => ({
       ...values,
       capacity: typedNumber(values.capacity),
