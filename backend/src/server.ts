@@ -8,7 +8,7 @@ import {
 } from "./controller/app";
 import type { Store } from "./db/store";
 import { startLiveHub } from "./service/live/liveHub";
-import { startPushRelay } from "./service/notices/pushRelay";
+import { startPushSender } from "./service/notices/pushSender";
 
 export interface ServerOptions {
   store: Store;
@@ -55,9 +55,8 @@ export async function startServer({
     app.log.error({ err }, `${task} failed`);
 
   const hub = await startLiveHub(store, logFailure("live stream"));
-  const relay = environment.PUSH_RELAY_URL
-    ? startPushRelay(store, environment.PUSH_RELAY_URL, logFailure("push"))
-    : undefined;
+  app.decorate("webPushOrigins", environment.WEB_PUSH_ORIGINS);
+  const pushes = startPushSender(store, environment, logFailure("push"));
   let upkeep: Promise<void> | undefined;
   const keepUp = (): Promise<void> =>
     (upkeep = timedJob().catch(logFailure("timed job")));
@@ -66,7 +65,7 @@ export async function startServer({
   app.addHook("preClose", hub.stop);
   const stop = async (): Promise<void> => {
     job.stop();
-    await Promise.all([app.close(), relay?.stop(), upkeep]);
+    await Promise.all([app.close(), pushes.stop(), upkeep]);
     await store.close();
   };
 

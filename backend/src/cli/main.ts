@@ -3,14 +3,16 @@ import { join } from "node:path";
 import { storePlatform } from "@gym/contract";
 import { Command, Option } from "commander";
 import { VERSION } from "../config/environment";
-import { backUp, restore } from "./backups";
+import { backUp } from "./backups";
 import { listCrashReports } from "./diagnostics";
 import { release } from "./release";
+import { restore } from "./restore";
 import { serve, serveDemo } from "./serving";
 import { addStaff, resetStaff } from "./staff";
 
-// The build puts the web export beside this file.
+// The build puts these beside this file.
 const webDir = join(import.meta.dirname, "web");
+const backupScript = join(import.meta.dirname, "backupWorker.mjs");
 
 const program = new Command("gym-booking")
   .description("Class booking for the members of one gym")
@@ -19,7 +21,7 @@ const program = new Command("gym-booking")
 program
   .command("serve")
   .description("serve the API and the web app")
-  .action(() => serve(webDir));
+  .action(() => serve(webDir, backupScript));
 
 program
   .command("demo")
@@ -61,12 +63,12 @@ program
 
 program
   .command("backup [file]")
-  .description("write a backup, by default into DATA_DIR/backups")
+  .description("write a backup and check it, by default in the backups folder")
   .action(backUp);
 
 program
   .command("restore <file>")
-  .description("check a backup, then load it")
+  .description("check a backup, load it, and sign everyone out")
   .option("--force", "replace a gym that is already there", false)
   .action((file: string, options: { force: boolean }) =>
     restore(file, options.force),

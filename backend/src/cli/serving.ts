@@ -1,14 +1,14 @@
 import { createInterface } from "node:readline/promises";
 import { emailAddress } from "@gym/contract";
 import { readEnvironment } from "../config/environment";
-import { keepDailyBackups } from "../db/backups";
-import { openStore } from "../db/open";
+import { backupFolder } from "../db/backups/folder";
+import { sqliteFile } from "../db/connect";
 import { DEMO_PASSWORD, DEMO_STAFF, startDemo } from "../demo/demoServer";
 import { DEMO_MEMBER } from "../demo/sampleGym";
 import { startServer, type RunningServer } from "../server";
 import { createFirstStaff } from "../service/accounts/accounts";
-import { runUpkeep } from "../service/gym/upkeep";
-import { print, printCredentials } from "./shell";
+import { createTimedJob } from "../service/hosting/timedJob";
+import { openGym, print, printCredentials } from "./shell";
 
 const DEFAULT_OWNER = "owner@gym.local";
 
@@ -40,18 +40,14 @@ function stopOnSignal(server: RunningServer): void {
     process.on(signal, () => (stopping ??= server.stop()));
 }
 
-export async function serve(webDir: string): Promise<void> {
+export async function serve(
+  webDir: string,
+  backupScript: string,
+): Promise<void> {
   const environment = readEnvironment(process.env);
-  const store = await openStore(environment, Date.now);
-  const timedJob = async (): Promise<void> => {
-    await runUpkeep(store);
-    if (!environment.DATABASE_URL)
-      await keepDailyBackups(
-        store.engine,
-        environment.DATA_DIR,
-        (await store.read()).today,
-      );
-  };
+  const store = await openGym(environment);
+  // The log may be on the disk that has filled, and failing to write it must not stop the server.
+  process.stderr.on("error", () => {});
   const owner = await createFirstStaff(
     store,
     async () => environment.GYM_STAFF_EMAIL ?? askOwnerEmail(),
@@ -61,10 +57,14 @@ export async function serve(webDir: string): Promise<void> {
     store,
     environment,
     webDir,
-    timedJob,
+    timedJob: createTimedJob(store, environment, backupScript),
   });
   stopOnSignal(server);
-  print(`Gym Class Booking is at ${server.url}/app/`);
+  print(
+    `Data:    ${environment.DATABASE_URL ? "PostgreSQL, at DATABASE_URL" : sqliteFile(environment)}`,
+    `Backups: ${backupFolder(environment)}`,
+    `Gym Class Booking is at ${server.url}/app/`,
+  );
 }
 
 export async function serveDemo(webDir: string, empty: boolean): Promise<void> {

@@ -8,19 +8,23 @@ import {
 } from "fastify-type-provider-zod";
 import { VERSION } from "../config/environment";
 import { Refusal } from "../utils/refusal";
-import { answerError, loggableError } from "./errors";
+import { answerError } from "./errors";
 import { guardRoutes } from "./gate";
 import { ALL_ENDPOINTS } from "./endpoints";
-import { crashEndpoints } from "./gym";
+import { crashEndpoints, watchHealth } from "./health";
+import { acceptJson } from "./json";
+import { loggerOptions, type LogStream } from "./log";
 import { addEndpoints, type Resources } from "./routing";
 import { serveWebApp } from "./webApp";
 
 const MAX_BODY_BYTES = 64 * 1024;
+const WORKBOOK_TYPE =
+  "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet";
 const CRASH_REPORTS = { max: 20, timeWindow: "1 minute" };
 
 export interface HttpOptions {
   trustedProxies: string[];
-  logTo: { write: (line: string) => void };
+  logTo: LogStream;
 }
 
 export function createHttpServer({
@@ -31,12 +35,7 @@ export function createHttpServer({
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: 60_000,
     trustProxy: trustedProxies.length > 0 && trustedProxies,
-    // Failures only: a line for each request would hold addresses and search terms.
-    logger: {
-      level: "warn",
-      stream: logTo,
-      serializers: { err: loggableError },
-    },
+    logger: loggerOptions(logTo),
     childLoggerFactory: (logger) => logger,
     frameworkErrors: answerError,
   });
@@ -47,16 +46,9 @@ export function createHttpServer({
     throw new Refusal("NOT_FOUND");
   });
 
-  // Many clients label every POST as JSON, also one with no body.
-  const parseJson = app.getDefaultJsonParser("error", "error");
-  app.addContentTypeParser<string>(
-    "application/json",
-    { parseAs: "string" },
-    (request, text, done) =>
-      text === "" ? done(null, undefined) : parseJson(request, text, done),
-  );
+  acceptJson(app);
   app.addContentTypeParser(
-    "text/csv",
+    ["text/csv", WORKBOOK_TYPE],
     { parseAs: "buffer" },
     (_request, bytes, done) => done(null, bytes),
   );
@@ -73,6 +65,7 @@ export async function addRoutes(
   app: FastifyInstance,
   resources: Resources,
 ): Promise<void> {
+  watchHealth(app, resources.store);
   guardRoutes(app, resources.store);
   await app.register(rateLimit, { global: false });
   await app.register(swagger, {
@@ -96,5 +89,5 @@ export async function addRoutes(
         .type("application/json")
         .send((document ??= JSON.stringify(app.swagger()))),
   );
-  await app.register(serveWebApp, { webDir: resources.webDir });
+  await app.register(serveWebApp, resources);
 }

@@ -1,9 +1,10 @@
-import { IMPORT_TOO_LARGE, inLocale } from "@gym/contract";
+import { inLocale, msg } from "@gym/contract";
 import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
 import { hasZodFastifySchemaValidationErrors } from "fastify-type-provider-zod";
 import type { z } from "zod";
 import { localeOf } from "./locale";
-import { isOutage } from "../db/engine";
+import { outageOf } from "../db/outages";
+import { unavailable } from "../service/hosting/health";
 import { invalidField, invalidInput, Refusal } from "../utils/refusal";
 
 const PROBLEMS_LISTED = 20;
@@ -34,7 +35,9 @@ function refusalFor(error: FastifyError, request: FastifyRequest): Refusal {
     const isList = request.routeOptions.config.spec?.consumes;
     return new Refusal({
       code: "TOO_LARGE",
-      message: isList ? IMPORT_TOO_LARGE : "A request can be at most 64 kB",
+      message: isList
+        ? msg("members.import.tooLarge")
+        : msg("server.bodyTooLarge"),
     });
   }
   if (statusCode === 429) return new Refusal("TOO_MANY_ATTEMPTS");
@@ -44,7 +47,8 @@ function refusalFor(error: FastifyError, request: FastifyRequest): Refusal {
     { err: error, route: request.routeOptions.url },
     "request failed",
   );
-  return new Refusal(isOutage(error) ? "UNAVAILABLE" : "SERVER_FAULT");
+  const outage = outageOf(error);
+  return outage ? unavailable(outage) : new Refusal("SERVER_FAULT");
 }
 
 /** Whatever went wrong, the answer is `{code, message}`. */
@@ -62,19 +66,4 @@ export function answerError(
     .header("cache-control", "no-store")
     .type("application/json")
     .send(body);
-}
-
-/** Only these are logged: a database error's other fields can quote a member's own words. */
-export function loggableError({
-  name,
-  message,
-  stack = "",
-  code,
-}: FastifyError): {
-  type: string;
-  message: string;
-  stack: string;
-  code: string;
-} {
-  return { type: name, message, stack, code };
 }

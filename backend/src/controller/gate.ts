@@ -9,6 +9,7 @@ import {
 import type { FastifyInstance, FastifyRequest } from "fastify";
 import type { Scope, Store } from "../db/store";
 import { identify, temporaryHasExpired, type Caller } from "../security/tokens";
+import { createWriteLimit } from "../service/hosting/writeLimit";
 import { refuseOutdated } from "../service/releases/releases";
 import { noteClient, type Client } from "../service/accounts/signIns";
 import { Refusal } from "../utils/refusal";
@@ -49,6 +50,7 @@ function refuseWithoutPermission(role: Role, spec?: RouteSpec): void {
 
 /** Every route, present or future, needs a token unless it opts out. */
 export function guardRoutes(app: FastifyInstance, store: Store): void {
+  const countWrite = createWriteLimit(store.clock);
   app.decorateRequest("scope").decorateRequest("caller");
   app.addHook("onRequest", async (request) => {
     const { spec, open } = request.routeOptions.config;
@@ -66,6 +68,7 @@ export function guardRoutes(app: FastifyInstance, store: Store): void {
       refuseWithoutPermission(caller.role, spec);
       if (!spec?.whenPasswordExpired && temporaryHasExpired(caller, scope.now))
         throw new Refusal("PASSWORD_CHANGE_REQUIRED");
+      if (spec?.method !== "GET") countWrite(caller);
       await noteClient(store, caller, client);
     }
     if (spec?.method !== "GET" && !spec?.whenOutdated)

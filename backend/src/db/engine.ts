@@ -23,24 +23,10 @@ export interface Engine extends Sql {
   /** Opens a transaction that no other writer can overlap. */
   begin: string;
   commit: string;
-  /** Opens a transaction that sees one moment and blocks no writer. */
-  beginSnapshot: string;
-  /** Copies the database's own file, a little at a time, while it is in use. */
-  copyInto?: (file: string) => Promise<unknown>;
+  /** As `begin`, without the time limits, for a migration or a restore. */
+  beginLong: string;
   /** Moves recent commits into the main file, and leaves no older copy of a page beside it. */
   emptyLog?: () => Promise<void>;
   /** Calls back when another server may have committed. Returns how to stop. */
   onForeignCommit?: (listener: () => void) => () => Promise<void>;
-}
-
-const OUTAGE_CODE =
-  /^(ECONN|ETIMEDOUT|EPIPE|EHOST|ENOTFOUND|EAI_AGAIN|08|53|57P|SQLITE_(BUSY|FULL|IOERR))/;
-// pg gives these no code.
-const OUTAGE_MESSAGE =
-  /Connection terminated|not queryable|timeout exceeded when trying to connect|Query read timeout/;
-
-export function isOutage(error: Error & { code?: unknown }): boolean {
-  return (
-    OUTAGE_CODE.test(String(error.code)) || OUTAGE_MESSAGE.test(error.message)
-  );
 }

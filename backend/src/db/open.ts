@@ -1,69 +1,48 @@
-import { existsSync } from "node:fs";
-import { mkdir, writeFile } from "node:fs/promises";
-import { join } from "node:path";
 import type { Environment } from "../config/environment";
 import { isoOf, type Clock } from "../utils/clock";
-import { backUpNow } from "./backups";
+import { newBackupFile } from "./backups/folder";
+import { writeBackup } from "./backups/writing";
+import { connect, whereIs, type Place } from "./connect";
 import type { Engine } from "./engine";
-import { migrate, SCHEMA_VERSION, schemaVersion } from "./migration";
+import { SCHEMA_VERSION, schemaVersion, upgrade } from "./migration";
+import { outageOf } from "./outages";
 import { IN_MEMORY, openSqlite } from "./sqlite";
 import { Store } from "./store";
-import { Writer } from "./writer";
 
-type Place = Pick<Environment, "DATA_DIR" | "DATABASE_URL" | "PUSH_RELAY_URL">;
-
-const sqliteFile = (place: Place): string => join(place.DATA_DIR, "gym.db");
-
-async function connect(place: Place): Promise<Engine> {
-  if (place.DATABASE_URL)
-    return (await import("./postgres")).openPostgres(place.DATABASE_URL);
-  await mkdir(place.DATA_DIR, { recursive: true, mode: 0o700 });
-  // Made here for its mode, which SQLite gives to its side files too.
-  if (!existsSync(sqliteFile(place)))
-    await writeFile(sqliteFile(place), "", { mode: 0o600, flag: "a" });
-  return openSqlite(sqliteFile(place));
-}
-
-/** Opens the gym's database and brings it up to date. */
-export async function openStore(place: Place, clock: Clock): Promise<Store> {
+/** Opens the gym's database and brings it up to date, after a backup. */
+export async function openStore(
+  place: Place & Pick<Environment, "PUSH_RELAY_URL">,
+  clock: Clock,
+): Promise<Store> {
   let engine: Engine | undefined;
   try {
     engine = await connect(place);
     const version = await schemaVersion(engine);
     if (version < SCHEMA_VERSION) {
-      if (version > 0 && engine.dialect === "sqlite") {
-        await backUpNow(
-          engine,
-          place.DATA_DIR,
-          `before-format-${SCHEMA_VERSION}`,
-          isoOf(clock()),
+      const why = `before-format-${SCHEMA_VERSION}`;
+      if (version > 0)
+        await writeBackup(
+          place,
+          await newBackupFile(place, why, isoOf(clock())),
         );
-      }
-      await new Writer(engine).write(migrate);
+      await upgrade(engine);
     }
     return new Store(engine, clock, Boolean(place.PUSH_RELAY_URL));
   } catch (error) {
     await engine?.db.destroy();
     const { message, code } = error as NodeJS.ErrnoException;
-    const where = place.DATABASE_URL
-      ? "at DATABASE_URL"
-      : `in ${place.DATA_DIR} (DATA_DIR)`;
-    throw new Error(`Cannot open the database ${where}: ${message || code}`);
-  }
-}
-
-/** For commands that only make sense on a gym that exists: a mistyped DATA_DIR must not start an empty one. */
-export function openExistingStore(place: Place, clock: Clock): Promise<Store> {
-  if (!place.DATABASE_URL && !existsSync(sqliteFile(place))) {
+    const remedy =
+      outageOf(error) === "damaged"
+        ? '. Go back to a backup with "gym-booking restore <file> --force"'
+        : "";
     throw new Error(
-      `There is no database in ${place.DATA_DIR}. Set DATA_DIR as the server has it`,
+      `Cannot open the database ${whereIs(place)}: ${message || code}${remedy}`,
     );
   }
-  return openStore(place, clock);
 }
 
 export async function openMemoryStore(clock: Clock): Promise<Store> {
   const engine = openSqlite(IN_MEMORY);
-  await new Writer(engine).write(migrate);
+  await upgrade(engine);
   return new Store(engine, clock);
 }

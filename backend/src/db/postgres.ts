@@ -11,6 +11,14 @@ const GYM_LOCK = 4_961_001;
 const CHANNEL = "gym_commit";
 const RECONNECT_MS = 1000;
 
+const BEGIN = "begin isolation level read committed";
+// One lock for the whole gym matches SQLite's single writer and cannot deadlock.
+const TAKE_LOCK = `select pg_advisory_xact_lock(${GYM_LOCK})`;
+
+// A write gives up waiting for the lock, and PostgreSQL takes the lock back from a server that has frozen.
+const TIME_LIMITS = `set local lock_timeout = '5s'; set local idle_in_transaction_session_timeout = '10s'; set local statement_timeout = '60s'`;
+const LONG_TIME_LIMITS = `set local lock_timeout = '10min'; set local idle_in_transaction_session_timeout = '10min'`;
+
 // A lost connection also fails the query that needs it, which is where it is reported.
 const ignore = (): void => {};
 
@@ -83,10 +91,9 @@ export function openPostgres(connectionString: string): Engine {
       }),
     ),
     within,
-    // One lock for the whole gym matches SQLite's single writer and cannot deadlock.
-    begin: `begin isolation level read committed; select pg_advisory_xact_lock(${GYM_LOCK})`,
+    begin: `${BEGIN}; ${TIME_LIMITS}; ${TAKE_LOCK}`,
+    beginLong: `${BEGIN}; ${LONG_TIME_LIMITS}; ${TAKE_LOCK}`,
     commit: `notify ${CHANNEL}; commit`,
-    beginSnapshot: "begin isolation level repeatable read read only",
     onForeignCommit: (listener) => listenForCommits(config, listener),
   };
 }

@@ -10,23 +10,7 @@ import { runOn, type Db, type Engine, type Sql } from "./engine";
 
 export const IN_MEMORY = ":memory:";
 
-const PAGES_A_STEP = 100;
 const LOCK_WAIT_MS = 5000;
-
-/** A write by another process sends SQLite's copy back to its start. Then it takes the rest in one step, or it might never end. */
-function copyInSteps(
-  connection: Database.Database,
-  target: string,
-): Promise<unknown> {
-  let pagesLeft = Infinity;
-  return connection.backup(target, {
-    progress: ({ totalPages, remainingPages }) => {
-      const restarted = remainingPages >= pagesLeft;
-      pagesLeft = remainingPages;
-      return restarted ? 2 * totalPages : PAGES_A_STEP;
-    },
-  });
-}
 
 /** The driver is slow to make row objects, so it gives arrays, which are named here. */
 function withFastRows(statement: Database.Statement): SqliteStatement {
@@ -50,16 +34,29 @@ function withFastRows(statement: Database.Statement): SqliteStatement {
   };
 }
 
-export function openSqlite(file: string): Engine {
-  const connection = new Database(file, { timeout: LOCK_WAIT_MS });
-  connection.pragma("journal_mode = WAL");
+const SAFE_PRAGMAS = [
+  "journal_mode = WAL",
   // The driver's default under WAL loses acknowledged writes in a power cut.
-  connection.pragma("synchronous = FULL");
-  connection.pragma("foreign_keys = ON");
-  connection.pragma("secure_delete = ON");
-  connection.pragma("temp_store = MEMORY");
+  "synchronous = FULL",
+  "temp_store = MEMORY",
   // A rush changes the same index pages over and over. A longer log copies each back fewer times.
-  connection.pragma("wal_autocheckpoint = 20000");
+  "wal_autocheckpoint = 20000",
+];
+
+/** A scratch file is thrown away after a crash, so it need not wait for the disk. */
+const SCRATCH_PRAGMAS = ["journal_mode = DELETE", "synchronous = OFF"];
+
+export function openSqlite(file: string, { scratch = false } = {}): Engine {
+  const connection = new Database(file, { timeout: LOCK_WAIT_MS });
+  try {
+    for (const pragma of scratch ? SCRATCH_PRAGMAS : SAFE_PRAGMAS)
+      connection.pragma(pragma);
+    connection.pragma("foreign_keys = ON");
+    connection.pragma("secure_delete = ON");
+  } catch (error) {
+    connection.close();
+    throw error;
+  }
 
   const statements = new LRUCache<string, SqliteStatement>({ max: 500 });
   const prepare = (text: string): SqliteStatement => {
@@ -95,8 +92,8 @@ export function openSqlite(file: string): Engine {
     // A plain "begin" fails, rather than waits, when a second process is writing.
     begin: "begin immediate",
     commit: "commit",
-    beginSnapshot: "begin",
-    // Kysely's turn keeps it out of an open write. It waits for no other process: the next call will do.
+    beginLong: "begin immediate",
+    // Taking Kysely's one connection keeps this out of an open write. If another process is in the way, it gives up until the next call.
     emptyLog: () =>
       db.connection().execute(async () => {
         connection.pragma("busy_timeout = 0");
@@ -106,6 +103,5 @@ export function openSqlite(file: string): Engine {
           connection.pragma(`busy_timeout = ${LOCK_WAIT_MS}`);
         }
       }),
-    copyInto: (target) => copyInSteps(connection, target),
   };
 }

@@ -18,6 +18,19 @@ export async function addCrashReport(
     .execute();
 }
 
+export async function hasCrashReport(
+  { db }: Sql,
+  keyHash: string,
+): Promise<boolean> {
+  return Boolean(
+    await db
+      .selectFrom("crashReport")
+      .select("seq")
+      .where("keyHash", "=", keyHash)
+      .executeTakeFirst(),
+  );
+}
+
 export function recentCrashReports(
   { db }: Sql,
   limit: number,

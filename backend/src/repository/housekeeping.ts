@@ -5,7 +5,6 @@ import { isoOf } from "../utils/clock";
 /** Deletes what has outlived its use. docs/privacy.md states these ages. */
 export async function sweepOldRows({ db, nowMs, today }: Scope): Promise<void> {
   const ago = (ms: number): string => isoOf(nowMs - ms);
-  await db.deleteFrom("signal").where("at", "<", ago(HOUR_MS)).execute();
   await db
     .deleteFrom("throttle")
     .where("lastFailureAt", "<", ago(DAY_MS))
@@ -13,10 +12,6 @@ export async function sweepOldRows({ db, nowMs, today }: Scope): Promise<void> {
   await db
     .deleteFrom("storedAnswer")
     .where("at", "<", ago(2 * DAY_MS))
-    .execute();
-  await db
-    .deleteFrom("importJob")
-    .where("updatedAt", "<", ago(7 * DAY_MS))
     .execute();
   await db
     .deleteFrom("crashReport")
@@ -29,5 +24,12 @@ export async function sweepOldRows({ db, nowMs, today }: Scope): Promise<void> {
   await db
     .deleteFrom("signIn")
     .where("lastUsedAt", "<", ago(180 * DAY_MS))
+    .execute();
+}
+
+export async function sweepSignals({ db, nowMs }: Scope): Promise<void> {
+  await db
+    .deleteFrom("signal")
+    .where("at", "<", isoOf(nowMs - HOUR_MS))
     .execute();
 }

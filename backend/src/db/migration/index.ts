@@ -1,5 +1,6 @@
 import { sql } from "kysely";
-import type { Sql } from "../engine";
+import type { Engine, Sql } from "../engine";
+import { inTransaction } from "../transaction";
 import { people } from "./001-people";
 import { classes } from "./002-classes";
 import { messages } from "./003-messages";
@@ -41,13 +42,13 @@ export async function schemaVersion({ db }: Sql): Promise<number> {
   return version;
 }
 
-/** Run it inside one write, so that a failure or a second server leaves nothing half done. */
-export async function migrate(tx: Sql): Promise<void> {
+/** Runs the missing migrations inside a transaction that is already open. */
+export async function migrate(tx: Sql, upTo = SCHEMA_VERSION): Promise<void> {
   await sql`create table if not exists migration (version integer primary key)`.execute(
     tx.db,
   );
   const applied = await schemaVersion(tx);
-  for (const [index, migration] of MIGRATIONS.entries()) {
+  for (const [index, migration] of MIGRATIONS.slice(0, upTo).entries()) {
     if (index < applied) continue;
     for (const step of [migration(SERIAL[tx.dialect])].flat()) {
       if (typeof step !== "string") await step(tx);
@@ -60,4 +61,10 @@ export async function migrate(tx: Sql): Promise<void> {
       .values({ version: index + 1 })
       .execute();
   }
+}
+
+/** One transaction, so that a failure or a second server leaves nothing half done. */
+export function upgrade(engine: Engine, upTo?: number): Promise<void> {
+  const { beginLong: begin, commit } = engine;
+  return inTransaction(engine, { begin, commit }, (tx) => migrate(tx, upTo));
 }

@@ -1,0 +1,123 @@
+import { existsSync } from "node:fs";
+import { chmod, copyFile, mkdir, mkdtemp, rename, rm } from "node:fs/promises";
+import { join } from "node:path";
+import { sql } from "kysely";
+import { connect, sqliteFile, type Place } from "../connect";
+import type { Engine, Sql } from "../engine";
+import { migrate, schemaVersion, upgrade } from "../migration";
+import { outageOf } from "../outages";
+import { openSqlite } from "../sqlite";
+import { announceEverything } from "../store";
+import { inTransaction } from "../transaction";
+import { checkFile } from "./checking";
+import { SQLITE_SUFFIXES } from "./files";
+import { copyPagesOver } from "./pages";
+import { copyRowsOver } from "./rows";
+
+/** A backup's private copy, checked and in the current format. Changing it leaves the backup as it is. */
+export interface WorkingCopy {
+  engine: Engine;
+  file: string;
+}
+
+async function makeWorkingCopy(
+  backup: string,
+  file: string,
+): Promise<WorkingCopy> {
+  await copyFile(backup, file);
+  await chmod(file, 0o600);
+  // A gym.db that was moved away keeps its latest commits in this file.
+  if (existsSync(`${backup}-wal`))
+    await copyFile(`${backup}-wal`, `${file}-wal`);
+  checkFile(file);
+  const engine = openSqlite(file, { scratch: true });
+  await upgrade(engine);
+  return { engine, file };
+}
+
+export async function withWorkingCopy(
+  place: Place,
+  backup: string,
+  work: (copy: WorkingCopy) => Promise<void>,
+): Promise<void> {
+  // Not in the system's temporary folder, which is often held in memory.
+  await mkdir(place.DATA_DIR, { recursive: true, mode: 0o700 });
+  const folder = await mkdtemp(join(place.DATA_DIR, "restoring-"));
+  try {
+    const copy = await makeWorkingCopy(backup, join(folder, "copy.db"));
+    await work(copy).finally(() => copy.engine.db.destroy());
+  } finally {
+    await rm(folder, { recursive: true });
+  }
+}
+
+/** Undefined where SQLite's file is too damaged to open. Refuses a database from a newer version. */
+export async function connectIfReadable(
+  place: Place,
+): Promise<Engine | undefined> {
+  let engine: Engine | undefined;
+  try {
+    engine = await connect(place);
+    await schemaVersion(engine);
+    return engine;
+  } catch (error) {
+    await engine?.db.destroy();
+    if (place.DATABASE_URL || outageOf(error) !== "damaged") throw error;
+    return undefined;
+  }
+}
+
+/** Renames SQLite's files, and returns the database's new name. */
+export async function moveAside(place: Place, now: string): Promise<string> {
+  const file = sqliteFile(place);
+  const aside = `${file}.damaged-${now.replaceAll(":", "")}`;
+  for (const suffix of SQLITE_SUFFIXES)
+    if (existsSync(file + suffix)) await rename(file + suffix, aside + suffix);
+  return aside;
+}
+
+/** A running server waits for signals past the last that it saw, so the copy must count on from there. */
+async function continueSignals(live: Sql, copy: Sql): Promise<void> {
+  const { rows } = await sql<{
+    seq: number;
+  }>`select seq from sqlite_sequence where name = 'signal'`
+    .execute(live.db)
+    .catch(() => ({ rows: [] }));
+  await copy.db.deleteFrom("signal").execute();
+  await sql`delete from sqlite_sequence where name = 'signal'`.execute(copy.db);
+  await sql`insert into sqlite_sequence values ('signal', cast(${rows[0]?.seq ?? 0} as integer))`.execute(
+    copy.db,
+  );
+}
+
+interface Replacement {
+  copy: WorkingCopy;
+  /** Runs once nobody else can write, and before anything is replaced. It may read the database and change the copy. */
+  whileLocked: () => Promise<void>;
+  onProgress: (share: number) => void;
+}
+
+/** Puts the copy in the database's place, all or nothing, also under running servers. */
+export async function replaceDatabase(
+  place: Place,
+  live: Engine,
+  { copy, whileLocked, onProgress }: Replacement,
+): Promise<void> {
+  if (live.dialect === "postgres") {
+    const { beginLong: begin, commit } = live;
+    return inTransaction(live, { begin, commit }, async (tx) => {
+      await whileLocked();
+      await migrate(tx);
+      await copyRowsOver(copy.engine, tx, onProgress);
+      await announceEverything(tx);
+    });
+  }
+  const prepare = async (): Promise<void> => {
+    await whileLocked();
+    await continueSignals(live, copy.engine);
+    await announceEverything(copy.engine);
+  };
+  await copyPagesOver(copy.file, sqliteFile(place), prepare, onProgress);
+  // The pages were written without waiting for the disk, which this does.
+  await live.emptyLog?.();
+}
