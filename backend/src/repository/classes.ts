@@ -128,6 +128,21 @@ export async function wasEverWanted(
   return false;
 }
 
+export async function waitingMemberIds(
+  { db }: Sql,
+  now: string,
+): Promise<string[]> {
+  const rows = await db
+    .selectFrom("waitlistEntry")
+    .innerJoin("classSession", "classSession.id", "waitlistEntry.sessionId")
+    .select("memberId")
+    .distinct()
+    .where("waitlistEntry.status", "=", sql.lit("waiting" as const))
+    .where("startsAt", ">", now)
+    .execute();
+  return rows.map(({ memberId }) => memberId);
+}
+
 export function cancelledBookingsOf(
   { db }: Sql,
   sessionIds: string[],

@@ -253,13 +253,6 @@ export async function callOffClass(
   return people;
 }
 
-/** A refund may be what a member needed for a class that they are waiting for. */
-export async function spendRefunds(tx: Tx, people: Turnout[]): Promise<void> {
-  const refunded = people.filter(({ refund }) => refund);
-  for (const memberId of new Set(refunded.map((each) => each.memberId)))
-    await offerPlacesTo(tx, memberId);
-}
-
 function outcomeOf({ refund }: Turnout): Wording {
   if (!refund) return msg("planning.alert.wasWaiting");
   if (refund === "session") return msg("planning.alert.sessionBack");
@@ -286,7 +279,9 @@ export async function cancelClass(
     type: "class_cancelled",
     detail: cancelReason,
   }));
-  await spendRefunds(tx, people);
+  // A refund may be what a member needed for another class that they are waiting for.
+  for (const { memberId, refund } of people)
+    if (refund) await offerPlacesTo(tx, memberId);
   return { facts: audienceOf(gymClass), answer: await readClass(tx, id) };
 }
 

@@ -2,6 +2,7 @@
 import {
   daysOfWeek,
   groupedBy,
+  indexedBy,
   mondayOf,
   msg,
   plusMonths,
@@ -19,6 +20,7 @@ import type { Row } from "../../db/tables";
 import {
   cancelledBookingsOf,
   classRowsWithin,
+  waitingMemberIds,
   type ClassRow,
 } from "../../repository/classes";
 import { findRegulars } from "../../repository/fixedSlots";
@@ -31,9 +33,16 @@ import {
   updateRow,
 } from "../../repository/rows";
 import { found, Refusal } from "../../utils/refusal";
+import { offerPlacesTo } from "../booking/promotion";
+import {
+  extendForClosure,
+  takeBackClosureExtension,
+  type EndDateChange,
+} from "../membership/extensions";
+import { fitCreditsToClosures, type MovedCredit } from "../requests/closedDays";
 import { notifyMany } from "../notices/notices";
 import { activeMemberIds, digestOf } from "./alerts";
-import { callOffClass, spendRefunds, type Turnout } from "./classes";
+import { callOffClass, type Turnout } from "./classes";
 import { enrolSlots, type SlotOutcome } from "./enrolment";
 import { countOf } from "./publishing";
 import { slotNewsOf } from "./slotAlerts";
@@ -61,8 +70,22 @@ function sayTurnout(theirs: Turnout[] = []): Wording[] {
   ].filter((line) => line !== false);
 }
 
-const sayEndDate = (day: string | undefined): Wording[] =>
-  day ? [msg("planning.alert.endsOn", { day })] : [];
+/** What to tell each member of the last days that have moved. Of several make-ups, the one that ends first is named. */
+function newDatesOf(
+  endDates: EndDateChange[],
+  credits: MovedCredit[],
+): (memberId: string) => Wording[] {
+  const memberships = indexedBy(endDates, ({ memberId }) => memberId);
+  const makeUps = groupedBy(credits, ({ memberId }) => memberId);
+  return (memberId) => {
+    const days = (makeUps.get(memberId) ?? []).map((each) => each.expiresOn);
+    const [day] = days.sort();
+    return [
+      memberships.get(memberId)?.sentence,
+      day && msg("planning.alert.makeUpEnds", { count: days.length, day }),
+    ].flatMap((line) => line || []);
+  };
+}
 
 export async function closeDates(
   tx: Tx,
@@ -81,7 +104,10 @@ export async function closeDates(
   const people: Turnout[] = [];
   for (const gymClass of classes)
     people.push(...(await callOffClass(tx, gymClass, why)));
-  const endDates = new Map<string, string>(); // EXTEND
+  const extended = input.extendMemberships
+    ? await extendForClosure(tx, closure)
+    : [];
+  const sayNewDates = newDatesOf(extended, await fitCreditsToClosures(tx));
 
   const turnout = groupedBy(people, ({ memberId }) => memberId);
   const memberIds = await activeMemberIds(tx);
@@ -94,17 +120,19 @@ export async function closeDates(
       body: [
         closed,
         ...sayTurnout(turnout.get(memberId)),
-        ...sayEndDate(endDates.get(memberId)),
+        ...sayNewDates(memberId),
       ],
       detail: closure.reason,
     })),
   );
-  await spendRefunds(tx, people);
+  // A refund, a later end date or a longer make-up may let someone who waits beside a free place have it.
+  for (const memberId of await waitingMemberIds(tx, tx.now))
+    await offerPlacesTo(tx, memberId);
   return {
     facts: {
       classes: classes.length,
       refunds: people.filter(({ refund }) => refund).length,
-      extended: endDates.size,
+      extended: extended.length,
       alerted: memberIds.length,
     },
     answer: closureOf(closure),
@@ -179,8 +207,9 @@ export async function reopenDates(
 ): Promise<FactsOf<typeof api.reopenDates>> {
   const closure = found(await findRow(tx, "closure", id));
   if (closure.fromDate <= tx.today) throw new Refusal("CLOSURE_BEGUN");
-  const endDates = new Map<string, string>(); // SHORTEN
+  const shortened = await takeBackClosureExtension(tx, id);
   await deleteRow(tx, "closure", id);
+  const sayNewDates = newDatesOf(shortened, await fitCreditsToClosures(tx));
   const classes = await restoreClasses(tx, closure);
   const outcomes = await enrolAgain(tx, closure, classes);
 
@@ -194,7 +223,7 @@ export async function reopenDates(
       return {
         memberId,
         type: "gym_reopened",
-        body: [reopened, ...sayEndDate(endDates.get(memberId)), body],
+        body: [reopened, ...sayNewDates(memberId), body],
         detail,
       };
     }),
@@ -202,7 +231,7 @@ export async function reopenDates(
   return {
     classes: classes.length,
     enrolled: countOf(outcomes, "enrolled"),
-    shortened: endDates.size,
+    shortened: shortened.length,
     alerted: memberIds.length,
   };
 }

@@ -65,7 +65,10 @@ export const planning = {
     "Your {{count}} bookings then are cancelled, and cost you nothing.",
   "planning.alert.closedWaits_one": "You are off {{count}} waitlist.",
   "planning.alert.closedWaits_other": "You are off {{count}} waitlists.",
-  "planning.alert.endsOn": "Your membership now ends on {{day:full}}.",
+  "planning.alert.makeUpEnds_one":
+    "Your make-up now lasts until {{day:dayMonth}}.",
+  "planning.alert.makeUpEnds_other":
+    "{{count}} of your make-ups have new last days, the first on {{day:dayMonth}}.",
   "planning.alert.reopened":
     "The closure of {{range:range}} is off, and classes can be booked again.",
   "planning.alert.published":
