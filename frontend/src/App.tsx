@@ -1,15 +1,15 @@
 import { QueryClientProvider } from "@tanstack/react-query";
 import type { ReactElement } from "react";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { personalCache, publicCache } from "./api/caches";
+import { GestureRoot } from "./components/GestureRoot";
 import { useLaunch } from "./hooks/useLaunch";
 import { Navigator } from "./navigation/Navigator";
 
 export function App(): ReactElement {
   const ready = useLaunch();
   return (
-    <GestureHandlerRootView>
+    <GestureRoot>
       <SafeAreaProvider>
         {/* A cache follows focus and the connection only while it has a provider. */}
         <QueryClientProvider client={publicCache}>
@@ -18,6 +18,6 @@ export function App(): ReactElement {
           </QueryClientProvider>
         </QueryClientProvider>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }

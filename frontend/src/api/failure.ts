@@ -6,13 +6,10 @@ import {
 } from "@gym/contract";
 import { isAxiosError } from "axios";
 
-const LOCAL_TEXT = {
-  NO_CONNECTION: "No connection to the gym. Check your network and try again",
-  TIMED_OUT: "The gym is taking too long to answer. Try again",
-  UNEXPECTED: "Something went wrong. Try again",
-};
+/** Failures that the app finds by itself. Their words are the message `failure.CODE`. */
+type LocalCode = "NO_CONNECTION" | "TIMED_OUT" | "UNEXPECTED";
 
-type Code = RefusalCode | keyof typeof LOCAL_TEXT;
+type Code = RefusalCode | LocalCode;
 
 /** Why a call failed, in words that can be shown as they are. */
 export class CallFailure extends Error {
@@ -34,8 +31,8 @@ export class CallFailure extends Error {
   }
 }
 
-const local = (code: keyof typeof LOCAL_TEXT, status = 0): CallFailure =>
-  new CallFailure({ code, message: LOCAL_TEXT[code] }, status);
+const local = (code: LocalCode, status = 0): CallFailure =>
+  new CallFailure({ code, message: t(`failure.${code}`) }, status);
 
 export function signedOutFailure(): CallFailure {
   return new CallFailure(

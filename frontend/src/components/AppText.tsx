@@ -23,6 +23,7 @@ type Props = TextProps & {
 /** Type that is large already, or has a fixed slot, grows less. */
 const LIMITED: TextKind[] = [
   "display",
+  "brand",
   "title",
   "sheetTitle",
   "figure",
@@ -65,6 +66,7 @@ const sized = (size: number, line: number, maxScale?: number): TextStyle => ({
 
 const kinds = StyleSheet.create({
   display: { fontFamily: DISPLAY_FONT, ...sized(32, 40, LIMITED_SCALE) },
+  brand: { fontFamily: DISPLAY_FONT, ...sized(20, 26, LIMITED_SCALE) },
   title: {
     ...sized(30, 36, LIMITED_SCALE),
     fontWeight: "800",

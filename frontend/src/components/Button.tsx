@@ -1,3 +1,4 @@
+import { t } from "@gym/contract";
 import type { ReactElement } from "react";
 import { ActivityIndicator, StyleSheet } from "react-native";
 import { useColors, type ColorName } from "../theme/colors";
@@ -68,7 +69,7 @@ export function Button({
         <ActivityIndicator
           color={colors[ink]}
           style={StyleSheet.absoluteFill}
-          aria-label="Working"
+          aria-label={t("common.working")}
         />
       )}
     </Tappable>

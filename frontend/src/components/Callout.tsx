@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet } from "react-native";
+import { useAnnouncement } from "../hooks/useAnnouncement";
 import { TONES, useColors, type Tone } from "../theme/colors";
 import { VStack } from "./Stacks";
 import { AppText } from "./AppText";
@@ -17,6 +18,7 @@ export function Callout({
   children,
 }: Props): ReactElement | null {
   const colors = useColors();
+  useAnnouncement(tone === "danger" && text);
   if (!text) return null;
   return (
     <VStack

@@ -84,8 +84,8 @@ export function confirm(props: Props): void {
 
 export function confirmDiscard(discard: () => void): void {
   confirm({
-    title: "Discard what you entered?",
-    keep: "Keep editing",
-    choices: [{ label: "Discard", look: "danger", run: discard }],
+    title: t("common.discardTitle"),
+    keep: t("common.keepEditing"),
+    choices: [{ label: t("common.discard"), look: "danger", run: discard }],
   });
 }

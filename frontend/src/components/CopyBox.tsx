@@ -1,3 +1,4 @@
+import { t } from "@gym/contract";
 import { setStringAsync } from "expo-clipboard";
 import { useState, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
@@ -18,7 +19,9 @@ export function CopyBox({ label, text, hint, kind }: Props): ReactElement {
         <IconButton
           bare
           icon={copied ? "checkmark" : "copy-outline"}
-          label={`${copied ? "Copied" : "Copy"} ${label.toLowerCase()}`}
+          label={t(copied ? "common.copied" : "common.copy", {
+            label: label.toLowerCase(),
+          })}
           onPress={() => void setStringAsync(text).then(setCopied)}
         />
       </FieldBox>

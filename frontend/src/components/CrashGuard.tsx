@@ -1,3 +1,4 @@
+import { t } from "@gym/contract";
 import { Component, type ReactNode } from "react";
 import { reportCrash } from "../api/crashReports";
 import { Button } from "./Button";
@@ -28,10 +29,10 @@ export class CrashGuard extends Component<Props, { crashed: boolean }> {
       <Splash
         testID="Crashed"
         icon="bandage"
-        title="That went wrong"
-        subtitle="Your bookings are safe with the gym."
+        title={t("common.crashTitle")}
+        subtitle={t("common.crashDetail")}
       >
-        <Button label="Back to the app" onPress={this.retry} />
+        <Button label={t("common.backToApp")} onPress={this.retry} />
       </Splash>
     );
   }

@@ -1,4 +1,4 @@
-import { sayDay } from "@gym/contract";
+import { sayDay, t } from "@gym/contract";
 import { type ReactElement } from "react";
 import { openSheet, useCloseSheet } from "../context/sheets";
 import type { FieldControl } from "../hooks/useForm";
@@ -27,7 +27,9 @@ function DaySheet({
   return (
     <Sheet
       title={label}
-      footer={<Button look="quiet" label="Cancel" onPress={close} />}
+      footer={
+        <Button look="quiet" label={t("common.cancel")} onPress={close} />
+      }
     >
       <MonthGrid
         selected={{ fromDate: value, toDate: value }}

@@ -1,5 +1,5 @@
+import { t } from "@gym/contract";
 import {
-  createContext,
   useContext,
   useEffect,
   useId,
@@ -9,25 +9,31 @@ import {
   type ReactNode,
   type Ref,
 } from "react";
-import { StyleSheet, TextInput, View, type TextInputProps } from "react-native";
+import {
+  Keyboard,
+  StyleSheet,
+  TextInput,
+  View,
+  type TextInputProps,
+} from "react-native";
 import { MAX_TEXT_SCALE } from "../constants/layout";
 import { textSize } from "../device/textSize";
+import { useAnnouncement } from "../hooks/useAnnouncement";
 import type { FieldControl } from "../hooks/useForm";
 import { useColors } from "../theme/colors";
+import { RevealContext } from "./FormScrollView";
 import { Icon, type IconName } from "./Icon";
 import { HStack } from "./Stacks";
 import { IconButton } from "./IconButton";
 import { Tappable } from "./Tappable";
 import { AppText } from "./AppText";
 
-/** Scrolls a field into view. Of several at once, the highest wins. */
-export const RevealContext = createContext<(field: View) => void>(() => {});
-
 type FrameProps = {
   label?: string;
   hint?: string;
   error?: string;
   noteId?: string;
+  focused?: boolean;
   children: ReactNode;
 };
 
@@ -37,6 +43,7 @@ export function Labelled({
   hint,
   error,
   noteId,
+  focused,
   children,
 }: FrameProps): ReactElement {
   const frame = useRef<View>(null);
@@ -44,6 +51,15 @@ export function Labelled({
   useEffect(() => {
     if (error && frame.current) reveal(frame.current);
   }, [error, reveal]);
+  // The keyboard shrinks the form, but iOS does not scroll to the field that it then hides.
+  useEffect(() => {
+    if (!focused) return undefined;
+    const show = (): void => void (frame.current && reveal(frame.current));
+    if (Keyboard.isVisible()) show();
+    const subscription = Keyboard.addListener("keyboardDidShow", show);
+    return () => subscription.remove();
+  }, [focused, reveal]);
+  useAnnouncement(error && (label ? `${label}: ${error}` : error));
   return (
     <View ref={frame} collapsable={false} style={styles.frame}>
       {!!label && <AppText kind="label">{label}</AppText>}
@@ -114,6 +130,7 @@ export function Field({
       hint={hint}
       error={error}
       noteId={noteId}
+      focused={focused}
     >
       <FieldBox invalid={!!error} focused={focused}>
         <TextInput
@@ -149,7 +166,9 @@ export const VERBATIM = {
 
 export function PasswordField(props: FieldProps): ReactElement {
   const [shown, setShown] = useState(false);
-  const toggle = `${shown ? "Hide" : "Show"} ${props.label.toLowerCase()}`;
+  const toggle = t(shown ? "common.hide" : "common.show", {
+    label: props.label.toLowerCase(),
+  });
   return (
     <Field
       {...VERBATIM}

@@ -1,113 +1,20 @@
-import { plusMonths, sayDay, type DayRange } from "@gym/contract";
-import { useState, type ReactElement } from "react";
-import { StyleSheet, useColorScheme } from "react-native";
-import Calendar from "react-native-calendars/src/calendar";
-import { feelSelection } from "../device/haptics";
-import { useColors } from "../theme/colors";
-import { HStack, VStack } from "./Stacks";
-import { IconButton } from "./IconButton";
-import { Tappable } from "./Tappable";
-import { AppText } from "./AppText";
+import { lazy, Suspense, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import type { MonthGridProps } from "./MonthCalendar";
+import { Loading } from "./States";
 
-type Props = {
-  selected: DayRange;
-  earliest?: string;
-  latest?: string;
-  onPick: (day: string) => void;
-};
+// The calendar library is large, and no first screen needs it.
+const MonthCalendar = lazy(() => import("./MonthCalendar"));
 
-const NoHeader = (): null => null;
-
-function DayCell({
-  day,
-  selected,
-  earliest = "0",
-  latest = "9",
-  onPick,
-}: Props & { day: string }): ReactElement {
-  const colors = useColors();
-  const within = selected.fromDate <= day && day <= selected.toDate;
-  const end = day === selected.fromDate || day === selected.toDate;
+export function MonthGrid(props: MonthGridProps): ReactElement {
   return (
-    <Tappable
-      aria-label={`${sayDay(day, "weekdayDayMonth")}${within ? ", selected" : ""}`}
-      disabled={day < earliest || day > latest}
-      onPress={() => {
-        feelSelection();
-        onPick(day);
-      }}
-      style={[
-        styles.day,
-        within && { backgroundColor: colors[end ? "text" : "field"] },
-      ]}
-    >
-      <AppText kind="strong" color={end ? "inverse" : "text"} centered>
-        {sayDay(day, "day")}
-      </AppText>
-    </Tappable>
+    <View style={styles.space}>
+      <Suspense fallback={<Loading />}>
+        <MonthCalendar {...props} />
+      </Suspense>
+    </View>
   );
 }
 
-export function MonthGrid(props: Props): ReactElement {
-  const colors = useColors();
-  const scheme = useColorScheme();
-  const [month, setMonth] = useState(props.selected.fromDate);
-  const step = (months: number, limit?: string): (() => void) | undefined =>
-    limit?.slice(0, 7) === month.slice(0, 7)
-      ? undefined
-      : () => setMonth(plusMonths(month, months));
-  return (
-    <VStack style={styles.grid}>
-      <HStack style={styles.header}>
-        <IconButton
-          icon="chevron-back"
-          label="Earlier month"
-          onPress={step(-1, props.earliest)}
-        />
-        <AppText
-          kind="heading"
-          centered
-          style={styles.month}
-          aria-live="polite"
-        >
-          {sayDay(month, "month")}
-        </AppText>
-        <IconButton
-          icon="chevron-forward"
-          label="Later month"
-          onPress={step(1, props.latest)}
-        />
-      </HStack>
-      <HStack gap={0} aria-hidden>
-        {[..."MTWTFSS"].map((letter, index) => (
-          <AppText key={index} kind="label" centered style={styles.weekday}>
-            {letter}
-          </AppText>
-        ))}
-      </HStack>
-      {/* It reads its month and its theme only when it mounts. */}
-      <Calendar
-        key={`${scheme} ${month}`}
-        initialDate={month}
-        firstDay={1}
-        hideExtraDays
-        customHeader={NoHeader}
-        style={styles.weeks}
-        theme={{ calendarBackground: colors.clear, weekVerticalMargin: 0 }}
-        dayComponent={({ date }) =>
-          date && <DayCell day={date.dateString} {...props} />
-        }
-      />
-    </VStack>
-  );
-}
-
-const styles = StyleSheet.create({
-  grid: { marginHorizontal: -15 },
-  header: { justifyContent: "space-between", paddingHorizontal: 15 },
-  month: { flex: 1 },
-  weekday: { flex: 1 },
-  // Six weeks high, so that the sheet stays still from month to month.
-  weeks: { minHeight: 6 * 44, paddingLeft: 0, paddingRight: 0 },
-  day: { borderRadius: 22 },
-});
+// As high as the calendar, so that the sheet does not jump when it arrives.
+const styles = StyleSheet.create({ space: { minHeight: 340 } });

@@ -1,11 +1,19 @@
+import { t } from "@gym/contract";
 import { useRoute } from "@react-navigation/native";
 import { useState, type ReactElement, type ReactNode, type Ref } from "react";
-import { RefreshControl, ScrollView, StyleSheet, View } from "react-native";
+import {
+  RefreshControl,
+  StyleSheet,
+  View,
+  type ScrollView,
+} from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { refreshScreens } from "../api/caches";
 import { COLUMN_WIDTH, GUTTER } from "../constants/layout";
+import { useBreakpoints } from "../hooks/useBreakpoints";
 import { useGoBack } from "../hooks/useGoBack";
 import { useColors } from "../theme/colors";
+import { FormScrollView } from "./FormScrollView";
 import { HStack, VStack } from "./Stacks";
 import { IconButton } from "./IconButton";
 import { AppText } from "./AppText";
@@ -25,6 +33,8 @@ type Props = {
   footer?: ReactNode;
   /** For children that scroll by themselves. */
   still?: boolean;
+  /** Fills a wide window, in place of one centred column. */
+  wide?: boolean;
   scrollRef?: Ref<ScrollView>;
   children: ReactNode;
 };
@@ -38,6 +48,7 @@ export function Page({
   pinned,
   footer,
   still,
+  wide,
   scrollRef,
   children,
 }: Props): ReactElement {
@@ -57,17 +68,25 @@ export function Page({
       </AppText>
     </VStack>
   );
+  const column = [
+    styles.column,
+    useBreakpoints().wide && wide && styles.filling,
+  ];
   const foot = { paddingBottom: (tab ? 0 : insets.bottom) + GUTTER };
   return (
     <View style={styles.page} testID={useRoute().name}>
-      <VStack gap={12} style={[columnStyle, styles.top]}>
+      <VStack gap={12} style={[column, styles.top]}>
         <HStack style={styles.bar}>
           {tab ? (
             heading
           ) : (
-            <IconButton icon="chevron-back" label="Back" onPress={goBack} />
+            <IconButton
+              icon="chevron-back"
+              label={t("common.back")}
+              onPress={goBack}
+            />
           )}
-          <HStack>{actions}</HStack>
+          <HStack style={styles.actions}>{actions}</HStack>
         </HStack>
         {still && !tab && heading}
         {pinned}
@@ -75,26 +94,24 @@ export function Page({
       {still ? (
         children
       ) : (
-        <ScrollView
+        <FormScrollView
           ref={scrollRef}
-          tabIndex={0}
-          keyboardShouldPersistTaps="handled"
           refreshControl={
             <RefreshControl refreshing={refreshing} onRefresh={refresh} />
           }
           contentContainerStyle={[
-            columnStyle,
+            column,
             styles.content,
             { paddingBottom: foot.paddingBottom + TOAST_SPACE },
           ]}
         >
           {!tab && heading}
           {children}
-        </ScrollView>
+        </FormScrollView>
       )}
       {!!footer && (
         <View style={[styles.ruled, { borderColor: colors.edge }]}>
-          <VStack style={[columnStyle, styles.footer, foot]}>{footer}</VStack>
+          <VStack style={[column, styles.footer, foot]}>{footer}</VStack>
         </View>
       )}
     </View>
@@ -109,8 +126,10 @@ const styles = StyleSheet.create({
     alignSelf: "center",
     paddingHorizontal: GUTTER,
   },
+  filling: { maxWidth: "100%" },
   top: { paddingTop: 18, paddingBottom: 10 },
   bar: { justifyContent: "space-between", alignItems: "flex-end" },
+  actions: { flexShrink: 0 },
   content: { gap: 22, paddingTop: 6 },
   ruled: { borderTopWidth: 1 },
   footer: { paddingTop: 10 },

@@ -2,7 +2,7 @@ import {
   earlierDay,
   MAX_RECOVERY_DAYS,
   plusDays,
-  sayRange,
+  t,
   type DayRange,
 } from "@gym/contract";
 import { useState, type ReactElement } from "react";
@@ -15,6 +15,7 @@ type RangeProps = {
   value: DayRange;
   earliest: string;
   latest?: string;
+  maxDays?: number;
   onChange: (range: DayRange) => void;
 };
 
@@ -23,12 +24,13 @@ export function RangeSheet({
   value,
   earliest,
   latest,
+  maxDays = MAX_RECOVERY_DAYS,
   onChange,
 }: RangeProps): ReactElement {
   const close = useCloseSheet();
   const [range, setRange] = useState(value);
   const [awaitsEnd, setAwaitsEnd] = useState(false);
-  const longest = plusDays(range.fromDate, MAX_RECOVERY_DAYS - 1);
+  const longest = plusDays(range.fromDate, maxDays - 1);
   const pick = (day: string): void => {
     const ends = awaitsEnd && day >= range.fromDate;
     setRange({ fromDate: ends ? range.fromDate : day, toDate: day });
@@ -37,22 +39,20 @@ export function RangeSheet({
   const footer = (
     <>
       <Button
-        label={`Use ${sayRange(range)}`}
+        label={t("dates.use", { range })}
         onPress={() => {
           onChange(range);
           close();
         }}
       />
-      <Button look="quiet" label="Cancel" onPress={close} />
+      <Button look="quiet" label={t("common.cancel")} onPress={close} />
     </>
   );
   return (
     <Sheet
-      title="Choose dates"
+      title={t("dates.chooseDates")}
       intro={
-        awaitsEnd
-          ? "Now tap the last day."
-          : `Tap the first day. Up to ${MAX_RECOVERY_DAYS} days.`
+        awaitsEnd ? t("dates.tapLastDay") : t("dates.tapFirstDay", { maxDays })
       }
       footer={footer}
     >

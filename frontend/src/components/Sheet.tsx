@@ -1,11 +1,9 @@
-import { useCallback, useRef, type ReactElement, type ReactNode } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet } from "react-native";
 import { GUTTER } from "../constants/layout";
-import { RevealContext } from "./Field";
+import { FormScrollView } from "./FormScrollView";
 import { VStack } from "./Stacks";
 import { AppText } from "./AppText";
-
-const SPACE_ABOVE_FIELD = 120;
 
 type Props = {
   title: string;
@@ -16,37 +14,20 @@ type Props = {
 
 /** The inside of a sheet. Its footer stays in view while the rest scrolls. */
 export function Sheet({ title, intro, footer, children }: Props): ReactElement {
-  const scroller = useRef<ScrollView>(null);
-  const content = useRef<View>(null);
-  const highest = useRef(Infinity);
-  const reveal = useCallback((field: View) => {
-    if (!content.current) return;
-    highest.current = Infinity;
-    field.measureLayout(content.current, (_x, y) => {
-      highest.current = Math.min(highest.current, y);
-      scroller.current?.scrollTo({
-        y: Math.max(highest.current - SPACE_ABOVE_FIELD, 0),
-      });
-    });
-  }, []);
   return (
     <>
-      <ScrollView
-        ref={scroller}
-        tabIndex={0}
-        keyboardShouldPersistTaps="handled"
+      <FormScrollView
         style={styles.scroll}
+        contentContainerStyle={styles.content}
       >
-        <View ref={content} collapsable={false} style={styles.content}>
-          <VStack gap={6}>
-            <AppText kind="sheetTitle" level={1}>
-              {title}
-            </AppText>
-            {!!intro && <AppText color="secondary">{intro}</AppText>}
-          </VStack>
-          <RevealContext value={reveal}>{children}</RevealContext>
-        </View>
-      </ScrollView>
+        <VStack gap={6}>
+          <AppText kind="sheetTitle" level={1}>
+            {title}
+          </AppText>
+          {!!intro && <AppText color="secondary">{intro}</AppText>}
+        </VStack>
+        {children}
+      </FormScrollView>
       {!!footer && <VStack style={styles.footer}>{footer}</VStack>}
     </>
   );

@@ -1,147 +1,91 @@
+import { t } from "@gym/contract";
 import { useEffect, useState, type ReactElement } from "react";
-import { KeyboardAvoidingView, Modal, StyleSheet, View } from "react-native";
 import {
-  Gesture,
-  GestureDetector,
-  GestureHandlerRootView,
-} from "react-native-gesture-handler";
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from "react-native-reanimated";
+  Animated,
+  KeyboardAvoidingView,
+  Modal,
+  StyleSheet,
+  View,
+} from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { COLUMN_WIDTH, GUTTER } from "../constants/layout";
-import {
-  closeSheet,
-  SheetIdContext,
-  useSheets,
-  type OpenSheet,
-} from "../context/sheets";
+import { GUTTER } from "../constants/layout";
+import { dismissSheet, useSheets } from "../context/sheets";
 import { useColors } from "../theme/colors";
+import { glide, SheetSurface, SLIDE_MS } from "./SheetSurface";
 
-const RISE = 48;
-const DRAG_TO_CLOSE = 80;
 /** A new sheet takes no tap for this long, or the second half of a double tap would confirm it. */
 const DOUBLE_TAP_MS = 400;
-
-const dismiss = (sheet: OpenSheet): void =>
-  sheet.guard ? sheet.guard() : closeSheet(sheet.id);
-
-function Surface({
-  sheet,
-  onTop,
-}: {
-  sheet: OpenSheet;
-  onTop: boolean;
-}): ReactElement {
-  const colors = useColors();
-  const { bottom } = useSafeAreaInsets();
-  const offset = useSharedValue(RISE);
-  useEffect(() => offset.set(withTiming(0, { duration: 180 })), [offset]);
-  const moved = useAnimatedStyle(() => ({
-    transform: [{ translateY: offset.get() }],
-  }));
-  const drag = Gesture.Pan()
-    .runOnJS(true)
-    .onUpdate(({ translationY }) => offset.set(Math.max(translationY, 0)))
-    .onEnd(({ translationY }) => {
-      offset.set(withTiming(0));
-      if (translationY > DRAG_TO_CLOSE) dismiss(sheet);
-    });
-  const shape = sheet.popup
-    ? styles.popup
-    : [styles.sheet, { paddingBottom: Math.max(bottom, 16) }];
-  return (
-    <Animated.View
-      style={[
-        styles.surface,
-        shape,
-        { backgroundColor: colors.card, borderColor: colors.edge },
-        moved,
-        !onTop && styles.covered,
-      ]}
-    >
-      {!sheet.popup && (
-        <GestureDetector gesture={drag}>
-          <View style={styles.grip}>
-            <View style={[styles.grabber, { backgroundColor: colors.rule }]} />
-          </View>
-        </GestureDetector>
-      )}
-      <SheetIdContext value={sheet.id}>{sheet.content}</SheetIdContext>
-    </Animated.View>
-  );
-}
 
 /** Shows the top sheet. Those under it stay mounted, so a form keeps what was typed while a picker is open. */
 export function SheetHost(): ReactElement | null {
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const stack = useSheets((state) => state.stack);
-  const top = stack.at(-1);
+  const open = useSheets((state) => state.stack);
+  const topId = open.at(-1)?.id;
+  const leaving = open.length === 0;
+
+  // The last sheet stays drawn after it closes, for as long as it takes to slide away.
+  const [drawn, setDrawn] = useState(open);
+  if (!leaving && drawn !== open) setDrawn(open);
+  const [dimming] = useState(() => new Animated.Value(0));
+  useEffect(() => {
+    glide(dimming, leaving ? 0 : 1);
+    const timer = leaving ? setTimeout(setDrawn, SLIDE_MS, []) : undefined;
+    return () => clearTimeout(timer);
+  }, [leaving, dimming]);
+
   const [settledId, setSettledId] = useState<number>();
-  const topId = top?.id;
   useEffect(() => {
     const timer = setTimeout(setSettledId, DOUBLE_TAP_MS, topId);
     return () => clearTimeout(timer);
   }, [topId]);
+
+  const top = drawn.at(-1);
   if (!top) return null;
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      aria-label="Sheet"
-      onRequestClose={() => dismiss(top)}
+      aria-label={t("common.sheet")}
+      onRequestClose={() => dismissSheet(top.id)}
     >
-      <GestureHandlerRootView
+      <Animated.View
         style={[
-          styles.fill,
-          { backgroundColor: colors.scrim, paddingTop: insets.top + 24 },
+          StyleSheet.absoluteFill,
+          { backgroundColor: colors.scrim, opacity: dimming },
+        ]}
+      />
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[
+          styles.frame,
+          { paddingTop: insets.top + 24 },
+          top.popup ? styles.middle : styles.bottom,
+          (leaving || settledId !== topId) && styles.untouchable,
         ]}
       >
-        <KeyboardAvoidingView
-          behavior="padding"
-          style={[
-            styles.fill,
-            top.popup ? styles.middle : styles.bottom,
-            settledId !== topId && styles.settling,
-          ]}
-        >
-          <View
-            style={StyleSheet.absoluteFill}
-            onStartShouldSetResponder={() => true}
-            onResponderRelease={() => dismiss(top)}
+        <View
+          style={StyleSheet.absoluteFill}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={() => dismissSheet(top.id)}
+        />
+        {drawn.map((sheet) => (
+          <SheetSurface
+            key={sheet.id}
+            sheet={sheet}
+            onTop={sheet === top}
+            leaving={leaving}
           />
-          {stack.map((sheet) => (
-            <Surface key={sheet.id} sheet={sheet} onTop={sheet === top} />
-          ))}
-        </KeyboardAvoidingView>
-      </GestureHandlerRootView>
+        ))}
+      </KeyboardAvoidingView>
     </Modal>
   );
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
+  frame: { flex: 1, overflow: "hidden" },
   bottom: { justifyContent: "flex-end" },
   middle: { justifyContent: "center", paddingHorizontal: GUTTER },
-  surface: {
-    width: "100%",
-    alignSelf: "center",
-    flexShrink: 1,
-    borderWidth: 1,
-  },
-  sheet: {
-    maxWidth: COLUMN_WIDTH,
-    borderTopLeftRadius: 20,
-    borderTopRightRadius: 20,
-    borderBottomWidth: 0,
-  },
-  popup: { maxWidth: 400, borderRadius: 28, marginBottom: 24 },
-  settling: { pointerEvents: "none" },
-  covered: { display: "none" },
-  grip: { height: 30, alignItems: "center", paddingTop: 8 },
-  grabber: { width: 40, height: 5, borderRadius: 3 },
+  untouchable: { pointerEvents: "none" },
 });

@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { GUTTER } from "../constants/layout";
 import { useColors } from "../theme/colors";
+import { FormScrollView } from "./FormScrollView";
 import { Icon, type IconName } from "./Icon";
 import { VStack } from "./Stacks";
 import { AppText } from "./AppText";
@@ -28,9 +29,8 @@ export function Splash({
   const colors = useColors();
   const { bottom } = useSafeAreaInsets();
   return (
-    <ScrollView
+    <FormScrollView
       testID={testID}
-      keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, { paddingBottom: bottom + 48 }]}
     >
       <VStack gap={4} style={styles.head}>
@@ -45,7 +45,7 @@ export function Splash({
         </AppText>
       </VStack>
       {children}
-    </ScrollView>
+    </FormScrollView>
   );
 }
 

@@ -1,3 +1,4 @@
+import { t } from "@gym/contract";
 import type { ReactElement, ReactNode } from "react";
 import { ActivityIndicator, StyleSheet } from "react-native";
 import { failureOf } from "../api/failure";
@@ -24,36 +25,34 @@ export function EmptyState({
   );
 }
 
+export function Loading(): ReactElement {
+  return (
+    <ActivityIndicator
+      aria-label={t("common.loading")}
+      color={useColors().secondary}
+      style={styles.loading}
+    />
+  );
+}
+
 type Props<T> = { query: Loadable<T>; children: (data: T) => ReactNode };
 
 /** Shows a query's data, however old, or else why there is none. */
 export function Loaded<T>({ query, children }: Props<T>): ReactElement {
-  const colors = useColors();
   const online = useOnline();
   if (query.data !== undefined) return <>{children(query.data)}</>;
-  if (!online)
-    return (
-      <EmptyState text="This has not been saved for offline use. It will load when you are back online." />
-    );
-  if (!query.error)
-    return (
-      <ActivityIndicator
-        aria-label="Loading"
-        color={colors.secondary}
-        style={styles.loading}
-      />
-    );
+  if (!online) return <EmptyState text={t("common.notSavedOffline")} />;
+  if (!query.error) return <Loading />;
   // Only a link can name something that is not there, or is no id at all.
-  if (failureOf(query.error).is("NOT_FOUND", "INVALID_INPUT"))
-    return (
-      <EmptyState text="This is not here. It may have been removed, or the link is incomplete." />
-    );
+  const failure = failureOf(query.error);
+  if (failure.is("NOT_FOUND") || failure.refusal.fields?.id)
+    return <EmptyState text={t("common.notHere")} />;
   return (
     <EmptyState text={query.error.message}>
       <Button
         compact
         look="outline"
-        label="Try again"
+        label={t("common.tryAgain")}
         onPress={query.refetch}
       />
     </EmptyState>
@@ -69,7 +68,7 @@ export function ShowMore({
     pages.loadMore && (
       <Button
         look="quiet"
-        label="Show more"
+        label={t("common.showMore")}
         needsServer
         pending={pages.loadingMore}
         onPress={pages.loadMore}

@@ -1,3 +1,4 @@
+import { t } from "@gym/contract";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -55,7 +56,7 @@ function ToastCard({
       <IconButton
         bare
         icon="close"
-        label="Dismiss message"
+        label={t("common.dismissMessage")}
         onPress={hideToast}
       />
     </HStack>
@@ -74,6 +75,8 @@ export function ToastHost(): ReactElement {
       config={CONFIG}
       type="message"
       position="bottom"
+      // The shell keeps it above the keyboard. The library would do that on iOS only.
+      avoidKeyboard={false}
       bottomOffset={useSafeAreaInsets().bottom + ABOVE_TAB_BAR}
     />
   );

@@ -5,10 +5,10 @@ import { refused, signInEnded } from "../api/call";
 import { watchConnection } from "../api/connection";
 import { reportCrash } from "../api/crashReports";
 import { appEvents } from "../device/appEvents";
-import { loadCatalogue } from "../device/catalogues";
 import { useDeviceMemory } from "../device/deviceMemory";
 import { tokenVault } from "../device/tokenVault";
 import { resumeAccount, signOut } from "./account";
+import { resumeLanguage } from "./language";
 
 /** When the server last refused this app as too old. A later version check overrules it. */
 export const useRefusedAsOutdatedAt = create<number>(() => 0);
@@ -28,13 +28,13 @@ function wireUp(): void {
   });
 }
 
-/** Everything that the first screen waits for. All of it is read from the device, none from the network. */
+/** Everything that the first screen waits for. None of it needs the server's API. */
 export async function launch(): Promise<void> {
   if (!wired) wireUp();
   wired = true;
   await Promise.all([
     useDeviceMemory.persist.rehydrate(),
-    loadCatalogue("en"),
+    resumeLanguage(),
     keepPublicCache(),
     resumeAccount(),
   ]);

@@ -28,6 +28,15 @@ export function openSheet(
 export const closeSheet = (id: number): void =>
   change((stack) => stack.filter((sheet) => sheet.id !== id));
 
+/** For a swipe, a tap outside or Escape. A sheet that would lose something asks first. */
+export function dismissSheet(id: number): void {
+  const guard = useSheets
+    .getState()
+    .stack.find((sheet) => sheet.id === id)?.guard;
+  if (guard) guard();
+  else closeSheet(id);
+}
+
 export const closeAllSheets = (): void => change(() => []);
 
 /** For when the screen under them has gone. One that would lose something asks first, unless it is about to close itself. */

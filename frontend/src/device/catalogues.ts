@@ -1,3 +1,8 @@
+// Hermes has no Intl.PluralRules, which the catalogue's plurals need.
+import "@formatjs/intl-pluralrules/polyfill-force.js";
+import "@formatjs/intl-pluralrules/locale-data/en.js";
+import "@formatjs/intl-pluralrules/locale-data/es.js";
+import "@formatjs/intl-pluralrules/locale-data/it.js";
 import type { Language } from "@gym/contract";
 import { addAllCatalogues } from "@gym/contract/catalogues";
 

@@ -8,4 +8,5 @@ const DOWNLOADS: Record<Language, () => Promise<Catalogue>> = {
 
 export async function loadCatalogue(language: Language): Promise<void> {
   addCatalogue(language, await DOWNLOADS[language]());
+  document.documentElement.lang = language;
 }

@@ -1,5 +1,5 @@
 import { useWindowDimensions } from "react-native";
-import { MAX_TEXT_SCALE } from "../constants/layout";
+import { MAX_TEXT_SCALE, WIDE_WIDTH } from "../constants/layout";
 import { textSize } from "../device/textSize";
 
 interface Breakpoints {
@@ -7,10 +7,16 @@ interface Breakpoints {
   cramped: boolean;
   /** Large text: even two would. */
   stacked: boolean;
+  /** Space for a grid or a table, with an item open beside it. */
+  wide: boolean;
 }
 
 export function useBreakpoints(): Breakpoints {
   const { width, fontScale } = useWindowDimensions();
   const points = width / textSize(Math.min(fontScale, MAX_TEXT_SCALE));
-  return { cramped: points < 360, stacked: points < 310 };
+  return {
+    cramped: points < 360,
+    stacked: points < 310,
+    wide: points >= WIDE_WIDTH,
+  };
 }

@@ -36,7 +36,6 @@ export function useFacts<R extends ConfirmedRoute>(
     enabled,
     staleTime: 0,
     gcTime: 0,
-    subscribed: true,
     placeholderData: keepPreviousData,
   });
   const data = query.data as FactsOf<R> | undefined;

@@ -7,6 +7,7 @@ import { Platform, StyleSheet, useColorScheme, View } from "react-native";
 import { CrashGuard } from "../components/CrashGuard";
 import { closeAllSheets } from "../context/sheets";
 import { useGymName } from "../hooks/useGymName";
+import { useLanguage } from "../hooks/useLanguage";
 import { useColors } from "../theme/colors";
 import { personalCache } from "../api/caches";
 import { Navigation } from ".";
@@ -29,6 +30,7 @@ export function Navigator(): ReactElement {
   const colors = useColors();
   const dark = useColorScheme() === "dark";
   const gymName = useGymName();
+  useLanguage();
   useEffect(() => void setBackgroundColorAsync(colors.screen), [colors]);
   const navigationColors = {
     ...DefaultTheme.colors,

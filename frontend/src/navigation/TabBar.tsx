@@ -1,49 +1,28 @@
-import { api } from "@gym/contract";
+import { t } from "@gym/contract";
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { Icon, type IconName } from "../components/Icon";
+import { AppText } from "../components/AppText";
+import { CountBadge } from "../components/CountBadge";
+import { Icon } from "../components/Icon";
 import { Tappable } from "../components/Tappable";
 import { UnreadDot } from "../components/UnreadDot";
-import { AppText } from "../components/AppText";
 import { COLUMN_WIDTH } from "../constants/layout";
 import { feelSelection } from "../device/haptics";
 import { useColors } from "../theme/colors";
-import { useServer } from "../hooks/useServer";
 import { useUnreadAlerts } from "./screens/notices/useUnreadAlerts";
-
-const TABS: Record<
-  string,
-  { label: string; icons: [idle: IconName, chosen: IconName] }
-> = {
-  Schedule: { label: "Schedule", icons: ["calendar-outline", "calendar"] },
-  MyBookings: {
-    label: "My Bookings",
-    icons: ["checkmark-circle-outline", "checkmark-circle"],
-  },
-  Sessions: { label: "Sessions", icons: ["barbell-outline", "barbell"] },
-  Profile: { label: "Profile", icons: ["person-outline", "person"] },
-  Week: { label: "Week", icons: ["calendar-outline", "calendar"] },
-  Members: { label: "Members", icons: ["people-outline", "people"] },
-  Requests: {
-    label: "Requests",
-    icons: ["file-tray-outline", "file-tray-full"],
-  },
-};
+import { spokenTab, TABS, usePendingRequests, type TabName } from "./tabs";
+import { useDeskLayout } from "./useOwnPanes";
 
 export function TabBar({
   state,
   navigation,
   insets,
-}: BottomTabBarProps): ReactElement {
+}: BottomTabBarProps): ReactElement | null {
   const colors = useColors();
-  const enabled = state.routeNames.includes("Requests");
-  const pending = useServer(
-    api.requests,
-    { query: { status: "pending", limit: 1 } },
-    { enabled },
-  ).data?.pendingCount;
-  const { unread } = useUnreadAlerts(state.routeNames.includes("MyBookings"));
+  const pending = usePendingRequests();
+  const alerts = useUnreadAlerts(state.routeNames.includes("MyBookings"));
+  if (useDeskLayout()) return null;
   return (
     <View
       style={[
@@ -57,19 +36,12 @@ export function TabBar({
     >
       <View role="tablist" style={styles.tabs}>
         {state.routes.map(({ key, name, params }, index) => {
-          const { label, icons } = TABS[name] ?? {
-            label: name,
-            icons: ["ellipse-outline", "ellipse"],
-          };
+          const tab = TABS[name as TabName];
+          const label = t(tab.label);
           const chosen = index === state.index;
           const color = chosen ? "text" : "secondary";
-          const badge = name === "Requests" && pending;
-          const marked = name === "MyBookings" && unread;
-          const news = marked
-            ? ", new alerts"
-            : badge
-              ? `, ${badge} waiting`
-              : "";
+          const waiting = name === "Requests" ? pending : 0;
+          const unread = name === "MyBookings" && alerts.unread;
           const open = (): void => {
             feelSelection();
             navigation.navigate(name, params);
@@ -77,28 +49,24 @@ export function TabBar({
           return (
             <Tappable
               key={key}
-              role="tab"
-              aria-selected={chosen}
-              aria-label={label + news}
+              {...spokenTab({
+                label,
+                chosen,
+                waiting,
+                unread,
+                position: [index, state.routes.length],
+              })}
               onPress={open}
               style={styles.tab}
             >
               <View>
-                <Icon name={icons[chosen ? 1 : 0]} size={24} color={color} />
-                {marked && <UnreadDot />}
-                {!!badge && (
-                  <AppText
-                    kind="slot"
-                    color="onFill"
-                    centered
-                    style={[
-                      styles.badge,
-                      { backgroundColor: colors.dangerFill },
-                    ]}
-                  >
-                    {badge}
-                  </AppText>
-                )}
+                <Icon
+                  name={tab.icons[chosen ? 1 : 0]}
+                  size={24}
+                  color={color}
+                />
+                {unread && <UnreadDot />}
+                <CountBadge count={waiting} style={styles.badge} />
               </View>
               <AppText kind="slot" color={color} centered>
                 {label}
@@ -126,14 +94,5 @@ const styles = StyleSheet.create({
     minHeight: 60,
     paddingVertical: 6,
   },
-  badge: {
-    position: "absolute",
-    top: -4,
-    left: 16,
-    minWidth: 18,
-    borderRadius: 9,
-    paddingHorizontal: 5,
-    paddingVertical: 1,
-    overflow: "hidden",
-  },
+  badge: { position: "absolute", top: -4, left: 16 },
 });

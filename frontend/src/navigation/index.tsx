@@ -8,12 +8,14 @@ import {
 } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactElement, ReactNode } from "react";
-import { InteractionManager, Platform } from "react-native";
+import { Platform } from "react-native";
 import { enableScreens } from "react-native-screens";
 import { useAccount } from "../context/account";
 import { useAppMode } from "../hooks/useAppMode";
-import { FocusedScreen } from "./FocusedScreen";
 import { linked } from "./linked";
+import { fromDesk } from "./onDemand";
+import { oneItemAtATime } from "./oneItemAtATime";
+import { ScreenFrame } from "./ScreenFrame";
 import { Devices } from "./screens/access/Devices";
 import { PasswordExpired } from "./screens/access/PasswordExpired";
 import { Privacy } from "./screens/access/Privacy";
@@ -28,31 +30,14 @@ import { Profile } from "./screens/membership/Profile";
 import { Recovery } from "./screens/recovery/Recovery";
 import { Schedule } from "./screens/schedule/Schedule";
 import { Sessions } from "./screens/membership/Sessions";
-import { Decision } from "./screens/recovery/Decision";
-import { GrantRecovery } from "./screens/recovery/GrantRecovery";
-import { GymSettings } from "./screens/settings/GymSettings";
-import { ImportMembers } from "./screens/members/ImportMembers";
-import { MemberHistory } from "./screens/membership/MemberHistory";
-import { MemberPage } from "./screens/membership/MemberPage";
-import { Members } from "./screens/members/Members";
-import { Publish } from "./screens/planning/Publish";
-import { Requests } from "./screens/recovery/Requests";
-import { Roster } from "./screens/roster/Roster";
-import { Template } from "./screens/planning/Template";
-import { Versions } from "./screens/releases/Versions";
-import { Week } from "./screens/planning/Week";
 import { Shell } from "./shell/Shell";
 import { TabBar } from "./TabBar";
 
-if (Platform.OS === "web") {
-  // Off by default in a browser, where a hidden tab would then stay within reach of the keyboard.
-  enableScreens();
-  // Without a deadline, a list draws past its first ten rows only when the browser is idle, which a busy one may never be.
-  InteractionManager.setDeadline(16);
-}
+// Off by default in a browser, where a hidden tab would then stay within reach of the keyboard.
+if (Platform.OS === "web") enableScreens();
 
 const screenLayout = ({ children }: { children: ReactNode }): ReactElement => (
-  <FocusedScreen>{children}</FocusedScreen>
+  <ScreenFrame>{children}</ScreenFrame>
 );
 
 const TABS = {
@@ -74,9 +59,9 @@ const MemberTabs = createBottomTabNavigator({
 const StaffTabs = createBottomTabNavigator({
   ...TABS,
   screens: linked({
-    Week: { screen: Week },
-    Members: { screen: Members },
-    Requests: { screen: Requests },
+    Week: { screen: fromDesk("Week") },
+    Members: { screen: fromDesk("Members") },
+    Requests: { screen: fromDesk("Requests") },
   }),
 });
 
@@ -96,7 +81,8 @@ const OWN_ACCOUNT = linked({
 
 // One group exists at a time, and opens on its first screen.
 const RootStack = createNativeStackNavigator({
-  layout: ({ children, state }) => <Shell state={state}>{children}</Shell>,
+  layout: (stack) => <Shell {...stack} />,
+  UNSTABLE_router: oneItemAtATime,
   screenLayout,
   screenOptions: { headerShown: false },
   groups: {
@@ -114,7 +100,7 @@ const RootStack = createNativeStackNavigator({
         UpdateRequired: { screen: UpdateRequired },
         SignIn: { screen: SignIn, if: useIsNobody },
         BookingsOnly: { screen: BookingsOnly },
-        Versions: { screen: Versions },
+        Versions: { screen: fromDesk("Versions") },
       }),
     },
     Member: {
@@ -134,16 +120,16 @@ const RootStack = createNativeStackNavigator({
       screens: {
         StaffTabs,
         ...linked({
-          Roster: { screen: Roster },
-          Publish: { screen: Publish },
-          Template: { screen: Template },
-          MemberPage: { screen: MemberPage },
-          MemberHistory: { screen: MemberHistory },
-          GrantRecovery: { screen: GrantRecovery },
-          ImportMembers: { screen: ImportMembers },
-          Decision: { screen: Decision },
-          GymSettings: { screen: GymSettings },
-          Versions: { screen: Versions },
+          Roster: { screen: fromDesk("Roster") },
+          Publish: { screen: fromDesk("Publish") },
+          Template: { screen: fromDesk("Template") },
+          MemberPage: { screen: fromDesk("MemberPage") },
+          MemberHistory: { screen: fromDesk("MemberHistory") },
+          GrantRecovery: { screen: fromDesk("GrantRecovery") },
+          ImportMembers: { screen: fromDesk("ImportMembers") },
+          Decision: { screen: fromDesk("Decision") },
+          GymSettings: { screen: fromDesk("GymSettings") },
+          Versions: { screen: fromDesk("Versions") },
         }),
         ...OWN_ACCOUNT,
       },

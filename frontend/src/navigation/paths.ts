@@ -1,5 +1,11 @@
 import type { Permission } from "@gym/contract";
 
+interface Screen {
+  path: string;
+  needs: Permission | null;
+  beside?: "Week" | "Members" | "Requests";
+}
+
 /** Every screen, with its address in the web app and the permission that it needs, if any. The navigator needs an entry for each, and the browser tests walk this list. */
 export const SCREENS = {
   SignIn: { path: "sign-in", needs: null },
@@ -21,14 +27,31 @@ export const SCREENS = {
   Week: { path: "week", needs: "viewRosters" },
   Members: { path: "members", needs: "manageMembers" },
   Requests: { path: "requests", needs: "decideRequests" },
-  Roster: { path: "roster/:id", needs: "viewRosters" },
+  Roster: { path: "roster/:id", needs: "viewRosters", beside: "Week" },
   Publish: { path: "publish/:id", needs: "planClasses" },
   Template: { path: "template", needs: "planClasses" },
-  MemberPage: { path: "member/:id", needs: "manageMembers" },
-  MemberHistory: { path: "member/:id/history", needs: "manageMembers" },
-  GrantRecovery: { path: "member/:id/recovery", needs: "decideRequests" },
+  MemberPage: { path: "member/:id", needs: "manageMembers", beside: "Members" },
+  MemberHistory: {
+    path: "member/:id/history",
+    needs: "manageMembers",
+    beside: "Members",
+  },
+  GrantRecovery: {
+    path: "member/:id/recovery",
+    needs: "decideRequests",
+    beside: "Members",
+  },
   ImportMembers: { path: "import", needs: "manageMembers" },
-  Decision: { path: "request/:id", needs: "decideRequests" },
+  Decision: {
+    path: "request/:id",
+    needs: "decideRequests",
+    beside: "Requests",
+  },
   GymSettings: { path: "settings", needs: "viewRosters" },
   Versions: { path: "versions", needs: "manageReleases" },
-} as const satisfies Record<string, { path: string; needs: Permission | null }>;
+} as const satisfies Record<string, Screen>;
+
+/** The tab whose list a screen opens beside, if it does. */
+export function listBeside(name: string): Screen["beside"] {
+  return (SCREENS as Record<string, Screen | undefined>)[name]?.beside;
+}

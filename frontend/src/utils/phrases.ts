@@ -1,8 +1,9 @@
 // Wording that several screens share.
 import {
   daysApart,
-  sayCount,
   sayDay,
+  sayTime,
+  t,
   type GymClass,
   type GymMoment,
 } from "@gym/contract";
@@ -20,13 +21,13 @@ export function joined(
 
 export function sayPlaces({ freePlaces, capacity }: GymClass): string {
   return freePlaces > 0
-    ? `${freePlaces} of ${capacity} free`
-    : `Full, ${sayCount(capacity, "place")}`;
+    ? t("common.placesFree", { freePlaces, capacity })
+    : t("common.placesFull", { count: capacity });
 }
 
 export function sayDaysAgo(day: string, today: string): string {
   const days = daysApart(day, today);
-  return days <= 0 ? "today" : `${sayCount(days, "day")} ago`;
+  return days <= 0 ? t("common.today") : t("common.daysAgo", { count: days });
 }
 
 /** Who did something, and when. With no name, it was the server or its command line. */
@@ -36,7 +37,7 @@ export function sayStamp({
   localTime,
 }: GymMoment & { by: string | null }): string {
   return joined(
-    by ?? "The server",
-    `${sayDay(localDate, "full")}, ${localTime}`,
+    by ?? t("common.theServer"),
+    `${sayDay(localDate, "full")}, ${sayTime(localTime)}`,
   );
 }

@@ -104,7 +104,11 @@ export async function tap(name, role) {
   fireEvent.press(await control(name, role));
 }
 
-export const tab = (name) => tap(name, "tab");
+// iOS has no role for a tab, so there its label says what it is.
+export const tab = (name) =>
+  Platform.OS === "ios"
+    ? tap(new RegExp(`^${name.source?.replace("^", "") ?? name}.*, tab, `))
+    : tap(name, "tab");
 export const type = async (label, text) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);
 export const eventually = (check) => waitFor(check);
@@ -113,7 +117,9 @@ export async function signIn({ email, password }) {
   await type("E-mail", email);
   await type("Password", password);
   await tap("Sign in");
-  await screen.findAllByRole("tab");
+  await (Platform.OS === "ios"
+    ? control(/, tab, 1 of /)
+    : screen.findAllByRole("tab"));
 }
 
 /** Opens the app on a phone that has already allowed notifications, and signs in. */

@@ -1,6 +1,13 @@
-import { can } from "@gym/contract";
+import { can, t } from "@gym/contract";
 import type { NavigationState } from "@react-navigation/native";
-import { useEffect, useRef, type ReactElement, type ReactNode } from "react";
+import {
+  Suspense,
+  useEffect,
+  useRef,
+  type ComponentProps,
+  type ReactElement,
+  type ReactNode,
+} from "react";
 import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SheetHost } from "../../components/SheetHost";
@@ -8,27 +15,39 @@ import { Banner } from "../../components/Banner";
 import { ToastHost } from "../../components/ToastHost";
 import { COLUMN_WIDTH } from "../../constants/layout";
 import { useAccount } from "../../context/account";
+import { useLocaleKey } from "../../context/language";
 import { closeAllSheets, leaveSheets } from "../../context/sheets";
 import { hideToast } from "../../context/toasts";
 import { useAppMode } from "../../hooks/useAppMode";
 import { useOnline } from "../../hooks/useServer";
 import { AccountEffects } from "../screens/access/AccountEffects";
+import { fromDesk } from "../onDemand";
+import { Panes } from "../Panes";
+import { useDeskLayout, useOwnPanes } from "../useOwnPanes";
 import { MemberEffects } from "./MemberEffects";
 import { NotificationHint } from "../screens/notices/NotificationHint";
-import { StaffEffects } from "./StaffEffects";
+import { useStackKeys } from "./useStackKeys";
 import { VersionWatch } from "../screens/releases/VersionWatch";
 
 type Props = {
   state: NavigationState;
+  descriptors: ComponentProps<typeof Panes>["descriptors"];
+  /** The same stack, as the system draws it. */
   children: ReactNode;
 };
 
+const SideRail = fromDesk("SideRail");
+const StaffEffects = fromDesk("StaffEffects");
+
 /** What surrounds every screen. The banners sit above the navigator, so no screen can miss them and they cover nothing. */
-export function Shell({ state, children }: Props): ReactElement {
+export function Shell({ state, descriptors, children }: Props): ReactElement {
   const insets = useSafeAreaInsets();
   const member = useAccount((account) => account.member);
   const mode = useAppMode();
   const online = useOnline();
+  const [deskLayout, ownPanes] = [useDeskLayout(), useOwnPanes()];
+  const locale = useLocaleKey();
+  useStackKeys(state, deskLayout);
   useEffect(() => closeAllSheets, [mode, member?.id]);
   // A browser's Back button changes the screen under a sheet.
   const top = state.routes[state.index];
@@ -52,38 +71,54 @@ export function Shell({ state, children }: Props): ReactElement {
         },
       ]}
     >
-      <View style={styles.banners}>
-        <VersionWatch atRest={state.index === 0 && !!member} />
-        {!online && (
-          <Banner
-            testID="offline"
-            icon="cloud-offline-outline"
-            text="Offline"
-          />
-        )}
-        {mode === "member" && <NotificationHint />}
-      </View>
-      <View role="main" style={styles.fill}>
-        {children}
+      <View style={styles.row}>
+        <Suspense>
+          {deskLayout && <SideRail key={locale} state={state} />}
+        </Suspense>
+        <View style={styles.fill}>
+          <View key={locale} style={styles.banners}>
+            <VersionWatch atRest={state.index === 0 && !!member} />
+            {!online && (
+              <Banner
+                testID="offline"
+                icon="cloud-offline-outline"
+                text={t("common.offline")}
+              />
+            )}
+            {mode === "member" && <NotificationHint />}
+          </View>
+          <View role="main" style={styles.fill}>
+            {ownPanes ? (
+              <Panes
+                state={state}
+                descriptors={descriptors}
+                split={deskLayout}
+              />
+            ) : (
+              children
+            )}
+          </View>
+          <ToastHost />
+        </View>
       </View>
       {member && (
-        <View key={member.id}>
+        <Suspense key={member.id}>
           <AccountEffects />
           {can(member.role, "holdPlaces") ? (
             <MemberEffects />
           ) : (
             <StaffEffects />
           )}
-        </View>
+        </Suspense>
       )}
       <SheetHost />
-      <ToastHost />
     </KeyboardAvoidingView>
   );
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
+  fill: { flex: 1, minWidth: 0 },
+  row: { flex: 1, flexDirection: "row" },
   banners: {
     width: "100%",
     maxWidth: COLUMN_WIDTH,

@@ -1,4 +1,4 @@
-import { api, DESK_IDLE_HOURS, HOUR_MS } from "@gym/contract";
+import { api, DESK_IDLE_HOURS, HOUR_MS, t } from "@gym/contract";
 import { useEffect } from "react";
 import { signOut } from "../../context/account";
 import { openSheet } from "../../context/sheets";
@@ -26,10 +26,7 @@ export function StaffEffects(): null {
     () =>
       appEvents.onUntouchedFor?.(
         DESK_IDLE_HOURS * HOUR_MS,
-        () =>
-          void signOut(
-            `You were signed out after ${DESK_IDLE_HOURS} hours without use`,
-          ),
+        () => void signOut(t("common.idleSignOut", { hours: DESK_IDLE_HOURS })),
       ),
     [],
   );
