@@ -6,8 +6,6 @@ export default defineConfig({
   workers: "75%",
   timeout: 120_000,
   expect: { timeout: 10_000 },
-  // A test that passes only at its second try is listed as flaky.
-  retries: process.env.CI ? 1 : 0,
   reporter: "list",
   use: {
     viewport: { width: 390, height: 844 },

@@ -132,8 +132,7 @@ export async function exchange<R extends RouteSpec>(
     const failure = failureOf(error);
     // A read that the app itself gave up says nothing about the connection.
     if (signal?.aborted) throw failure;
-    if (failure.unanswered && !failure.is("SERVER_FAULT") && !incidental)
-      setReachable(false);
+    if (failure.unreachable && !incidental) setReachable(false);
     refused.emit(failure);
     throw failure;
   }

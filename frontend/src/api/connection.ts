@@ -4,6 +4,7 @@ import NetInfo from "@react-native-community/netinfo";
 import { focusManager, onlineManager } from "@tanstack/react-query";
 import { AppState } from "react-native";
 import { installedApp } from "../device/installedApp";
+import { failureOf } from "./failure";
 import { http } from "./http";
 
 const PROBE_EVERY_MS = 2000;
@@ -19,7 +20,7 @@ async function probe(): Promise<void> {
     .get(api.health.url, { timeout: PROBE_TIMEOUT_MS })
     .then(
       ({ data }) => api.health.reply.safeParse(data).success,
-      () => false,
+      (error: unknown) => !failureOf(error).unreachable,
     );
   setReachable(healthy);
 }

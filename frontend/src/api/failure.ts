@@ -25,6 +25,14 @@ export class CallFailure extends Error {
     return codes.some((code) => code === this.refusal.code);
   }
 
+  /** A server whose disk is full or locked cannot take changes, but can still be read. */
+  get unreachable(): boolean {
+    return (
+      this.is("NO_CONNECTION", "TIMED_OUT") ||
+      this.refusal.cause === "unreachable"
+    );
+  }
+
   /** The server may or may not have acted, so the call is worth repeating with the same key. */
   get unanswered(): boolean {
     return this.is("NO_CONNECTION", "TIMED_OUT") || this.status >= 500;

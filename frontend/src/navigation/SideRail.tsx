@@ -97,9 +97,8 @@ export function SideRail({ state }: { state: NavigationState }): ReactElement {
           const chosen = shown === name;
           const waiting = name === "Requests" ? pending : 0;
           // With the week or the search that the tab was left on.
-          const params = tabState?.routes.find(
-            (route) => route.name === name,
-          )?.params;
+          const params = tabState?.routes.find((route) => route.name === name)
+            ?.params as undefined;
           return (
             <Item
               key={name}

@@ -1,4 +1,9 @@
-import { api, PLAN_MONTHS, sayMinutes } from "@gym/contract";
+import {
+  api,
+  sayMinutes,
+  t,
+  type GymSettings as Settings,
+} from "@gym/contract";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { Page } from "../../../components/Page";
@@ -6,61 +11,78 @@ import { Row, RowGroup } from "../../../components/Rows";
 import { Section } from "../../../components/Section";
 import { Loaded } from "../../../components/States";
 import { openSheet } from "../../../context/sheets";
+import { useCan } from "../../../hooks/useCan";
 import { useMe } from "../../../hooks/useMe";
 import { useServer } from "../../../hooks/useServer";
+import { joined } from "../../../utils/phrases";
 import { OwnAccount } from "../access/OwnAccount";
 import { GymIdentitySheet } from "../planning/GymIdentitySheet";
-import { GymRulesSheet } from "./SettingsSheets";
+import { LANGUAGE_NAMES } from "./LanguageRow";
+import { ServerSection } from "./ServerSection";
+import { CancelCutoffSheet, GymLanguageSheet } from "./SettingsSheets";
+
+function GymRows({ settings }: { settings: Settings }): ReactElement {
+  const navigation = useNavigation();
+  const editIdentity = (): void =>
+    openSheet(<GymIdentitySheet settings={settings} />);
+  return (
+    <>
+      <Section label={t("settings.gym")}>
+        <RowGroup>
+          <Row
+            label={t("settings.name")}
+            value={settings.name}
+            onPress={editIdentity}
+          />
+          <Row
+            label={t("settings.timeZone")}
+            value={settings.timeZone}
+            onPress={editIdentity}
+          />
+          <Row
+            label={t("settings.languageAndClock")}
+            value={joined(
+              LANGUAGE_NAMES[settings.language],
+              t(`settings.clock${settings.clock}`),
+            )}
+            onPress={() => openSheet(<GymLanguageSheet settings={settings} />)}
+          />
+          <Row
+            label={t("settings.versions")}
+            onPress={() => navigation.navigate("Versions")}
+          />
+        </RowGroup>
+      </Section>
+      <Section label={t("settings.classes")}>
+        <RowGroup>
+          <Row
+            label={t("settings.template")}
+            onPress={() => navigation.navigate("Template")}
+          />
+          <Row
+            label={t("settings.cancelCutoff")}
+            value={sayMinutes(settings.cancelCutoffMinutes)}
+            onPress={() => openSheet(<CancelCutoffSheet settings={settings} />)}
+          />
+        </RowGroup>
+      </Section>
+    </>
+  );
+}
 
 export function GymSettings(): ReactElement {
-  const navigation = useNavigation();
+  const enabled = useCan("manageSettings");
+  const query = useServer(api.settings, {}, { enabled });
   return (
-    <Page label={useMe().fullName} title="Settings">
-      <Section label="The gym">
-        <Loaded query={useServer(api.settings, {})}>
-          {(settings) => {
-            const editIdentity = (): void =>
-              openSheet(<GymIdentitySheet settings={settings} />);
-            const editRules = (): void =>
-              openSheet(<GymRulesSheet settings={settings} />);
-            return (
-              <RowGroup>
-                <Row
-                  label="Name"
-                  value={settings.name}
-                  onPress={editIdentity}
-                />
-                <Row
-                  label="Time zone"
-                  value={settings.timeZone}
-                  onPress={editIdentity}
-                />
-                <Row
-                  label="Cancel cutoff"
-                  value={sayMinutes(settings.cancelCutoffMinutes)}
-                  onPress={editRules}
-                />
-                <Row
-                  label="Sessions in each plan"
-                  detail={`${PLAN_MONTHS.join(", ")} months`}
-                  value={PLAN_MONTHS.map(
-                    (months) => settings.planSessions[months],
-                  ).join(", ")}
-                  onPress={editRules}
-                />
-                <Row
-                  label="Class types and template"
-                  onPress={() => navigation.navigate("Template")}
-                />
-                <Row
-                  label="App versions"
-                  onPress={() => navigation.navigate("Versions")}
-                />
-              </RowGroup>
-            );
-          }}
-        </Loaded>
-      </Section>
+    <Page label={useMe().fullName} title={t("tab.settings")}>
+      {enabled && (
+        <>
+          <Loaded query={query}>
+            {(settings) => <GymRows settings={settings} />}
+          </Loaded>
+          <ServerSection />
+        </>
+      )}
       <OwnAccount />
     </Page>
   );

@@ -1,50 +1,68 @@
-import { PLAN_MONTHS, settingsChange, type GymSettings } from "@gym/contract";
+import { LANGUAGES, settingsChange, t, type GymSettings } from "@gym/contract";
 import type { ReactElement } from "react";
 import { Field } from "../../../components/Field";
 import { FormSheet } from "../../../components/FormSheet";
-import { useForm } from "../../../hooks/useForm";
-import { useSave } from "./useSaveSettings";
+import { Pills } from "../../../components/Pills";
+import { typedNumber, useForm } from "../../../hooks/useForm";
+import { LANGUAGE_NAMES } from "./LanguageRow";
+import { useSaveSettings, useSettings } from "./useSaveSettings";
 
-export type Props = { settings: GymSettings };
+type Props = { settings: GymSettings };
 
-/** An empty box must be refused, not read as "leave it as it is". */
-const requiredNumber = (text: string): number =>
-  text.trim() === "" ? NaN : Number(text);
-
-export function GymRulesSheet({ settings }: Props): ReactElement {
-  const { cancelCutoffMinutes, planSessions } = settings;
+export function CancelCutoffSheet({ settings }: Props): ReactElement {
   const form = useForm({
     initial: {
-      cancelCutoffMinutes: String(cancelCutoffMinutes),
-      "3": String(planSessions[3]),
-      "6": String(planSessions[6]),
-      "12": String(planSessions[12]),
+      cancelCutoffMinutes: String(useSettings(settings).cancelCutoffMinutes),
     },
     schema: settingsChange,
+    // An empty box must be refused, not read as "leave it as it is".
     toInput: (values) => ({
-      cancelCutoffMinutes: requiredNumber(values.cancelCutoffMinutes),
-      planSessions: Object.fromEntries(
-        PLAN_MONTHS.map((months) => [months, requiredNumber(values[months])]),
-      ),
+      cancelCutoffMinutes: typedNumber(values.cancelCutoffMinutes) ?? NaN,
     }),
-    submit: useSave(),
+    submit: useSaveSettings(),
   });
   return (
-    <FormSheet form={form} title="Cancelling and plans" action="Save">
+    <FormSheet
+      form={form}
+      title={t("settings.cancelCutoff")}
+      action={t("common.save")}
+    >
       <Field
-        label="Cancel cutoff, minutes"
+        label={t("settings.cancelCutoffMinutes")}
         inputMode="numeric"
-        hint="A later cancel gives a make-up in place of a refund."
+        hint={t("settings.cancelCutoffHint")}
         {...form.field("cancelCutoffMinutes")}
       />
-      {PLAN_MONTHS.map((months) => (
-        <Field
-          key={months}
-          label={`Sessions in ${months} months`}
-          inputMode="numeric"
-          {...form.field(`${months}`)}
-        />
-      ))}
+    </FormSheet>
+  );
+}
+
+export function GymLanguageSheet({ settings }: Props): ReactElement {
+  const { language, clock } = useSettings(settings);
+  const form = useForm({
+    initial: { language, clock },
+    schema: settingsChange,
+    submit: useSaveSettings(),
+  });
+  return (
+    <FormSheet
+      form={form}
+      title={t("settings.languageAndClock")}
+      action={t("common.save")}
+    >
+      <Pills
+        label={t("settings.language")}
+        options={LANGUAGES.map((each) => [each, LANGUAGE_NAMES[each]] as const)}
+        hint={t("settings.languageHint")}
+        {...form.field("language")}
+      />
+      <Pills
+        label={t("settings.clock")}
+        options={([24, 12] as const).map(
+          (each) => [each, t(`settings.clock${each}`)] as const,
+        )}
+        {...form.field("clock")}
+      />
     </FormSheet>
   );
 }

@@ -1,16 +1,37 @@
-import { api, type BodyOf } from "@gym/contract";
-import { publicCache } from "../../../api/caches";
-import { call } from "../../../api/call";
+import {
+  api,
+  t,
+  type BodyOf,
+  type FactsOf,
+  type GymSettings,
+} from "@gym/contract";
+import type { Send } from "../../../api/intent";
 import { useCloseSheet } from "../../../context/sheets";
+import type { Edit } from "../../../hooks/useForm";
+import { useServer } from "../../../hooks/useServer";
 
-export function useSave(): (
-  body: BodyOf<typeof api.changeSettings>,
+type Change = BodyOf<typeof api.changeSettings>;
+
+/** The settings as they are now, for a sheet that was opened with `atFirst`. */
+export function useSettings(atFirst: GymSettings): GymSettings {
+  return useServer(api.settings, {}).data ?? atFirst;
+}
+
+/** A settings sheet's `submit`. It sends only the settings that were changed. */
+export function useSaveSettings(): (
+  input: Change,
+  send: Send,
+  edit: Edit<Change>,
 ) => Promise<string> {
   const close = useCloseSheet();
-  return async (body) => {
-    await call(api.changeSettings, { body });
-    void publicCache.invalidateQueries();
+  return async (_input, send, { changes, shown }) => {
+    await send(api.changeSettings, {
+      body: changes,
+      shown: shown as FactsOf<typeof api.changeSettings>,
+    });
     close();
-    return "Settings saved";
+    return t("settings.saved");
   };
 }
+
+export { useSaveSettings as useSave };
