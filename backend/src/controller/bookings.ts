@@ -1,21 +1,25 @@
 import { bookingRoutes } from "@gym/contract";
+import { readBookingDays } from "../service/booking/bookingDays";
 import {
   book,
+  bookableClass,
   bookOrQueue,
   cancelOwnBooking,
   leaveOwnQueue,
   listBookings,
-  bookableClass,
+  moveOwnBooking,
 } from "../service/booking/bookings";
 import { readMyClass } from "../service/booking/classViews";
+import { repeatBooking } from "../service/booking/repeating";
 import {
   bookAtDesk,
-  markNoShow,
-  readRoster,
+  markAttendance,
+  queueAtDesk,
   removeFromQueue,
   removeFromRoster,
 } from "../service/booking/rosters";
-import { weekJson } from "../service/booking/weekJson";
+import { findWalkIns, readRoster } from "../service/booking/rosterViews";
+import { readWeekClasses } from "../service/booking/weekClasses";
 import { endpoints } from "./routing";
 
 export const bookingEndpoints = endpoints(bookingRoutes, {
@@ -43,27 +47,48 @@ export const bookingEndpoints = endpoints(bookingRoutes, {
         await bookableClass(tx, sessionId),
       ),
     ),
-  cancelBooking: ({ write, caller, params }) =>
-    write((tx) => cancelOwnBooking(tx, caller.memberId, params.id)),
+  repeatBooking: ({ confirmed, caller, body }) =>
+    confirmed(async (tx) => {
+      const answer = { items: await repeatBooking(tx, caller.memberId, body) };
+      return { facts: answer, answer };
+    }),
+  cancelBooking: ({ confirmed, caller, params }) =>
+    confirmed((tx) => cancelOwnBooking(tx, caller.memberId, params.id)),
+  moveBooking: ({ confirmed, caller, params, body }) =>
+    confirmed((tx) =>
+      moveOwnBooking(tx, caller.memberId, params.id, body.sessionId),
+    ),
   leaveWaitlist: ({ write, caller, params }) =>
     write((tx) => leaveOwnQueue(tx, caller.memberId, params.id)),
   myBookings: ({ scope, caller, query }) =>
     listBookings(scope, caller.memberId, query),
   memberBookings: ({ scope, params, query }) =>
     listBookings(scope, params.id, query),
-  roster: ({ scope, params }) => readRoster(scope, params.id),
-  bookFor: ({ write, params, body }) =>
-    write((tx) => bookAtDesk(tx, params.id, body)),
+  bookingDays: async ({ scope, caller, query }) => ({
+    items: await readBookingDays(scope, caller.memberId, query.weekOf),
+  }),
+  weekClasses: async ({ scope, caller, params }) => ({
+    items: await readWeekClasses(scope, caller, params.id),
+  }),
+  gymClass: ({ scope, caller, params }) =>
+    readMyClass(scope, caller, params.id),
+
+  roster: ({ scope, caller, params }) => readRoster(scope, caller, params.id),
+  walkIns: async ({ scope, params, query }) => ({
+    items: await findWalkIns(scope, params.id, query.search),
+  }),
+  bookFor: ({ write, caller, params, body }) =>
+    write((tx) => bookAtDesk(tx, caller, params.id, body)),
+  queueFor: ({ write, params, body }) =>
+    write((tx) => queueAtDesk(tx, params.id, body)),
   removeBooking: ({ write, params, body }) =>
     write((tx) => removeFromRoster(tx, params.id, body.refund)),
   removeWaiting: ({ write, params }) =>
     write((tx) => removeFromQueue(tx, params.id)),
+  markAttendance: ({ write, params, body }) =>
+    write((tx) => markAttendance(tx, params.id, body.mark)),
   markNoShow: ({ write, params, body }) =>
-    write((tx) => markNoShow(tx, params.id, body.noShow)),
-  weekClasses: async ({ scope, caller, params, reply }) => {
-    const json = await weekJson(scope, caller, params.id);
-    return reply.type("application/json; charset=utf-8").send(json);
-  },
-  gymClass: ({ scope, caller, params }) =>
-    readMyClass(scope, caller, params.id),
+    write((tx) =>
+      markAttendance(tx, params.id, body.noShow ? "no_show" : null),
+    ),
 });

@@ -1,11 +1,26 @@
-import type { Listing, PageQuery } from "@gym/contract";
+import {
+  rolesThatCan,
+  type GymClass,
+  type Listing,
+  type PageQuery,
+  type PersonToRing,
+} from "@gym/contract";
 import { sql } from "kysely";
 import type { Sql } from "../db/engine";
 import { prepared, type Slots } from "../db/prepared";
 import type { Row } from "../db/tables";
+import { wordsOf } from "../utils/folding";
 import { pageOf } from "./paging";
 
 export type BookingRow = Row<"booking">;
+
+/** Of a row of `classSession`. A no-show still holds a place, so a walk-in who is given it takes the count past the capacity. */
+export const freePlaces = sql<number>`(
+  select case when count(*) < "classSession".capacity then "classSession".capacity - count(*) else 0 end
+  from booking where booking."sessionId" = "classSession".id and booking."cancelledAt" is null)`;
+
+export const waiting = sql<number>`(
+  select count(*) from "waitlistEntry" as w where w."sessionId" = "classSession".id and w.status = 'waiting')`;
 
 const liveQuery = prepared(
   (db, p: Slots<{ memberId: string; sessionId: string }>) =>
@@ -64,14 +79,60 @@ export function bookingsOfClass(
 export function peopleCancelledWith(
   { db }: Sql,
   sessionId: string,
-): Promise<{ memberId: string; fullName: string }[]> {
+): Promise<PersonToRing[]> {
   return db
     .selectFrom("booking")
     .innerJoin("member", "member.id", "booking.memberId")
-    .select(["memberId", "fullName"])
+    .select(["memberId", "fullName", "phone"])
     .where("sessionId", "=", sessionId)
     .where("cancelledAs", "=", sql.lit("class" as const))
     .orderBy("foldedName")
+    .execute();
+}
+
+const countsQuery = prepared((db, p: Slots<{ weekId: string }>) =>
+  db
+    .selectFrom("classSession")
+    .select(["id", freePlaces.as("freePlaces"), waiting.as("waiting")])
+    .where("weekId", "=", p.weekId),
+);
+
+export function countsOfWeek(
+  on: Sql,
+  weekId: string,
+): Promise<Pick<GymClass, "id" | "freePlaces" | "waiting">[]> {
+  return countsQuery.all(on, { weekId });
+}
+
+const NAMES_OFFERED = 8;
+
+/** Looks through names alone, so that a coach cannot find out whose an address or a number is. */
+export function namesNotInClass(
+  { db }: Sql,
+  sessionId: string,
+  search: string,
+): Promise<PersonToRing[]> {
+  const booked = db
+    .selectFrom("booking")
+    .select("memberId")
+    .where("sessionId", "=", sessionId)
+    .where("cancelledAt", "is", null);
+  let query = db
+    .selectFrom("member")
+    .select(["id as memberId", "fullName"])
+    .where("active", "=", 1)
+    .where("role", "in", rolesThatCan("holdPlaces"))
+    .where("id", "not in", booked);
+  for (const word of wordsOf(search))
+    query = query.where(
+      sql<string>`replace("foldedName", '''', '')`,
+      "like",
+      `%${word}%`,
+    );
+  return query
+    .orderBy("foldedName")
+    .orderBy("id")
+    .limit(NAMES_OFFERED)
     .execute();
 }
 
@@ -148,25 +209,6 @@ export async function countAttended(
   now: string,
 ): Promise<number> {
   return (await attendedQuery.one(on, { memberId, now }))?.count ?? 0;
-}
-
-export function missesSince(
-  { db }: Sql,
-  memberId: string,
-  since: string,
-): Promise<{ lateCancels: number; noShows: number }> {
-  return db
-    .selectFrom("booking")
-    .select(({ fn }) => [
-      fn
-        .countAll<number>()
-        .filterWhere("cancelledAs", "=", "late")
-        .as("lateCancels"),
-      fn.countAll<number>().filterWhere("status", "=", "no_show").as("noShows"),
-    ])
-    .where("memberId", "=", memberId)
-    .where("endsAt", ">=", since)
-    .executeTakeFirstOrThrow();
 }
 
 export async function moveBookingEnds(

@@ -1,8 +1,12 @@
-import type { WaitlistEntry } from "@gym/contract";
+import type { PersonToRing, WaitlistEntry } from "@gym/contract";
 import { sql } from "kysely";
 import type { Db, Sql } from "../db/engine";
 import { prepared, type Slots } from "../db/prepared";
 import type { Row } from "../db/tables";
+
+/** An entry that is still waiting. `position` is its live rank. */
+export type LiveEntry = WaitlistEntry &
+  Pick<Row<"waitlistEntry">, "pastUpcomingLimit">;
 
 // Written into the query, not bound, so that SQLite can use its partial indexes.
 const WAITING = sql.lit("waiting" as const);
@@ -22,6 +26,7 @@ const live = (db: Db, now: Slots<{ now: string }>["now"] | string) =>
       "sessionId",
       "entry.status",
       "creditId",
+      "pastUpcomingLimit",
       "entry.createdAt",
       rank.as("position"),
     ])
@@ -37,7 +42,7 @@ export function entriesOfMember(
   on: Sql,
   memberId: string,
   now: string,
-): Promise<WaitlistEntry[]> {
+): Promise<LiveEntry[]> {
   return memberQuery.all(on, { memberId, now });
 }
 
@@ -119,7 +124,7 @@ export async function expireStartedEntries(
 ): Promise<void> {
   await db
     .updateTable("waitlistEntry")
-    .set({ status: "expired" })
+    .set({ status: "expired", leftWaiting: 1 })
     .where("status", "=", WAITING)
     .where((eb) =>
       eb(
@@ -131,5 +136,35 @@ export async function expireStartedEntries(
         now,
       ),
     )
+    .execute();
+}
+
+/** For a class that has started or is cancelled: who was waiting then, in their order. */
+export function peopleLeftWaiting(
+  { db }: Sql,
+  sessionId: string,
+): Promise<PersonToRing[]> {
+  return db
+    .selectFrom("waitlistEntry as entry")
+    .innerJoin("member", "member.id", "entry.memberId")
+    .select(["memberId", "fullName", "phone"])
+    .where("sessionId", "=", sessionId)
+    .where((eb) => eb("entry.status", "=", "waiting").or("leftWaiting", "=", 1))
+    .orderBy("position")
+    .execute();
+}
+
+/** For someone who was left waiting at the start, and then got a place at the door. */
+export async function promoteLapsedEntry(
+  { db }: Sql,
+  memberId: string,
+  sessionId: string,
+): Promise<void> {
+  await db
+    .updateTable("waitlistEntry")
+    .set({ status: "promoted", leftWaiting: 0 })
+    .where("sessionId", "=", sessionId)
+    .where("memberId", "=", memberId)
+    .where("leftWaiting", "=", 1)
     .execute();
 }

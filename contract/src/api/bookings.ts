@@ -1,84 +1,114 @@
 import { z } from "zod";
-import { byId, id, listOf, pageQuery } from "../fields";
+import {
+  byId,
+  day,
+  id,
+  listOf,
+  openEnum,
+  pageQuery,
+  wholeNumber,
+} from "../fields";
 import { defineRoutes } from "../route";
-import { creditSchema } from "./credits";
+import {
+  bookingSchema,
+  cancelledSchema,
+  myClassSchema,
+  paidWith,
+  placeOrEntrySchema,
+  refund,
+  waitlistEntrySchema,
+} from "./places";
+import { rosterRoutes } from "./roster";
 import { classSchema } from "./schedule";
 
-export const bookingStatus = z.enum([
-  "booked",
-  "cancelled",
-  "attended",
-  "no_show",
-]);
-export const bookingSource = z.enum(["manual", "fixed", "waitlist", "makeup"]);
-export const paidWith = z.enum(["session", "credit", "plan"]);
+export * from "./places";
+export * from "./roster";
 
-export const myPlaceSchema = z.object({
-  booking: z
-    .object({
-      id: z.string(),
-      status: bookingStatus,
-      source: bookingSource,
-      paidWith,
-    })
-    .nullable(),
-  waitlistEntry: z.object({ id: z.string(), position: z.number() }).nullable(),
-});
-export type MyPlace = z.infer<typeof myPlaceSchema>;
-
-export const myClassSchema = classSchema.extend(myPlaceSchema.shape);
-/** A class, with where the caller stands in it. */
-export type MyClass = z.infer<typeof myClassSchema>;
+export const REPEAT_WEEKS = 4;
 
 const placeInput = z.object({ sessionId: id, creditId: id.nullish() });
 
-const held = {
-  id: z.string(),
-  memberId: z.string(),
-  sessionId: z.string(),
-  creditId: z.string().nullable(),
-  createdAt: z.string(),
-};
-
-const bookingSchema = z.object({
-  ...held,
-  status: bookingStatus,
-  source: bookingSource,
-  paidWith,
-  cancelledAt: z.string().nullable(),
-});
-export type Booking = z.infer<typeof bookingSchema>;
-
-const waitlistEntrySchema = z.object({
-  ...held,
-  status: z.enum(["waiting", "promoted", "left", "expired"]),
-  /** The live rank among those still waiting. */
-  position: z.number(),
-});
-export type WaitlistEntry = z.infer<typeof waitlistEntrySchema>;
-
 const withClass = { session: classSchema };
-const withName = { fullName: z.string() };
-
-const cancelledSchema = bookingSchema.extend({
-  refund: z.enum(["session", "same_credit", "new_credit", "none"]),
-  credit: creditSchema.nullable(),
-});
-export type CancelledBooking = z.infer<typeof cancelledSchema>;
 
 const heldPlaces = {
+  follows: ["bookings", "classes", "balance"],
   query: pageQuery.extend({ when: z.enum(["upcoming", "past"]).optional() }),
   reply: listOf(bookingSchema.extend(withClass)).extend({
-    waitlistEntries: z.array(waitlistEntrySchema.extend(withClass)),
+    waitlistEntries: z.array(
+      waitlistEntrySchema.extend({
+        ...withClass,
+        paysWith: paidWith
+          .nullable()
+          .describe(
+            "What would pay if a place came now. Null if nothing could",
+          ),
+      }),
+    ),
   }),
-};
+} as const;
+
+const cancelFacts = z.object({
+  session: classSchema.pick({ name: true, localDate: true, localTime: true }),
+  timing: openEnum(["early", "late", "excused"], "early").describe(
+    "Excused is after the cutoff, for a time that the member did not choose",
+  ),
+  cutoffMinutes: z.number(),
+  refund,
+  credit: z.object({ validFrom: z.string(), expiresOn: z.string() }).nullable(),
+});
+/** What a member is told before they give up a place. */
+export type CancelFacts = z.infer<typeof cancelFacts>;
+
+const givesUpPlace = {
+  access: "holdPlaces",
+  params: byId,
+  facts: cancelFacts,
+  follows: ["bookings", "classes", "gym"],
+} as const;
+
+const repeatedWeek = z.object({
+  localDate: z.string(),
+  localTime: z.string(),
+  outcome: openEnum(
+    ["booked", "queued", "held", "refused"],
+    "refused",
+  ).describe(
+    "Held is a class that the member was already booked in or waiting for",
+  ),
+  note: z
+    .string()
+    .nullable()
+    .describe("Why it is refused, or which booking it overlaps"),
+});
+export type RepeatedWeek = z.infer<typeof repeatedWeek>;
+const repeatedWeeks = z.object({ items: z.array(repeatedWeek) });
+
+const obstacleSchema = z.object({
+  code: z.string(),
+  message: z.string(),
+  needsRenewal: z.boolean(),
+});
+export type Obstacle = z.infer<typeof obstacleSchema>;
+
+const bookingDay = z.object({
+  date: z.string(),
+  obstacle: obstacleSchema
+    .nullable()
+    .describe("Why a booking without a make-up would be refused"),
+  creditId: z
+    .string()
+    .nullable()
+    .describe("The make-up that could pay that day, the soonest to end"),
+});
+export type BookingDay = z.infer<typeof bookingDay>;
 
 export const bookingRoutes = defineRoutes({
+  ...rosterRoutes,
   book: {
     method: "POST",
     url: "/bookings",
     access: "holdPlaces",
-    summary: "Book a place with a session, or with the credit given",
+    summary: "Book a place on the membership, or with the credit given",
     body: placeInput,
     reply: z.object({ booking: bookingSchema }),
   },
@@ -88,19 +118,38 @@ export const bookingRoutes = defineRoutes({
     access: "holdPlaces",
     summary: "Queue for a full class, or book it if a place has opened",
     body: placeInput,
-    reply: z.object({
-      booking: bookingSchema.optional(),
-      waitlistEntry: waitlistEntrySchema.optional(),
+    reply: placeOrEntrySchema,
+  },
+  repeatBooking: {
+    method: "POST",
+    url: "/bookings/repeat",
+    access: "holdPlaces",
+    summary:
+      "Book or queue for a class week after week, from the next week if the caller already has this one",
+    body: z.object({
+      sessionId: id,
+      weeks: wholeNumber(1, 12).default(REPEAT_WEEKS),
     }),
+    facts: repeatedWeeks,
+    follows: ["bookings", "classes", "weeks", "balance"],
+    reply: repeatedWeeks,
   },
   cancelBooking: {
+    ...givesUpPlace,
     method: "DELETE",
     url: "/bookings/:id",
-    access: "holdPlaces",
     whenOutdated: true,
     summary: "Cancel one of the caller's bookings",
-    params: byId,
     reply: cancelledSchema,
+  },
+  moveBooking: {
+    ...givesUpPlace,
+    method: "POST",
+    url: "/bookings/:id/move",
+    summary:
+      "Swap a booking for another class, all or nothing. What the cancel gives back pays for the new one",
+    body: z.object({ sessionId: id }),
+    reply: z.object({ booking: bookingSchema }),
   },
   leaveWaitlist: {
     method: "DELETE",
@@ -112,75 +161,30 @@ export const bookingRoutes = defineRoutes({
     reply: waitlistEntrySchema,
   },
   myBookings: {
+    ...heldPlaces,
     method: "GET",
     url: "/me/bookings",
     access: "ownAccount",
-    follows: ["bookings", "classes"],
     summary:
       "The caller's bookings, latest class first, and their waitlist entries",
-    ...heldPlaces,
   },
   memberBookings: {
+    ...heldPlaces,
     method: "GET",
     url: "/members/:id/bookings",
     access: "manageMembers",
-    follows: ["bookings", "classes"],
     params: byId,
     summary:
       "A member's bookings, latest class first, and their waitlist entries",
-    ...heldPlaces,
   },
-  roster: {
+  bookingDays: {
     method: "GET",
-    url: "/sessions/:id/roster",
-    access: "viewRosters",
-    follows: ["bookings", "classes", "account"],
-    params: byId,
-    summary: "Who is booked and who waits",
-    reply: z.object({
-      ...withClass,
-      published: z.boolean(),
-      bookings: z.array(bookingSchema.extend(withName)),
-      waitlistEntries: z.array(waitlistEntrySchema.extend(withName)),
-      wereBooked: z
-        .array(z.object({ memberId: z.string(), ...withName }))
-        .describe("Who lost a place when the class was cancelled"),
-    }),
-  },
-  bookFor: {
-    method: "POST",
-    url: "/sessions/:id/roster",
-    access: "takeAttendance",
-    params: byId,
-    summary: "Book a member in, on a session or on the make-up that ends first",
-    body: z.object({ memberId: id, withCredit: z.boolean().default(false) }),
-    reply: bookingSchema,
-  },
-  removeBooking: {
-    method: "POST",
-    url: "/bookings/:id/remove",
-    access: "manageRosters",
-    params: byId,
-    summary: "Take a member off a roster",
-    body: z.object({ refund: z.boolean() }),
-    reply: cancelledSchema,
-  },
-  removeWaiting: {
-    method: "POST",
-    url: "/waitlist/:id/remove",
-    access: "manageRosters",
-    params: byId,
-    summary: "Take a member off a waitlist",
-    reply: waitlistEntrySchema,
-  },
-  markNoShow: {
-    method: "PUT",
-    url: "/bookings/:id/no-show",
-    access: "takeAttendance",
-    params: byId,
-    summary: "Mark a no-show, or take the mark back",
-    body: z.object({ noShow: z.boolean() }),
-    reply: bookingSchema,
+    url: "/me/booking-days",
+    access: "holdPlaces",
+    follows: ["balance", "bookings", "gym"],
+    summary: "Whether the caller could pay for a class, for each day of a week",
+    query: z.object({ weekOf: day }),
+    reply: listOf(bookingDay),
   },
   weekClasses: {
     method: "GET",

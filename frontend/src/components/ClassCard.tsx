@@ -1,4 +1,4 @@
-import { sayDay, type GymClass } from "@gym/contract";
+import { sayDay, sayTime, t, type GymClass } from "@gym/contract";
 import type { ComponentProps, ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { useBreakpoints } from "../hooks/useBreakpoints";
@@ -14,12 +14,15 @@ type Props = Omit<
   gymClass: GymClass;
   /** Shows the day under the time, for a list that has no day headings. */
   dated?: boolean;
+  /** Added to the usual detail. */
+  remark?: string | false;
 };
 
 export function ClassCard({
   gymClass,
   dated,
   detail,
+  remark,
   ...props
 }: Props): ReactElement {
   const {
@@ -36,7 +39,8 @@ export function ClassCard({
   const usual = joined(
     instructor,
     sayPlaces(gymClass),
-    status === "changed" && "Changed",
+    status === "changed" && t("booking.tag.changed"),
+    remark,
   );
   return (
     <ItemCard
@@ -49,9 +53,11 @@ export function ClassCard({
           gap={cramped ? 6 : 1}
           style={cramped ? styles.line : dated ? styles.dated : styles.time}
         >
-          <AppText kind="time">{localTime}</AppText>
+          <AppText kind="time">{sayTime(localTime)}</AppText>
           <AppText kind="small">
-            {dated ? sayDay(localDate, "short") : `${durationMin} min`}
+            {dated
+              ? sayDay(localDate, "short")
+              : t("common.min", { minutes: durationMin })}
           </AppText>
         </VStack>
       }

@@ -14,6 +14,10 @@ export interface BookingTables {
   waitlistEntry: WaitlistEntry & {
     /** When the member was last told of a free place after the waitlist cutoff. */
     offeredAt: string | null;
+    /** Set for a fixed slot's entry, which the limit on upcoming bookings does not bind. */
+    pastUpcomingLimit: Flag;
+    /** Set for an entry that was still waiting when its class started or was cancelled. */
+    leftWaiting: Flag;
   };
 }
 

@@ -1,5 +1,6 @@
 // Classes as one member sees them.
 import {
+  can,
   indexedBy,
   type MyPlace,
   type GymClass,
@@ -15,19 +16,19 @@ import type { Caller } from "../../security/tokens";
 import { found, Refusal } from "../../utils/refusal";
 import { bookingView } from "./places";
 
-export const NO_PLACE: MyPlace = {
+const NO_PLACE: MyPlace = {
   booking: null,
   waitlistEntry: null,
 };
 
-export type Span = [from: string, to: string];
+type Span = [from: string, to: string];
 
-export function spanOf(classes: GymClass[]): Span {
+function spanOf(classes: GymClass[]): Span {
   const ends = classes.map((gymClass) => gymClass.endsAt).sort();
   return [ends[0] ?? "", ends.at(-1) ?? ""];
 }
 
-export async function placesOf(
+async function placesOf(
   scope: Scope,
   memberId: string,
   span: Span,
@@ -58,7 +59,7 @@ export async function asSeenBy(
 }
 
 export function refuseDraft(week: Week, caller: Caller): void {
-  if (week.status === "draft" && caller.role !== "staff")
+  if (week.status === "draft" && !can(caller.role, "planClasses"))
     throw new Refusal("NOT_FOUND");
 }
 

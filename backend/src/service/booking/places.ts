@@ -18,17 +18,17 @@ import {
   grantForLateCancel,
   readCredit,
   returnCredit,
-} from "../membership/credits";
+} from "../requests/credits";
 import { moveCredit, moveSessions } from "../membership/ledger";
 import { type Claim } from "../membership/paying";
 
-/** A booking is attended once its class is over, whatever is stored. */
+/** A booking reads as attended once its class is over and not before, whether or not it was marked Here. */
 export function bookingView<T extends Pick<BookingRow, "status" | "endsAt">>(
   scope: Scope,
   row: T,
 ): T {
-  const over = row.status === "booked" && row.endsAt <= scope.now;
-  return over ? { ...row, status: "attended" } : row;
+  if (row.status === "cancelled" || row.status === "no_show") return row;
+  return { ...row, status: row.endsAt <= scope.now ? "attended" : "booked" };
 }
 
 export function pastCancelCutoff(scope: Scope, startsAt: string): boolean {
@@ -38,7 +38,11 @@ export function pastCancelCutoff(scope: Scope, startsAt: string): boolean {
 /** The caller has checked that there is room and that the claim can be paid for. */
 export async function takePlace(
   tx: Tx,
-  { memberId, creditId }: Claim,
+  {
+    memberId,
+    creditId,
+    paidWith = creditId ? "credit" : "session",
+  }: Claim & Partial<Pick<Booking, "paidWith">>,
   gymClass: Pick<ClassToBook, "id" | "startsAt" | "endsAt">,
   source: Booking["source"],
 ): Promise<Booking> {
@@ -49,7 +53,7 @@ export async function takePlace(
     sessionId: gymClass.id,
     status: "booked",
     source,
-    paidWith: creditId ? "credit" : "session",
+    paidWith,
     creditId,
     endsAt: gymClass.endsAt,
     freeCancel: flagOf(automatic && pastCancelCutoff(tx, gymClass.startsAt)),
@@ -60,14 +64,14 @@ export async function takePlace(
   await insertRow(tx, "booking", row);
   const cause = { reason: "booked", bookingId: row.id } as const;
   if (creditId) await moveCredit(tx, { id: creditId, memberId }, "used", cause);
-  else if (row.paidWith === "session")
+  else if (paidWith === "session")
     await moveSessions(tx, memberId, { used: 1 }, cause);
   return bookingView(tx, row);
 }
 
 export async function joinQueue(
   tx: Tx,
-  { memberId, creditId }: Claim,
+  { memberId, creditId, waived = [] }: Claim,
   sessionId: string,
 ): Promise<WaitlistEntry> {
   const { position, rank } = await endOfQueue(tx, sessionId);
@@ -80,7 +84,12 @@ export async function joinQueue(
     creditId,
     createdAt: tx.now,
   };
-  await insertRow(tx, "waitlistEntry", { ...entry, offeredAt: null });
+  await insertRow(tx, "waitlistEntry", {
+    ...entry,
+    offeredAt: null,
+    pastUpcomingLimit: flagOf(waived.includes("UPCOMING_LIMIT")),
+    leftWaiting: 0,
+  });
   return { ...entry, position: rank };
 }
 
@@ -98,7 +107,7 @@ export async function cancelPlace(
   tx: Tx,
   booking: BookingRow,
   cancellation: Cancellation,
-): Promise<CancelledBooking & { paidWith: "session" | "credit" }> {
+): Promise<CancelledBooking> {
   const changes = {
     status: "cancelled",
     cancelledAt: tx.now,
@@ -120,5 +129,5 @@ export async function cancelPlace(
     creditId = await grantForLateCancel(tx, booking, missed.localDate);
   }
   const credit = creditId ? await readCredit(tx, creditId) : null;
-  return { ...booking, ...changes, refund, credit } as never;
+  return { ...booking, ...changes, refund, credit };
 }

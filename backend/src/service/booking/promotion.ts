@@ -1,9 +1,9 @@
 // Giving free places to those who wait for them.
 import {
-  bestCredit,
-  isLateCancel,
   msg,
   objectionWording,
+  pastWaitlistCutoff,
+  type Booking,
   type GymClass,
   type WaitlistEntry,
   type Wording,
@@ -12,11 +12,15 @@ import type { Scope, Tx } from "../../db/store";
 import { excuseMovedBookings } from "../../repository/bookings";
 import { findClassToBook, type ClassToBook } from "../../repository/classes";
 import { updateRow } from "../../repository/rows";
-import { entriesOfMember, queueOfClass } from "../../repository/waitlists";
+import {
+  entriesOfMember,
+  queueOfClass,
+  type LiveEntry,
+} from "../../repository/waitlists";
 import { found } from "../../utils/refusal";
-import { listCredits } from "../membership/credits";
-import { payingObjection, type Claim } from "../membership/paying";
+import { judgeClaim, type Claim, type Payment } from "../membership/paying";
 import { notify } from "../notices/notices";
+import { creditThatWouldPay } from "../requests/credits";
 import { takePlace } from "./places";
 
 export async function expireEntry(
@@ -33,23 +37,22 @@ export async function expireEntry(
   });
 }
 
-/** An entry made with a make-up pays with that one, else with another that fits, else as any booking would. */
-async function claimOfEntry(
+/** How an entry would pay now. One made with a make-up uses that one, else another that fits, else the membership. */
+export async function judgeEntry(
   scope: Scope,
-  { memberId, creditId }: WaitlistEntry,
+  entry: LiveEntry,
   classDate: string,
-): Promise<Claim> {
-  if (!creditId) return { memberId, creditId };
-  const credits = await listCredits(scope, memberId, scope.today);
-  const chosen = credits.filter(({ id }) => id === creditId);
-  const credit =
-    bestCredit(chosen, classDate) ?? bestCredit(credits, classDate);
-  return { memberId, creditId: credit?.id ?? null };
-}
-
-export function pastWaitlistCutoff(scope: Scope, startsAt: string): boolean {
-  const cutoff = scope.gym.waitlistCutoffMinutes;
-  return cutoff !== null && isLateCancel(startsAt, scope.nowMs, cutoff);
+): Promise<Claim & Payment> {
+  const { memberId, creditId: chosen, pastUpcomingLimit } = entry;
+  const credit = chosen
+    ? await creditThatWouldPay(scope, memberId, classDate, chosen)
+    : undefined;
+  const claim: Claim = {
+    memberId,
+    creditId: credit?.id ?? null,
+    waived: pastUpcomingLimit ? ["UPCOMING_LIMIT"] : [],
+  };
+  return { ...claim, ...(await judgeClaim(scope, claim, classDate)) };
 }
 
 /** After the waitlist cutoff nobody is booked unasked. Each hears once, and again if the class has filled since. */
@@ -72,7 +75,7 @@ async function announcePlace(
 async function promoteEntry(
   tx: Tx,
   entry: WaitlistEntry,
-  claim: Claim,
+  claim: Claim & Pick<Booking, "paidWith">,
   gymClass: ClassToBook,
 ): Promise<void> {
   await updateRow(tx, "waitlistEntry", entry.id, { status: "promoted" });
@@ -104,17 +107,22 @@ async function promote(
   let free = gymClass.startsAt > tx.now ? gymClass.freePlaces : 0;
   if (free <= 0) return;
   const wasFull = free <= opening.places;
-  if (pastWaitlistCutoff(tx, gymClass.startsAt))
+  if (
+    pastWaitlistCutoff(
+      gymClass.startsAt,
+      tx.nowMs,
+      tx.gym.waitlistCutoffMinutes,
+    )
+  )
     return announcePlace(tx, gymClass, wasFull);
 
   for (const entry of await queueOfClass(tx, sessionId)) {
-    const claim = await claimOfEntry(tx, entry, gymClass.localDate);
-    const objection = await payingObjection(tx, claim, gymClass.localDate);
-    if (!objection) {
+    const claim = await judgeEntry(tx, entry, gymClass.localDate);
+    if (!claim.objection) {
       await promoteEntry(tx, entry, claim, gymClass);
       if (--free === 0) return;
     } else if (wasFull && opening.byCancel) {
-      await expireEntry(tx, entry, gymClass, objectionWording(objection));
+      await expireEntry(tx, entry, gymClass, objectionWording(claim.objection));
     }
   }
 }

@@ -54,7 +54,10 @@ export async function emptyClass(
 ): Promise<{ bookings: CancelledBooking[]; entries: WaitlistEntry[] }> {
   const entries = await queueOfClass(tx, sessionId);
   for (const { id } of entries)
-    await updateRow(tx, "waitlistEntry", id, { status: "expired" });
+    await updateRow(tx, "waitlistEntry", id, {
+      status: "expired",
+      leftWaiting: 1,
+    });
   const bookings: CancelledBooking[] = [];
   for (const booking of await bookingsOfClass(tx, sessionId))
     bookings.push(await cancelPlace(tx, booking, { as: "class" }));

@@ -1,4 +1,4 @@
-import { api } from "@gym/contract";
+import { api, t } from "@gym/contract";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { ClassCard } from "../../../components/ClassCard";
@@ -9,7 +9,7 @@ import { EmptyState, Loaded, ShowMore } from "../../../components/States";
 import { Tag } from "../../../components/Tag";
 import { useServerPages } from "../../../hooks/useServer";
 import { useUnreadAlerts } from "../notices/useUnreadAlerts";
-import { BOOKING_TAGS } from "../schedule/placeTags";
+import { bookingTag } from "../schedule/placeTags";
 import { type Open, UpcomingBookings } from "./UpcomingBookings";
 
 export function MyBookings(): ReactElement {
@@ -25,23 +25,23 @@ export function MyBookings(): ReactElement {
   return (
     <Page
       tab
-      label="Your classes"
-      title="My Bookings"
+      label={t("booking.yourClasses")}
+      title={t("booking.myBookings")}
       actions={
         <IconButton
           icon="notifications-outline"
-          label={unread ? "Alerts, some new" : "Alerts"}
+          label={t(unread ? "booking.newAlerts" : "booking.alerts")}
           marked={unread}
           onPress={() => navigation.navigate("Alerts")}
         />
       }
     >
       <UpcomingBookings open={open} />
-      <Section label="Past">
+      <Section label={t("booking.past")}>
         <Loaded query={past}>
           {({ items }) =>
             items.length === 0 ? (
-              <EmptyState text="The classes that you attend will show here" />
+              <EmptyState text={t("booking.nonePast")} />
             ) : (
               items.map(({ id, status, session }) => (
                 <ClassCard
@@ -49,7 +49,7 @@ export function MyBookings(): ReactElement {
                   dated
                   gymClass={session}
                   detail={session.instructor}
-                  trailing={<Tag {...BOOKING_TAGS[status]} />}
+                  trailing={<Tag {...bookingTag(status)} />}
                   onPress={open(session)}
                 />
               ))

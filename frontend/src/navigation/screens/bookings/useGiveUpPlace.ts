@@ -1,87 +1,72 @@
 import {
   api,
-  cancelOutcome,
-  isLateCancel,
-  lateCreditExpiry,
+  say,
   sayClass,
-  sayMinutes,
-  type Booking,
+  t,
   type CancelledBooking,
   type GymClass,
 } from "@gym/contract";
-import { call } from "../../../api/call";
 import { confirm } from "../../../components/Confirmation";
+import { confirmFacts } from "../../../components/ConfirmFacts";
 import type { ToastMessage } from "../../../context/toasts";
-import { useGymClock } from "../../../hooks/useGymClock";
 import { useMe } from "../../../hooks/useMe";
-import { useServer } from "../../../hooks/useServer";
 import { sayUseBy } from "../recovery/phrases";
+import { sayCancelTerms } from "./phrases";
 
 export interface GiveUpPlace {
-  cancel: (
-    booking: Pick<Booking, "id" | "paidWith">,
-    gymClass: GymClass,
-  ) => void;
+  cancel: (bookingId: string) => void;
   leave: (entryId: string, gymClass: GymClass) => void;
+}
+
+function leave(id: string, gymClass: GymClass): void {
+  confirm({
+    title: t("booking.leave.title"),
+    intro: t("booking.leave.intro", { gymClass }),
+    keep: t("booking.leave.keep"),
+    choices: [
+      {
+        label: t("booking.leave.action"),
+        look: "danger",
+        run: async (send) => {
+          await send(api.leaveWaitlist, { params: { id } });
+          return t("booking.leave.done");
+        },
+      },
+    ],
+  });
 }
 
 /** Both ask first, and a cancel says beforehand what it will give back. */
 export function useGiveUpPlace(): GiveUpPlace {
   const { membership } = useMe();
-  const { readNow } = useGymClock();
-  const cutoff = useServer(api.gym, {}).data?.cancelCutoffMinutes ?? 0;
 
-  const report = ({ refund, credit }: CancelledBooking): ToastMessage => ({
-    title: "Booking cancelled",
-    body: credit
-      ? `${refund === "new_credit" ? "You have a make-up" : "Your make-up is back"}. ${sayUseBy(credit.expiresOn, membership)}.`
-      : "Your session is back.",
+  const report = ({
+    refund,
+    paidWith,
+    credit,
+  }: CancelledBooking): ToastMessage => ({
+    title: t("booking.cancel.done"),
+    body: say([
+      refund === "new_credit" ? t("booking.cancel.gotMakeUp") : "",
+      refund === "session" || refund === "same_credit"
+        ? t(`booking.refunded.${paidWith}`)
+        : "",
+      credit ? `${sayUseBy(credit.expiresOn, membership)}.` : "",
+    ]),
   });
 
-  return {
-    cancel: ({ id, paidWith }, gymClass) => {
-      const promise = {
-        none: "",
-        session: "You get your session back.",
-        same_credit: "You get your make-up back, with the same use-by date.",
-        new_credit: `It starts in less than ${sayMinutes(cutoff)}, so the session is not refunded. You get a make-up instead. ${sayUseBy(lateCreditExpiry(gymClass.localDate), membership)}.`,
-      }[
-        cancelOutcome(
-          paidWith,
-          isLateCancel(gymClass.startsAt, readNow(), cutoff)
-            ? "late"
-            : "refunded",
-        )
-      ];
-      confirm({
-        title: "Cancel this booking?",
-        intro: `${sayClass(gymClass)}. ${promise}`,
-        keep: "Keep booking",
-        choices: [
-          {
-            label: "Cancel booking",
-            look: "danger",
-            run: async () =>
-              report(await call(api.cancelBooking, { params: { id } })),
-          },
-        ],
-      });
-    },
-    leave: (id, gymClass) =>
-      confirm({
-        title: "Leave this waitlist?",
-        intro: `${sayClass(gymClass)}. You lose your turn in the queue.`,
-        keep: "Keep waiting",
-        choices: [
-          {
-            label: "Leave waitlist",
-            look: "danger",
-            run: () =>
-              call(api.leaveWaitlist, { params: { id } }).then(
-                () => "You left the waitlist",
-              ),
-          },
-        ],
-      }),
-  };
+  const cancel = (id: string): void =>
+    confirmFacts({
+      route: api.cancelBooking,
+      input: { params: { id } },
+      title: t("booking.cancel.title"),
+      intro: (facts) =>
+        `${sayClass(facts.session)}. ${sayCancelTerms(facts, membership)}`,
+      action: t("booking.cancel.action"),
+      look: "danger",
+      keep: t("booking.cancel.keep"),
+      onDone: report,
+    });
+
+  return { cancel, leave };
 }

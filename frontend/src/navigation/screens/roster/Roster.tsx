@@ -1,44 +1,42 @@
-import { api, sayWhen } from "@gym/contract";
-import {
-  useNavigation,
-  type StaticScreenProps,
-} from "@react-navigation/native";
+import { api, sayWhen, t, type ClassRoster } from "@gym/contract";
+import type { StaticScreenProps } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { Callout } from "../../../components/Callout";
 import { Figures } from "../../../components/Figures";
+import { IconButton } from "../../../components/IconButton";
 import { Page } from "../../../components/Page";
-import { Row, RowGroup } from "../../../components/Rows";
-import { Section } from "../../../components/Section";
 import { Loaded } from "../../../components/States";
+import { files } from "../../../device/files";
 import { useGymClock } from "../../../hooks/useGymClock";
 import { useServer } from "../../../hooks/useServer";
 import { hasEnded } from "../../../utils/classTimes";
 import { joined } from "../../../utils/phrases";
 import { ClassActions } from "../planning/ClassActions";
-import { RosterPeople, type RosterData } from "./RosterPeople";
+import { BookedPeople } from "./BookedPeople";
+import { PeopleToRing } from "./PeopleToRing";
+import { rosterHtml } from "./rosterHtml";
+import { WaitingPeople } from "./WaitingPeople";
 
-function Cancelled({ session, wereBooked }: RosterData): ReactElement {
-  const navigation = useNavigation();
+function Running({ roster }: { roster: ClassRoster }): ReactElement {
+  const { nowMs } = useGymClock();
+  const { session, published, bookings, waitlistEntries } = roster;
   return (
     <>
-      <Callout text={joined("This class is cancelled", session.changeNote)} />
-      {wereBooked.length > 0 && (
-        <Section
-          label="Were booked"
-          footnote="They were refunded and alerted. A closed phone may hear of it late."
-        >
-          <RowGroup>
-            {wereBooked.map(({ memberId, fullName }) => (
-              <Row
-                key={memberId}
-                label={fullName}
-                onPress={() =>
-                  navigation.navigate("MemberPage", { id: memberId })
-                }
-              />
-            ))}
-          </RowGroup>
-        </Section>
+      <Figures
+        figures={{
+          [t("roster.booked")]: bookings.length,
+          [t("roster.capacity")]: session.capacity,
+          [t("booking.waiting")]: waitlistEntries.length,
+        }}
+      />
+      {published && (
+        <>
+          <BookedPeople roster={roster} nowMs={nowMs} />
+          <WaitingPeople roster={roster} />
+        </>
+      )}
+      {(!published || !hasEnded(session, nowMs)) && (
+        <ClassActions session={session} published={published} />
       )}
     </>
   );
@@ -47,36 +45,34 @@ function Cancelled({ session, wereBooked }: RosterData): ReactElement {
 export function Roster({
   route: { params },
 }: StaticScreenProps<{ id: string }>): ReactElement {
-  const { nowMs } = useGymClock();
-  const roster = useServer(
-    api.roster,
-    { params },
-    { refetchInterval: 15_000, staleTime: 0 },
-  );
-  const session = roster.data?.session;
+  const query = useServer(api.roster, { params: { id: params.id } });
+  const { data } = query;
   return (
     <Page
-      label={session ? sayWhen(session) : "Roster"}
-      title={session?.name ?? "Class"}
+      label={data ? sayWhen(data.session) : t("roster.title")}
+      title={data?.session.name ?? t("booking.class")}
+      actions={
+        data?.published &&
+        files.print && (
+          <IconButton
+            icon="print-outline"
+            label={t("roster.print")}
+            onPress={() => void files.print?.(rosterHtml(data))}
+          />
+        )
+      }
     >
-      <Loaded query={roster}>
-        {(data) =>
-          data.session.status === "cancelled" ? (
-            <Cancelled {...data} />
-          ) : (
+      <Loaded query={query}>
+        {(roster) =>
+          roster.session.status === "cancelled" ? (
             <>
-              <Figures
-                figures={{
-                  Booked: data.bookings.length,
-                  Capacity: data.session.capacity,
-                  Waiting: data.waitlistEntries.length,
-                }}
+              <Callout
+                text={joined(t("roster.cancelled"), roster.session.changeNote)}
               />
-              {(!data.published || !hasEnded(data.session, nowMs)) && (
-                <ClassActions {...data} />
-              )}
-              {data.published && <RosterPeople {...data} nowMs={nowMs} />}
+              <PeopleToRing roster={roster} />
             </>
+          ) : (
+            <Running roster={roster} />
           )
         }
       </Loaded>

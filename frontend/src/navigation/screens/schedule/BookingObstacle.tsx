@@ -1,4 +1,4 @@
-import { api, type Balance } from "@gym/contract";
+import { api, say, t, type Obstacle } from "@gym/contract";
 import type { ReactElement } from "react";
 import { Button } from "../../../components/Button";
 import { Callout } from "../../../components/Callout";
@@ -6,44 +6,44 @@ import { openSheet } from "../../../context/sheets";
 import { useServer } from "../../../hooks/useServer";
 import { LATEST_RENEWAL, RenewalSheet } from "../membership/RenewalSheet";
 
-function obstacleIn({
-  membership,
-  remaining,
-  credits,
-}: Balance): string | false {
-  if (!membership) return "You have no membership yet.";
-  if (membership.status === "suspended")
-    return "Your membership is suspended, so you cannot book. Ask at the gym.";
-  if (membership.status === "expired") return "Your membership has ended.";
-  const hasMakeUp = credits.some(({ status }) => status === "available");
-  return remaining === 0 && !hasMakeUp && "You have no sessions left.";
+/** These refusals are written for the desk too, so the member's own screens say them to "you". */
+const SAID_TO_MEMBER = [
+  "NO_MEMBERSHIP",
+  "MEMBERSHIP_SUSPENDED",
+  "MEMBERSHIP_ENDED",
+  "NO_SESSIONS",
+] as const;
+
+function sayObstacle({ code, message }: Obstacle): string {
+  const known = SAID_TO_MEMBER.find((each) => each === code);
+  return known ? t(`booking.obstacle.${known}`) : `${message}.`;
 }
 
-/** Says, before any tap, why the member cannot book, and offers the way on. */
+/** Says, before any tap, why the server would refuse a booking, and offers the way on. */
 export function BookingObstacle({
-  balance,
+  obstacle,
 }: {
-  balance: Balance;
+  obstacle: Obstacle;
 }): ReactElement {
-  const obstacle = obstacleIn(balance);
-  const renewable = !!obstacle && balance.membership?.status !== "suspended";
+  const { needsRenewal } = obstacle;
   const renewal = useServer(api.myRenewals, LATEST_RENEWAL, {
-    enabled: renewable,
+    enabled: needsRenewal,
   }).data?.items[0];
-  const asked = renewable && renewal?.status === "pending";
+  const asked = needsRenewal && renewal?.status === "pending";
   return (
     <Callout
       tone="neutral"
-      text={
-        asked ? `${obstacle} Your renewal request is with the gym.` : obstacle
-      }
+      text={say([
+        sayObstacle(obstacle),
+        asked ? t("booking.renewalPending") : "",
+      ])}
     >
-      {renewable && !asked && (
+      {needsRenewal && !asked && (
         <Button
           compact
           needsServer
           look="outline"
-          label="Ask for a renewal"
+          label={t("booking.askRenewal")}
           onPress={() => openSheet(<RenewalSheet />)}
         />
       )}

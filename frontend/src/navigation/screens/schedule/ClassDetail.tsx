@@ -1,154 +1,117 @@
-import { api, bestCredit, sayDay, type MyClass } from "@gym/contract";
+import { sayDay, sayTime, t, type MyClass } from "@gym/contract";
 import type { StaticScreenProps } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { AppText } from "../../../components/AppText";
-import { Button } from "../../../components/Button";
 import { Callout } from "../../../components/Callout";
 import { Figures } from "../../../components/Figures";
 import { Page } from "../../../components/Page";
 import { Row, RowGroup } from "../../../components/Rows";
-import { VStack } from "../../../components/Stacks";
+import { HStack } from "../../../components/Stacks";
 import { Loaded } from "../../../components/States";
 import { Tag } from "../../../components/Tag";
 import { useGymClock } from "../../../hooks/useGymClock";
-import { useServer } from "../../../hooks/useServer";
 import { hasStarted } from "../../../utils/classTimes";
-import { joined, sayPlaces } from "../../../utils/phrases";
-import { useGiveUpPlace } from "../bookings/useGiveUpPlace";
+import { sayPlaces } from "../../../utils/phrases";
+import { sayWouldPay } from "../bookings/phrases";
+import { useOverlapping, useUpcoming } from "../bookings/useUpcoming";
 import { AddToCalendar } from "../notices/CalendarControls";
-import { sayCreditOrigin } from "../recovery/phrases";
-import { BookingObstacle } from "./BookingObstacle";
+import { FurtherActions, TakeActions } from "./PlaceActions";
 import { placeTag } from "./placeTags";
 import { useMyClass } from "./useMyClass";
-import { useTakePlace } from "./useTakePlace";
 
-function Actions({ gymClass }: { gymClass: MyClass }): ReactElement {
-  const { booking, waitlistEntry, freePlaces, localDate } = gymClass;
-  const { cancel, leave } = useGiveUpPlace();
-  const take = useTakePlace(gymClass);
-  const takeWithCredit = useTakePlace(gymClass);
-  const balance = useServer(api.balance, {}).data;
-  const credit = balance && bestCredit(balance.credits, localDate);
-
-  if (booking) {
-    return (
-      <VStack>
-        <AddToCalendar gymClass={gymClass} />
-        <Button
-          needsServer
-          look="caution"
-          label="Cancel booking"
-          onPress={() => cancel(booking, gymClass)}
-        />
-      </VStack>
-    );
-  }
-  const onlyCredit = !!credit && balance.remaining === 0;
+function ClassRows({ gymClass }: { gymClass: MyClass }): ReactElement {
+  const { id, instructor, room, status, waiting, booking } = gymClass;
+  const entry = useUpcoming().data?.waitlistEntries.find(
+    ({ sessionId }) => sessionId === id,
+  );
   return (
-    <VStack>
-      {balance && <BookingObstacle balance={balance} />}
-      {waitlistEntry && freePlaces > 0 && (
-        <AppText kind="small">
-          There is room. You are booked as soon as you have a session and a
-          membership for this day.
-        </AppText>
+    <RowGroup>
+      {!!instructor && (
+        <Row label={t("booking.instructor")} value={instructor} />
       )}
-      {!waitlistEntry && !onlyCredit && (
-        <Button
-          needsServer
-          label={freePlaces > 0 ? "Book" : "Join waitlist"}
-          pending={take.pending}
-          onPress={() => take.run(undefined)}
+      {!!room && <Row label={t("booking.room")} value={room} />}
+      <Row
+        label={t("booking.places")}
+        value={
+          status === "cancelled" ? t("booking.noPlaces") : sayPlaces(gymClass)
+        }
+      />
+      {waiting > 0 && (
+        <Row
+          label={t("booking.waiting")}
+          value={String(waiting)}
+          detail={entry && sayWouldPay(entry.paysWith)}
         />
       )}
-      {credit && (!waitlistEntry || freePlaces > 0) && (
-        <>
-          <Button
-            needsServer
-            look={onlyCredit ? "main" : "outline"}
-            label="Use make-up"
-            pending={takeWithCredit.pending}
-            onPress={() => takeWithCredit.run(credit.id)}
-          />
-          <AppText kind="small" centered>
-            {joined(
-              sayCreditOrigin(credit),
-              `use by ${sayDay(credit.expiresOn)}`,
-            )}
-          </AppText>
-        </>
-      )}
-      {waitlistEntry && (
-        <Button
-          needsServer
-          look="caution"
-          label="Leave waitlist"
-          onPress={() => leave(waitlistEntry.id, gymClass)}
+      {booking && (
+        <Row
+          label={t("booking.paidWith")}
+          value={t(`booking.payment.${booking.paidWith}`)}
         />
       )}
-    </VStack>
+    </RowGroup>
   );
 }
 
-export function ClassDetail({
-  route,
-}: StaticScreenProps<{ id: string }>): ReactElement {
-  const query = useMyClass(route.params.id);
+type ContentProps = { gymClass: MyClass; creditId: string | undefined };
+
+function Content({ gymClass, creditId }: ContentProps): ReactElement {
   const { nowMs } = useGymClock();
+  const [overlapped] = useOverlapping(gymClass);
+  const tag = placeTag(gymClass, nowMs);
+  const cancelled = gymClass.status === "cancelled";
+  const open = !cancelled && !hasStarted(gymClass, nowMs);
+  const clash = open && overlapped;
+  return (
+    <>
+      {(tag ?? clash) && (
+        <HStack wrap>
+          {tag && <Tag {...tag} />}
+          {clash && <Tag label={t("booking.overlaps", clash)} />}
+        </HStack>
+      )}
+      <Callout
+        tone={cancelled ? "danger" : "news"}
+        text={gymClass.changeNote}
+      />
+      <Figures
+        figures={{
+          [t("booking.starts")]: sayTime(gymClass.localTime),
+          [t("booking.minutes")]: gymClass.durationMin,
+        }}
+      />
+      {/* Above the details, because the toast that follows a booking covers the foot of the screen. */}
+      {open &&
+        (gymClass.booking ? (
+          <AddToCalendar gymClass={gymClass} />
+        ) : (
+          <TakeActions gymClass={gymClass} chosenCreditId={creditId} />
+        ))}
+      {!!gymClass.description && <AppText>{gymClass.description}</AppText>}
+      <ClassRows gymClass={gymClass} />
+      {open && <FurtherActions gymClass={gymClass} />}
+    </>
+  );
+}
+
+/** `creditId` is the make-up that the member came here to spend. */
+export function ClassDetail({
+  route: { params },
+}: StaticScreenProps<{ id: string; creditId?: string }>): ReactElement {
+  const query = useMyClass(params.id);
   return (
     <Page
       label={
         query.data
           ? sayDay(query.data.localDate, "weekdayDayMonth")
-          : "Schedule"
+          : t("booking.schedule")
       }
-      title={query.data?.name ?? "Class"}
+      title={query.data?.name ?? t("booking.class")}
     >
       <Loaded query={query}>
-        {(gymClass) => {
-          const tag = placeTag(gymClass, nowMs);
-          const cancelled = gymClass.status === "cancelled";
-          return (
-            <>
-              {tag && <Tag {...tag} />}
-              <Callout
-                tone={cancelled ? "danger" : "news"}
-                text={gymClass.changeNote}
-              />
-              <Figures
-                figures={{
-                  Starts: gymClass.localTime,
-                  Minutes: gymClass.durationMin,
-                }}
-              />
-              {!!gymClass.description && (
-                <AppText>{gymClass.description}</AppText>
-              )}
-              <RowGroup>
-                {!!gymClass.instructor && (
-                  <Row label="Instructor" value={gymClass.instructor} />
-                )}
-                {!!gymClass.room && <Row label="Room" value={gymClass.room} />}
-                <Row
-                  label="Places"
-                  value={cancelled ? "None" : sayPlaces(gymClass)}
-                />
-                {gymClass.waiting > 0 && (
-                  <Row label="Waiting" value={String(gymClass.waiting)} />
-                )}
-                {gymClass.booking && (
-                  <Row
-                    label="Paid with"
-                    value={`A ${gymClass.booking.paidWith === "credit" ? "make-up" : gymClass.booking.paidWith}`}
-                  />
-                )}
-              </RowGroup>
-              {!cancelled && !hasStarted(gymClass, nowMs) && (
-                <Actions gymClass={gymClass} />
-              )}
-            </>
-          );
-        }}
+        {(gymClass) => (
+          <Content gymClass={gymClass} creditId={params.creditId} />
+        )}
       </Loaded>
     </Page>
   );

@@ -1,4 +1,4 @@
-import { daysOfWeek, sayDay } from "@gym/contract";
+import { daysOfWeek, sayDay, t } from "@gym/contract";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Tappable } from "../../../components/Tappable";
@@ -21,7 +21,11 @@ export function DayStrip({
 }: Props): ReactElement {
   const colors = useColors();
   return (
-    <View role="radiogroup" aria-label="Show classes from" style={styles.strip}>
+    <View
+      role="radiogroup"
+      aria-label={t("booking.fromDay")}
+      style={styles.strip}
+    >
       {daysOfWeek(monday).map((day) => {
         const ink = day === chosen ? "inverse" : "text";
         const mine = marked.includes(day);
@@ -30,7 +34,11 @@ export function DayStrip({
             key={day}
             role="radio"
             aria-checked={day === chosen}
-            aria-label={`${sayDay(day, "weekdayDayMonth")}${mine ? ", you have a class" : ""}`}
+            aria-label={
+              mine
+                ? t("booking.dayWithClass", { day })
+                : sayDay(day, "weekdayDayMonth")
+            }
             onPress={() => {
               feelSelection();
               onChoose(day);
@@ -43,7 +51,6 @@ export function DayStrip({
             <AppText
               kind="slot"
               color={day === chosen ? ink : "secondary"}
-
               style={styles.weekday}
             >
               {sayDay(day, "weekday")}

@@ -1,26 +1,44 @@
 import {
   api,
-  bestCredit,
-  MINUTE_MS,
+  daysOfWeek,
+  laterDay,
   mondayOf,
-  sayCount,
+  plusDays,
   sayRange,
+  t,
+  weekdayOf,
   weekRange,
   type MyClass,
 } from "@gym/contract";
 import { useRef, useState, type ReactElement } from "react";
 import type { ScrollView } from "react-native";
 import { Button } from "../../../components/Button";
-import { ClassesByDay } from "../../../components/ClassesByDay";
-import { Page } from "../../../components/Page";
+import { Callout } from "../../../components/Callout";
 import { IconButton } from "../../../components/IconButton";
+import { Page } from "../../../components/Page";
 import { EmptyState, Loaded } from "../../../components/States";
 import { useGymClock } from "../../../hooks/useGymClock";
 import { useServer } from "../../../hooks/useServer";
-import { useWeekChoice } from "./useWeekChoice";
-import { BookableCard } from "./BookableCard";
+import { sayAllowance } from "../membership/phrases";
+import { Announcements } from "../planning/Announcements";
+import { useClosureOn } from "../planning/ClosedDay";
 import { BookingObstacle } from "./BookingObstacle";
+import { ANY_CLASS, ClassFilter, fitsChoice } from "./ClassFilter";
 import { DayStrip } from "./DayStrip";
+import { obstacleOn, ScheduleDays } from "./ScheduleDays";
+import { useBookingDays } from "./useBookingDays";
+import { useWeekChoice } from "./useWeekChoice";
+
+/** A weekday that the member chose stays chosen from week to week. Otherwise a week starts at today, or at Monday. */
+function firstDayShown(
+  monday: string,
+  today: string,
+  chosen: string | undefined,
+): string {
+  if (chosen && mondayOf(chosen) === monday) return chosen;
+  const day = plusDays(monday, chosen ? weekdayOf(chosen) - 1 : 0);
+  return mondayOf(today) === monday ? laterDay(day, today) : day;
+}
 
 export function Schedule(): ReactElement {
   const { nowMs, today } = useGymClock();
@@ -30,63 +48,68 @@ export function Schedule(): ReactElement {
   const classes = useServer(
     api.weekClasses,
     { params: { id: week?.id ?? "" } },
-    { enabled: !!week, refetchInterval: MINUTE_MS },
+    { enabled: !!week },
   );
+  const closureOn = useClosureOn();
   const scroller = useRef<ScrollView>(null);
   const [chosenDay, setChosenDay] = useState<string>();
+  const [choice, setChoice] = useState(ANY_CLASS);
 
-  const monday = week?.startDate ?? mondayOf(today);
-  const fromDay =
-    [chosenDay, today].find((day) => day && mondayOf(day) === monday) ?? monday;
+  const thisMonday = mondayOf(today);
+  const monday = week?.startDate ?? thisMonday;
+  const fromDay = firstDayShown(monday, today, chosenDay);
+  const days = daysOfWeek(monday).filter((day) => day >= fromDay);
+  const firstBookable = laterDay(fromDay, today);
+  const bookingDay = useBookingDays(firstBookable);
+  const obstacle = obstacleOn(bookingDay(firstBookable));
   const mine =
     classes.data?.items.filter(
       ({ booking, waitlistEntry }) => booking ?? waitlistEntry,
     ) ?? [];
+  const thisWeekMissing =
+    !!week &&
+    !weeks.data?.items.some(({ startDate }) => startDate === thisMonday);
   const showFrom = (day: string): void => {
     setChosenDay(day);
     scroller.current?.scrollTo({ y: 0, animated: false });
   };
-  // With no session left, the one tap spends a make-up, and its button says so.
-  const creditFor = ({ localDate }: MyClass): string | undefined =>
-    balance?.remaining === 0
-      ? bestCredit(balance.credits, localDate)?.id
-      : undefined;
+
+  const nothingShown = (text: string): ReactElement => (
+    <EmptyState text={text}>
+      {later && (
+        <Button
+          compact
+          look="outline"
+          label={t("booking.seeNextWeek")}
+          onPress={later}
+        />
+      )}
+    </EmptyState>
+  );
 
   const list = ({ items }: { items: MyClass[] }): ReactElement => {
-    const shown = items.filter(({ localDate }) => localDate >= fromDay);
-    if (shown.length === 0)
-      return (
-        <EmptyState
-          text={
-            items.length > 0
-              ? "No more classes this week"
-              : "No classes this week"
-          }
-        >
-          {later && (
-            <Button
-              compact
-              look="outline"
-              label="See the next week"
-              onPress={later}
-            />
-          )}
-        </EmptyState>
-      );
+    const coming = items.filter(({ localDate }) => localDate >= fromDay);
+    const shown = coming.filter((gymClass) => fitsChoice(gymClass, choice));
     return (
-      <ClassesByDay
-        classes={shown}
-        aside={balance && `${sayCount(balance.remaining, "session")} left`}
-      >
-        {(gymClass) => (
-          <BookableCard
-            gymClass={gymClass}
-            nowMs={nowMs}
-            creditId={creditFor(gymClass)}
-            namesCredit
-          />
-        )}
-      </ClassesByDay>
+      <>
+        <ClassFilter classes={items} choice={choice} onChange={setChoice} />
+        <ScheduleDays
+          {...{ days, nowMs, bookingDay }}
+          classes={shown}
+          said={obstacle}
+          aside={balance && sayAllowance(balance, today, monday)}
+        />
+        {coming.length > 0
+          ? shown.length === 0 && nothingShown(t("booking.noMatches"))
+          : !days.some(closureOn) &&
+            nothingShown(
+              t(
+                items.length > 0
+                  ? "booking.noMoreClasses"
+                  : "booking.noClasses",
+              ),
+            )}
+      </>
     );
   };
 
@@ -94,18 +117,18 @@ export function Schedule(): ReactElement {
     <Page
       tab
       label={sayRange(weekRange(monday))}
-      title="Schedule"
+      title={t("booking.schedule")}
       scrollRef={scroller}
       actions={
         <>
           <IconButton
             icon="chevron-back"
-            label="Earlier week"
+            label={t("booking.earlierWeek")}
             onPress={earlier}
           />
           <IconButton
             icon="chevron-forward"
-            label="Later week"
+            label={t("booking.laterWeek")}
             onPress={later}
           />
         </>
@@ -121,13 +144,26 @@ export function Schedule(): ReactElement {
         )
       }
     >
-      {balance && <BookingObstacle balance={balance} />}
+      <Announcements />
+      <Callout
+        tone="neutral"
+        text={
+          thisWeekMissing &&
+          t(
+            monday < thisMonday
+              ? "booking.showingPastWeek"
+              : "booking.showingLaterWeek",
+            { week: weekRange(thisMonday) },
+          )
+        }
+      />
+      {obstacle && <BookingObstacle obstacle={obstacle} />}
       <Loaded query={weeks}>
         {() =>
           week ? (
             <Loaded query={classes}>{list}</Loaded>
           ) : (
-            <EmptyState text="No schedule published yet" />
+            <EmptyState text={t("booking.nothingPublished")} />
           )
         }
       </Loaded>

@@ -1,41 +1,93 @@
-import { api, sayClass, type GymClass } from "@gym/contract";
-import { call } from "../../../api/call";
+import {
+  api,
+  sayClass,
+  t,
+  type GymClass,
+  type WaitlistEntry,
+} from "@gym/contract";
 import { failureOf } from "../../../api/failure";
+import type { Send } from "../../../api/intent";
+import { confirm } from "../../../components/Confirmation";
 import type { ToastMessage } from "../../../context/toasts";
-import { useWrite, type Write } from "../../../hooks/useWrite";
+import { useWrite } from "../../../hooks/useWrite";
+import { useOverlapping } from "../bookings/useUpcoming";
+import { useWaitlistTerms } from "./useWaitlistTerms";
 
+/** Resolves to the waitlist entry, or to nothing if the member is booked. */
 async function bookOrQueue(
+  send: Send,
   gymClass: GymClass,
   creditId: string | undefined,
-): Promise<ToastMessage> {
+): Promise<WaitlistEntry | undefined> {
   const input = { body: { sessionId: gymClass.id, creditId } };
-  const body = sayClass(gymClass);
-  const booked = { title: creditId ? "Booked with a make-up" : "Booked", body };
   if (gymClass.freePlaces > 0) {
     try {
-      await call(api.book, input);
-      return booked;
+      await send(api.book, input);
+      return undefined;
     } catch (error) {
-      if (!failureOf(error).is("CLASS_FULL")) throw error;
+      // A retry finds the member waiting if only the second call's reply was lost. That call then repeats its answer.
+      if (!failureOf(error).is("CLASS_FULL", "ALREADY_WAITLISTED")) throw error;
     }
   }
-  const { waitlistEntry } = await call(api.joinWaitlist, input);
-  if (!waitlistEntry) return booked;
-  return {
-    title: "Class full – added to waitlist",
-    body: `You are #${waitlistEntry.position} for ${body}`,
-    tone: "news",
-  };
+  return (await send(api.joinWaitlist, input)).waitlistEntry;
 }
 
-/** The one tap: books the class, or queues if it is full. It takes the credit to pay with, if any. */
+export interface TakePlace {
+  /** Takes the make-up to pay with, if any. */
+  run: (creditId: string | undefined) => void;
+  pending: boolean;
+  /** A class that the member has booked for the same time. */
+  overlapped: GymClass | undefined;
+}
+
+/** The one tap: books the class, or queues if it is full. It asks first only where the class overlaps a booking. */
 export function useTakePlace(
   gymClass: GymClass,
   onTaken?: () => void,
-): Write<string | undefined> {
-  return useWrite(async (creditId: string | undefined) => {
-    const outcome = await bookOrQueue(gymClass, creditId);
+): TakePlace {
+  const [overlapped] = useOverlapping(gymClass);
+  const terms = useWaitlistTerms();
+
+  async function take(
+    creditId: string | undefined,
+    send: Send,
+  ): Promise<ToastMessage> {
+    const entry = await bookOrQueue(send, gymClass, creditId);
     onTaken?.();
-    return outcome;
-  });
+    if (!entry)
+      return {
+        title: t(creditId ? "booking.bookedWithMakeUp" : "booking.tag.booked"),
+        body: sayClass(gymClass),
+      };
+    const turn = t("booking.queuedAt", { position: entry.position, gymClass });
+    return {
+      title: t("booking.queued"),
+      body: `${turn} ${terms.say(gymClass)}`,
+      tone: "news",
+    };
+  }
+
+  const write = useWrite(take);
+  const askFirst = (creditId: string | undefined, other: GymClass): void =>
+    confirm({
+      title: t("booking.overlap.title"),
+      intro: t("booking.overlap.intro", { gymClass, other }),
+      choices: [
+        {
+          label: t(
+            gymClass.freePlaces > 0
+              ? "booking.overlap.book"
+              : "booking.overlap.queue",
+          ),
+          run: (send) => take(creditId, send),
+        },
+      ],
+    });
+
+  return {
+    run: (creditId) =>
+      overlapped ? askFirst(creditId, overlapped) : write.run(creditId),
+    pending: write.pending,
+    overlapped,
+  };
 }
