@@ -1,5 +1,8 @@
+import { readdirSync } from "node:fs";
+import { basename, join } from "node:path";
 import type { ExpoConfig } from "expo/config";
 import manifest from "../package.json";
+import english from "./assets/locales/en.json";
 
 const development = process.env.APP_VARIANT === "development";
 const appId = `${process.env.APP_ID ?? "org.example.gymbooking"}${development ? ".dev" : ""}`;
@@ -13,11 +16,19 @@ const config: ExpoConfig = {
   orientation: "portrait",
   userInterfaceStyle: "automatic",
   icon: "./assets/icon.png",
+  // What the system itself says on the app's behalf, in each of the app's languages.
+  locales: Object.fromEntries(
+    readdirSync(join(__dirname, "assets/locales")).map((file) => [
+      basename(file, ".json"),
+      `./assets/locales/${file}`,
+    ]),
+  ),
   ios: {
     bundleIdentifier: appId,
     buildNumber,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
+    infoPlist: { CFBundleAllowMixedLocalizations: true },
   },
   android: {
     package: appId,
@@ -40,6 +51,8 @@ const config: ExpoConfig = {
   web: { favicon: "./assets/icon.png", output: "single" },
   experiments: { baseUrl: "/app" },
   plugins: [
+    // Built with Xcode 27 and without scenes, the app would not launch on iOS 27.
+    ["expo-build-properties", { ios: { enableSceneSupport: true } }],
     ["expo-dev-client", { addGeneratedScheme: development }],
     [
       "expo-secure-store",
@@ -52,8 +65,7 @@ const config: ExpoConfig = {
     [
       "expo-calendar",
       {
-        calendarPermission:
-          "Your booked classes are added to a calendar on this phone, and removed when you cancel.",
+        calendarPermission: english.ios.NSCalendarsFullAccessUsageDescription,
         remindersPermission: false,
       },
     ],

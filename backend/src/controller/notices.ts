@@ -13,7 +13,7 @@ import { endpoints } from "./routing";
 declare module "fastify" {
   interface FastifyInstance {
     /** The push services that this server allows beside the browsers' own. */
-    webPushOrigins?: string[];
+    webPushOrigins: string[];
   }
 }
 
@@ -27,7 +27,7 @@ export const noticeEndpoints = endpoints(noticeRoutes, {
   registerPushToken: ({ write, caller, body, request }) => {
     const device = checkedDevice(body, {
       site: request.headers.origin,
-      extraOrigins: request.server.webPushOrigins ?? [],
+      extraOrigins: request.server.webPushOrigins,
     });
     return write((tx) => claimDevice(tx, caller, device));
   },

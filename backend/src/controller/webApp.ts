@@ -34,7 +34,7 @@ export async function servedWebVersion(webDir: string): Promise<string> {
 /** Serves the web export under /app/. Only files with a hash in their name are cached, so a reload gets a new build. */
 export async function serveWebApp(
   app: FastifyInstance,
-  { webDir, store }: { webDir: string; store?: Store },
+  { webDir, store }: { webDir: string; store: Store },
 ): Promise<void> {
   app.addHook("onRoute", (route) => {
     route.config = { ...route.config, open: true };
@@ -60,7 +60,7 @@ export async function serveWebApp(
     reply
       .header("cache-control", "no-cache")
       .type("application/manifest+json")
-      .send(webManifest((await store!.read()).gym)),
+      .send(webManifest((await store.read()).gym)),
   );
   app.get<{ Params: { "*": string } }>("/app/*", (request, reply) => {
     const path = request.params["*"];

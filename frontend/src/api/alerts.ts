@@ -1,60 +1,78 @@
 // Finds the notices that this device has not yet shown, so that each is shown once.
-import { api, type PushedNotice } from "@gym/contract";
-import { installedApp } from "../device/installedApp";
+import { api, type Notice, type PushedNotice } from "@gym/contract";
+import { QueryObserver } from "@tanstack/react-query";
+import pLimit from "p-limit";
 import { notifier } from "../device/notifier";
 import type { PushGateway } from "../device/pushGateway";
 import { personalValue } from "../device/storage";
-import pLimit from "p-limit";
-import { createListeners } from "../utils/listeners";
+import { personalCache, refreshWhere, routeQuery } from "./caches";
 import { call } from "./call";
 
-const shownIds = personalValue<string[]>("shownNotices");
-const relayed = personalValue<boolean>("relayed");
-const inTurn = pLimit(1);
-const received = createListeners<PushedNotice>();
+/** Toasts, the unread mark and the first page of Alerts all share this one read. */
+export const NEWEST_NOTICES = { query: { limit: 30 } };
+const IDS_KEPT = 100;
 
-/** Oldest first. Nothing from before this sign-in counts as new. */
-export function takeNewNotices(
-  when: "live" | "missed",
-): Promise<PushedNotice[]> {
+const shownIds = personalValue<string[]>("shownNotices");
+const inTurn = pLimit(1);
+
+/** Returns those not shown before, and counts them as shown. The first call after a sign-in finds nothing new. */
+export function takeUnshown<N extends PushedNotice>(
+  notices: N[],
+): Promise<N[]> {
   return inTurn(async () => {
-    const { items } = await call(api.notices, { query: { limit: 30 } });
     const shown = await shownIds.read();
-    await shownIds.write(items.map(({ id }) => id));
-    // With a relay, the system has already shown what came while the app was closed.
-    if (!shown || (when === "missed" && (await relayed.read()))) return [];
-    return items.filter(({ id }) => !shown.includes(id)).reverse();
+    const ids = new Set([...notices.map(({ id }) => id), ...(shown ?? [])]);
+    await shownIds.write([...ids].slice(0, IDS_KEPT));
+    return shown ? notices.filter(({ id }) => !shown.includes(id)) : [];
   });
 }
 
-/** A failure loses nothing: the next connection catches up. */
-export async function deliverNewNotices(
-  when: "live" | "missed",
-): Promise<void> {
-  (await takeNewNotices(when).catch(() => [])).forEach(received.emit);
+/** Oldest first, and without those that their reader has seen on any device. */
+export async function takeNewNotices(newestFirst: Notice[]): Promise<Notice[]> {
+  return (await takeUnshown(newestFirst)).filter(({ seen }) => !seen).reverse();
 }
 
-/** The app's gateway: fed by the live stream, by relayed pushes and by taps on notifications. */
+export function deliverNewNotices(_when?: string): Promise<void> {
+  return refreshWhere(({ queryKey }) => queryKey[0] === api.notices.url);
+}
+
+/** A failure only leaves them marked as new. */
+export function markSeen(ids: string[]): void {
+  call(api.markNoticesSeen, { body: { ids } }).catch(() => {});
+}
+
+function onNewNotices(handler: (notice: PushedNotice) => void): () => void {
+  const newest = new QueryObserver(personalCache, {
+    ...routeQuery(api.notices, NEWEST_NOTICES),
+    notifyOnChangeProps: ["dataUpdatedAt"],
+  });
+  const announce = ({ data } = newest.getCurrentResult()): void => {
+    if (data)
+      void takeNewNotices(data.items).then((fresh) => fresh.forEach(handler));
+  };
+  announce();
+  return newest.subscribe(announce);
+}
+
+/** The app's gateway: fed by the list of notices, by pushes and by taps on notifications. */
 export const liveGateway: PushGateway = {
-  register: notifier.pushToken,
+  register: () =>
+    notifier.pushToken(async () => (await call(api.pushKey)).publicKey),
   onReceive: (handler) => {
     const stops = [
-      received.add(handler),
+      onNewNotices(handler),
       notifier.onDue?.(handler),
-      notifier.onPush(() => void deliverNewNotices("live")),
+      notifier.onPush?.(
+        (notice) =>
+          void takeUnshown([notice]).then((fresh) => fresh.forEach(handler)),
+      ),
     ];
     return () => stops.forEach((stop) => stop?.());
   },
-  onOpen: notifier.onOpen,
+  onOpen: (handler) =>
+    notifier.onOpen((notice) => {
+      // What was opened from its notification needs no toast as well.
+      void takeUnshown([notice]);
+      handler(notice);
+    }),
 };
-
-export async function registerForPush(gateway: PushGateway): Promise<void> {
-  const token = await gateway.register();
-  if (!token) return;
-  const answer = await call(api.registerPushToken, {
-    body: { token, platform: installedApp.platform },
-  });
-  await relayed.write(
-    answer.relayed && (await notifier.permission()) === "granted",
-  );
-}

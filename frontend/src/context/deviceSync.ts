@@ -1,5 +1,6 @@
 // Keeps the phone's reminders and calendar in step with the bookings.
 import { api, type GymClass, type Member, type ReplyOf } from "@gym/contract";
+import pLimit from "p-limit";
 import { call } from "../api/call";
 import { setBackgroundCheck } from "../device/backgroundTask";
 import { classCalendar } from "../device/classCalendar";
@@ -7,7 +8,6 @@ import { files } from "../device/files";
 import { notifier } from "../device/notifier";
 import { reconcileReminders } from "../device/reminders";
 import { tokenVault } from "../device/tokenVault";
-import pLimit from "p-limit";
 
 export const UPCOMING = { query: { when: "upcoming", limit: 200 } } as const;
 

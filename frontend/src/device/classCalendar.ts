@@ -1,11 +1,23 @@
-import type { GymClass } from "@gym/contract";
+import { type GymClass } from "@gym/contract";
 import * as Calendar from "expo-calendar";
 import { Platform } from "react-native";
+import {
+  deleteEvents,
+  forgetDeletedEvent,
+  forgetEvents,
+  reconcileEvents,
+} from "./classEvents";
 import { personalValue } from "./storage";
 
 export interface CalendarChoice {
   id: string;
   title: string;
+}
+
+export interface CalendarLook {
+  title: string;
+  /** Without one, some calendar apps draw its events in no colour at all. */
+  color: string;
 }
 
 export type CalendarAnswer =
@@ -19,7 +31,7 @@ export type ClassCalendar =
   | {
       kind: "synced";
       /** The only call that asks for permission. */
-      connect: (title: string) => Promise<CalendarAnswer>;
+      connect: (look: CalendarLook) => Promise<CalendarAnswer>;
       choose: (id: string) => Promise<void>;
       isConnected: () => Promise<boolean>;
       reconcile: (booked: GymClass[]) => Promise<void>;
@@ -29,12 +41,9 @@ export type ClassCalendar =
     };
 
 const target = personalValue<{ id: string; ours: boolean }>("calendar");
-const eventIds = personalValue<Record<string, string>>("calendarEventIds");
 
 const allCalendars = (): Promise<Calendar.ExpoCalendar[]> =>
   Calendar.getCalendars(Calendar.EntityTypes.EVENT);
-const findEvent = (id: string): Promise<Calendar.ExpoCalendarEvent | null> =>
-  Calendar.ExpoCalendarEvent.get(id).catch(() => null);
 const permitted = async (): Promise<boolean> =>
   (await Calendar.getCalendarPermissions()).granted;
 
@@ -45,13 +54,17 @@ async function targetCalendar(): Promise<Calendar.ExpoCalendar | undefined> {
     : undefined;
 }
 
-async function createLocalCalendar(title: string): Promise<string | undefined> {
+async function createLocalCalendar({
+  title,
+  color,
+}: CalendarLook): Promise<string | undefined> {
   if (Platform.OS === "android") {
     const source = { isLocalAccount: true, name: title, type: "LOCAL" };
     const accessLevel = Calendar.CalendarAccessLevel.OWNER;
     return (
       await Calendar.createCalendar({
         title,
+        color,
         name: title,
         ownerAccount: title,
         source,
@@ -66,6 +79,7 @@ async function createLocalCalendar(title: string): Promise<string | undefined> {
   if (!sourceId) return undefined;
   const made = await Calendar.createCalendar({
     title,
+    color,
     sourceId,
     entityType: Calendar.EntityTypes.EVENT,
   }).catch(() => undefined);
@@ -76,15 +90,15 @@ async function createLocalCalendar(title: string): Promise<string | undefined> {
 }
 
 async function adopt(id: string, ours: boolean): Promise<void> {
-  await eventIds.remove();
+  await forgetEvents();
   await target.write({ id, ours });
 }
 
-async function connect(title: string): Promise<CalendarAnswer> {
+async function connect(look: CalendarLook): Promise<CalendarAnswer> {
   if (!(await Calendar.requestCalendarPermissions()).granted)
     return { outcome: "denied" };
   if (await targetCalendar()) return { outcome: "ready" };
-  const id = await createLocalCalendar(title);
+  const id = await createLocalCalendar(look);
   if (id) {
     await adopt(id, true);
     return { outcome: "ready" };
@@ -103,53 +117,24 @@ async function connect(title: string): Promise<CalendarAnswer> {
 
 async function reconcile(booked: GymClass[]): Promise<void> {
   const calendar = await targetCalendar();
-  if (!calendar) return;
-  const ids = (await eventIds.read()) ?? {};
-  for (const [sessionId, eventId] of Object.entries(ids)) {
-    if (booked.some(({ id }) => id === sessionId)) continue;
-    const event = await findEvent(eventId);
-    // A class that is over is no longer listed, but stays in the calendar as history.
-    if (event && new Date(event.endDate).getTime() <= Date.now()) continue;
-    await event?.delete();
-    delete ids[sessionId];
-    await eventIds.write(ids);
-  }
-  for (const { id, name, room, startsAt, endsAt } of booked) {
-    const details = {
-      title: name,
-      location: room,
-      startDate: new Date(startsAt),
-      endDate: new Date(endsAt),
-    };
-    const eventId = ids[id];
-    if (!eventId) {
-      ids[id] = (await calendar.createEvent(details)).id;
-      await eventIds.write(ids);
-      continue;
-    }
-    // An event that the member deleted stays deleted.
-    const event = await findEvent(eventId);
-    const same =
-      event?.title === name &&
-      (event.location ?? "") === room &&
-      new Date(event.startDate).toISOString() === startsAt;
-    if (!same) await event?.update(details);
-  }
+  if (calendar) await reconcileEvents(calendar, booked);
 }
 
 async function restore(sessionId: string): Promise<void> {
-  const { [sessionId]: eventId, ...others } = (await eventIds.read()) ?? {};
-  if (eventId && !(await findEvent(eventId))) await eventIds.write(others);
+  const calendar = await targetCalendar();
+  if (calendar) await forgetDeletedEvent(calendar, sessionId);
 }
 
 async function disconnect(): Promise<void> {
   const calendar = await targetCalendar();
-  if (calendar) {
-    for (const id of Object.values((await eventIds.read()) ?? {}))
-      await (await findEvent(id))?.delete();
-    if ((await target.read())?.ours) await calendar.delete();
-  }
-  await eventIds.remove();
+  // Deleting a calendar deletes its events.
+  if (calendar)
+    await ((
+      await target.read()
+    )?.ours
+      ? calendar.delete()
+      : deleteEvents(calendar));
+  await forgetEvents();
   await target.remove();
 }
 

@@ -8,8 +8,11 @@ interface DeviceMemory {
   sendsCrashReports: boolean;
 
   versionCardsSeen: string[];
+  /** The last version whose "what is new" card was shown, or not needed. */
+  lastVersionRun: string | null;
   askedForNotifications: boolean;
   notificationHintDismissed: boolean;
+  homeScreenHintDismissed: boolean;
 }
 
 export const useDeviceMemory = create(
@@ -18,8 +21,10 @@ export const useDeviceMemory = create(
       lastEmail: "",
       sendsCrashReports: true,
       versionCardsSeen: [],
+      lastVersionRun: null,
       askedForNotifications: false,
       notificationHintDismissed: false,
+      homeScreenHintDismissed: false,
     }),
     {
       name: "device",

@@ -1,3 +1,4 @@
+import { t } from "@gym/contract";
 import { Directory, File, Paths } from "expo-file-system";
 import { printAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
@@ -20,11 +21,19 @@ export interface Files {
 
 const sharedFolder = (): Directory => new Directory(Paths.cache, "shared");
 
+/** On Android a file's name is the end of a content URI, such as `primary:Download/members.csv` or `document:1042`. */
+function readableName(uriEnd: string): string {
+  const name = uriEnd.split(/[:/]|%3A|%2F/i).at(-1) ?? "";
+  return /\.\w{2,5}$/.test(name) ? name : t("notices.chosenFile");
+}
+
 export const files: Files = {
   // Any type, because mail and cloud apps label CSV files in many ways.
   pick: async () => {
     const { result } = await File.pickFileAsync({ mimeTypes: "*/*" });
-    return result && { name: result.name, bytes: await result.bytes() };
+    return (
+      result && { name: readableName(result.name), bytes: await result.bytes() }
+    );
   },
   save: async (name, mimeType, text) => {
     sharedFolder().create({ idempotent: true });

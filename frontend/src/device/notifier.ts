@@ -1,21 +1,37 @@
-import { pushedNoticeSchema, type PushedNotice } from "@gym/contract";
+import {
+  ANDROID_CHANNEL,
+  pushedNoticeSchema,
+  t,
+  type PushedNotice,
+} from "@gym/contract";
 import { applicationId } from "expo-application";
 import { ActivityAction, startActivityAsync } from "expo-intent-launcher";
 import { openSettings } from "expo-linking";
 import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
+import type { PushToken } from "./pushGateway";
 
-export type NotifyPermission = "granted" | "askable" | "denied";
+export type NotifyPermission =
+  | "granted"
+  | "askable"
+  | "denied"
+  /** An iPhone's browser has notifications only for an app on the Home Screen. */
+  | "needsHomeScreen"
+  | "unavailable";
 
 /** The system's notifications. */
 export interface Notifier {
   permission: () => Promise<NotifyPermission>;
   ask: () => Promise<void>;
+  /** Browsers ignore, or hold against a site, a request that no tap made. */
+  asksOnlyOnTap: boolean;
   /** Where the app can lead to its notification settings. */
   openSettings?: () => Promise<void>;
   /** Where reminders can be late unless the member allows exact alarms. */
   askForExactAlarms?: () => Promise<unknown>;
-  pushToken: () => Promise<string | null>;
+  /** Null without permission, or where there is no push. A browser subscribes with the server's key. */
+  pushToken: (serverKey: () => Promise<string>) => Promise<PushToken | null>;
+  /** What is listed may no longer ring: Android drops alarms at a force-stop, and keeps their list. */
   scheduledIds: () => Promise<string[]>;
   /** Shows a notice at an instant, or now. */
   schedule: (notice: PushedNotice, atMs?: number) => Promise<unknown>;
@@ -23,13 +39,12 @@ export interface Notifier {
   /** Leaves nothing scheduled, shown or registered. */
   clear: () => Promise<unknown>;
   /** A push has come while the app is open. */
-  onPush: (listener: () => void) => () => void;
+  onPush?: (listener: (notice: PushedNotice) => void) => () => void;
   /** A reminder is due that the app must show itself. */
   onDue?: (listener: (notice: PushedNotice) => void) => () => void;
   onOpen: (listener: (notice: PushedNotice) => void) => () => void;
 }
 
-const CHANNEL = "classes";
 const ANDROID_12 = 31;
 
 const isPush = ({
@@ -37,10 +52,18 @@ const isPush = ({
 }: Notifications.Notification): boolean =>
   trigger !== null && "type" in trigger && trigger.type === "push";
 
+const noticeIn = (
+  notification?: Notifications.Notification,
+): PushedNotice | undefined =>
+  pushedNoticeSchema.safeParse(notification?.request.content.data).data;
+
+/** An open app shows a pushed alert as its own toast. A test is there to show the system's banner. */
+const isForToast = (notification: Notifications.Notification): boolean =>
+  isPush(notification) && noticeIn(notification)?.type !== "test";
+
 Notifications.setNotificationHandler({
-  // An open app shows a push as its own toast, so only reminders get the system's banner.
   handleNotification: async (notification) => {
-    const show = !isPush(notification);
+    const show = !isForToast(notification);
     return {
       shouldShowBanner: show,
       shouldShowList: show,
@@ -50,20 +73,36 @@ Notifications.setNotificationHandler({
   },
 });
 
-/** Android 13 shows no permission prompt until a channel exists. */
+/** Android 13 shows no permission prompt until a channel exists, and a push for a missing channel loses its importance. */
 async function ensureChannel(): Promise<void> {
   if (Platform.OS !== "android") return;
-  await Notifications.setNotificationChannelAsync(CHANNEL, {
-    name: "Classes",
+  await Notifications.setNotificationChannelAsync(ANDROID_CHANNEL, {
+    name: t("notices.channel"),
     importance: Notifications.AndroidImportance.HIGH,
   });
 }
 
+async function permission(): Promise<NotifyPermission> {
+  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+  return granted ? "granted" : canAskAgain ? "askable" : "denied";
+}
+
+/** On Android this waits for Google's server, so nothing waits for it but the next token. */
+let unregistering: Promise<unknown> | undefined;
+
+async function pushToken(): Promise<string | null> {
+  if ((await permission()) !== "granted") return null;
+  await Promise.all([ensureChannel(), unregistering]);
+  // It throws in Expo Go, and in a build with no push set-up.
+  return Notifications.getDevicePushTokenAsync().then(
+    ({ data }) => String(data),
+    () => null,
+  );
+}
+
 export const notifier: Notifier = {
-  permission: async () => {
-    const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
-    return granted ? "granted" : canAskAgain ? "askable" : "denied";
-  },
+  permission,
+  asksOnlyOnTap: false,
   ask: async () => {
     await ensureChannel();
     await Notifications.requestPermissionsAsync();
@@ -76,12 +115,7 @@ export const notifier: Notifier = {
             data: `package:${applicationId}`,
           })
       : undefined,
-  // It throws in Expo Go, and in a build with no push set-up.
-  pushToken: () =>
-    Notifications.getDevicePushTokenAsync().then(
-      ({ data }) => String(data),
-      () => null,
-    ),
+  pushToken,
   scheduledIds: async () =>
     (await Notifications.getAllScheduledNotificationsAsync()).map(
       ({ identifier }) => identifier,
@@ -99,20 +133,26 @@ export const notifier: Notifier = {
       },
       trigger:
         atMs === undefined
-          ? { channelId: CHANNEL }
-          : { type: DATE, date: atMs, channelId: CHANNEL },
+          ? { channelId: ANDROID_CHANNEL }
+          : { type: DATE, date: atMs, channelId: ANDROID_CHANNEL },
     });
   },
   cancel: Notifications.cancelScheduledNotificationAsync,
-  clear: () =>
-    Promise.allSettled([
+  clear: () => {
+    unregistering = Notifications.unregisterForNotificationsAsync().catch(
+      () => {},
+    );
+    return Promise.allSettled([
       Notifications.cancelAllScheduledNotificationsAsync(),
       Notifications.dismissAllNotificationsAsync(),
-      Notifications.unregisterForNotificationsAsync(),
-    ]),
+    ]);
+  },
   onPush: (listener) => {
     const subscription = Notifications.addNotificationReceivedListener(
-      (notification) => isPush(notification) && listener(),
+      (notification) => {
+        const notice = noticeIn(notification);
+        if (notice && isForToast(notification)) listener(notice);
+      },
     );
     return () => subscription.remove();
   },
@@ -120,9 +160,7 @@ export const notifier: Notifier = {
     const open = (
       response: Notifications.NotificationResponse | null,
     ): void => {
-      const notice = pushedNoticeSchema.safeParse(
-        response?.notification.request.content.data,
-      ).data;
+      const notice = noticeIn(response?.notification);
       Notifications.clearLastNotificationResponse();
       if (notice) listener(notice);
     };

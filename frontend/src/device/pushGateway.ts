@@ -1,12 +1,15 @@
-import type { PushedNotice } from "@gym/contract";
+import type { PushedNotice, WebSubscription } from "@gym/contract";
 import { createListeners } from "../utils/listeners";
+
+/** A phone's token, or a browser's subscription. */
+export type PushToken = string | WebSubscription;
 
 type Subscribe = (handler: (notice: PushedNotice) => void) => () => void;
 
 /** How notices reach the app, whatever carries them. */
 export interface PushGateway {
   /** The device's own push token, or null where it has none. */
-  register: () => Promise<string | null>;
+  register: () => Promise<PushToken | null>;
   onReceive: Subscribe;
   onOpen: Subscribe;
 }

@@ -75,10 +75,10 @@ export function notify(
 
 /** Those of the members who have a device that shows an alert while the app is closed. */
 export async function membersWithAlerts(
-  scope: Scope & { relaying?: boolean },
+  scope: Scope,
   memberIds: string[],
 ): Promise<Set<string>> {
-  const devices = await reachableDevices(scope, memberIds, !!scope.relaying);
+  const devices = await reachableDevices(scope, memberIds, scope.relaying);
   return new Set(devices.map(({ memberId }) => memberId));
 }
 

@@ -22,6 +22,7 @@ export const notices = {
   "notices.new": "New",
   "notices.sent": "Sent {{when:when}}",
   "notices.view": "View",
+  "notices.askRenewal": "Ask for a renewal",
   "notices.andMore": "{{title}}, and {{others}} more",
 
   "notices.hint": "Get class reminders and alerts",

@@ -1,38 +1,71 @@
-import { api, sayWhen } from "@gym/contract";
-import { useFocusEffect } from "@react-navigation/native";
-import type { ReactElement } from "react";
-import { ItemCard } from "../../../components/ItemCard";
-import { VStack } from "../../../components/Stacks";
+import { api, t, type Notice } from "@gym/contract";
+import { useEffect, useState, type ReactElement } from "react";
+import { markSeen, NEWEST_NOTICES } from "../../../api/alerts";
 import { Page } from "../../../components/Page";
+import { VStack } from "../../../components/Stacks";
 import { EmptyState, Loaded, ShowMore } from "../../../components/States";
-import { useOpenNotice } from "./useOpenNotice";
-import { useServerPages } from "../../../hooks/useServer";
-import { useUnreadAlerts } from "./useUnreadAlerts";
+import { useCan } from "../../../hooks/useCan";
+import { useInView } from "../../../hooks/useInView";
+import { useOnline, useServer } from "../../../hooks/useServer";
+import { AlertCard } from "./AlertCard";
+
+/** Tells the server that these have been seen, and returns those that were new during this visit. */
+function useNewIds(notices: Notice[] = []): string[] {
+  const [newIds, setNewIds] = useState<string[]>([]);
+  const unseen = notices.filter(({ seen }) => !seen).map(({ id }) => id);
+  if (unseen.some((id) => !newIds.includes(id)))
+    setNewIds([...newIds, ...unseen]);
+  const [inView, online, toMark] = [useInView(), useOnline(), unseen.join()];
+  useEffect(() => {
+    if (toMark && inView && online) markSeen(toMark.split(","));
+  }, [toMark, inView, online]);
+  return newIds;
+}
+
+/** One page of alerts, and after it the next, once that is asked for. */
+function AlertsFrom({ cursor }: { cursor?: string }): ReactElement {
+  const page = useServer(api.notices, {
+    query: { ...NEWEST_NOTICES.query, cursor },
+  });
+  const [showsOlder, setShowsOlder] = useState(false);
+  const newIds = useNewIds(page.data?.items);
+  const empty = useCan("holdPlaces")
+    ? "notices.emptyForMember"
+    : "notices.emptyForDesk";
+  return (
+    <Loaded query={page}>
+      {({ items, nextCursor }) => (
+        <>
+          {items.length === 0 && !cursor && <EmptyState text={t(empty)} />}
+          {items.map((notice) => (
+            <AlertCard
+              key={notice.id}
+              notice={notice}
+              isNew={newIds.includes(notice.id)}
+            />
+          ))}
+          {!!nextCursor &&
+            (showsOlder ? (
+              <AlertsFrom cursor={nextCursor} />
+            ) : (
+              <ShowMore
+                pages={{
+                  loadMore: () => setShowsOlder(true),
+                  loadingMore: false,
+                }}
+              />
+            ))}
+        </>
+      )}
+    </Loaded>
+  );
+}
 
 export function Alerts(): ReactElement {
-  const notices = useServerPages(api.notices, { query: { limit: 30 } });
-  const open = useOpenNotice();
-  useFocusEffect(useUnreadAlerts().markRead);
   return (
-    <Page label="The last 90 days" title="Alerts">
+    <Page label={t("notices.kept")} title={t("notices.title")}>
       <VStack>
-        <Loaded query={notices}>
-          {({ items }) =>
-            items.length === 0 ? (
-              <EmptyState text="Changes to your classes and answers to your requests will show here" />
-            ) : (
-              items.map((notice) => (
-                <ItemCard
-                  key={notice.id}
-                  title={notice.title}
-                  detail={`${notice.body}\nSent ${sayWhen(notice)}`}
-                  onPress={() => open(notice)}
-                />
-              ))
-            )
-          }
-        </Loaded>
-        <ShowMore pages={notices} />
+        <AlertsFrom />
       </VStack>
     </Page>
   );

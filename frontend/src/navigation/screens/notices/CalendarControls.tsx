@@ -1,6 +1,7 @@
-import type { GymClass } from "@gym/contract";
+import { t, type GymClass } from "@gym/contract";
 import { openSettings } from "expo-linking";
 import { useState, type ReactElement } from "react";
+import type { Send } from "../../../api/intent";
 import { Button } from "../../../components/Button";
 import { Callout } from "../../../components/Callout";
 import { confirm } from "../../../components/Confirmation";
@@ -11,43 +12,37 @@ import { useCalendarSync, type CalendarSync } from "./useCalendarSync";
 import { useOnline } from "../../../hooks/useServer";
 import { useWrite, type Outcome } from "../../../hooks/useWrite";
 
-const SYNCED = "Your classes are in your calendar";
-
 function useTurnOn(sync: CalendarSync | undefined): {
-  turnOn: () => Promise<Outcome>;
+  turnOn: (send: Send) => Promise<Outcome>;
   hint: ReactElement;
 } {
   const [denied, setDenied] = useState(false);
-  const turnOn = async (): Promise<Outcome> => {
-    const answer = await sync?.turnOn();
+  const turnOn = async (send: Send): Promise<Outcome> => {
+    const answer = await sync?.turnOn(send);
     setDenied(answer?.outcome === "denied");
     if (answer?.outcome !== "must_choose")
-      return answer?.outcome === "ready" ? SYNCED : undefined;
+      return answer?.outcome === "ready"
+        ? t("notices.calendarSynced")
+        : undefined;
     confirm({
-      title: "Choose a calendar",
-      intro:
-        "This iPhone has no calendar that stays on the phone. Classes added to one of these sync to its account.",
-      keep: "Do not add my classes",
+      title: t("notices.chooseCalendar"),
+      intro: t("notices.chooseCalendarWhy"),
+      keep: t("notices.chooseNoCalendar"),
       choices: answer.choices.map(({ id, title }) => ({
         label: title,
         look: "outline",
-        run: () => sync?.turnOnWith(id).then(() => SYNCED),
+        run: (send) =>
+          sync?.turnOnWith(id, send).then(() => t("notices.calendarSynced")),
       })),
     });
     return undefined;
   };
   const hint = (
-    <Callout
-      tone="neutral"
-      text={
-        denied &&
-        "Calendar access is off. Allow it in your phone's settings, then try again."
-      }
-    >
+    <Callout tone="neutral" text={denied && t("notices.calendarDenied")}>
       <Button
         compact
         look="outline"
-        label="Open settings"
+        label={t("notices.openSettings")}
         onPress={() => void openSettings()}
       />
     </Callout>
@@ -59,24 +54,24 @@ export function CalendarSection(): ReactElement {
   const sync = useCalendarSync();
   const online = useOnline();
   const { turnOn, hint } = useTurnOn(sync);
-  const toggle = useWrite(async (on: boolean) =>
-    on ? turnOn() : sync?.turnOff(),
+  const toggle = useWrite(async (on: boolean, send) =>
+    on ? turnOn(send) : sync?.turnOff(send),
   );
   return (
-    <Section label="Calendar">
+    <Section label={t("notices.calendar")}>
       <RowGroup>
         {sync ? (
           <SwitchRow
-            label="Calendar sync"
-            detail="Keeps your classes in a calendar on this phone"
+            label={t("notices.calendarSync")}
+            detail={t("notices.calendarSyncDetail")}
             value={toggle.pendingWith ?? sync.on}
             disabled={!online || toggle.pending}
             onChange={toggle.run}
           />
         ) : (
           <Row
-            label="Calendar sync"
-            detail="Only in the phone app. Here, a booked class has Add to calendar."
+            label={t("notices.calendarSync")}
+            detail={t("notices.calendarSyncPhoneOnly")}
           />
         )}
       </RowGroup>
@@ -92,22 +87,23 @@ export function AddToCalendar({
 }): ReactElement {
   const sync = useCalendarSync();
   const { turnOn, hint } = useTurnOn(sync);
-  const add = useWrite(async () => {
+  const add = useWrite(async (_: void, send) => {
     if (classCalendar.kind === "file") return classCalendar.saveFile(gymClass);
     if (sync?.on)
-      return sync.add(gymClass.id).then(() => "This class is in your calendar");
+      return sync
+        .add(gymClass.id, send)
+        .then(() => t("notices.classInCalendar"));
     return confirm({
-      title: "Turn on calendar sync?",
-      intro:
-        "Your booked classes go into a calendar on this phone, and move or go when they do.",
-      choices: [{ label: "Turn on", run: turnOn }],
+      title: t("notices.offerSync"),
+      intro: t("notices.offerSyncWhy"),
+      choices: [{ label: t("notices.turnOn"), run: turnOn }],
     });
   });
   return (
     <>
       <Button
         look="outline"
-        label="Add to calendar"
+        label={t("notices.addToCalendar")}
         needsServer={!!sync}
         pending={add.pending}
         onPress={() => add.run()}

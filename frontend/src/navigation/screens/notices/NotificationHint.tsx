@@ -1,62 +1,91 @@
-import { api } from "@gym/contract";
+import { api, t } from "@gym/contract";
 import type { ReactElement } from "react";
-import { IconButton } from "../../../components/IconButton";
 import { Banner } from "../../../components/Banner";
+import { IconButton } from "../../../components/IconButton";
 import { bookedClasses, UPCOMING } from "../../../context/deviceSync";
 import { useDeviceMemory } from "../../../device/deviceMemory";
+import { useHomeScreenOffer } from "../../../device/homeScreen";
 import { notifier } from "../../../device/notifier";
-import { useNotifyPermission } from "./useNotifyPermission";
-import { useServer } from "../../../hooks/useServer";
+import { useServer, useServerPages } from "../../../hooks/useServer";
 import { useWhenQuiet } from "../../../hooks/useWhenQuiet";
-import { offerExactAlarms } from "./ReminderRows";
+import { useNotifyPermission } from "./useNotifyPermission";
+import { useTurnOnAlerts } from "./useTurnOnAlerts";
 
-/** Asks for notifications once there is a booking to remind of, and afterwards only suggests them. */
-export function NotificationHint(): ReactElement | null {
-  const { permission, ask } = useNotifyPermission();
-  const { askedForNotifications, notificationHintDismissed } =
-    useDeviceMemory();
-  const bookings = useServer(api.myBookings, UPCOMING).data;
-  const hasBooking = !!bookings && bookedClasses(bookings).length > 0;
+type HintProps = {
+  name: "notification" | "homeScreen";
+  text: string;
+  action?: { label: string; run: () => void };
+};
 
-  const askNow = async (): Promise<void> => {
-    const answer = permission === "askable" ? await ask() : permission;
-    useDeviceMemory.setState({ askedForNotifications: true });
-    if (answer === "granted") offerExactAlarms();
-  };
-  useWhenQuiet(
-    hasBooking && !!permission && !askedForNotifications && "ask",
-    800,
-    () => void askNow(),
-  );
-
-  if (
-    !askedForNotifications ||
-    notificationHintDismissed ||
-    !permission ||
-    permission === "granted"
-  )
-    return null;
-  const turnOn = permission === "askable" ? askNow : notifier.openSettings;
+function Hint({ name, text, action }: HintProps): ReactElement | null {
+  const flag = `${name}HintDismissed` as const;
+  if (useDeviceMemory((memory) => memory[flag])) return null;
+  const isHomeScreen = name === "homeScreen";
   return (
     <Banner
-      testID="notification-hint"
-      icon="notifications-off-outline"
-      text={
-        turnOn
-          ? "Get class reminders and alerts"
-          : "Allow notifications in your browser to get reminders"
+      testID={isHomeScreen ? "home-screen-hint" : "notification-hint"}
+      icon={
+        isHomeScreen ? "phone-portrait-outline" : "notifications-off-outline"
       }
-      action={turnOn && { label: "Turn on", run: () => void turnOn() }}
+      text={text}
+      action={action}
       trailing={
         <IconButton
           bare
           icon="close"
-          label="Dismiss"
-          onPress={() =>
-            useDeviceMemory.setState({ notificationHintDismissed: true })
-          }
+          label={t("notices.dismiss")}
+          onPress={() => useDeviceMemory.setState({ [flag]: true })}
         />
       }
     />
   );
+}
+
+function Suggestion(): ReactElement | null {
+  const { permission } = useNotifyPermission();
+  const { ask, turnOn } = useTurnOnAlerts();
+  const addToHomeScreen = useHomeScreenOffer(({ accept }) => accept);
+  const asked = useDeviceMemory((memory) => memory.askedForNotifications);
+  const asksByItself = !notifier.asksOnlyOnTap && !asked;
+  useWhenQuiet(asksByItself && !!permission && "ask", 800, () => void ask());
+
+  if (asksByItself) return null;
+  if (permission === "needsHomeScreen" && turnOn)
+    return (
+      <Hint
+        name="homeScreen"
+        text={t("notices.hintHomeScreenForAlerts")}
+        action={{ label: t("notices.how"), run: turnOn }}
+      />
+    );
+  if (permission === "askable" || permission === "denied")
+    return (
+      <Hint
+        name="notification"
+        text={t(turnOn ? "notices.hint" : "notices.hintBlocked")}
+        action={turnOn && { label: t("notices.turnOn"), run: turnOn }}
+      />
+    );
+  if (!addToHomeScreen) return null;
+  return (
+    <Hint
+      name="homeScreen"
+      text={t("notices.hintHomeScreen")}
+      action={{ label: t("notices.add"), run: () => void addToHomeScreen() }}
+    />
+  );
+}
+
+/** Suggests the next step towards alerts, but only once the member has something to be alerted about. */
+export function NotificationHint(): ReactElement | null {
+  const bookings = useServer(api.myBookings, UPCOMING).data;
+  const holdsPlace =
+    !!bookings &&
+    bookedClasses(bookings).length + bookings.waitlistEntries.length > 0;
+  const recoveries = useServerPages(api.myRecoveries, { query: {} }).data;
+  const awaitsAnswer = recoveries?.items.some(
+    ({ status }) => status === "pending",
+  );
+  const asked = useDeviceMemory((memory) => memory.askedForNotifications);
+  return holdsPlace || awaitsAnswer || asked ? <Suggestion /> : null;
 }

@@ -1,57 +1,43 @@
-import { api, sayMinutes } from "@gym/contract";
+import { api, REMINDER_LEADS, sayMinutes, t } from "@gym/contract";
 import type { ReactElement } from "react";
-import { call } from "../../../api/call";
-import { confirm } from "../../../components/Confirmation";
 import { Pills } from "../../../components/Pills";
 import { Row, RowGroup } from "../../../components/Rows";
 import { Section } from "../../../components/Section";
 import { updateMember } from "../../../context/account";
-import { syncDevice } from "../../../context/deviceSync";
 import { notifier } from "../../../device/notifier";
 import { useMe } from "../../../hooks/useMe";
 import { useWrite } from "../../../hooks/useWrite";
-
-const LEAD_MINUTES = [0, 15, 30, 60, 120, 1440];
-
-/** Does nothing where reminders are exact anyway. */
-export function offerExactAlarms(): void {
-  const ask = notifier.askForExactAlarms;
-  if (!ask) return;
-  const run = async (): Promise<void> => {
-    await ask();
-    // Reminders set before this are inexact. Dropped here, they are set again by the refresh that follows.
-    await syncDevice({ reminderMinutes: 0, calendarSync: false }, []);
-  };
-  confirm({
-    title: "Get reminders on time",
-    intro:
-      "Android can hold a reminder back for up to an hour, unless you allow this app to set alarms.",
-    choices: [{ label: "Allow alarms", run }],
-  });
-}
+import { DeviceAlertsSection } from "./DeviceAlerts";
+import { offerExactAlarms } from "./exactAlarms";
 
 export function ReminderSection(): ReactElement {
-  const { reminderMinutes } = useMe();
-  const save = useWrite(async (minutes: number) =>
+  const me = useMe();
+  const { reminderMinutes } = me;
+  const save = useWrite(async (minutes: number, send) =>
     updateMember(
-      await call(api.changePreferences, { body: { reminderMinutes: minutes } }),
+      await send(api.changePreferences, { body: { reminderMinutes: minutes } }),
     ),
   );
-  const options = [...new Set([...LEAD_MINUTES, reminderMinutes])].map(
-    (minutes) => [minutes, minutes ? sayMinutes(minutes) : "Off"] as const,
+  const options = [...new Set([0, ...REMINDER_LEADS, reminderMinutes])].map(
+    (minutes) =>
+      [minutes, minutes ? sayMinutes(minutes) : t("notices.off")] as const,
   );
   return (
     <>
+      <DeviceAlertsSection />
       <Pills
-        label="Remind me before a class"
+        label={t("notices.remindMe")}
         options={options}
         value={save.pendingWith ?? reminderMinutes}
         onChange={save.run}
       />
       {notifier.askForExactAlarms && (
-        <Section label="Reminder timing">
+        <Section label={t("notices.timing")}>
           <RowGroup>
-            <Row label="Get reminders on time" onPress={offerExactAlarms} />
+            <Row
+              label={t("notices.onTime")}
+              onPress={() => offerExactAlarms(me)}
+            />
           </RowGroup>
         </Section>
       )}

@@ -1,6 +1,6 @@
 import { api } from "@gym/contract";
 import { useQuery } from "@tanstack/react-query";
-import { call } from "../../../api/call";
+import type { Send } from "../../../api/intent";
 import { updateMember } from "../../../context/account";
 import {
   onDevice,
@@ -10,20 +10,22 @@ import {
 import type { CalendarAnswer } from "../../../device/classCalendar";
 import { useGymName } from "../../../hooks/useGymName";
 import { useMe } from "../../../hooks/useMe";
+import { useColors } from "../../../theme/colors";
 
 export interface CalendarSync {
   on: boolean;
-  turnOn: () => Promise<CalendarAnswer>;
-  turnOnWith: (calendarId: string) => Promise<void>;
-  turnOff: () => Promise<void>;
-  add: (sessionId: string) => Promise<void>;
+  turnOn: (send: Send) => Promise<CalendarAnswer>;
+  turnOnWith: (calendarId: string, send: Send) => Promise<void>;
+  turnOff: (send: Send) => Promise<void>;
+  add: (sessionId: string, send: Send) => Promise<void>;
 }
 
 /** Undefined in a browser. It is on only where the member chose it and this phone has been given a calendar. */
 export function useCalendarSync(): CalendarSync | undefined {
   const me = useMe();
   const calendar = syncedCalendar;
-  const gymName = useGymName();
+  const title = useGymName();
+  const color = useColors().newsFill;
   const connected = useQuery({
     queryKey: ["calendar-connected"],
     queryFn: async () => (await calendar?.isConnected()) ?? false,
@@ -32,8 +34,8 @@ export function useCalendarSync(): CalendarSync | undefined {
   });
   if (!calendar) return undefined;
 
-  const save = async (calendarSync: boolean): Promise<void> => {
-    const member = await call(api.changePreferences, {
+  const save = async (calendarSync: boolean, send: Send): Promise<void> => {
+    const member = await send(api.changePreferences, {
       body: { calendarSync },
     });
     updateMember(member);
@@ -41,22 +43,22 @@ export function useCalendarSync(): CalendarSync | undefined {
   };
   return {
     on: me.calendarSync && connected.data === true,
-    turnOn: async () => {
-      const answer = await onDevice(() => calendar.connect(gymName));
-      if (answer.outcome === "ready") await save(true);
+    turnOn: async (send) => {
+      const answer = await onDevice(() => calendar.connect({ title, color }));
+      if (answer.outcome === "ready") await save(true, send);
       return answer;
     },
-    turnOnWith: async (calendarId) => {
+    turnOnWith: async (calendarId, send) => {
       await onDevice(() => calendar.choose(calendarId));
-      await save(true);
+      await save(true, send);
     },
-    turnOff: async () => {
-      await save(false);
+    turnOff: async (send) => {
+      await save(false, send);
       await onDevice(calendar.disconnect);
     },
-    add: async (sessionId) => {
+    add: async (sessionId, send) => {
       await onDevice(() => calendar.restore(sessionId));
-      await save(true);
+      await save(true, send);
     },
   };
 }

@@ -1,0 +1,2 @@
+/** A phone app has its files already. */
+export function keepFilesForOffline(): void {}
