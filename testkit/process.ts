@@ -21,14 +21,23 @@ const environment = (env: Settings): Settings => ({
   ...env,
 });
 
+/** Settings that make a process's clock start at an instant, and run on from there. */
+export function clockAt(instant: string | number): Settings {
+  const source = `const real = Date.now, ahead = ${new Date(instant).getTime()} - real(); Date.now = () => real() + ahead`;
+  return {
+    NODE_OPTIONS: `--import=data:text/javascript,${encodeURIComponent(source)}`,
+  };
+}
+
 export function runCommand(
   args: string[],
   env: Settings = {},
+  script = CLI,
 ): Promise<{ code: unknown; stdout: string; stderr: string }> {
   return new Promise((done) => {
     execFile(
       process.execPath,
-      [CLI, ...args],
+      [script, ...args],
       { env: environment(env) },
       (error, stdout, stderr) =>
         done({ code: error?.code ?? 0, stdout, stderr }),

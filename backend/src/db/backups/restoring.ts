@@ -76,16 +76,22 @@ export async function moveAside(place: Place, now: string): Promise<string> {
   return aside;
 }
 
-/** A running server waits for signals past the last that it saw, so the copy must count on from there. */
-async function continueSignals(live: Sql, copy: Sql): Promise<void> {
+async function lastSignal({ db }: Sql): Promise<number> {
   const { rows } = await sql<{
     seq: number;
-  }>`select seq from sqlite_sequence where name = 'signal'`
-    .execute(live.db)
-    .catch(() => ({ rows: [] }));
+  }>`select seq from sqlite_sequence where name = 'signal'`.execute(db);
+  return rows[0]?.seq ?? 0;
+}
+
+/** A running server waits for signals past the last that it saw, so the copy must count on from there. */
+async function continueSignals(live: Sql, copy: Sql): Promise<void> {
+  const seq = Math.max(
+    await lastSignal(live).catch(() => 0),
+    await lastSignal(copy),
+  );
   await copy.db.deleteFrom("signal").execute();
   await sql`delete from sqlite_sequence where name = 'signal'`.execute(copy.db);
-  await sql`insert into sqlite_sequence values ('signal', cast(${rows[0]?.seq ?? 0} as integer))`.execute(
+  await sql`insert into sqlite_sequence values ('signal', ${sql.lit(seq)})`.execute(
     copy.db,
   );
 }

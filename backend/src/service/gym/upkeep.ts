@@ -9,6 +9,7 @@ import { remindOfEndingCredits } from "../requests/creditAlerts";
 import { expireCredits } from "../requests/credits";
 import { remindOfEndingRequests } from "../requests/requestReminders";
 import { expireRequests } from "../requests/requestStates";
+import { keepWeeksAhead } from "../schedule/outlook";
 
 type TimedWork = (tx: Tx) => Promise<void>;
 
@@ -19,6 +20,7 @@ const PROMPT_WORK: TimedWork[] = [
   expireCredits,
   remindOfEndingCredits,
   remindOfEndingRequests,
+  keepWeeksAhead,
   queueReminders,
   sweepSignals,
 ];
