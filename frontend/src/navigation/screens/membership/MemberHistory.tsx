@@ -3,7 +3,6 @@ import {
   PAYMENT_WORDS,
   sayClass,
   sayCount,
-  type AccountAction,
   type LedgerLine,
   type LedgerReason,
 } from "@gym/contract";
@@ -15,6 +14,7 @@ import { Section } from "../../../components/Section";
 import { EmptyState, Loaded, ShowMore } from "../../../components/States";
 import { useServer, useServerPages } from "../../../hooks/useServer";
 import { joined, sayStamp } from "../../../utils/phrases";
+import { AccountHistory } from "../access/AccountHistory";
 
 const REASONS: Record<LedgerReason, string> = {
   opening: "Opening balance",
@@ -29,24 +29,6 @@ const REASONS: Record<LedgerReason, string> = {
   credit_expired: "Make-up expired",
 };
 
-const ACTIONS: Record<AccountAction, string> = {
-  created: "Account created",
-  imported: "Imported from a list",
-  reset: "Credentials reset",
-  signed_out_everywhere: "Signed out everywhere",
-  name_changed: "Name corrected",
-  email_changed: "E-mail corrected",
-  made_staff: "Made staff",
-  made_member: "Made a member",
-  deactivated: "Deactivated",
-  reactivated: "Reactivated",
-  erased: "Personal data erased",
-  password_chosen: "Chose a password",
-  suspended: "Membership suspended",
-  resumed: "Membership resumed",
-  end_date_changed: "End date corrected",
-};
-
 function sayChange({ sessions, credits }: LedgerLine): string {
   const amount = sessions || credits;
   return `${amount < 0 ? "−" : "+"}${sayCount(Math.abs(amount), PAYMENT_WORDS[credits ? "credit" : "session"])}`;
@@ -56,29 +38,10 @@ export function MemberHistory({
   route: { params },
 }: StaticScreenProps<{ id: string }>): ReactElement {
   const member = useServer(api.member, { params }).data;
-  const account = useServerPages(api.accountHistory, {
-    params,
-    query: { limit: 8 },
-  });
   const ledger = useServerPages(api.ledger, { params, query: { limit: 30 } });
   return (
     <Page label={member?.fullName ?? "Member"} title="History">
-      <Section label="Account">
-        <Loaded query={account}>
-          {({ items }) => (
-            <RowGroup>
-              {items.map((event) => (
-                <Row
-                  key={event.seq}
-                  label={ACTIONS[event.action]}
-                  detail={sayStamp(event)}
-                />
-              ))}
-            </RowGroup>
-          )}
-        </Loaded>
-        <ShowMore pages={account} />
-      </Section>
+      <AccountHistory memberId={params.id} />
       <Section label="Balance">
         <Loaded query={ledger}>
           {({ items }) =>
