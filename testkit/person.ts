@@ -1,5 +1,9 @@
 import { randomUUID } from "node:crypto";
+import { addAllCatalogues } from "@gym/contract/catalogues";
 import { openStream, send } from "./http";
+
+// Tests word the dates that they expect as the app does.
+addAllCatalogues();
 
 /** Someone who calls the API: signed in, or nobody. `get`, `post` and the rest expect success and return the body. */
 export class Person {

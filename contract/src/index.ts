@@ -45,6 +45,7 @@ export * from "./rules/days";
 export * from "./rules/passwords";
 export * from "./rules/paying";
 export * from "./rules/recovery";
+export * from "./rules/reminders";
 export * from "./rules/scrubbing";
 export * from "./rules/versions";
 export * from "./rules/wording";

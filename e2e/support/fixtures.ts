@@ -46,6 +46,13 @@ export const test = base.extend({
           ...options,
         });
         contexts.push(context);
+        // No test may reach a real push service. Those about Web Push put a subscription of their own here.
+        await context.addInitScript(() => {
+          if (window.PushManager)
+            PushManager.prototype.subscribe = async () =>
+              window.pretendSubscription ??
+              Promise.reject(new Error("No push"));
+        });
         const noteError = (text) => expectsErrors || errors.push(text);
         context.on("weberror", (error) => noteError(error.error().message));
         // The browser itself logs every refusal and every lost connection.

@@ -4,6 +4,7 @@ import { sql } from "kysely";
 import type { Sql } from "../db/engine";
 import { prepared, type Slots } from "../db/prepared";
 import type { Row } from "../db/tables";
+import { freePlaces } from "./bookings";
 
 const signalsQuery = prepared((db, p: Slots<{ seq: number }>) =>
   db.selectFrom("signal").selectAll().where("seq", ">", p.seq).orderBy("seq"),
@@ -25,19 +26,7 @@ const countsQuery = prepared((db, p: Slots<{ id: string }>) =>
   db
     .selectFrom("classSession")
     .innerJoin("week", "week.id", "classSession.weekId")
-    .select((eb) => [
-      "classSession.id",
-      "weekId",
-      eb(
-        "capacity",
-        "-",
-        eb
-          .selectFrom("booking")
-          .select(eb.fn.countAll<number>().as("count"))
-          .whereRef("sessionId", "=", "classSession.id")
-          .where("cancelledAt", "is", null),
-      ).as("freePlaces"),
-    ])
+    .select(["classSession.id", "weekId", freePlaces.as("freePlaces")])
     .where("classSession.id", "=", p.id)
     .where("week.status", "=", "published"),
 );

@@ -45,6 +45,21 @@ export function sayTime(time: string): string {
   });
 }
 
+const TYPED_TIME =
+  /^(\d{1,2})(?:[:.h]?([0-5]\d))?\s*(?:([ap])\.?\s*(?:m\.?)?)?$/i;
+
+/** `HH:mm` from a time as people type it: 18:00, 18.30, 1830, 6 pm. With no am or pm, the hour counts to 24. */
+export function readTime(text: string): string | undefined {
+  const [, typedHour, minutes = "00", half] =
+    TYPED_TIME.exec(text.trim()) ?? [];
+  const hour = Number(typedHour);
+  if (!(half ? hour >= 1 && hour <= 12 : hour <= 23)) return undefined;
+  const onClock = half
+    ? (hour % 12) + (half.toLowerCase() === "p" ? 12 : 0)
+    : hour;
+  return `${String(onClock).padStart(2, "0")}:${minutes}`;
+}
+
 export function sayRange({ fromDate, toDate }: DayRange): string {
   if (fromDate === toDate) return sayDay(fromDate);
   const sameMonth = fromDate.slice(0, 7) === toDate.slice(0, 7);

@@ -48,6 +48,8 @@ export function watchConnection(): void {
     ),
   );
   focusManager.setEventListener((setFocused) => {
+    // The system may have started the app for its background check, and then reports no change.
+    setFocused(AppState.currentState !== "background");
     const subscription = AppState.addEventListener("change", (state) => {
       setFocused(state !== "background");
       probeNow();

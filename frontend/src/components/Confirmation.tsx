@@ -1,11 +1,9 @@
 import { t } from "@gym/contract";
-import { useMutation } from "@tanstack/react-query";
-import { useRef, type ReactElement, type ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import type { Send } from "../api/intent";
 import { openSheet, useCloseSheet } from "../context/sheets";
-import { useIntent } from "../hooks/useIntent";
-import { useSheetGuard } from "../hooks/useSheetGuard";
-import { makeChange, type Outcome } from "../hooks/useWrite";
+import { useSheetWrite } from "../hooks/useSheetWrite";
+import type { Outcome } from "../hooks/useWrite";
 import { Button, type ButtonLook } from "./Button";
 import { Callout } from "./Callout";
 import { Sheet } from "./Sheet";
@@ -37,38 +35,31 @@ export function Confirmation({
   children,
 }: Props): ReactElement {
   const close = useCloseSheet();
-  const send = useIntent();
-  // Set at once, unlike the pending state, so that a double tap sends one call.
-  const underWay = useRef(false);
-  const { mutate, isPending, variables, error } = useMutation({
-    mutationFn: (choice: Choice) => makeChange(async () => choice.run(send)),
-    onSuccess: close,
-    onError: () => (underWay.current = false),
-  });
-  const choose = (choice: Choice): void => {
-    if (underWay.current) return;
-    underWay.current = true;
-    mutate(choice);
-  };
-  // A write cannot be called back, so the sheet stays until it has an answer.
-  useSheetGuard(isPending, () => {});
+  const { run, pendingWith, failure } = useSheetWrite(
+    async (choice: Choice, send) => choice.run(send),
+  );
   const footer = (
     <>
       <Callout
-        tone={error ? "danger" : "news"}
-        text={error?.message ?? warning}
+        tone={failure ? "danger" : "news"}
+        text={failure?.message ?? warning}
       />
       {choices.map((choice) => (
         <Button
           key={choice.label}
           label={choice.label}
           look={choice.look}
-          pending={isPending && variables.label === choice.label}
-          disabled={isPending && variables.label !== choice.label}
-          onPress={() => choose(choice)}
+          pending={pendingWith?.label === choice.label}
+          disabled={pendingWith && pendingWith.label !== choice.label}
+          onPress={() => run(choice)}
         />
       ))}
-      <Button look="quiet" label={keep} disabled={isPending} onPress={close} />
+      <Button
+        look="quiet"
+        label={keep}
+        disabled={!!pendingWith}
+        onPress={close}
+      />
     </>
   );
   return (

@@ -119,6 +119,7 @@ export function Field({
   unlabelled,
   trailing,
   onChange,
+  onBlur,
   ...props
 }: FieldProps): ReactElement {
   const colors = useColors();
@@ -144,7 +145,10 @@ export function Field({
           placeholderTextColor={colors.secondary}
           onChangeText={onChange}
           onFocus={() => setFocused(true)}
-          onBlur={() => setFocused(false)}
+          onBlur={(event) => {
+            setFocused(false);
+            onBlur?.(event);
+          }}
           style={[
             styles.input,
             props.multiline && styles.tall,

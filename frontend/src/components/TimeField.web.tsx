@@ -1,37 +1,30 @@
-import type { ReactElement } from "react";
-import { textSize } from "../device/textSize";
-import { useColors } from "../theme/colors";
-import { FieldBox, Labelled } from "./Field";
+import { readTime, sayTime } from "@gym/contract";
+import { useState, type ReactElement } from "react";
+import { Field, VERBATIM } from "./Field";
 import type { TimeFieldProps } from "./TimeField";
 
-const STYLE = {
-  flex: 1,
-  height: 47,
-  padding: "0 13px",
-  border: 0,
-  borderRadius: 10,
-  background: "none",
-  font: `${textSize(16)}px system-ui`,
-};
-
+/** Typed, because the browser's own time input keeps to the browser's clock and not the gym's. */
 export function TimeField({
-  label,
   value,
-  error,
   onChange,
+  ...props
 }: TimeFieldProps): ReactElement {
-  const colors = useColors();
+  const [typed, setTyped] = useState<{ text: string; value: string }>();
+  const time = readTime(value);
+  const type = (text: string): void => {
+    // Text that is no time is passed on as it is, for the form to refuse.
+    const read = readTime(text) ?? text;
+    setTyped({ text, value: read });
+    onChange(read);
+  };
   return (
-    <Labelled label={label} error={error}>
-      <FieldBox invalid={!!error}>
-        <input
-          type="time"
-          aria-label={label}
-          value={value}
-          onChange={(event) => onChange(event.target.value)}
-          style={{ ...STYLE, color: colors.text }}
-        />
-      </FieldBox>
-    </Labelled>
+    <Field
+      {...props}
+      {...VERBATIM}
+      selectTextOnFocus
+      value={typed?.value === value ? typed.text : time ? sayTime(time) : value}
+      onChange={type}
+      onBlur={() => setTyped(undefined)}
+    />
   );
 }

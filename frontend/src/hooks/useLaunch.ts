@@ -7,6 +7,7 @@ import { Platform } from "react-native";
 import { reportCrash } from "../api/crashReports";
 import { DISPLAY_FONT } from "../constants/layout";
 import { launch } from "../context/launch";
+import { keepFilesForOffline } from "../device/offlineFiles";
 
 void preventAutoHideAsync();
 
@@ -27,6 +28,10 @@ export function useLaunch(): boolean {
   // A browser swaps fonts in as they come. A phone has them at hand, but would not redraw for them.
   const ready =
     launched && (Platform.OS === "web" || fontsLoaded || fontError !== null);
-  useEffect(() => void (ready && hideAsync()), [ready]);
+  useEffect(() => {
+    if (!ready) return;
+    void hideAsync();
+    keepFilesForOffline();
+  }, [ready]);
   return ready;
 }

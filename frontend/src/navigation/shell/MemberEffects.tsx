@@ -2,6 +2,7 @@ import { api, MINUTE_MS, mondayOf } from "@gym/contract";
 import { useEffect } from "react";
 import { personalCache, routeQuery } from "../../api/caches";
 import { bookedClasses, syncDevice, UPCOMING } from "../../context/deviceSync";
+import { useLocaleKey } from "../../context/language";
 import { useGymClock } from "../../hooks/useGymClock";
 import { useForeground } from "../../hooks/useLiveUpdates";
 import { useMe } from "../../hooks/useMe";
@@ -38,6 +39,7 @@ function useOfflineCopy(): void {
 export function MemberEffects(): null {
   const { reminderMinutes, calendarSync } = useMe();
   const { permission } = useNotifyPermission();
+  const locale = useLocaleKey();
   // A hidden tab has no live stream, and must not remind of a class that has been cancelled.
   const { data, dataUpdatedAt } = useServer(api.myBookings, UPCOMING, {
     refetchInterval: 5 * MINUTE_MS,
@@ -46,7 +48,7 @@ export function MemberEffects(): null {
   useEffect(() => {
     if (data)
       void syncDevice({ reminderMinutes, calendarSync }, bookedClasses(data));
-  }, [data, dataUpdatedAt, reminderMinutes, calendarSync, permission]);
+  }, [data, dataUpdatedAt, reminderMinutes, calendarSync, permission, locale]);
   useOfflineCopy();
   useAlerts();
   return null;

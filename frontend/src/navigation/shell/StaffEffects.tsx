@@ -7,6 +7,7 @@ import { useAppMode } from "../../hooks/useAppMode";
 import { useCan } from "../../hooks/useCan";
 import { useServer } from "../../hooks/useServer";
 import { useWhenQuiet } from "../../hooks/useWhenQuiet";
+import { useAlerts } from "../screens/notices/useAlerts";
 import { GymIdentitySheet } from "../screens/planning/GymIdentitySheet";
 
 export function StaffEffects(): null {
@@ -30,5 +31,6 @@ export function StaffEffects(): null {
       ),
     [],
   );
+  useAlerts();
   return null;
 }

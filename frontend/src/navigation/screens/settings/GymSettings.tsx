@@ -16,7 +16,9 @@ import { useMe } from "../../../hooks/useMe";
 import { useServer } from "../../../hooks/useServer";
 import { joined } from "../../../utils/phrases";
 import { OwnAccount } from "../access/OwnAccount";
+import { DeviceAlertsSection } from "../notices/DeviceAlerts";
 import { GymIdentitySheet } from "../planning/GymIdentitySheet";
+import { WaitlistCutoffRow } from "../roster/WaitlistCutoffRow";
 import { LANGUAGE_NAMES } from "./LanguageRow";
 import { ServerSection } from "./ServerSection";
 import { CancelCutoffSheet, GymLanguageSheet } from "./SettingsSheets";
@@ -64,6 +66,7 @@ function GymRows({ settings }: { settings: Settings }): ReactElement {
             value={sayMinutes(settings.cancelCutoffMinutes)}
             onPress={() => openSheet(<CancelCutoffSheet settings={settings} />)}
           />
+          <WaitlistCutoffRow settings={settings} />
         </RowGroup>
       </Section>
     </>
@@ -83,6 +86,7 @@ export function GymSettings(): ReactElement {
           <ServerSection />
         </>
       )}
+      <DeviceAlertsSection />
       <OwnAccount />
     </Page>
   );
