@@ -1,39 +1,46 @@
-import { releaseInput, type StorePlatform } from "@gym/contract";
-import { announceRelease, currentRelease } from "../service/releases/releases";
+import { api, type StorePlatform } from "@gym/contract";
+import { amendRelease } from "../service/releases/announcing";
+import { currentRelease } from "../service/releases/releases";
 import { checked, print, withStore } from "./shell";
 
 export interface ReleaseOptions {
   platform: StorePlatform;
   latest: string;
   minimum?: string;
+  requiredFrom?: string;
   storeUrl?: string;
   note?: string[];
 }
 
-/** What is left out stays as it is, except that an older version's notes do not carry over to a new one. */
+/** What is left out stays as it is, except that notes belong to their version and a date to its minimum. */
 export function release({
   platform,
   latest,
   minimum,
+  requiredFrom,
   storeUrl,
   note,
 }: ReleaseOptions): Promise<void> {
   return withStore(async (store) => {
-    const announced = await store.write(null, async (tx) => {
+    const { answer } = await store.write(null, async (tx) => {
       const current = await currentRelease(tx, platform);
       if (!storeUrl && !current.storeUrl)
         throw new Error(`The first ${platform} release needs --store-url`);
-      const notes = note ?? (latest === current.latest ? current.notes : []);
-      const input = {
+      const changes = checked(api.amendRelease.body, {
         latest,
-        minimum: minimum ?? current.minimum,
-        storeUrl: storeUrl ?? current.storeUrl,
-        notes,
-      };
-      return announceRelease(tx, platform, checked(releaseInput, input));
+        minimum,
+        requiredFrom: requiredFrom ?? (minimum ? null : undefined),
+        storeUrl,
+        notes: note ?? (latest === current.latest ? undefined : []),
+      });
+      return amendRelease(tx, platform, changes);
     });
+    const { upcoming } = answer;
+    const later = upcoming
+      ? ` (${upcoming.minimum} from ${upcoming.requiredFrom})`
+      : "";
     print(
-      `${platform}: latest ${announced.latest}, minimum ${announced.minimum}, ${announced.storeUrl}`,
+      `${platform}: latest ${answer.latest}, minimum ${answer.minimum}${later}, ${answer.storeUrl}`,
     );
   });
 }

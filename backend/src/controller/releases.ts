@@ -1,25 +1,31 @@
 import { releaseRoutes } from "@gym/contract";
 import {
+  amendRelease,
   announceRelease,
-  currentRelease,
-  NO_RELEASE,
-  reportOnReleases,
   restoreRelease,
-} from "../service/releases/releases";
+  withdrawRelease,
+} from "../service/releases/announcing";
+import { reportOnReleases } from "../service/releases/releaseReport";
+import { currentRelease } from "../service/releases/releases";
+import { servedRelease } from "../service/releases/webBuild";
 import { clientOf } from "./gate";
 import { endpoints } from "./routing";
-import { servedWebVersion } from "./webApp";
 
 export const releaseEndpoints = endpoints(releaseRoutes, {
-  appVersion: async ({ scope, resources, query, request }) => {
+  appVersion: ({ scope, resources, query, request }) => {
     const platform = query.platform ?? clientOf(request).platform ?? "ios";
-    if (platform !== "web") return currentRelease(scope, platform);
-    return { ...NO_RELEASE, latest: await servedWebVersion(resources.webDir) };
+    return platform === "web"
+      ? servedRelease(resources.webDir)
+      : currentRelease(scope, platform);
   },
   releaseReport: ({ scope, params }) =>
     reportOnReleases(scope, params.platform),
-  setRelease: ({ write, params, body }) =>
-    write((tx) => announceRelease(tx, params.platform, body)),
-  restoreRelease: ({ write, params }) =>
-    write((tx) => restoreRelease(tx, params.platform)),
+  setRelease: ({ confirmed, params, body }) =>
+    confirmed((tx) => announceRelease(tx, params.platform, body)),
+  amendRelease: ({ confirmed, params, body }) =>
+    confirmed((tx) => amendRelease(tx, params.platform, body)),
+  restoreRelease: ({ confirmed, params, body }) =>
+    confirmed((tx) => restoreRelease(tx, params.platform, body.seq)),
+  withdrawRelease: ({ confirmed, params }) =>
+    confirmed((tx) => withdrawRelease(tx, params.platform)),
 });

@@ -1,3 +1,4 @@
+// When the alerts that the calendar causes are sent.
 import { momentAt } from "./zone";
 
 const DAY_STARTS = "08:00";
@@ -8,4 +9,9 @@ export function isDaytime(at: {
   gym: { timeZone: string };
 }): boolean {
   return momentAt(at.now, at.gym.timeZone).localTime >= DAY_STARTS;
+}
+
+/** Whether an alert that is sent once has been sent. A mark in the future was left by a wrong clock, and does not count. */
+export function hasHappened(at: { now: string }, mark: string | null): boolean {
+  return mark !== null && mark <= at.now;
 }

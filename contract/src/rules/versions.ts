@@ -22,12 +22,28 @@ export function isOlderVersion(
   return left !== null && right !== null && left.compare(right) < 0;
 }
 
-export type VersionStatus = "current" | "behind" | "blocked";
+/** "ending" is an app that a minimum will block once it starts. */
+export type VersionStatus = "current" | "behind" | "ending" | "blocked";
+
+interface Versions {
+  minimum: string;
+  latest: string;
+  upcoming?: { minimum: string; requiredFrom: string };
+}
 
 export function versionStatus(
   installed: string | null | undefined,
-  release: { minimum: string; latest: string } | undefined,
+  release: Versions | undefined,
 ): VersionStatus {
   if (isOlderVersion(installed, release?.minimum)) return "blocked";
+  if (isOlderVersion(installed, release?.upcoming?.minimum)) return "ending";
   return isOlderVersion(installed, release?.latest) ? "behind" : "current";
+}
+
+/** The minimum and its date as staff entered them, whether or not it has started. */
+export function announcedMinimum({ minimum, upcoming }: Versions): {
+  minimum: string;
+  requiredFrom: string | null;
+} {
+  return upcoming ?? { minimum, requiredFrom: null };
 }

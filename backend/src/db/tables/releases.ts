@@ -7,6 +7,12 @@ export interface ReleasesTables {
     seq: Generated<number>;
     platform: StorePlatform;
     minimum: string;
+    /** The day on which `minimum` starts. Null where it started at once. */
+    requiredFrom: string | null;
+    /** The minimum that is in force until that day. */
+    earlierMinimum: string | null;
+    /** When older apps were told that it starts tomorrow. */
+    remindedAt: string | null;
     latest: string;
     storeUrl: string | null;
     notes: string;

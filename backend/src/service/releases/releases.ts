@@ -1,24 +1,15 @@
+// What is announced for each platform, and the check that blocks an app below its minimum.
 import {
-  DAY_MS,
   isOlderVersion,
   NO_VERSION,
+  type AppPlatform,
   type Release,
-  type ReleaseReport,
   type StorePlatform,
 } from "@gym/contract";
 import { perRevision } from "../../db/perRevision";
-import type { Scope, Tx } from "../../db/store";
-import type { Row } from "../../db/tables";
-import { releaseChanges } from "../../repository/releases";
-import { insertRow } from "../../repository/rows";
-import { devicesByVersion } from "../../repository/signIns";
-import { isoOf } from "../../utils/clock";
+import type { Scope } from "../../db/store";
+import { lastAnnouncement, type ReleaseRow } from "../../repository/releases";
 import { Refusal } from "../../utils/refusal";
-import { momentAt } from "../../utils/zone";
-import type { Client } from "../accounts/signIns";
-
-const ACTIVE_DAYS = 30;
-const CHANGES_SHOWN = 20;
 
 export const NO_RELEASE: Release = {
   minimum: NO_VERSION,
@@ -27,13 +18,17 @@ export const NO_RELEASE: Release = {
   notes: [],
 };
 
-function releaseOf(row: Row<"appRelease"> | undefined): Release {
+/** An announcement as it applies on a day. A minimum starts by the calendar alone, with no timed job. */
+export function releaseOn(today: string, row: ReleaseRow | undefined): Release {
   if (!row) return NO_RELEASE;
+  const { minimum, latest, storeUrl, requiredFrom, earlierMinimum } = row;
+  const notes = JSON.parse(row.notes) as string[];
+  const release = { minimum, latest, storeUrl, notes };
+  if (!requiredFrom || requiredFrom <= today) return release;
   return {
-    minimum: row.minimum,
-    latest: row.latest,
-    storeUrl: row.storeUrl,
-    notes: JSON.parse(row.notes) as string[],
+    ...release,
+    minimum: earlierMinimum ?? NO_VERSION,
+    upcoming: { minimum, requiredFrom },
   };
 }
 
@@ -41,67 +36,22 @@ export async function currentRelease(
   scope: Scope,
   platform: StorePlatform,
 ): Promise<Release> {
-  return releaseOf((await releaseChanges(scope, platform, 1))[0]);
+  return releaseOn(scope.today, await lastAnnouncement(scope, platform));
 }
 
-const minimumVersion = perRevision(
-  async (scope: Scope, platform: StorePlatform) =>
-    (await currentRelease(scope, platform)).minimum,
+const cachedAnnouncement = perRevision(
+  (scope: Scope, platform: StorePlatform) => lastAnnouncement(scope, platform),
 );
 
 export async function refuseOutdated(
   scope: Scope,
-  { platform, appVersion }: Client,
+  client: { platform: AppPlatform | null; appVersion: string | null },
 ): Promise<void> {
+  const { platform, appVersion } = client;
   if (!appVersion || !platform || platform === "web") return;
-  if (isOlderVersion(appVersion, await minimumVersion(scope, platform)))
+  const row = await cachedAnnouncement(scope, platform);
+  if (isOlderVersion(appVersion, releaseOn(scope.today, row).minimum))
     throw new Refusal("UPDATE_REQUIRED");
 }
 
-export async function announceRelease(
-  tx: Tx,
-  platform: StorePlatform,
-  release: Release,
-): Promise<Release> {
-  await insertRow(tx, "appRelease", {
-    platform,
-    ...release,
-    notes: JSON.stringify(release.notes),
-    actorId: tx.actorId,
-    at: tx.now,
-  });
-  return release;
-}
-
-export async function restoreRelease(
-  tx: Tx,
-  platform: StorePlatform,
-): Promise<Release> {
-  const [current, previous] = await releaseChanges(tx, platform, 2);
-  if (!current) throw new Refusal("NOTHING_TO_RESTORE");
-  return announceRelease(tx, platform, releaseOf(previous));
-}
-
-export async function reportOnReleases(
-  scope: Scope,
-  platform: StorePlatform,
-): Promise<ReleaseReport> {
-  const changes = await releaseChanges(scope, platform, CHANGES_SHOWN);
-  const devices = await devicesByVersion(
-    scope,
-    platform,
-    isoOf(scope.nowMs - ACTIVE_DAYS * DAY_MS),
-  );
-  return {
-    current: releaseOf(changes[0]),
-    previous: changes[0] ? releaseOf(changes[1]) : null,
-    devices: devices.sort((a, b) =>
-      isOlderVersion(a.version, b.version) ? 1 : -1,
-    ),
-    changes: changes.map((row) => ({
-      ...row,
-      ...releaseOf(row),
-      ...momentAt(row.at, scope.gym.timeZone),
-    })),
-  };
-}
+export { announceRelease } from "./announcing";

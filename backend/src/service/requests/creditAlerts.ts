@@ -12,7 +12,7 @@ import type { Scope, Tx } from "../../db/store";
 import { unspentCredits, type CreditRow } from "../../repository/credits";
 import { recentWeeks } from "../../repository/planning";
 import { updateRow } from "../../repository/rows";
-import { isDaytime } from "../../utils/daytime";
+import { hasHappened, isDaytime } from "../../utils/daytime";
 import { notify } from "../notices/notices";
 
 async function creditsOfActiveMembers(scope: Scope): Promise<CreditRow[]> {
@@ -58,7 +58,12 @@ export async function remindOfEndingCredits(tx: Tx): Promise<void> {
   const horizon = plusDays(tx.today, REMINDER_DAYS);
   for (const credit of await creditsOfActiveMembers(tx)) {
     const fresh = tx.nowMs - Date.parse(credit.createdAt) < DAY_MS;
-    if (credit.remindedAt || credit.expiresOn > horizon || fresh) continue;
+    if (
+      hasHappened(tx, credit.remindedAt) ||
+      credit.expiresOn > horizon ||
+      fresh
+    )
+      continue;
     await updateRow(tx, "makeupCredit", credit.id, { remindedAt: tx.now });
     await notify(tx, credit.memberId, {
       type: "credit_ending",

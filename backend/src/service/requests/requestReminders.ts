@@ -2,7 +2,7 @@ import { msg, plusDays } from "@gym/contract";
 import type { Tx } from "../../db/store";
 import { pendingRecoveries } from "../../repository/requests";
 import { updateRow } from "../../repository/rows";
-import { isDaytime } from "../../utils/daytime";
+import { hasHappened, isDaytime } from "../../utils/daytime";
 import { momentAt } from "../../utils/zone";
 import { notifyThoseWhoCan } from "../notices/notices";
 
@@ -12,7 +12,8 @@ export async function remindOfEndingRequests(tx: Tx): Promise<void> {
   for (const request of await pendingRecoveries(tx, tx.today)) {
     const askedOn = momentAt(request.createdAt, tx.gym.timeZone).localDate;
     const ending = request.answerBy <= plusDays(tx.today, 1);
-    if (!ending || request.remindedAt || askedOn === tx.today) continue;
+    if (!ending || hasHappened(tx, request.remindedAt) || askedOn === tx.today)
+      continue;
     await updateRow(tx, "request", request.id, { remindedAt: tx.now });
     await notifyThoseWhoCan(tx, "decideRequests", {
       type: "request_ending",
