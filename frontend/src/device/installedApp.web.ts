@@ -15,9 +15,26 @@ const workers =
     : undefined;
 workers?.register("/app/sw.js").catch(() => {});
 
-/** Runs only on a tap, so it cannot loop. Without the worker, the reload must come from the server. */
+function installationEnds(worker: ServiceWorker): Promise<void> {
+  return new Promise((resolve) => {
+    const check = (): void => {
+      if (worker.state === "activated" || worker.state === "redundant")
+        resolve();
+    };
+    worker.addEventListener("statechange", check);
+    check();
+  });
+}
+
+/**
+ * Runs only on a tap, so it cannot loop. The new build's worker must take over first, or the old one would serve
+ * the old files again. Unregistering the worker would do that too, but would also end this device's push subscription.
+ */
 async function reloadIntoNewBuild(): Promise<void> {
-  await (await workers?.getRegistration())?.unregister();
+  const registration = await workers?.getRegistration();
+  await registration?.update().catch(() => {});
+  const incoming = registration?.installing ?? registration?.waiting;
+  if (incoming) await installationEnds(incoming);
   location.reload();
 }
 

@@ -1,3 +1,4 @@
+import { t } from "@gym/contract";
 import type { ReactElement } from "react";
 import { Page } from "../../../components/Page";
 import { UpcomingBookings } from "../bookings/UpcomingBookings";
@@ -5,7 +6,7 @@ import { UpcomingBookings } from "../bookings/UpcomingBookings";
 /** What is left of My Bookings while the app is too old to use. */
 export function BookingsOnly(): ReactElement {
   return (
-    <Page label="Update the app to book" title="My Bookings">
+    <Page label={t("update.blocked.label")} title={t("update.blocked.bookingsTitle")}>
       <UpcomingBookings open={undefined} />
     </Page>
   );

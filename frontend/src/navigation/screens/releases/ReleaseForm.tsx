@@ -1,82 +1,114 @@
 import {
-  api,
+  announcedMinimum,
   isOlderVersion,
   NO_VERSION,
   noteLines,
+  plusDays,
   releaseInput,
-  sayCount,
+  t,
   type Release,
-  type ReleaseReport,
   type StorePlatform,
 } from "@gym/contract";
 import { useEffect, type ReactElement } from "react";
-import { publicCache } from "../../../api/caches";
-import { call } from "../../../api/call";
 import { Button } from "../../../components/Button";
-import { Callout } from "../../../components/Callout";
 import { Card } from "../../../components/Card";
-import { confirm } from "../../../components/Confirmation";
+import { DayField } from "../../../components/DayPickers";
 import { Field, VERBATIM } from "../../../components/Field";
-import { HStack, VStack } from "../../../components/Stacks";
+import { Pills } from "../../../components/Pills";
 import { Section } from "../../../components/Section";
-import { UpdateCard, UpdateBanner } from "./UpdateNotice";
-import { useForm } from "../../../hooks/useForm";
+import { HStack, VStack } from "../../../components/Stacks";
+import { openSheet } from "../../../context/sheets";
+import { useForm, type FieldControl } from "../../../hooks/useForm";
+import { useGymClock } from "../../../hooks/useGymClock";
+import { sayAvailable, sayCountdown } from "./phrases";
+import { SaveRelease } from "./ReleaseConfirmations";
+import { UpdateBanner, UpdateCard } from "./UpdateNotice";
 
-const STORES = { ios: "the App Store", android: "Google Play" };
 const ADDRESS_EXAMPLES = {
   ios: "https://apps.apple.com/app/id…",
   android: "https://play.google.com/store/apps/details?id=…",
 };
+const USUAL_WARNING_DAYS = 14;
 
 const ignore = (): void => {};
 const blankIfUnset = (version: string): string =>
   version === NO_VERSION ? "" : version;
 
-function sayBlocked({ devices }: ReleaseReport, minimum: string): string {
-  const total = (some: typeof devices): number =>
-    some.reduce((sum, { count }) => sum + count, 0);
-  const blocked = total(
-    devices.filter(({ version }) => isOlderVersion(version, minimum)),
+function StartField({
+  value,
+  onChange,
+  error,
+}: FieldControl<string | null>): ReactElement {
+  const { today } = useGymClock();
+  const usual = plusDays(today, USUAL_WARNING_DAYS);
+  return (
+    <>
+      <Pills
+        label={t("versions.starts")}
+        options={[
+          [false, t("versions.atOnce")],
+          [true, t("versions.onADate")],
+        ]}
+        value={!!value}
+        onChange={(dated) => onChange(dated ? (value ?? usual) : null)}
+      />
+      {!!value && (
+        <DayField
+          label={t("versions.requiredFrom")}
+          hint={t("versions.requiredFromHint")}
+          earliest={plusDays(today, 1)}
+          value={value}
+          error={error}
+          onChange={onChange}
+        />
+      )}
+    </>
   );
-  return `${blocked} of ${sayCount(total(devices), "device")} active in the last 30 days would be blocked until they update.`;
 }
 
-/** Saves at once, unless that raises the minimum: then it says who would be blocked, and asks first. */
-export async function saveRelease(
-  platform: StorePlatform,
-  report: ReleaseReport,
-  next: Release,
-  send: () => Promise<unknown>,
-): Promise<string | void> {
-  const run = async (): Promise<string> => {
-    await send();
-    void publicCache.invalidateQueries();
-    return "Versions saved";
-  };
-  if (!isOlderVersion(report.current.minimum, next.minimum)) return run();
-  confirm({
-    title: `Is ${next.latest} live in ${STORES[platform]}?`,
-    intro: `${sayBlocked(report, next.minimum)} If the store does not have it yet, they cannot book until it does.`,
-    choices: [{ label: "It is live. Raise the minimum", look: "danger", run }],
-  });
+type PreviewProps = {
+  latest: string;
+  requiredFrom: string | null;
+  notes: string[];
+};
+
+function Preview(card: PreviewProps): ReactElement {
+  const { today } = useGymClock();
+  const { latest, requiredFrom } = card;
+  const text = requiredFrom
+    ? sayCountdown(requiredFrom, today)
+    : sayAvailable(latest);
+  return (
+    <Section label={t("versions.preview")}>
+      <VStack testID="preview">
+        <UpdateBanner text={text} onUpdate={ignore} />
+        <Card flush>
+          <UpdateCard {...card} onUpdate={ignore} onLater={ignore} />
+        </Card>
+      </VStack>
+    </Section>
+  );
 }
 
 type Props = {
   platform: StorePlatform;
-  report: ReleaseReport;
+  current: Release;
   onDirty: (dirty: boolean) => void;
+  onSaved: () => void;
 };
 
 export function ReleaseForm({
   platform,
-  report,
+  current,
   onDirty,
+  onSaved,
 }: Props): ReactElement {
-  const { current } = report;
+  const announced = announcedMinimum(current);
   const form = useForm({
     initial: {
       latest: blankIfUnset(current.latest),
-      minimum: blankIfUnset(current.minimum),
+      minimum: blankIfUnset(announced.minimum),
+      requiredFrom: announced.requiredFrom,
       storeUrl: current.storeUrl ?? "",
       notes: current.notes.join("\n"),
     },
@@ -85,79 +117,66 @@ export function ReleaseForm({
       ...values,
       minimum: values.minimum.trim() || NO_VERSION,
     }),
-    submit: (body) =>
-      saveRelease(platform, report, body, () =>
-        call(api.setRelease, { params: { platform }, body }),
+    submit: async (_whole, _send, { changes }) =>
+      openSheet(
+        <SaveRelease
+          input={{ params: { platform }, body: changes }}
+          onSaved={onSaved}
+        />,
       ),
   });
   useEffect(() => onDirty(form.dirty), [form.dirty, onDirty]);
-  const latest = form.values.latest.trim() || "…";
-  const minimum = form.values.minimum.trim();
+  const { values } = form;
+  const raises = isOlderVersion(current.minimum, values.minimum.trim());
   return (
     <>
       <VStack gap={16}>
         <HStack top gap={12}>
           <VStack grow>
             <Field
-              label="Latest"
+              label={t("versions.latest")}
               {...VERBATIM}
               placeholder="1.3.0"
-              hint="Older apps show the banner."
+              hint={t("versions.latestHint")}
               {...form.field("latest")}
             />
           </VStack>
           <VStack grow>
             <Field
-              label="Minimum"
+              label={t("versions.minimum")}
               {...VERBATIM}
-              placeholder="None"
-              hint="Older apps are blocked."
+              placeholder={t("versions.none")}
+              hint={t("versions.minimumHint")}
               {...form.field("minimum")}
             />
           </VStack>
         </HStack>
-        <Callout
-          tone="news"
-          text={
-            isOlderVersion(current.minimum, minimum) &&
-            sayBlocked(report, minimum)
-          }
-        />
+        {raises && <StartField {...form.field("requiredFrom")} />}
         <Field
-          label="Store address"
+          label={t("versions.storeUrl")}
           {...VERBATIM}
           inputMode="url"
           placeholder={ADDRESS_EXAMPLES[platform]}
           {...form.field("storeUrl")}
         />
         <Field
-          label="What is new"
+          label={t("versions.notes")}
           multiline
-          hint="Up to five lines."
+          hint={t("versions.notesHint")}
           {...form.field("notes")}
         />
-        <Callout text={form.failure?.message} />
         <Button
           needsServer
-          label="Save"
+          label={t("common.save")}
           disabled={!form.dirty}
-          pending={form.submitting}
           onPress={form.submit}
         />
       </VStack>
-      <Section label="What members will see">
-        <VStack testID="preview">
-          <UpdateBanner latest={latest} onOpen={ignore} onUpdate={ignore} />
-          <Card flush>
-            <UpdateCard
-              latest={latest}
-              notes={noteLines(form.values.notes)}
-              onUpdate={ignore}
-              onLater={ignore}
-            />
-          </Card>
-        </VStack>
-      </Section>
+      <Preview
+        latest={values.latest.trim() || "…"}
+        requiredFrom={raises ? values.requiredFrom : null}
+        notes={noteLines(values.notes)}
+      />
     </>
   );
 }

@@ -1,33 +1,35 @@
+import { t } from "@gym/contract";
 import { useMutation } from "@tanstack/react-query";
 import { type ReactElement } from "react";
 import { Row } from "../../../components/Rows";
 import { useRelease } from "../../../hooks/useRelease";
-import { updateHeadline } from "./UpdateNotice";
-import { openUpdateCard } from "./updating";
+import { openUpdateCard, startUpdate } from "./updating";
+import { useUpdateOffer } from "./useUpdateOffer";
 
 export function UpdateCheckRow(): ReactElement {
-  const { release, status, check } = useRelease();
+  const { release, check } = useRelease();
+  const offer = useUpdateOffer();
   const checking = useMutation({ mutationFn: check });
-  if (status === "behind" && release) {
+  if (offer) {
     return (
       <Row
-        label="Check for updates"
-        detail={updateHeadline(release.latest)}
-        onPress={() => openUpdateCard(release)}
+        label={t("update.check")}
+        detail={offer.text}
+        onPress={() =>
+          offer.newer ? openUpdateCard(offer.newer) : startUpdate(release)
+        }
       />
     );
   }
-  const answer = checking.data
-    ? "You have the latest version"
-    : "Could not check. Try again later";
+  const answer = t(checking.data ? "update.upToDate" : "update.checkFailed");
   const detail = checking.isPending
-    ? "Checking…"
+    ? t("update.checking")
     : checking.isSuccess
       ? answer
       : undefined;
   return (
     <Row
-      label="Check for updates"
+      label={t("update.check")}
       detail={detail}
       onPress={() => checking.mutate()}
     />

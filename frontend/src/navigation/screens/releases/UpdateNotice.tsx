@@ -1,29 +1,27 @@
-// The banner and the card. The staff screen previews the same two.
-import type { ReactElement } from "react";
+// The banner and the cards. The staff screen previews the same components.
+import { t } from "@gym/contract";
+import type { ReactElement, ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
-import { useColors } from "../../../theme/colors";
+import { AppText } from "../../../components/AppText";
+import { Banner } from "../../../components/Banner";
 import { Button } from "../../../components/Button";
+import { Callout } from "../../../components/Callout";
 import { Icon } from "../../../components/Icon";
 import { HStack, VStack } from "../../../components/Stacks";
-import { Banner } from "../../../components/Banner";
-import { AppText } from "../../../components/AppText";
-
-/** 1.3.0 reads as 1.3. */
-const short = (version: string): string =>
-  version.replace(/^(\d+\.\d+)\.0$/, "$1");
-
-export const updateHeadline = (latest: string): string =>
-  `Version ${short(latest)} is available`;
+import { useColors } from "../../../theme/colors";
+import { shortVersion } from "./phrases";
 
 type BannerProps = {
-  latest: string;
-  onOpen: () => void;
+  text: string;
+  urgent?: boolean;
+  onOpen?: () => void;
   onUpdate: () => void;
   testID?: string;
 };
 
 export function UpdateBanner({
-  latest,
+  text,
+  urgent,
   onOpen,
   onUpdate,
   testID,
@@ -31,11 +29,11 @@ export function UpdateBanner({
   return (
     <Banner
       testID={testID}
-      tone="news"
+      tone={urgent ? "danger" : "news"}
       icon="arrow-up-circle"
-      text={updateHeadline(latest)}
+      text={text}
       onPress={onOpen}
-      action={{ label: "Update", run: onUpdate }}
+      action={{ label: t("update.action"), run: onUpdate }}
     />
   );
 }
@@ -53,21 +51,22 @@ export function NewThings({ notes }: { notes: string[] }): ReactElement {
   );
 }
 
-type CardProps = {
-  latest: string;
-  installed?: string | null;
+type NewsProps = {
+  title: string;
+  subtitle?: string;
+  warning?: string;
   notes: string[];
-  onUpdate: () => void;
-  onLater: () => void;
+  /** The buttons. */
+  children: ReactNode;
 };
 
-export function UpdateCard({
-  latest,
-  installed,
+export function NewsCard({
+  title,
+  subtitle,
+  warning,
   notes,
-  onUpdate,
-  onLater,
-}: CardProps): ReactElement {
+  children,
+}: NewsProps): ReactElement {
   const colors = useColors();
   return (
     <>
@@ -81,17 +80,50 @@ export function UpdateCard({
         </View>
         <VStack gap={4}>
           <AppText kind="sheetTitle" level={2}>
-            Version {short(latest)} is here
+            {title}
           </AppText>
-          {!!installed && <AppText kind="small">You have {installed}</AppText>}
+          {!!subtitle && <AppText kind="small">{subtitle}</AppText>}
         </VStack>
+        <Callout tone="news" text={warning} />
         {notes.length > 0 && <NewThings notes={notes} />}
       </ScrollView>
       <VStack gap={4} style={styles.buttons}>
-        <Button look="news" label="Update" onPress={onUpdate} />
-        <Button look="quiet" label="Not now" onPress={onLater} />
+        {children}
       </VStack>
     </>
+  );
+}
+
+type UpdateProps = {
+  latest: string;
+  installed?: string | null;
+  /** The day from which the installed version will be blocked. */
+  requiredFrom?: string | null;
+  notes: string[];
+  onUpdate: () => void;
+  onLater: () => void;
+};
+
+export function UpdateCard({
+  latest,
+  installed,
+  requiredFrom: day,
+  notes,
+  onUpdate,
+  onLater,
+}: UpdateProps): ReactElement {
+  return (
+    <NewsCard
+      title={t("update.here", { version: shortVersion(latest) })}
+      subtitle={
+        installed ? t("update.installed", { version: installed }) : undefined
+      }
+      warning={day ? t("update.deadline", { day }) : undefined}
+      notes={notes}
+    >
+      <Button look="news" label={t("update.action")} onPress={onUpdate} />
+      <Button look="quiet" label={t("common.notNow")} onPress={onLater} />
+    </NewsCard>
   );
 }
 

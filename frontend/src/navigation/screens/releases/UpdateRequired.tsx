@@ -1,57 +1,65 @@
+import { can, t } from "@gym/contract";
 import { useNavigation } from "@react-navigation/native";
 import { useMutation } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { Button } from "../../../components/Button";
 import { Callout } from "../../../components/Callout";
 import { Card } from "../../../components/Card";
-import { HStack } from "../../../components/Stacks";
 import { Splash } from "../../../components/Splash";
-import { NewThings } from "./UpdateNotice";
+import { HStack } from "../../../components/Stacks";
 import { signOut, useAccount } from "../../../context/account";
 import { installedApp } from "../../../device/installedApp";
 import { useRelease } from "../../../hooks/useRelease";
+import { NewThings } from "./UpdateNotice";
 import { startUpdate } from "./updating";
-
-const WAYS_ON = {
-  member: ["See or cancel my bookings", "BookingsOnly"],
-  staff: ["App versions", "Versions"],
-  nobody: ["Sign in to see your bookings", "SignIn"],
-} as const;
 
 export function UpdateRequired(): ReactElement {
   const navigation = useNavigation();
   const role = useAccount(({ member }) => member?.role);
   const { release, check } = useRelease();
   const checking = useMutation({ mutationFn: check });
-  const [label, screen] =
-    WAYS_ON[role === "coach" ? "nobody" : (role ?? "nobody")];
+  const stillOpen = [
+    [!role, t("update.blocked.signIn"), "SignIn"],
+    [can(role, "holdPlaces"), t("update.blocked.bookings"), "BookingsOnly"],
+    [can(role, "manageReleases"), t("versions.title"), "Versions"],
+  ] as const;
   return (
     <Splash
       testID="UpdateRequired"
       icon="arrow-up"
-      title="Update to continue"
-      subtitle={`Version ${installedApp.version} can no longer book classes. Your bookings and sessions are safe.`}
+      title={t("update.blocked.title")}
+      subtitle={t("update.blocked.why", {
+        version: installedApp.version ?? "",
+      })}
     >
-      <Button look="news" label="Update" onPress={() => startUpdate(release)} />
       <Button
-        look="outline"
-        label={label}
-        onPress={() => navigation.navigate(screen)}
+        look="news"
+        label={t("update.action")}
+        onPress={() => startUpdate(release)}
       />
+      {stillOpen.map(
+        ([open, label, screen]) =>
+          open && (
+            <Button
+              key={screen}
+              look="outline"
+              label={label}
+              onPress={() => navigation.navigate(screen)}
+            />
+          ),
+      )}
       <Callout
         tone="neutral"
         text={
           checking.isSuccess &&
-          (checking.data
-            ? "The update is still needed."
-            : "Could not check. Try again later.")
+          t(checking.data ? "update.blocked.still" : "update.checkFailed")
         }
       />
       <HStack>
         <Button
           grow
           look="quiet"
-          label="Check again"
+          label={t("update.blocked.checkAgain")}
           pending={checking.isPending}
           onPress={() => checking.mutate()}
         />
@@ -59,7 +67,7 @@ export function UpdateRequired(): ReactElement {
           <Button
             grow
             look="quiet"
-            label="Sign out"
+            label={t("update.blocked.signOut")}
             onPress={() => void signOut()}
           />
         )}

@@ -1,58 +1,88 @@
-import { MINUTE_MS } from "@gym/contract";
-import { useEffect, useEffectEvent, type ReactElement } from "react";
+import { HOUR_MS, MINUTE_MS, t } from "@gym/contract";
+import {
+  useEffect,
+  useEffectEvent,
+  useState,
+  type ReactElement,
+} from "react";
 import { AccessibilityInfo } from "react-native";
-import { UpdateBanner, updateHeadline } from "./UpdateNotice";
+import { refused } from "../../../api/call";
 import { useRefusedAsOutdatedAt } from "../../../context/launch";
 import { useDeviceMemory } from "../../../device/deviceMemory";
-import { useRelease } from "../../../hooks/useRelease";
+import { useIsBlocked, useRelease } from "../../../hooks/useRelease";
 import { useWhenQuiet } from "../../../hooks/useWhenQuiet";
-import { openUpdateCard, startUpdate } from "./updating";
+import { UpdateBanner } from "./UpdateNotice";
+import { cardIdOf, openUpdateCard, startUpdate } from "./updating";
+import { useUpdateOffer } from "./useUpdateOffer";
+import { useWhatsNew } from "./useWhatsNew";
 
 const QUIET_FOR_MS = 1500;
 
-/** Checks the version at launch, and shows the banner and, once a version, the card. */
+/** Whether the server has sent this app a reply that it could not read. Only an update cures that. */
+function useMetUnreadableReply(): boolean {
+  const [met, setMet] = useState(false);
+  useEffect(
+    () =>
+      refused.add((failure) => {
+        if (failure.is("UNREADABLE_REPLY")) setMet(true);
+      }),
+    [],
+  );
+  return met;
+}
+
+/** The live stream brings each announcement, but not while signed out, and not when the web app's files are replaced. */
+function useVersionChecks(unreadable: boolean): void {
+  const { status, check } = useRelease();
+  const refusedAt = useRefusedAsOutdatedAt();
+  const checkNow = useEffectEvent(() => void check());
+  useEffect(() => checkNow(), [refusedAt, unreadable]);
+  const everyMs = status === "blocked" ? MINUTE_MS : HOUR_MS;
+  useEffect(() => {
+    const timer = setInterval(() => checkNow(), everyMs);
+    return () => clearInterval(timer);
+  }, [everyMs]);
+}
+
+/** Keeps the version check current, and shows the banner and the cards. `atRest` is whether a card may open by itself. */
 export function VersionWatch({
   atRest,
 }: {
   atRest: boolean;
 }): ReactElement | null {
-  const { release, status, check } = useRelease();
-  const refusedAt = useRefusedAsOutdatedAt();
-  const seen = useDeviceMemory((memory) => memory.versionCardsSeen);
-  const newer = status === "behind" ? release : undefined;
-  const latest = newer?.latest;
+  const { release, status } = useRelease();
+  const noticeIsUp = useIsBlocked();
+  const offer = useUpdateOffer();
+  const unreadable = useMetUnreadableReply();
+  useVersionChecks(unreadable);
 
-  const checkNow = useEffectEvent(() => void check());
-  useEffect(() => checkNow(), [refusedAt]);
-  // Signed out there is no live stream, so a blocked app asks by itself.
-  useEffect(() => {
-    const timer =
-      status === "blocked"
-        ? setInterval(() => checkNow(), MINUTE_MS)
-        : undefined;
-    return () => clearInterval(timer);
-  }, [status]);
-  useEffect(
-    () =>
-      void (
-        latest &&
-        AccessibilityInfo.announceForAccessibility(updateHeadline(latest))
-      ),
-    [latest],
-  );
+  const newer = offer?.newer;
+  const cardId = newer && cardIdOf(newer);
+  const seen = useDeviceMemory((memory) => memory.versionCardsSeen);
   useWhenQuiet(
-    atRest && !!latest && !seen.includes(latest) && latest,
+    atRest && !!cardId && !seen.includes(cardId) && cardId,
     QUIET_FOR_MS,
     () => newer && openUpdateCard(newer),
   );
+  useWhatsNew(atRest && status === "current", QUIET_FOR_MS);
 
-  if (!newer) return null;
+  const urgent =
+    status === "blocked"
+      ? t("update.whenFinished")
+      : unreadable && t("update.unreadable");
+  const text = !noticeIsUp && (urgent || offer?.text);
+  useEffect(() => {
+    if (text) AccessibilityInfo.announceForAccessibility(text);
+  }, [text]);
+
+  if (!text) return null;
   return (
     <UpdateBanner
       testID="update-banner"
-      latest={newer.latest}
-      onOpen={() => openUpdateCard(newer)}
-      onUpdate={() => startUpdate(newer)}
+      text={text}
+      urgent={!!urgent}
+      onOpen={newer && (() => openUpdateCard(newer))}
+      onUpdate={() => startUpdate(release)}
     />
   );
 }

@@ -1,93 +1,65 @@
 import {
   api,
   NO_VERSION,
-  sayCount,
-  versionStatus,
-  type Release,
+  t,
   type ReleaseReport,
   type StorePlatform,
 } from "@gym/contract";
 import { useState, type ReactElement } from "react";
-import { call } from "../../../api/call";
 import { Button } from "../../../components/Button";
 import { confirmDiscard } from "../../../components/Confirmation";
+import { ItemCard } from "../../../components/ItemCard";
 import { Page } from "../../../components/Page";
 import { Pills } from "../../../components/Pills";
-import { Row, RowGroup } from "../../../components/Rows";
 import { Section } from "../../../components/Section";
-import { EmptyState, Loaded } from "../../../components/States";
+import { Loaded } from "../../../components/States";
+import { Tag } from "../../../components/Tag";
 import { installedApp } from "../../../device/installedApp";
 import { useServer } from "../../../hooks/useServer";
-import { useWrite } from "../../../hooks/useWrite";
 import { sayStamp } from "../../../utils/phrases";
-import { ReleaseForm, saveRelease } from "./ReleaseForm";
 import { useLeaveGuard } from "../../useLeaveGuard";
-
-const PLATFORMS = [
-  ["ios", "iOS"],
-  ["android", "Android"],
-] as const;
-const STATUS_WORDS = {
-  current: "Up to date",
-  behind: "Sees the banner",
-  blocked: "Blocked",
-};
-
-function sayRelease({ latest, minimum }: Release): string {
-  if (latest === NO_VERSION) return "No notice";
-  return `Latest ${latest}, ${minimum === NO_VERSION ? "no minimum" : `minimum ${minimum}`}`;
-}
+import { DevicesInUse } from "./DevicesInUse";
+import { sayRelease } from "./phrases";
+import { confirmRestore, confirmWithdrawal } from "./ReleaseConfirmations";
+import { ReleaseForm } from "./ReleaseForm";
 
 type Props = { platform: StorePlatform; report: ReleaseReport };
 
-function Changes({ platform, report }: Props): ReactElement | null {
-  const { previous, changes } = report;
-  const restore = useWrite((next: Release) =>
-    saveRelease(platform, report, next, () =>
-      call(api.restoreRelease, { params: { platform } }),
-    ),
-  );
-  if (!previous) return null;
+function Announcements({ platform, report }: Props): ReactElement | null {
+  if (report.changes.length === 0) return null;
   return (
-    <Section label="Changes">
-      <Button
-        needsServer
-        look="outline"
-        label={`Restore: ${sayRelease(previous).toLowerCase()}`}
-        pending={restore.pending}
-        onPress={() => restore.run(previous)}
-      />
-      <RowGroup>
-        {changes.map((change) => (
-          <Row
+    <Section label={t("versions.history")}>
+      {report.changes.map((change, index) => {
+        const release = sayRelease(change);
+        return (
+          <ItemCard
             key={change.seq}
-            label={sayRelease(change)}
-            detail={sayStamp(change)}
+            title={release}
+            detail={[...change.notes, sayStamp(change)].join("\n")}
+            trailing={
+              index === 0 ? (
+                <Tag tone="good" label={t("versions.inForce")} />
+              ) : (
+                <Button
+                  compact
+                  needsServer
+                  look="outline"
+                  label={t("versions.restore")}
+                  spoken={t("versions.restoreThis", { release })}
+                  onPress={() => confirmRestore(platform, change.seq)}
+                />
+              )
+            }
           />
-        ))}
-      </RowGroup>
-    </Section>
-  );
-}
-
-function DevicesInUse({
-  report: { devices, current },
-}: Pick<Props, "report">): ReactElement {
-  return (
-    <Section label="Devices active in the last 30 days">
-      {devices.length === 0 ? (
-        <EmptyState text="None yet" />
-      ) : (
-        <RowGroup>
-          {devices.map(({ version, count }) => (
-            <Row
-              key={version}
-              label={version}
-              detail={STATUS_WORDS[versionStatus(version, current)]}
-              value={sayCount(count, "device")}
-            />
-          ))}
-        </RowGroup>
+        );
+      })}
+      {report.current.latest !== NO_VERSION && (
+        <Button
+          needsServer
+          look="caution"
+          label={t("versions.withdraw")}
+          onPress={() => confirmWithdrawal(platform)}
+        />
       )}
     </Section>
   );
@@ -98,37 +70,42 @@ export function Versions(): ReactElement {
     installedApp.platform === "android" ? "android" : "ios",
   );
   const [dirty, setDirty] = useState(false);
+  // The form starts afresh after its own save. A colleague's save leaves what is typed alone.
+  const [saves, setSaves] = useState(0);
+  const query = useServer(
+    api.releaseReport,
+    { params: { platform } },
+    { staleTime: 0 },
+  );
   useLeaveGuard(dirty);
   const choose = (next: StorePlatform): void =>
     dirty && next !== platform
       ? confirmDiscard(() => setPlatform(next))
       : setPlatform(next);
   return (
-    <Page label="Tell members about an update" title="App versions">
+    <Page label={t("versions.label")} title={t("versions.title")}>
       <Pills
         filter
-        label="Platform"
-        options={PLATFORMS}
+        label={t("versions.platform")}
+        options={[
+          ["ios", t("versions.ios")],
+          ["android", t("versions.android")],
+        ]}
         value={platform}
         onChange={choose}
       />
-      <Loaded
-        query={useServer(
-          api.releaseReport,
-          { params: { platform } },
-          { staleTime: 0 },
-        )}
-      >
+      <Loaded query={query}>
         {(report) => (
           <>
-            <DevicesInUse report={report} />
+            <DevicesInUse platform={platform} report={report} />
             <ReleaseForm
-              key={`${platform} ${report.changes[0]?.seq}`}
+              key={`${platform} ${saves}`}
               platform={platform}
-              report={report}
+              current={report.current}
               onDirty={setDirty}
+              onSaved={() => setSaves((count) => count + 1)}
             />
-            <Changes platform={platform} report={report} />
+            <Announcements platform={platform} report={report} />
           </>
         )}
       </Loaded>
