@@ -2,11 +2,12 @@
 import { lastDayPastClosures, stillUsable, type DayRange } from "@gym/contract";
 import type { Scope, Tx } from "../../db/store";
 import { unspentCredits } from "../../repository/credits";
+import { closuresWithin } from "../../repository/planning";
 import { pendingRecoveries } from "../../repository/requests";
 import { updateRow } from "../../repository/rows";
 
-export async function closedRanges(_scope: Scope): Promise<DayRange[]> {
-  return [];
+export function closedRanges(scope: Scope): Promise<DayRange[]> {
+  return closuresWithin(scope, { fromDate: "2000-01-01" });
 }
 
 export async function extendedLastDay(

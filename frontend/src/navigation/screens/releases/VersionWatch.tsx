@@ -24,7 +24,7 @@ function useMetUnreadableReply(): boolean {
   useEffect(
     () =>
       refused.add((failure) => {
-        if (failure.is("UNREADABLE_REPLY")) setMet(true);
+        if (failure.refusal.code === "UNREADABLE_REPLY") setMet(true);
       }),
     [],
   );
