@@ -1,14 +1,12 @@
 import { requestRoutes } from "@gym/contract";
-import { readMember } from "../service/accounts/memberViews";
 import { askForRenewal } from "../service/membership/renewals";
 import { classesForCredit } from "../service/requests/creditClasses";
-import { listCredits } from "../service/requests/credits";
 import { decide, markSeen, withdraw } from "../service/requests/decisions";
 import {
   grantAtDesk,
-  readMemberRecord,
   revokeRecovery,
 } from "../service/requests/grants";
+import { readMemberCredits, readMemberRecord } from "../service/requests/memberRecords";
 import {
   askForRecovery,
   recoveryChoices,
@@ -50,10 +48,7 @@ export const requestEndpoints = endpoints(requestRoutes, {
     readMemberRecord(scope, params.id, query),
   grantRecovery: ({ confirmed, params, body }) =>
     confirmed((tx) => grantAtDesk(tx, params.id, body)),
-  memberCredits: async ({ scope, params }) => {
-    const { id } = await readMember(scope, params.id);
-    return { items: await listCredits(scope, id) };
-  },
+  memberCredits: ({ scope, params }) => readMemberCredits(scope, params.id),
   creditClasses: ({ scope, caller, params }) =>
     classesForCredit(scope, caller.memberId, params.id),
 });

@@ -78,6 +78,18 @@ export function unspentCredits({
     .execute();
 }
 
+export function creditsExpiredEarly(
+  { db }: Sql,
+  today: string,
+): Promise<CreditRow[]> {
+  return db
+    .selectFrom("makeupCredit")
+    .selectAll()
+    .where("status", "=", "expired")
+    .where("expiresOn", ">=", today)
+    .execute();
+}
+
 export async function countRecoveriesSince(
   { db }: Sql,
   memberId: string,

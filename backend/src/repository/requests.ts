@@ -89,6 +89,37 @@ export async function lapsedRequests(
   return rows.filter(isRecovery);
 }
 
+/** Active members' requests that are stored as expired although their last day has not passed. */
+export function requestsExpiredEarly(
+  { db }: Sql,
+  today: string,
+): Promise<RequestRow[]> {
+  return requests(db, today)
+    .where("request.status", "=", "expired")
+    .where("request.changedAt", ">=", today)
+    .where("answerBy", ">=", today)
+    .where("active", "=", 1)
+    .execute();
+}
+
+/** Removes the event and the alert that said that a request had expired. */
+export async function forgetExpiry(
+  { db }: Sql,
+  { id, memberId }: RequestRow,
+): Promise<void> {
+  await db
+    .deleteFrom("requestEvent")
+    .where("requestId", "=", id)
+    .where("status", "=", "expired")
+    .execute();
+  await db
+    .deleteFrom("notice")
+    .where("memberId", "=", memberId)
+    .where("requestId", "=", id)
+    .where("type", "=", "recovery_expired")
+    .execute();
+}
+
 /** The pending and approved requests that name one of a member's missed classes. */
 export function requestsForMisses(
   { db }: Sql,

@@ -144,10 +144,10 @@ const memberRecordSchema = z.object({
   pendingRequests: z.array(recoverySchema),
   /** The coming classes in these days that the member is not booked in, full ones too. */
   classes: z.array(myClassSchema),
+  /** Those with a free place, which is what the 1.0.0 app reads. */
   classesWithRoom: z.array(classSchema),
 });
 export type MemberRecord = z.infer<typeof memberRecordSchema>;
-export type RecoveryFacts = MemberRecord;
 
 const dayRange = z.object({ fromDate: day, toDate: day });
 
@@ -336,10 +336,10 @@ export const requestRoutes = defineRoutes({
     method: "GET",
     url: "/members/:id/credits",
     access: "manageMembers",
-    follows: ["balance"],
+    follows: ["balance", "requests"],
     params: byId,
-    summary: "A member's make-ups that end within the last 90 days or later",
-    reply: listOf(creditSchema),
+    summary: "A member's pending recoveries, and their make-ups that end within the last 90 days or later",
+    reply: listOf(creditSchema).extend({ pendingRequests: z.array(recoverySchema) }),
   },
   creditClasses: {
     method: "GET",
@@ -348,6 +348,10 @@ export const requestRoutes = defineRoutes({
     follows: ["balance", "bookings", "classes", "weeks"],
     summary: "The coming classes that a credit can pay for",
     params: byId,
-    reply: listOf(myClassSchema).extend({ awaitsPublishing: z.boolean() }),
+    reply: listOf(myClassSchema).extend({ 
+      awaitsPublishing: z.boolean(),
+      /** Why the membership allows a class on none of the credit's days. */
+      obstacle: z.object({ code: z.string(), message: z.string() }).nullable(),
+}),
   },
 });

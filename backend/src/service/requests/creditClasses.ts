@@ -1,32 +1,49 @@
 import {
   creditStatusOn,
   daysApart,
-  earlierDay,
+  holdsDay,
+  inLocale,
   laterDay,
   mondayOf,
+  objectionText,
   plusDays,
   type api,
   type DayRange,
   type ReplyOf,
-  type Week,
 } from "@gym/contract";
 import { type Scope } from "../../db/store";
 import { bookableClasses } from "../../repository/classes";
-import { findMembership } from "../../repository/memberships";
 import { weeksStarting } from "../../repository/planning";
 import { findRow } from "../../repository/rows";
 import { ownedBy } from "../../utils/refusal";
 import { asSeenBy } from "../booking/classViews";
+import { paymentFor, readPayer } from "../membership/paying";
+import { closedRanges } from "./closedDays";
 
-async function publishedWeeksIn(
-  scope: Scope,
-  { fromDate, toDate }: DayRange,
-): Promise<Week[]> {
-  return (await weeksStarting(scope, mondayOf(fromDate), toDate)).filter(
-    (week) => week.status === "published",
+function daysIn({ fromDate, toDate }: DayRange): string[] {
+  return Array.from({ length: daysApart(fromDate, toDate) + 1 }, (_, index) =>
+    plusDays(fromDate, index),
   );
 }
 
+/** Whether the gym is open on one of these days, and has not yet published its week. */
+async function someUnpublished(
+  scope: Scope,
+  days: string[],
+  { fromDate, toDate }: DayRange,
+): Promise<boolean> {
+  const closures = await closedRanges(scope);
+  const published = (await weeksStarting(scope, mondayOf(fromDate), toDate))
+    .filter(({ status }) => status === "published")
+    .map(({ startDate }) => startDate);
+  return days.some(
+    (day) =>
+      !published.includes(mondayOf(day)) &&
+      !closures.some((closure) => holdsDay(closure, day)),
+  );
+}
+
+/** The classes that a make-up can pay for, and where there are none, why. */
 export async function classesForCredit(
   scope: Scope,
   memberId: string,
@@ -36,24 +53,35 @@ export async function classesForCredit(
     memberId,
     await findRow(scope, "makeupCredit", creditId),
   );
-  const lastCovered = (await findMembership(scope, memberId))?.endDate ?? "";
+  const none = { items: [], awaitsPublishing: false, obstacle: null };
+  if (creditStatusOn(credit, scope.today) !== "available") return none;
+
   const range = {
     fromDate: laterDay(credit.validFrom, scope.today),
-    toDate: earlierDay(credit.expiresOn, lastCovered),
+    toDate: credit.expiresOn,
   };
-  if (
-    creditStatusOn(credit, scope.today) !== "available" ||
-    range.fromDate > range.toDate
-  )
-    return { items: [], awaitsPublishing: false };
+  const payer = await readPayer(scope, memberId, range.fromDate);
+  const objectionOn = (day: string) =>
+    paymentFor(payer, day, { credit }).objection;
+  const allowed = daysIn(range).filter((day) => !objectionOn(day));
+  const classes = (await bookableClasses(scope, range, scope.now)).filter(
+    ({ localDate }) => allowed.includes(localDate),
+  );
+  const awaitsPublishing = await someUnpublished(scope, allowed, range);
 
-  const classes = await bookableClasses(scope, range, scope.now);
-  const weeksInRange =
-    daysApart(mondayOf(range.fromDate), plusDays(mondayOf(range.toDate), 7)) /
-    7;
+  // With nothing left on the days that the membership allows, what bars the other days is the reason.
+  const objection =
+    classes.length === 0 && !awaitsPublishing
+      ? daysIn(range).map(objectionOn).find(Boolean)
+      : undefined;
   return {
     items: await asSeenBy(scope, memberId, classes),
-    awaitsPublishing:
-      (await publishedWeeksIn(scope, range)).length < weeksInRange,
+    awaitsPublishing,
+    obstacle: objection
+      ? {
+          code: objection.code,
+          message: inLocale(scope.locale, () => objectionText(objection)),
+        }
+      : null,
   };
 }

@@ -14,6 +14,7 @@ import { sayStored, storeWording } from "../../db/columns";
 import type { Scope, Tx } from "../../db/store";
 import type { BookingRow } from "../../repository/bookings";
 import {
+  creditsExpiredEarly,
   creditsOfMember,
   findCredit,
   unspentCredits,
@@ -155,8 +156,10 @@ export async function returnCredit(
   });
 }
 
-/** Stores what reads already show. */
+/** Stores what reads already show, and brings back what a clock that was set ahead expired too soon. */
 export async function expireCredits(tx: Tx): Promise<void> {
+  for (const credit of await creditsExpiredEarly(tx, tx.today))
+    await moveCredit(tx, credit, "available", { reason: "credit_restored" });
   for (const credit of await unspentCredits(tx)) {
     if (creditStatusOn(credit, tx.today) === "expired")
       await moveCredit(tx, credit, "expired", { reason: "credit_expired" });

@@ -1,35 +1,27 @@
-// Staff's side of a recovery: the record that they see, granting one, and taking one back.
+// Staff's side of a recovery: granting one, and taking one back.
 import {
   creditRange,
   creditStatusOn,
-  DAY_MS,
   daysStillOwed,
   grantObjection,
-  GRANTS_COUNTED_DAYS,
   msg,
   rangesOverlap,
-  stillUsable,
   type api,
   type BodyOf,
   type DayRange,
   type FactsOf,
   type GrantFacts,
-  type MemberRecord,
   type MemberRequest,
-  type RecoveryRequest,
 } from "@gym/contract";
-import type { Scope, Tx } from "../../db/store";
+import type { Tx } from "../../db/store";
 import { findClassToBook } from "../../repository/classes";
 import {
-  countRecoveriesSince,
   creditsOfRequests,
 } from "../../repository/credits";
 import { isRecovery, type RecoveryRow } from "../../repository/requests";
 import { entriesOnCredits } from "../../repository/waitlists";
-import { isoOf } from "../../utils/clock";
 import { found, ownedBy, Refusal, refuseIf } from "../../utils/refusal";
 import { unerasedMember } from "../accounts/lookup";
-import { readMember } from "../accounts/memberViews";
 import { book, bookableClass, bookOrQueue } from "../booking/bookings";
 import { expireEntry } from "../booking/promotion";
 import { readMembership } from "../membership/balance";
@@ -37,8 +29,8 @@ import { moveCredit } from "../membership/ledger";
 import { payingObjection, type Claim } from "../membership/paying";
 import { notify } from "../notices/notices";
 import { closedRanges } from "./closedDays";
-import { grantForRecovery, listCredits, readCredit } from "./credits";
-import { recentMisses } from "./misses";
+import { grantForRecovery, readCredit } from "./credits";
+import { recoveriesGranted } from "./memberRecords";
 import { classesOpenTo, pendingRecoveriesOf } from "./recoveries";
 import {
   moveRequest,
@@ -46,38 +38,10 @@ import {
   requestRow,
   storeRequest,
 } from "./requestStates";
-import { readRequest, requestViews } from "./requestViews";
+import { readRequest } from "./requestViews";
 
 type DeskTerms = BodyOf<typeof api.grantRecovery>;
 type Terms = Partial<DeskTerms>;
-
-function recoveriesGranted(scope: Scope, memberId: string): Promise<number> {
-  const since = isoOf(scope.nowMs - GRANTS_COUNTED_DAYS * DAY_MS);
-  return countRecoveriesSince(scope, memberId, since);
-}
-
-export async function readMemberRecord(
-  scope: Scope,
-  memberId: string,
-  range: DayRange,
-): Promise<MemberRecord> {
-  const member = await readMember(scope, memberId);
-  const credits = await listCredits(scope, memberId, scope.today);
-  const misses = await recentMisses(scope, memberId);
-  const pending = await pendingRecoveriesOf(scope, memberId);
-  const classes = await classesOpenTo(scope, memberId, range);
-  const lateCancels = misses.filter(({ lateCancel }) => lateCancel).length;
-  return {
-    member,
-    unusedCredits: stillUsable(credits, scope.today),
-    lateCancels,
-    noShows: misses.length - lateCancels,
-    recoveriesGranted: await recoveriesGranted(scope, memberId),
-    pendingRequests: (await requestViews(scope, pending)) as RecoveryRequest[],
-    classes,
-    classesWithRoom: classes.filter(({ freePlaces }) => freePlaces > 0),
-  };
-}
 
 /** The class that the member named, unless it can no longer be had. The choice is then left to them. */
 async function wantedClassId(
@@ -218,7 +182,7 @@ export async function revokeRecovery(
   const queuedFor = [];
   for (const entry of await entriesOnCredits(tx, [credit.id], tx.now)) {
     const gymClass = found(await findClassToBook(tx, entry.sessionId));
-    await expireEntry(tx, entry, gymClass, "Its make-up was taken back");
+    await expireEntry(tx, entry, gymClass, msg("makeUp.takenBack"));
     queuedFor.push(gymClass);
   }
   await notify(tx, request.memberId, {

@@ -12,8 +12,10 @@ import type { Scope, Tx } from "../../db/store";
 import {
   eventsOfRequests,
   findRequest,
+  forgetExpiry,
   isRecovery,
   lapsedRequests,
+  requestsExpiredEarly,
   type RequestRow,
 } from "../../repository/requests";
 import { insertRow, newId, updateRow } from "../../repository/rows";
@@ -149,8 +151,16 @@ export function expiryOf(scope: Scope, answerBy: string): string {
   return startOfDay(plusDays(answerBy, 1), scope.gym.timeZone);
 }
 
-/** Stores what reads already show, and tells each member. */
+/** Stores what reads already show, and tells each member. It reopens what a clock that was set ahead expired too soon. */
 export async function expireRequests(tx: Tx): Promise<void> {
+  for (const request of await requestsExpiredEarly(tx, tx.today)) {
+    await forgetExpiry(tx, request);
+    await updateRow(tx, "request", request.id, {
+      status: "pending",
+      seenStatus: "pending",
+      changedAt: request.createdAt,
+    });
+  }
   for (const request of await lapsedRequests(tx, tx.today)) {
     const at = expiryOf(tx, request.answerBy);
     await updateRow(tx, "request", request.id, {

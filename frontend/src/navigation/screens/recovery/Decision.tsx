@@ -1,7 +1,10 @@
 import {
   api,
+  laterDay,
   sayRange,
+  t,
   type DayRange,
+  type MemberRequest,
   type RecoveryRequest,
 } from "@gym/contract";
 import type { StaticScreenProps } from "@react-navigation/native";
@@ -17,12 +20,13 @@ import { openSheet } from "../../../context/sheets";
 import { useGymClock } from "../../../hooks/useGymClock";
 import { useServer } from "../../../hooks/useServer";
 import { PendingRenewal } from "../membership/PendingRenewal";
-import { PendingPage, RequestPage } from "./DecisionPage";
+import { RequestPage } from "./DecisionPage";
+import { PendingPage, useApproval } from "./PendingPage";
 import { chooseRange } from "./RangeField";
-import { restOfRange } from "./recoveryRanges";
 import { RevokeSheet } from "./RefusalSheets";
-import { Quoted, RequestCard } from "./RequestCard";
-import { useGrant } from "./useGrant";
+import { RequestCard } from "./RequestCard";
+import { RequestDetails } from "./RequestDetails";
+import { GrantSummary, useGrant } from "./useGrant";
 
 function PendingRecovery({
   request,
@@ -31,36 +35,70 @@ function PendingRecovery({
 }): ReactElement {
   const { today } = useGymClock();
   const [changed, setChanged] = useState<DayRange>();
-  const range = changed ??
-    restOfRange(request, today) ?? { fromDate: today, toDate: today };
-  const { member, panel, ...grant } = useGrant(request.memberId, range);
+  const range = changed ?? {
+    fromDate: laterDay(request.fromDate, today),
+    toDate: request.answerBy,
+  };
+  const grant = useGrant(request.memberId, range, request.sessionId);
+  const approval = useApproval(
+    request.id,
+    { ...changed, ...grant.terms },
+    { enabled: grant.settled },
+  );
   const changeDates = (): void =>
     chooseRange({
       value: range,
-      membership: member?.membership ?? null,
+      membership: grant.member?.membership ?? null,
       today,
       onChange: setChanged,
     });
   return (
-    <PendingPage request={request} {...grant}>
+    <PendingPage
+      request={request}
+      approval={approval}
+      question={grant.question}
+      summary={<GrantSummary facts={approval.data?.recovery} />}
+    >
       <Card>
         <HStack>
           <VStack grow gap={2}>
             <AppText kind="heading">{sayRange(changed ?? request)}</AppText>
             {changed && (
-              <AppText kind="small">Asked for {sayRange(request)}</AppText>
+              <AppText kind="small">
+                {t("request.askedFor", { range: request })}
+              </AppText>
             )}
           </VStack>
           <IconButton
             icon="calendar-outline"
-            label="Change dates"
+            label={t("decision.changeDates")}
             onPress={changeDates}
           />
         </HStack>
-        <Quoted text={request.note} />
+        <RequestDetails forStaff request={request} />
       </Card>
-      {panel}
+      {grant.panel}
     </PendingPage>
+  );
+}
+
+function Decided({ request }: { request: MemberRequest }): ReactElement {
+  const revocable =
+    request.kind === "recovery" && request.credit?.status === "available";
+  return (
+    <RequestPage request={request}>
+      <RequestCard forStaff request={request}>
+        {revocable && (
+          <Button
+            compact
+            needsServer
+            look="caution"
+            label={t("revoke.open")}
+            onPress={() => openSheet(<RevokeSheet id={request.id} />)}
+          />
+        )}
+      </RequestCard>
+    </RequestPage>
   );
 }
 
@@ -71,31 +109,16 @@ export function Decision({
   const request = query.data;
   if (!request) {
     return (
-      <Page label="Recovery or renewal" title="Request">
+      <Page label={t("decision.eitherKind")} title={t("decision.title")}>
         <Loaded query={query}>{() => null}</Loaded>
       </Page>
     );
   }
-  if (request.status === "pending")
-    return request.kind === "recovery" ? (
-      <PendingRecovery request={request} />
-    ) : (
-      <PendingRenewal request={request} />
-    );
-  return (
-    <RequestPage request={request}>
-      <RequestCard forStaff request={request}>
-        {request.kind === "recovery" &&
-          request.credit?.status === "available" && (
-            <Button
-              compact
-              needsServer
-              look="caution"
-              label="Revoke approval"
-              onPress={() => openSheet(<RevokeSheet id={request.id} />)}
-            />
-          )}
-      </RequestCard>
-    </RequestPage>
+  if (request.status !== "pending") return <Decided request={request} />;
+  // Beside the list, this screen stays while the request changes. What was picked or typed must not carry over.
+  return request.kind === "recovery" ? (
+    <PendingRecovery key={request.id} request={request} />
+  ) : (
+    <PendingRenewal key={request.id} request={request} />
   );
 }

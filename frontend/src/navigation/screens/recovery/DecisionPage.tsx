@@ -1,4 +1,4 @@
-import { api, type BodyOf, type MemberRequest } from "@gym/contract";
+import { api, t, type BodyOf, type MemberRequest } from "@gym/contract";
 import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactElement, type ReactNode } from "react";
 import { call } from "../../../api/call";
@@ -9,7 +9,8 @@ import { IconButton } from "../../../components/IconButton";
 import { openSheet } from "../../../context/sheets";
 import { useGymClock } from "../../../hooks/useGymClock";
 import { useWrite } from "../../../hooks/useWrite";
-import { firstName, sayDaysAgo } from "../../../utils/phrases";
+import { joined } from "../../../utils/phrases";
+import { sayAsked } from "./phrases";
 import { ReasonField } from "./ReasonField";
 import { RejectSheet } from "./RefusalSheets";
 import { useLeaveGuard } from "../../useLeaveGuard";
@@ -29,12 +30,12 @@ export function RequestPage({
   const { today } = useGymClock();
   return (
     <Page
-      label={`${request.kind} request · ${sayDaysAgo(request.timeline[0]?.localDate ?? today, today)}`}
+      label={joined(t(`decision.${request.kind}Request`), sayAsked(request, today))}
       title={request.memberName}
       actions={
         <IconButton
           icon="person-outline"
-          label="Open member"
+          label={t("decision.openMember")}
           onPress={() =>
             navigation.navigate("MemberPage", { id: request.memberId })
           }
@@ -67,7 +68,7 @@ export function PendingPage({
   const send = async (body: Verdict): Promise<string> => {
     await call(api.decide, { params: { id: request.id }, body });
     leave();
-    return `${body.decision === "approve" ? "Approved" : "Rejected"}. ${firstName(request.memberName)} has been told`;
+    return `${body.decision === "approve" ? "Approved" : "Rejected"}. ${request.memberName} has been told`;
   };
   const approve = useWrite(() =>
     send({ ...terms, decision: "approve", reason }),

@@ -1,83 +1,138 @@
-import { api, sayRange } from "@gym/contract";
+import {
+  api,
+  creditRange,
+  creditStatusOn,
+  sayRange,
+  t,
+  type Credit,
+  type Membership,
+  type ReplyOf,
+} from "@gym/contract";
 import type { StaticScreenProps } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { AppText } from "../../../components/AppText";
+import { Button } from "../../../components/Button";
 import { Callout } from "../../../components/Callout";
 import { ClassesByDay } from "../../../components/ClassesByDay";
 import { Page } from "../../../components/Page";
 import { EmptyState, Loaded } from "../../../components/States";
+import { openSheet } from "../../../context/sheets";
 import { useGoBack } from "../../../hooks/useGoBack";
 import { useGymClock } from "../../../hooks/useGymClock";
 import { useServer } from "../../../hooks/useServer";
 import { BookableCard } from "../schedule/BookableCard";
 import { sayCreditOrigin, sayUseBy } from "./phrases";
+import { RecoverySheet } from "./RecoverySheet";
+import { isCuredByRenewal, RenewalOffer } from "./RenewalOffer";
 
-const SPENT = {
-  used: "This make-up is booked. You will find it in My Bookings.",
-  expired: "This make-up has expired.",
-  revoked: "The gym took this make-up back.",
-};
+type Found = ReplyOf<typeof api.creditClasses>;
+
+function AskAgain(): ReactElement {
+  return (
+    <Button
+      compact
+      needsServer
+      look="outline"
+      label={t("recovery.ask")}
+      onPress={() => openSheet(<RecoverySheet />)}
+    />
+  );
+}
+
+/** Why there is no class to book, and what to do about it. */
+function NoClasses({ obstacle, awaitsPublishing }: Found): ReactElement {
+  if (obstacle) {
+    return (
+      <EmptyState text={obstacle.message}>
+        {isCuredByRenewal(obstacle.code) ? (
+          <RenewalOffer />
+        ) : (
+          <AppText kind="detail" centered>
+            {t("findClass.askAtDesk")}
+          </AppText>
+        )}
+      </EmptyState>
+    );
+  }
+  if (awaitsPublishing) return <EmptyState text={t("findClass.unpublished")} />;
+  return (
+    <EmptyState text={t("findClass.noneLeft")}>
+      <AskAgain />
+    </EmptyState>
+  );
+}
+
+function Classes({
+  found,
+  creditId,
+}: {
+  found: Found;
+  creditId: string;
+}): ReactElement {
+  const goBack = useGoBack();
+  const { nowMs } = useGymClock();
+  if (found.items.length === 0) return <NoClasses {...found} />;
+  return (
+    <>
+      <ClassesByDay withMonth classes={found.items}>
+        {(gymClass) => (
+          <BookableCard
+            gymClass={gymClass}
+            nowMs={nowMs}
+            creditId={creditId}
+            onTaken={goBack}
+          />
+        )}
+      </ClassesByDay>
+      <Callout
+        tone="neutral"
+        text={found.awaitsPublishing && t("findClass.moreToCome")}
+      />
+    </>
+  );
+}
+
+function sayTerms(
+  credit: Credit,
+  membership: Membership | null | undefined,
+): string {
+  return t("findClass.terms", {
+    origin: sayCreditOrigin(credit),
+    useBy: sayUseBy(credit.expiresOn, membership),
+  });
+}
 
 export function FindClass({
   route,
 }: StaticScreenProps<{ creditId: string }>): ReactElement {
   const { creditId } = route.params;
-  const goBack = useGoBack();
-  const { nowMs } = useGymClock();
+  const { today } = useGymClock();
   const balance = useServer(api.balance, {}).data;
   const credit = balance?.credits.find(({ id }) => id === creditId);
+  const status = credit ? creditStatusOn(credit, today) : "available";
   const classes = useServer(api.creditClasses, { params: { id: creditId } });
   return (
     <Page
-      label={
-        credit
-          ? sayRange({ fromDate: credit.validFrom, toDate: credit.expiresOn })
-          : "Make-up"
-      }
-      title="Find a class"
+      label={credit ? sayRange(creditRange(credit)) : t("makeUp.title")}
+      title={t("findClass.title")}
     >
-      {credit && credit.status !== "available" ? (
-        <EmptyState text={SPENT[credit.status]} />
-      ) : (
+      {status === "available" ? (
         <Loaded query={classes}>
-          {({ items, awaitsPublishing }) => (
+          {(found) => (
             <>
               {credit && (
                 <AppText color="secondary">
-                  {sayCreditOrigin(credit)}. It costs no session.{" "}
-                  {sayUseBy(credit.expiresOn, balance?.membership)}.
+                  {sayTerms(credit, balance?.membership)}
                 </AppText>
               )}
-              <ClassesByDay withMonth classes={items}>
-                {(gymClass) => (
-                  <BookableCard
-                    gymClass={gymClass}
-                    nowMs={nowMs}
-                    creditId={creditId}
-                    onTaken={goBack}
-                  />
-                )}
-              </ClassesByDay>
-              {items.length > 0 ? (
-                <Callout
-                  tone="neutral"
-                  text={
-                    awaitsPublishing &&
-                    "More classes will show here as the gym publishes later weeks."
-                  }
-                />
-              ) : (
-                <EmptyState
-                  text={
-                    awaitsPublishing
-                      ? "The classes for these dates are not published yet. You will be told when they are."
-                      : "No classes are left in these dates."
-                  }
-                />
-              )}
+              <Classes found={found} creditId={creditId} />
             </>
           )}
         </Loaded>
+      ) : (
+        <EmptyState text={t(`findClass.${status}`)}>
+          {status === "expired" && <AskAgain />}
+        </EmptyState>
       )}
     </Page>
   );

@@ -1,4 +1,4 @@
-import { groupedBy, type Balance } from "@gym/contract";
+import { groupedBy, t, type Balance } from "@gym/contract";
 import { useNavigation } from "@react-navigation/native";
 import { type ReactElement } from "react";
 import { Button } from "../../../components/Button";
@@ -13,7 +13,7 @@ export function MakeUps({
   const navigation = useNavigation();
   return [...groupedBy(credits, ({ periodLabel }) => periodLabel)].map(
     ([period, ofPeriod]) => (
-      <Section key={period} label={`Make-ups · ${period}`}>
+      <Section key={period} label={t("makeUp.ofPeriod", { period })}>
         {ofPeriod.map((credit) => (
           <ItemCard
             key={credit.id}
@@ -23,8 +23,8 @@ export function MakeUps({
               <Button
                 compact
                 look="outline"
-                label="Use"
-                spoken={`Use make-up: ${sayCreditOrigin(credit)}`}
+                label={t("makeUp.use")}
+                spoken={t("makeUp.useThis", { origin: sayCreditOrigin(credit) })}
                 onPress={() =>
                   navigation.navigate("FindClass", { creditId: credit.id })
                 }

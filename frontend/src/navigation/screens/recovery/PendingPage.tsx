@@ -1,5 +1,6 @@
 import { api, t, type BodyOf, type MemberRequest } from "@gym/contract";
 import { useState, type ReactElement, type ReactNode } from "react";
+import { failureOf } from "../../../api/failure";
 import { Button } from "../../../components/Button";
 import { Callout } from "../../../components/Callout";
 import { HStack } from "../../../components/Stacks";
@@ -28,11 +29,44 @@ export function useApproval(
   return { ...useFacts(api.decide, input, options), body };
 }
 
+type OutlookProps = {
+  facts: Pick<Approval, "warning" | "error" | "refetch">;
+  question: ReactNode;
+  children: ReactNode;
+};
+
+/** Above the main button: a question to answer first, why the server would refuse, or else what the button will do. */
+export function Outlook({ facts, question, children }: OutlookProps): ReactNode {
+  if (question) return question;
+  if (facts.error) {
+    return (
+      <Callout text={facts.error.message}>
+        {failureOf(facts.error).unanswered && (
+          <Button
+            compact
+            look="caution"
+            label={t("common.tryAgain")}
+            onPress={facts.refetch}
+          />
+        )}
+      </Callout>
+    );
+  }
+  return (
+    <>
+      <Callout tone="news" text={facts.warning} />
+      {children}
+    </>
+  );
+}
+
 type Props = {
   request: MemberRequest;
   approval: Approval;
   /** What Approve will do. It stays in view, above the buttons. */
   summary: ReactNode;
+  /** Shown in place of the summary while staff must choose something first. */
+  question?: ReactNode;
   children: ReactNode;
 };
 
@@ -40,6 +74,7 @@ export function PendingPage({
   request,
   approval,
   summary,
+  question,
   children,
 }: Props): ReactElement {
   const [reason, setReason] = useState("");
@@ -69,8 +104,9 @@ export function PendingPage({
     );
   const footer = (
     <>
-      <Callout tone="news" text={approval.warning} />
-      {summary}
+      <Outlook facts={approval} question={question}>
+        {summary}
+      </Outlook>
       <HStack>
         <Button
           grow

@@ -1,6 +1,7 @@
 import {
   laterDay,
   sayRange,
+  t,
   type DayRange,
   type Membership,
 } from "@gym/contract";
@@ -48,14 +49,14 @@ export function RangeField({ label, ...props }: Props): ReactElement {
     <VStack gap={14}>
       <Pills
         label={label}
-        options={RANGE_PRESETS.map((preset) => [preset, preset] as const)}
+        options={RANGE_PRESETS.map((preset) => [preset, t(`recovery.${preset}`)] as const)}
         value={current}
         onChange={(preset) =>
           preset && onChange(presetRange(preset, membership, today))
         }
       />
       <PickerField
-        label="Dates"
+        label={t("recovery.dates")}
         text={sayRange(value)}
         icon="calendar-outline"
         onPress={() => chooseRange(props)}

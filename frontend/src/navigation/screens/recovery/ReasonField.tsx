@@ -1,4 +1,4 @@
-import { MAX_NOTE_LENGTH } from "@gym/contract";
+import { MAX_NOTE_LENGTH, t } from "@gym/contract";
 import type { ReactElement } from "react";
 import { Field } from "../../../components/Field";
 import type { FieldControl } from "../../../hooks/useForm";
@@ -9,9 +9,9 @@ export function ReasonField({
 }: FieldControl<string> & { required?: boolean }): ReactElement {
   return (
     <Field
-      label="Reason"
-      placeholder={required ? undefined : "Optional"}
-      hint="The member will see this."
+      label={t("decision.reason")}
+      placeholder={required ? undefined : t("decision.optional")}
+      hint={t("decision.reasonHint")}
       maxLength={MAX_NOTE_LENGTH}
       {...control}
     />

@@ -1,4 +1,5 @@
-import { api, daysApart, sayCount, type RecoveryRequest } from "@gym/contract";
+import { api, daysApart, t, type RecoveryRequest } from "@gym/contract";
+import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactElement } from "react";
 import { AppText } from "../../../components/AppText";
 import { Button } from "../../../components/Button";
@@ -9,55 +10,56 @@ import { useServerPages } from "../../../hooks/useServer";
 import { RecoveryCard } from "./RecoveryCard";
 import { RecoverySheet } from "./RecoverySheet";
 import { isLive } from "./requestStory";
+import { useFreshAnswers } from "./useFreshAnswers";
 
+/** How long the newest request stays in view after it has closed. */
 const CLOSED_SHOWN_DAYS = 7;
 
 export function Recoveries({ today }: { today: string }): ReactElement {
+  const navigation = useNavigation();
   const requests = useServerPages(api.myRecoveries, { query: {} });
+  const all = requests.data?.items ?? [];
+  const fresh = useFreshAnswers(all);
   const [unfolded, setUnfolded] = useState(false);
-  // The newest stays out for a week after it closes, so that its answer is seen.
+
   const isCurrent = (request: RecoveryRequest, index: number): boolean =>
     isLive(request) ||
+    fresh.includes(request.id) ||
     (index === 0 &&
       daysApart(request.timeline.at(-1)?.localDate ?? today, today) <=
         CLOSED_SHOWN_DAYS);
-  const all = requests.data?.items ?? [];
   const current = all.filter(isCurrent);
   const old = all.filter((request) => !current.includes(request));
+  const card = (request: RecoveryRequest): ReactElement => (
+    <RecoveryCard
+      key={request.id}
+      request={request}
+      fresh={fresh.includes(request.id)}
+      onPress={() => navigation.navigate("Recovery", { id: request.id })}
+    />
+  );
   return (
-    <Section label="Recovery">
-      <AppText kind="small">
-        A recovery session is one extra class that the gym can grant you, free,
-        when you have missed training.
-      </AppText>
+    <Section label={t("recovery.section")}>
+      <AppText kind="small">{t("recovery.explained")}</AppText>
       <Button
         needsServer
         look="outline"
-        label="Request recovery session"
+        label={t("recovery.ask")}
         onPress={() => openSheet(<RecoverySheet />)}
       />
-      <Loaded query={requests}>
-        {() =>
-          current.map((request) => (
-            <RecoveryCard key={request.id} request={request} />
-          ))
-        }
-      </Loaded>
+      <Loaded query={requests}>{() => current.map(card)}</Loaded>
       {old.length > 0 && (
         <Button
           look="quiet"
           label={
             unfolded
-              ? "Hide earlier requests"
-              : `Show ${sayCount(old.length, "earlier request")}`
+              ? t("recovery.hideEarlier")
+              : t("recovery.showEarlier", { count: old.length })
           }
           onPress={() => setUnfolded(!unfolded)}
         />
       )}
-      {unfolded &&
-        old.map((request) => (
-          <RecoveryCard key={request.id} request={request} />
-        ))}
+      {unfolded && old.map(card)}
       {unfolded && <ShowMore pages={requests} />}
     </Section>
   );

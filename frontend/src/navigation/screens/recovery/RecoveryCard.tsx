@@ -1,4 +1,4 @@
-import type { RecoveryRequest } from "@gym/contract";
+import { t, type RecoveryRequest } from "@gym/contract";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { Button } from "../../../components/Button";
@@ -11,19 +11,22 @@ import { WithdrawButton } from "./WithdrawButton";
 /** A request, with whatever the member can do about it next. */
 export function RecoveryCard({
   request,
+  ...card
 }: {
   request: RecoveryRequest;
+  fresh?: boolean;
+  onPress?: () => void;
 }): ReactElement {
   const navigation = useNavigation();
   const stage = stageOf(request);
   const { credit, place } = request;
   return (
-    <RequestCard request={request}>
+    <RequestCard request={request} {...card}>
       <WithdrawButton request={request} />
       {credit?.status === "available" && (
         <Button
           compact
-          label="Find a class"
+          label={t("findClass.title")}
           onPress={() =>
             navigation.navigate("FindClass", { creditId: credit.id })
           }
@@ -33,7 +36,7 @@ export function RecoveryCard({
         <Button
           compact
           look="outline"
-          label="View class"
+          label={t("recovery.viewClass")}
           onPress={() =>
             navigation.navigate("ClassDetail", { id: place.session.id })
           }
@@ -44,8 +47,8 @@ export function RecoveryCard({
           compact
           needsServer
           look="outline"
-          label="Ask again"
-          onPress={() => openSheet(<RecoverySheet again={request} />)}
+          label={t("recovery.askAgain")}
+          onPress={() => openSheet(<RecoverySheet range={request} note={request.note} />)}
         />
       )}
     </RequestCard>

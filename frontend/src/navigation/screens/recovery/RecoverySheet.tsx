@@ -5,37 +5,34 @@ import {
   MAX_NOTE_LENGTH,
   objectionText,
   recoveryInput,
+  t,
   type DayRange,
-  type RecoveryRequest,
-  type RefusalCode,
+  type GymClass,
 } from "@gym/contract";
-import type { ReactElement } from "react";
-import { call } from "../../../api/call";
-import { Button } from "../../../components/Button";
+import { useState, type ReactElement } from "react";
 import { Callout } from "../../../components/Callout";
 import { Field } from "../../../components/Field";
 import { FormSheet } from "../../../components/FormSheet";
-import { RangeField } from "./RangeField";
-import { openSheet, useCloseSheet } from "../../../context/sheets";
+import { useCloseSheet } from "../../../context/sheets";
 import { useForm } from "../../../hooks/useForm";
 import { useGymClock } from "../../../hooks/useGymClock";
 import { useMe } from "../../../hooks/useMe";
 import { useServerPages } from "../../../hooks/useServer";
-import { presetRange, RANGE_PRESETS, restOfRange } from "./recoveryRanges";
-import { RenewalSheet } from "../membership/RenewalSheet";
+import { RangeField } from "./RangeField";
+import { MissedClassField, WantedClassField } from "./RecoveryChoices";
+import { holdsDay, startingRanges } from "./recoveryRanges";
+import { isCuredByRenewal, RenewalOffer } from "./RenewalOffer";
 
-const CURED_BY_RENEWAL: RefusalCode[] = [
-  "MEMBERSHIP_ENDED",
-  "NO_MEMBERSHIP",
-  "OUTSIDE_MEMBERSHIP",
-];
+/** What the form starts with. */
+type Props = {
+  /** The days of an earlier request, of which those still to come are used. */
+  range?: DayRange;
+  note?: string;
+  wanted?: GymClass;
+  missedBookingId?: string;
+};
 
-/** `again` is an earlier request, whose note and remaining days fill the form. */
-export function RecoverySheet({
-  again,
-}: {
-  again?: RecoveryRequest;
-}): ReactElement {
+export function RecoverySheet(given: Props): ReactElement {
   const close = useCloseSheet();
   const { membership } = useMe();
   const { today } = useGymClock();
@@ -46,63 +43,64 @@ export function RecoverySheet({
   const objectionTo = (range: DayRange) =>
     askObjection(range, membership, pending, today);
 
-  const usual = RANGE_PRESETS.map((preset) =>
-    presetRange(preset, membership, today),
-  );
-  const start =
-    (again && restOfRange(again, today)) ??
-    usual.find((range) => !objectionTo(range)) ??
-    presetRange("This week", membership, today);
-  const form = useForm({
-    initial: { ...start, note: again?.note ?? "" },
-    schema: recoveryInput,
-    submit: (body) =>
-      call(api.askRecovery, { body })
-        .then(close)
-        .then(() => ({
-          title: "Request sent",
-          body: "You will be told when the gym decides.",
-        })),
+  // Chosen once. After a lost reply the request itself is pending, and must not move the dates of its retry.
+  const [start] = useState(() => {
+    const ranges = startingRanges(given, membership, today);
+    return ranges.find((range) => !objectionTo(range)) ?? ranges[0];
   });
+  const form = useForm({
+    initial: {
+      ...start,
+      note: given.note ?? "",
+      wanted: given.wanted ?? null,
+      missedBookingId: given.missedBookingId ?? null,
+    },
+    schema: recoveryInput,
+    toInput: (values) => ({ ...values, sessionId: values.wanted?.id }),
+    submit: async (body, send) => {
+      await send(api.askRecovery, { body });
+      close();
+      return { title: t("recovery.sent"), body: t("recovery.sentBody") };
+    },
+  });
+  const { values } = form;
+  const changeDates = (range: DayRange): void => {
+    const stillIn = values.wanted && holdsDay(range, values.wanted.localDate);
+    form.set({ ...range, wanted: stillIn ? values.wanted : null });
+  };
 
   // After a lost reply the request may be there already, and would seem to overlap itself.
   const objection =
-    form.submitting || form.refusal?.unanswered
-      ? null
-      : objectionTo(form.values);
-  const length = characterCount(form.values.note);
+    form.submitting || form.refusal?.unanswered ? null : objectionTo(values);
+  const length = characterCount(values.note);
+  const max = MAX_NOTE_LENGTH;
   return (
     <FormSheet
       form={form}
-      title="Request recovery session"
-      action="Send request"
+      title={t("recovery.ask")}
+      action={t("recovery.send")}
       blocked={!!objection}
     >
       <RangeField
-        label="When could you come?"
-        value={form.values}
+        label={t("recovery.when")}
+        value={values}
         membership={membership}
         today={today}
-        onChange={form.set}
+        onChange={changeDates}
       />
       <Callout text={objection && objectionText(objection)}>
-        {objection && CURED_BY_RENEWAL.includes(objection.code) && (
-          <Button
-            compact
-            look="caution"
-            label="Ask for a renewal"
-            onPress={() => openSheet(<RenewalSheet />)}
-          />
-        )}
+        {objection && isCuredByRenewal(objection.code) && <RenewalOffer />}
       </Callout>
+      <WantedClassField range={values} {...form.field("wanted")} />
+      <MissedClassField range={values} {...form.field("missedBookingId")} />
       <Field
-        label="Note (optional)"
+        label={t("recovery.note")}
         multiline
-        placeholder="What kept you away?"
-        hint={`Gym staff will read this. ${length} of ${MAX_NOTE_LENGTH}`}
+        placeholder={t("recovery.notePlaceholder")}
+        hint={t("recovery.noteHint", { length, max })}
         {...form.field("note")}
-        {...(length > MAX_NOTE_LENGTH && {
-          error: `Use at most ${MAX_NOTE_LENGTH} characters. You have ${length}`,
+        {...(length > max && {
+          error: t("recovery.noteTooLong", { length, max }),
         })}
       />
     </FormSheet>

@@ -1,9 +1,9 @@
-import { api } from "@gym/contract";
+import { api, creditRange, sayClass, t, type FactsOf } from "@gym/contract";
 import type { ReactElement } from "react";
-import { call } from "../../../api/call";
 import type { Send } from "../../../api/intent";
 import { FormSheet } from "../../../components/FormSheet";
 import { useCloseSheet } from "../../../context/sheets";
+import { useFacts } from "../../../hooks/useFacts";
 import { useForm } from "../../../hooks/useForm";
 import { ReasonField } from "./ReasonField";
 
@@ -27,9 +27,9 @@ export function RejectSheet({ reason, reject }: Props): ReactElement {
   return (
     <FormSheet
       form={form}
-      title="Reject this request?"
-      intro="The member is told, and can ask again."
-      action="Reject request"
+      title={t("reject.title")}
+      intro={t("reject.intro")}
+      action={t("reject.action")}
       look="danger"
     >
       <ReasonField {...form.field("reason")} />
@@ -37,24 +37,38 @@ export function RejectSheet({ reason, reject }: Props): ReactElement {
   );
 }
 
+function sayRevocation(facts: FactsOf<typeof api.revoke>): string {
+  const range = creditRange(facts);
+  const classes = facts.queuedFor.map(sayClass);
+  return classes.length > 0
+    ? t("revoke.introQueued", { range, classes })
+    : t("revoke.intro", { range });
+}
+
 export function RevokeSheet({ id }: { id: string }): ReactElement {
   const close = useCloseSheet();
+  const params = { id };
+  // The route needs a reason, but what it does is the same for any.
+  const facts = useFacts(api.revoke, { params, body: { reason: "-" } });
   const form = useForm({
     initial: { reason: "" },
     schema: api.revoke.body,
-    submit: (body) =>
-      call(api.revoke, { params: { id }, body })
-        .then(close)
-        .then(() => "Approval revoked"),
+    submit: async (body, send) => {
+      await facts.confirm(send, { params, body });
+      close();
+      return t("revoke.done");
+    },
   });
   return (
     <FormSheet
       form={form}
-      title="Revoke this approval?"
-      intro="The member loses the extra session, and is told."
-      action="Revoke"
+      title={t("revoke.title")}
+      intro={facts.data && sayRevocation(facts.data)}
+      warning={facts.warning ?? facts.error?.message}
+      blocked={!facts.ready}
+      action={t("revoke.action")}
       look="danger"
-      cancel="Keep it"
+      cancel={t("request.keep")}
     >
       <ReasonField required {...form.field("reason")} />
     </FormSheet>

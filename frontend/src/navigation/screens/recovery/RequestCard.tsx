@@ -1,30 +1,27 @@
-import type { MemberRequest } from "@gym/contract";
+import { t, type MemberRequest } from "@gym/contract";
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
+import { AppText } from "../../../components/AppText";
+import { Card } from "../../../components/Card";
+import { HStack, VStack } from "../../../components/Stacks";
+import { Tag, type TagProps } from "../../../components/Tag";
+import { Tappable } from "../../../components/Tappable";
+import { RequestDetails } from "./RequestDetails";
 import {
   requestTitle,
+  sayAskedFor,
   stageOf,
   storyOf,
   type RequestStage,
 } from "./requestStory";
-import { Card } from "../../../components/Card";
-import { HStack, VStack } from "../../../components/Stacks";
-import { Tag, type TagProps } from "../../../components/Tag";
 import { Timeline } from "./Timeline";
-import { AppText } from "../../../components/AppText";
 
-const STAGE_TAGS: Record<RequestStage, TagProps> = {
-  pending: { label: "Pending" },
-  approved: { label: "Approved", tone: "good" },
-  queued: { label: "Waitlisted" },
-  booked: { label: "Booked", tone: "good", icon: "checkmark" },
-  attended: { label: "Attended", tone: "good", icon: "checkmark" },
-  missed: { label: "Missed" },
-  lapsed: { label: "Not used" },
-  rejected: { label: "Rejected", tone: "danger" },
-  withdrawn: { label: "Withdrawn" },
-  expired: { label: "Expired" },
-  revoked: { label: "Revoked", tone: "danger" },
+const STAGE_LOOKS: Partial<Record<RequestStage, Omit<TagProps, "label">>> = {
+  approved: { tone: "good" },
+  booked: { tone: "good", icon: "checkmark" },
+  attended: { tone: "good", icon: "checkmark" },
+  rejected: { tone: "danger" },
+  revoked: { tone: "danger" },
 };
 
 export function StageTag({
@@ -32,57 +29,60 @@ export function StageTag({
 }: {
   request: MemberRequest;
 }): ReactElement {
-  return <Tag {...STAGE_TAGS[stageOf(request)]} />;
-}
-
-export function Quoted({
-  by,
-  text,
-}: {
-  by?: string;
-  text: string | null | false;
-}): ReactElement | null {
-  if (!text) return null;
-  return (
-    <AppText kind="detail" color="secondary" selectable style={styles.quote}>
-      {by && `${by}: `}“{text}”
-    </AppText>
-  );
+  const stage = stageOf(request);
+  return <Tag label={t(`request.stage.${stage}`)} {...STAGE_LOOKS[stage]} />;
 }
 
 type Props = {
   request: MemberRequest;
   forStaff?: boolean;
+  /** Marks an answer that the member has not seen before. */
+  fresh?: boolean;
+  /** A tap anywhere on the card but its buttons. */
+  onPress?: () => void;
+  /** Buttons. */
   children?: ReactNode;
 };
 
 export function RequestCard({
   request,
   forStaff = false,
+  fresh,
+  onPress,
   children,
 }: Props): ReactElement {
+  const askedFor = sayAskedFor(request);
   return (
     <Card testID="request">
-      <VStack gap={4}>
-        <HStack>
-          <AppText kind="heading" style={styles.title}>
-            {requestTitle(request)}
-          </AppText>
-          <StageTag request={request} />
-        </HStack>
-        <Quoted
-          by={forStaff ? "Member" : "You"}
-          text={request.kind === "recovery" && request.note}
+      {onPress && (
+        <Tappable
+          aria-label={t("request.open", { title: requestTitle(request) })}
+          onPress={onPress}
+          style={StyleSheet.absoluteFill}
         />
-        <Quoted by="The gym" text={request.reason} />
-      </VStack>
-      <Timeline steps={storyOf(request, forStaff)} />
+      )}
+      <View style={[styles.story, onPress && styles.seeThrough]}>
+        <VStack gap={4}>
+          <HStack wrap>
+            <AppText kind="heading" style={styles.title}>
+              {requestTitle(request)}
+            </AppText>
+            {fresh && <Tag tone="news" label={t("request.new")} />}
+            <StageTag request={request} />
+          </HStack>
+          {!!askedFor && <AppText kind="small">{askedFor}</AppText>}
+          <RequestDetails request={request} forStaff={forStaff} />
+        </VStack>
+        <Timeline steps={storyOf(request, forStaff)} />
+      </View>
       {children}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  title: { flex: 1 },
-  quote: { fontWeight: "400" },
+  story: { gap: 12 },
+  // The card's tap target lies behind its text and buttons, because a button cannot hold other buttons.
+  seeThrough: { pointerEvents: "none" },
+  title: { flexGrow: 1, flexShrink: 1 },
 });

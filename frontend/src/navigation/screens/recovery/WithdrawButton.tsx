@@ -1,21 +1,27 @@
-import { api, sayRange, type MemberRequest } from "@gym/contract";
+import { api, t, type MemberRequest } from "@gym/contract";
 import type { ReactElement } from "react";
-import { call } from "../../../api/call";
 import { Button } from "../../../components/Button";
 import { confirm } from "../../../components/Confirmation";
 
 function confirmWithdrawal(request: MemberRequest): void {
-  const [route, subject] =
+  const [route, intro] =
     request.kind === "recovery"
-      ? [api.withdrawRecovery, sayRange(request)]
-      : [api.withdrawRenewal, "this renewal"];
-  const run = () =>
-    call(route, { params: { id: request.id } }).then(() => "Request withdrawn");
+      ? [api.withdrawRecovery, t("withdraw.recovery", { range: request })]
+      : [api.withdrawRenewal, t("withdraw.renewal")];
   confirm({
-    title: "Withdraw this request?",
-    intro: `The gym will no longer consider ${subject}. You can ask again.`,
-    keep: "Keep it",
-    choices: [{ label: "Withdraw request", look: "danger", run }],
+    title: t("withdraw.title"),
+    intro,
+    keep: t("request.keep"),
+    choices: [
+      {
+        label: t("withdraw.action"),
+        look: "danger",
+        run: async (send) => {
+          await send(route, { params: { id: request.id } });
+          return t("withdraw.done");
+        },
+      },
+    ],
   });
 }
 
@@ -31,7 +37,7 @@ export function WithdrawButton({
       compact
       needsServer
       look="outline"
-      label="Withdraw"
+      label={t("withdraw.open")}
       onPress={() => confirmWithdrawal(request)}
     />
   );

@@ -1,8 +1,9 @@
 // A request, told as a status and a timeline.
 import {
-  sayClass,
+  creditRange,
   sayDay,
   sayRange,
+  t,
   type MemberRequest,
   type RecoveryRequest,
   type RequestStep,
@@ -43,13 +44,24 @@ export function stageOf(request: MemberRequest): RequestStage {
 export const isLive = (request: RecoveryRequest): boolean =>
   ["pending", "approved", "queued", "booked"].includes(stageOf(request));
 
-/** The granted dates once there are some, and until then those asked for. */
+/** What was granted once something is, and until then what was asked for. */
 export function requestTitle(request: MemberRequest): string {
-  if (request.kind === "renewal") return `Renewal, ${request.months} months`;
-  const { credit } = request;
-  return sayRange(
-    credit ? { fromDate: credit.validFrom, toDate: credit.expiresOn } : request,
-  );
+  if (request.kind === "recovery")
+    return sayRange(request.credit ? creditRange(request.credit) : request);
+  const months = request.grantedMonths ?? request.months;
+  return t("request.renewalTitle", { months });
+}
+
+/** What was asked for, where the gym granted something else. */
+export function sayAskedFor(request: MemberRequest): string | undefined {
+  if (request.kind === "recovery")
+    return requestTitle(request) === sayRange(request)
+      ? undefined
+      : t("request.askedFor", { range: request });
+  const { months, grantedMonths } = request;
+  return grantedMonths && grantedMonths !== months
+    ? t("request.askedForMonths", { months })
+    : undefined;
 }
 
 function pastStep(
@@ -57,54 +69,44 @@ function pastStep(
   { status, by, localDate }: RequestStep,
   named: boolean,
 ): StoryStep {
-  const words = {
-    pending: "Requested",
-    approved: "Approved",
-    rejected: "Rejected",
-    withdrawn: "Withdrawn",
-    expired: "Expired with no decision",
-    revoked: "Revoked",
-  }[status];
-  const grant =
-    status === "approved" && request.kind === "recovery"
-      ? ": one extra session"
-      : "";
-  const state =
-    status === "pending" || status === "approved" ? "done" : "stopped";
+  const step =
+    status === "approved" && request.kind === "recovery" ? "granted" : status;
   return {
-    text: `${words}${named && by ? ` by ${by}` : ""}${grant}`,
+    text:
+      named && by && step !== "expired"
+        ? t(`request.stepBy.${step}`, { by })
+        : t(`request.step.${step}`),
     when: sayDay(localDate, "short"),
-    state,
+    state: status === "pending" || status === "approved" ? "done" : "stopped",
   };
 }
 
+const done = (text: string): StoryStep => ({ text, state: "done" });
+const next = (text: string): StoryStep => ({ text, state: "next" });
+const stopped = (text: string): StoryStep => ({ text, state: "stopped" });
+
 function laterSteps(request: MemberRequest): StoryStep[] {
   const stage = stageOf(request);
-  if (stage === "pending")
-    return [{ text: "Waiting for the gym to decide", state: "next" }];
+  if (stage === "pending") return [next(t("request.step.waiting"))];
   if (
     request.kind === "renewal" ||
     request.status !== "approved" ||
     !request.credit
   )
     return [];
-  const lastDay = sayDay(request.credit.expiresOn);
-  if (stage === "approved")
-    return [{ text: `Book it by ${lastDay}`, state: "next" }];
-  if (stage === "lapsed")
-    return [{ text: `Not used by ${lastDay}`, state: "stopped" }];
-  if (!request.place) return [{ text: "Used", state: "stopped" }];
-  const gymClass = sayClass(request.place.session);
-  if (stage === "queued")
-    return [{ text: `On the waitlist for ${gymClass}`, state: "next" }];
-  const booked: StoryStep = { text: `Booked: ${gymClass}`, state: "done" };
-  if (stage === "booked")
-    return [booked, { text: "Come and train", state: "next" }];
+  const day = request.credit.expiresOn;
+  if (stage === "approved") return [next(t("request.step.bookBy", { day }))];
+  if (stage === "lapsed") return [stopped(t("request.step.notUsed", { day }))];
+  if (!request.place) return [stopped(t("makeUp.status.used"))];
+  const gymClass = request.place.session;
+  if (stage === "queued") return [next(t("request.step.queued", { gymClass }))];
+  const booked = done(t("request.step.booked", { gymClass }));
+  if (stage === "booked") return [booked, next(t("request.step.train"))];
   return [
     booked,
     stage === "attended"
-      ? { text: "Attended", state: "done" }
-      : { text: "Missed", state: "stopped" },
+      ? done(t("request.stage.attended"))
+      : stopped(t("request.stage.missed")),
   ];
 }
 
