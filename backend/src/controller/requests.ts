@@ -2,11 +2,11 @@ import { requestRoutes } from "@gym/contract";
 import { askForRenewal } from "../service/membership/renewals";
 import { classesForCredit } from "../service/requests/creditClasses";
 import { decide, markSeen, withdraw } from "../service/requests/decisions";
+import { grantAtDesk, revokeRecovery } from "../service/requests/grants";
 import {
-  grantAtDesk,
-  revokeRecovery,
-} from "../service/requests/grants";
-import { readMemberCredits, readMemberRecord } from "../service/requests/memberRecords";
+  readMemberCredits,
+  readMemberRecord,
+} from "../service/requests/memberRecords";
 import {
   askForRecovery,
   recoveryChoices,

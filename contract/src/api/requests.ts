@@ -338,8 +338,11 @@ export const requestRoutes = defineRoutes({
     access: "manageMembers",
     follows: ["balance", "requests"],
     params: byId,
-    summary: "A member's pending recoveries, and their make-ups that end within the last 90 days or later",
-    reply: listOf(creditSchema).extend({ pendingRequests: z.array(recoverySchema) }),
+    summary:
+      "A member's pending recoveries, and their make-ups that end within the last 90 days or later",
+    reply: listOf(creditSchema).extend({
+      pendingRequests: z.array(recoverySchema),
+    }),
   },
   creditClasses: {
     method: "GET",
@@ -348,10 +351,10 @@ export const requestRoutes = defineRoutes({
     follows: ["balance", "bookings", "classes", "weeks"],
     summary: "The coming classes that a credit can pay for",
     params: byId,
-    reply: listOf(myClassSchema).extend({ 
+    reply: listOf(myClassSchema).extend({
       awaitsPublishing: z.boolean(),
       /** Why the membership allows a class on none of the credit's days. */
       obstacle: z.object({ code: z.string(), message: z.string() }).nullable(),
-}),
+    }),
   },
 });

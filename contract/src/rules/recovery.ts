@@ -39,6 +39,9 @@ export const REQUEST_MOVES: Record<RequestStatus, readonly RequestStatus[]> = {
   revoked: [],
 };
 
+export const holdsDay = (range: DayRange, day: string): boolean =>
+  range.fromDate <= day && day <= range.toDate;
+
 /**
  * The days that approving a request grants, unless staff choose others: as many as it has open days left.
  * Closures then extend them, like any make-up's, to the day on which the request would have expired.

@@ -15,9 +15,7 @@ import {
 } from "@gym/contract";
 import type { Tx } from "../../db/store";
 import { findClassToBook } from "../../repository/classes";
-import {
-  creditsOfRequests,
-} from "../../repository/credits";
+import { creditsOfRequests } from "../../repository/credits";
 import { isRecovery, type RecoveryRow } from "../../repository/requests";
 import { entriesOnCredits } from "../../repository/waitlists";
 import { found, ownedBy, Refusal, refuseIf } from "../../utils/refusal";
@@ -26,7 +24,7 @@ import { book, bookableClass, bookOrQueue } from "../booking/bookings";
 import { expireEntry } from "../booking/promotion";
 import { readMembership } from "../membership/balance";
 import { moveCredit } from "../membership/ledger";
-import { payingObjection, type Claim } from "../membership/paying";
+import { judgeClaim, type Claim } from "../membership/paying";
 import { notify } from "../notices/notices";
 import { closedRanges } from "./closedDays";
 import { grantForRecovery, readCredit } from "./credits";
@@ -55,7 +53,7 @@ async function wantedClassId(
   const wanted = (await classesOpenTo(tx, claim.memberId, days)).find(
     ({ id }) => id === sessionId,
   );
-  if (!wanted || (await payingObjection(tx, claim, wanted.localDate)))
+  if (!wanted || (await judgeClaim(tx, claim, wanted.localDate)).objection)
     return undefined;
   const canQueue = queue && !wanted.waitlistEntry;
   return wanted.freePlaces > 0 || canQueue ? sessionId : undefined;

@@ -32,7 +32,8 @@ export function ClassChoice({
   onChoose,
 }: Props): ReactElement {
   const [all, setAll] = useState(false);
-  if (classes.length === 0) return <EmptyState text={t("recovery.noClasses")} />;
+  if (classes.length === 0)
+    return <EmptyState text={t("recovery.noClasses")} />;
   const shown = [
     ...classes.filter(({ id }) => id === wantedId),
     ...classes.filter(({ id }) => id !== wantedId),

@@ -105,7 +105,7 @@ function Decided({ request }: { request: MemberRequest }): ReactElement {
 export function Decision({
   route: { params },
 }: StaticScreenProps<{ id: string }>): ReactElement {
-  const query = useServer(api.request, { params }, { staleTime: 0 });
+  const query = useServer(api.request, { params });
   const request = query.data;
   if (!request) {
     return (

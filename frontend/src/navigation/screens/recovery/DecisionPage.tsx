@@ -30,7 +30,10 @@ export function RequestPage({
   const { today } = useGymClock();
   return (
     <Page
-      label={joined(t(`decision.${request.kind}Request`), sayAsked(request, today))}
+      label={joined(
+        t(`decision.${request.kind}Request`),
+        sayAsked(request, today),
+      )}
       title={request.memberName}
       actions={
         <IconButton

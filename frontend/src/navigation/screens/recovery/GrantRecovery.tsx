@@ -138,7 +138,7 @@ export function GrantRecovery({
   const query = useServer(
     api.recoveryFacts,
     { params, query: { fromDate: day, toDate: day } },
-    { staleTime: 0, gcTime: 0 },
+    { gcTime: 0 },
   );
   if (query.data) return <GrantForm record={query.data} />;
   return (

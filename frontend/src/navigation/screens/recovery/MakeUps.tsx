@@ -24,7 +24,9 @@ export function MakeUps({
                 compact
                 look="outline"
                 label={t("makeUp.use")}
-                spoken={t("makeUp.useThis", { origin: sayCreditOrigin(credit) })}
+                spoken={t("makeUp.useThis", {
+                  origin: sayCreditOrigin(credit),
+                })}
                 onPress={() =>
                   navigation.navigate("FindClass", { creditId: credit.id })
                 }

@@ -36,7 +36,11 @@ type OutlookProps = {
 };
 
 /** Above the main button: a question to answer first, why the server would refuse, or else what the button will do. */
-export function Outlook({ facts, question, children }: OutlookProps): ReactNode {
+export function Outlook({
+  facts,
+  question,
+  children,
+}: OutlookProps): ReactNode {
   if (question) return question;
   if (facts.error) {
     return (

@@ -49,7 +49,9 @@ export function RangeField({ label, ...props }: Props): ReactElement {
     <VStack gap={14}>
       <Pills
         label={label}
-        options={RANGE_PRESETS.map((preset) => [preset, t(`recovery.${preset}`)] as const)}
+        options={RANGE_PRESETS.map(
+          (preset) => [preset, t(`recovery.${preset}`)] as const,
+        )}
         value={current}
         onChange={(preset) =>
           preset && onChange(presetRange(preset, membership, today))

@@ -48,7 +48,9 @@ export function RecoveryCard({
           needsServer
           look="outline"
           label={t("recovery.askAgain")}
-          onPress={() => openSheet(<RecoverySheet range={request} note={request.note} />)}
+          onPress={() =>
+            openSheet(<RecoverySheet range={request} note={request.note} />)
+          }
         />
       )}
     </RequestCard>

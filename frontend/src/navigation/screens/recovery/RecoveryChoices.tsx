@@ -45,7 +45,11 @@ function usePick<T>(onChange: (value: T) => void): (value: T) => void {
   };
 }
 
-function WantedSheet({ range, value, onChange }: Props<GymClass>): ReactElement {
+function WantedSheet({
+  range,
+  value,
+  onChange,
+}: Props<GymClass>): ReactElement {
   const pick = usePick(onChange);
   return (
     <Sheet

@@ -2,6 +2,7 @@ import {
   api,
   askObjection,
   characterCount,
+  holdsDay,
   MAX_NOTE_LENGTH,
   objectionText,
   recoveryInput,
@@ -20,7 +21,7 @@ import { useMe } from "../../../hooks/useMe";
 import { useServerPages } from "../../../hooks/useServer";
 import { RangeField } from "./RangeField";
 import { MissedClassField, WantedClassField } from "./RecoveryChoices";
-import { holdsDay, startingRanges } from "./recoveryRanges";
+import { startingRanges } from "./recoveryRanges";
 import { isCuredByRenewal, RenewalOffer } from "./RenewalOffer";
 
 /** What the form starts with. */

@@ -42,7 +42,11 @@ export function Requests(): ReactElement {
         <Pills<Kind>
           filter
           label={t("requests.kind")}
-          options={[[undefined, t("requests.all")], ["recovery", t("requests.recoveries")], ["renewal", t("requests.renewals")]]}
+          options={[
+            [undefined, t("requests.all")],
+            ["recovery", t("requests.recoveries")],
+            ["renewal", t("requests.renewals")],
+          ]}
           value={kind}
           onChange={setKind}
         />
@@ -56,7 +60,12 @@ export function Requests(): ReactElement {
                 <EmptyState text={empty} />
               ) : (
                 items.map((request) => (
-                  <RequestRow open={false} key={request.id} request={request} today={today} />
+                  <RequestRow
+                    open={false}
+                    key={request.id}
+                    request={request}
+                    today={today}
+                  />
                 ))
               )
             }

@@ -40,5 +40,7 @@ export function sayQuoted(text: string | null): string | undefined {
 
 export function sayAsked({ timeline }: MemberRequest, today: string): string {
   const count = daysApart(timeline[0]?.localDate ?? today, today);
-  return count <= 0 ? t("request.askedToday") : t("request.askedAgo", { count });
+  return count <= 0
+    ? t("request.askedToday")
+    : t("request.askedAgo", { count });
 }

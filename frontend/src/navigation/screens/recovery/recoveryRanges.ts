@@ -1,5 +1,6 @@
 import {
   earlierDay,
+  holdsDay,
   laterDay,
   mondayOf,
   plusDays,
@@ -9,9 +10,6 @@ import {
 
 export const RANGE_PRESETS = ["thisWeek", "nextTwoWeeks"] as const;
 export type RangePreset = (typeof RANGE_PRESETS)[number];
-
-export const holdsDay = (range: DayRange, day: string): boolean =>
-  range.fromDate <= day && day <= range.toDate;
 
 /** Trimmed to the membership where the two overlap. Otherwise left whole, so that the form can say why it will not do. */
 export function presetRange(

@@ -1,6 +1,11 @@
 import { api, type MemberRequest } from "@gym/contract";
 import { focusManager } from "@tanstack/react-query";
-import { useEffect, useEffectEvent, useState, useSyncExternalStore } from "react";
+import {
+  useEffect,
+  useEffectEvent,
+  useState,
+  useSyncExternalStore,
+} from "react";
 import { call } from "../../../api/call";
 import { useInView } from "../../../hooks/useInView";
 import { useOnline } from "../../../hooks/useServer";

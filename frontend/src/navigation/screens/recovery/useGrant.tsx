@@ -74,7 +74,7 @@ export function useGrant(
   const query = useServer(
     api.recoveryFacts,
     { params: { id: memberId }, query: range },
-    { placeholderData: keepPreviousData, staleTime: 0, gcTime: 0 },
+    { placeholderData: keepPreviousData, gcTime: 0 },
   );
   const onOffer = (id: string | null | undefined) =>
     query.data?.classes.find((gymClass) => gymClass.id === id);

@@ -6,7 +6,10 @@ import { UpcomingBookings } from "../bookings/UpcomingBookings";
 /** What is left of My Bookings while the app is too old to use. */
 export function BookingsOnly(): ReactElement {
   return (
-    <Page label={t("update.blocked.label")} title={t("update.blocked.bookingsTitle")}>
+    <Page
+      label={t("update.blocked.label")}
+      title={t("update.blocked.bookingsTitle")}
+    >
       <UpcomingBookings open={undefined} />
     </Page>
   );

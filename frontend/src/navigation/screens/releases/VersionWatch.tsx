@@ -1,10 +1,5 @@
 import { HOUR_MS, MINUTE_MS, t } from "@gym/contract";
-import {
-  useEffect,
-  useEffectEvent,
-  useState,
-  type ReactElement,
-} from "react";
+import { useEffect, useEffectEvent, useState, type ReactElement } from "react";
 import { AccessibilityInfo } from "react-native";
 import { refused } from "../../../api/call";
 import { useRefusedAsOutdatedAt } from "../../../context/launch";

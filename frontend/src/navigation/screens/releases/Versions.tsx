@@ -72,11 +72,7 @@ export function Versions(): ReactElement {
   const [dirty, setDirty] = useState(false);
   // The form starts afresh after its own save. A colleague's save leaves what is typed alone.
   const [saves, setSaves] = useState(0);
-  const query = useServer(
-    api.releaseReport,
-    { params: { platform } },
-    { staleTime: 0 },
-  );
+  const query = useServer(api.releaseReport, { params: { platform } });
   useLeaveGuard(dirty);
   const choose = (next: StorePlatform): void =>
     dirty && next !== platform
