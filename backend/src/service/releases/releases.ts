@@ -6,7 +6,7 @@ import {
   type Release,
   type StorePlatform,
 } from "@gym/contract";
-import { perRevision } from "../../db/perRevision";
+import { perTopic } from "../../db/perTopic";
 import type { Scope } from "../../db/store";
 import { lastAnnouncement, type ReleaseRow } from "../../repository/releases";
 import { Refusal } from "../../utils/refusal";
@@ -39,9 +39,7 @@ export async function currentRelease(
   return releaseOn(scope.today, await lastAnnouncement(scope, platform));
 }
 
-const cachedAnnouncement = perRevision(
-  (scope: Scope, platform: StorePlatform) => lastAnnouncement(scope, platform),
-);
+const cachedAnnouncement = perTopic(["releases"], lastAnnouncement);
 
 export async function refuseOutdated(
   scope: Scope,

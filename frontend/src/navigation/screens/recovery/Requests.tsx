@@ -5,6 +5,7 @@ import { Pills } from "../../../components/Pills";
 import { Section } from "../../../components/Section";
 import { EmptyState, Loaded, ShowMore } from "../../../components/States";
 import { useGymClock } from "../../../hooks/useGymClock";
+import { useOpenItemId } from "../../../hooks/useOpenItemId";
 import { useServerPages } from "../../../hooks/useServer";
 import { SettingsButton } from "../settings/SettingsButton";
 import { RequestRow } from "./RequestRow";
@@ -13,6 +14,7 @@ type Kind = MemberRequest["kind"] | undefined;
 
 export function Requests(): ReactElement {
   const { today } = useGymClock();
+  const openId = useOpenItemId();
   const [kind, setKind] = useState<Kind>();
   const pending = useServerPages(
     api.requests,
@@ -61,7 +63,7 @@ export function Requests(): ReactElement {
               ) : (
                 items.map((request) => (
                   <RequestRow
-                    open={false}
+                    open={request.id === openId}
                     key={request.id}
                     request={request}
                     today={today}
