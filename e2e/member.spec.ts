@@ -8,13 +8,20 @@ test("one tap queues for a class that filled since the screen was drawn", async 
 }) => {
   const gymClass = await gym.desk.gymClass({ capacity: 1 });
   const [app, rival] = [
-    await open(gym, await gym.desk.member()),
+    await open(gym, await gym.desk.member(), { serviceWorkers: "block" }),
     await gym.desk.member(),
   ];
-  await expect(app.card(gymClass)).toContainText("1 of 1 free");
-  await app.page.waitForTimeout(1000);
-  await rival.book(gymClass);
+  // The rival gets in between the tap and its arrival.
+  await app.page.route(
+    "**/bookings",
+    async (route) => {
+      await rival.book(gymClass);
+      await route.continue();
+    },
+    { times: 1 },
+  );
   await app.tap(/^Book Spin/);
+  await app.seesToast("can come, and be charged, until the class starts");
   await expect(app.card(gymClass)).toContainText("Waitlisted #1");
   await app.tap(/^18:00/);
   await app.tap("Leave waitlist");
@@ -53,6 +60,14 @@ test("a swipe asks before it cancels, and does not open the class", async ({
 }) => {
   const { gymClass, holder } = await gym.desk.fullClass();
   const app = await open(gym, holder);
+  await app.page.evaluate(() => {
+    window.cancelButtons = new Set();
+    new MutationObserver(() =>
+      document
+        .querySelectorAll('[aria-label^="Cancel Spin"]')
+        .forEach((button) => window.cancelButtons.add(button)),
+    ).observe(document.body, { childList: true, subtree: true });
+  });
   await app.tab("My Bookings");
   await expect(app.button(/^Cancel Spin/)).toBeVisible();
   const { x, y } = await app.card(gymClass).boundingBox();
@@ -63,6 +78,8 @@ test("a swipe asks before it cancels, and does not open the class", async ({
   await mouse.up();
   await app.tap("Cancel booking");
   await app.sees("Nothing booked yet");
+  // A row that was mounted twice would have been replaced under the finger.
+  expect(await app.page.evaluate(() => window.cancelButtons.size)).toBe(1);
 });
 
 test("everything can be done by keyboard, and focus never enters a hidden screen", async ({
@@ -161,7 +178,9 @@ test("an open page reminds at the lead time", async ({ gym, open }) => {
   await expect
     .poll(async () => (await holder.get("/me")).reminderMinutes)
     .toBe(30);
-  await app.page.waitForTimeout(1000);
+  await expect(
+    app.top.getByRole("radio", { name: "30 minutes" }),
+  ).toBeChecked();
   await app.page.clock.fastForward("16:00");
   await app.seesToast("Spin in 30 minutes");
 });

@@ -1,4 +1,68 @@
 import type { roster as english } from "../en/roster";
 import type { Translation } from "../types";
 
-export const roster: Translation<typeof english> = {};
+export const roster: Translation<typeof english> = {
+  "roster.noMakeUpFits": "Nessuno dei suoi buoni vale per questa lezione",
+  "roster.placeGiven":
+    "Il suo posto è andato a un'altra persona. Prima aumenta la capienza o togli quella persona",
+  "roster.checkInNotOpen":
+    "Si può segnare Presente da {{before:minutes}} prima dell'inizio",
+  "roster.title": "Elenco presenze",
+  "roster.print": "Stampa l'elenco presenze",
+  "roster.booked": "Prenotati",
+  "roster.capacity": "Capienza",
+  "roster.nobody": "Nessuna prenotazione",
+  "roster.here": "Presente",
+  "roster.markFor": "Presenza di {{name}}",
+  "roster.hereCount": "Presenti: {{here}} su {{booked}}",
+  "roster.unmarked": "Chi non viene segnato conta come presente.",
+  "roster.clearMark": "Togli il segno",
+  "roster.source.fixed": "Posto fisso",
+  "roster.source.waitlist": "Dalla lista d'attesa",
+  "roster.paid.session": "Pagata con un ingresso.",
+  "roster.paid.credit": "Pagata con un buono.",
+  "roster.paid.plan": "Compresa nel suo piano.",
+  "roster.removedAreTold": "Chi viene tolto riceve un avviso.",
+  "roster.remove": "Togli",
+  "roster.removeAndRefund": "Togli e rimborsa",
+  "roster.removeWithoutRefund": "Togli senza rimborso",
+  "roster.removed": "{{name}} non è più nella lezione",
+  "roster.removeFromWaitlist": "Togli dalla lista d'attesa",
+  "roster.offWaitlist": "{{name}} non è più in lista d'attesa",
+  "roster.openMember": "Apri socio",
+  "roster.position": "n. {{position}}",
+  "roster.roomButUnpaid":
+    "C'è posto. Avranno la prenotazione appena il loro abbonamento potrà coprire questo giorno.",
+  "roster.roomOffered":
+    "Il termine della lista d'attesa è passato. Sono stati avvisati del posto, che va a chi prenota per primo.",
+  "roster.cancelled": "Questa lezione è annullata",
+  "roster.wereBooked": "Erano prenotati",
+  "roster.wereWaiting": "Erano in attesa",
+  "roster.refundedAndAlerted": "Sono stati rimborsati e avvisati.",
+  "roster.toRing_one":
+    "{{count}} persona non ha un dispositivo che riceve avvisi. Chiamala.",
+  "roster.toRing_other":
+    "{{count}} persone non hanno un dispositivo che riceve avvisi. Chiamale.",
+  "roster.noAlerts": "Non riceve avvisi",
+  "roster.noPhone": "Senza telefono",
+  "roster.bookSomeone": "Prenota per qualcuno",
+  "roster.addToWaitlist": "Aggiungi alla lista d'attesa",
+  "roster.bookIn": "Assegna il posto",
+  "roster.toldAtOnce": "Riceve un avviso, se usa l'app.",
+  "roster.payWith": "Paga con",
+  "roster.payWithMembership": "Il suo abbonamento",
+  "roster.search": "Cerca soci",
+  "roster.searchByName": "Nome",
+  "roster.noMatch": "Nessun socio attivo e non ancora prenotato corrisponde",
+  "roster.working": "Prenotazione…",
+  "roster.isBooked": "{{name}} ha un posto",
+  "roster.isWaiting": "{{name}} ha il n. {{position}} in lista d'attesa",
+  "roster.refusedFor": "{{name}}: {{why}}",
+  "roster.pastLimit": "Prenota oltre il limite",
+  "roster.cutoff": "Termine della lista d'attesa",
+  "roster.cutoffOff": "Disattivato",
+  "roster.cutoffField": "Minuti prima della lezione",
+  "roster.cutoffIntro":
+    "Un posto che si libera più tardi non viene assegnato né scalato. Tutta la lista d'attesa viene avvisata, e va a chi prenota per primo.",
+  "roster.cutoffHint": "Lascia vuoto per assegnare i posti fino all'inizio.",
+};
