@@ -1,6 +1,6 @@
-import { emailAddress, newMember } from "@gym/contract";
+import { can, emailAddress, newMember } from "@gym/contract";
 import { findMemberByEmail } from "../repository/members";
-import { issuePassword } from "../security/passwords";
+import { issueGeneratedPassword } from "../security/passwords";
 import { createAccount } from "../service/accounts/accounts";
 import { resetPassword } from "../service/accounts/credentials";
 import { reactivate } from "../service/accounts/deactivation";
@@ -16,7 +16,7 @@ export function addStaff(
     role: "staff",
   });
   return withStore(async (store) => {
-    const { password, passwordHash } = await issuePassword();
+    const { password, passwordHash } = issueGeneratedPassword();
     await store.write(null, (tx) =>
       createAccount(tx, { ...input, passwordHash }),
     );
@@ -28,10 +28,10 @@ export function addStaff(
 export function resetStaff(typedEmail: string | undefined): Promise<void> {
   const email = checked(emailAddress, typedEmail);
   return withStore(async (store) => {
-    const { password, passwordHash } = await issuePassword();
+    const { password, passwordHash } = issueGeneratedPassword();
     await store.write(null, async (tx) => {
       const account = await findMemberByEmail(tx, email);
-      if (account?.role !== "staff")
+      if (!account || !can(account.role, "manageMembers"))
         throw new Error(
           `No staff account has the address ${email}. Make one with "staff add"`,
         );

@@ -1,23 +1,56 @@
-import { accessRoutes } from "@gym/contract";
+import { accessRoutes, type RouteSpec } from "@gym/contract";
+import type { Tx } from "../db/store";
 import { changePreferences } from "../service/accounts/accounts";
 import { preparePasswordChange } from "../service/accounts/credentials";
+import {
+  askForDeletion,
+  dropDeletionRequest,
+} from "../service/accounts/deletionRequests";
 import { readOwnAccount } from "../service/accounts/memberViews";
+import {
+  provePassword,
+  refuseWithoutRecentPassword,
+} from "../service/accounts/proof";
+import {
+  beginSecondFactor,
+  pendingFactorUri,
+  proveNewFactor,
+  reissueRecoveryCodes,
+  replaceRecoveryCodes,
+  turnOffSecondFactor,
+  turnOnSecondFactor,
+} from "../service/accounts/secondFactor";
+import { signIn } from "../service/accounts/signingIn";
 import {
   listDevices,
   refresh,
-  signIn,
   signOut,
   signOutDevice,
 } from "../service/accounts/signIns";
 import { clientOf } from "./gate";
-import { endpoints } from "./routing";
+import { endpoints, type Call } from "./routing";
+
+/** A write whose answer is a secret, and so is kept out of the stored answer. A repeat runs `again` to get one. */
+async function writeSecret<T>(
+  write: Call<RouteSpec>["write"],
+  work: (tx: Tx) => Promise<T>,
+  again: (tx: Tx) => Promise<T>,
+): Promise<T> {
+  let secret: T | undefined;
+  const keepingSecret = (make: typeof work) => async (tx: Tx) => {
+    secret = await make(tx);
+    return {};
+  };
+  await write(keepingSecret(work), keepingSecret(again));
+  return secret as T;
+}
 
 export const accessEndpoints = endpoints(accessRoutes, {
   signIn: ({ resources, body, request }) =>
     signIn(resources.store, body, clientOf(request), request.ip),
-  refresh: ({ resources, body }) => refresh(resources.store, body.refreshToken),
+  refresh: ({ resources, body }) => refresh(resources.store, body),
   signOut: async ({ resources, body }) => {
-    await resources.store.write(null, (tx) => signOut(tx, body.refreshToken));
+    await signOut(resources.store, body.refreshToken);
     return {};
   },
   me: ({ scope, caller }) => readOwnAccount(scope, caller.memberId),
@@ -27,9 +60,60 @@ export const accessEndpoints = endpoints(accessRoutes, {
   changePassword: async ({ firstAnswer, write, resources, caller, body }) =>
     (await firstAnswer()) ??
     write(await preparePasswordChange(resources.store, caller, body)),
+  confirmPassword: async ({ resources, scope, caller, body }) => {
+    await (body.password === undefined
+      ? refuseWithoutRecentPassword(scope, caller)
+      : provePassword(resources.store, caller, body.password));
+    return {};
+  },
+
+  beginSecondFactor: async ({ write, resources, caller, body }) => {
+    await provePassword(resources.store, caller, body.password);
+    const uri = await writeSecret(
+      write,
+      (tx) => beginSecondFactor(tx, caller),
+      (tx) => pendingFactorUri(tx, caller),
+    );
+    return { uri };
+  },
+  turnOnSecondFactor: async ({
+    firstAnswer,
+    write,
+    resources,
+    caller,
+    body,
+  }) => {
+    // By the time of a repeat, its code is spent.
+    if (!(await firstAnswer()))
+      await proveNewFactor(resources.store, caller, body.code);
+    const recoveryCodes = await writeSecret(
+      write,
+      (tx) => turnOnSecondFactor(tx, caller),
+      (tx) => reissueRecoveryCodes(tx, caller),
+    );
+    return { recoveryCodes };
+  },
+  replaceRecoveryCodes: async ({ write, resources, caller, body }) => {
+    await provePassword(resources.store, caller, body.password);
+    const recoveryCodes = await writeSecret(
+      write,
+      (tx) => replaceRecoveryCodes(tx, caller),
+      (tx) => reissueRecoveryCodes(tx, caller),
+    );
+    return { recoveryCodes };
+  },
+  turnOffSecondFactor: async ({ write, resources, caller, body }) => {
+    await provePassword(resources.store, caller, body.password);
+    return write((tx) => turnOffSecondFactor(tx, caller));
+  },
+
   devices: async ({ scope, caller }) => ({
     items: await listDevices(scope, caller.memberId, caller.signInId),
   }),
   signOutDevice: ({ perform, caller, params }) =>
     perform((tx) => signOutDevice(tx, caller, params.id)),
+  askForDeletion: ({ perform, caller }) =>
+    perform((tx) => askForDeletion(tx, caller.memberId)),
+  withdrawDeletionRequest: ({ perform, caller }) =>
+    perform((tx) => dropDeletionRequest(tx, caller.memberId)),
 });

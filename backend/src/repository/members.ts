@@ -68,36 +68,17 @@ export function accountEvents(
   return pageOf(query, ["accountEvent.seq"], "desc", page);
 }
 
-/** Clears what a person wrote, or what was written about them, outside their own row. */
-export async function forgetTraces(
-  { db }: Sql,
-  memberId: string,
-): Promise<void> {
-  const requests = db
-    .selectFrom("request")
-    .select("id")
-    .where("memberId", "=", memberId);
-  await db
-    .updateTable("requestEvent")
-    .set({ reason: null })
-    .where("requestId", "in", requests)
-    .execute();
-  await db
-    .updateTable("request")
-    .set({ note: "", reason: null })
-    .where("memberId", "=", memberId)
-    .execute();
-  await db
-    .updateTable("ledger")
-    .set({ note: null })
-    .where("memberId", "=", memberId)
-    .where("note", "is not", null)
-    .execute();
-  for (const table of ["notice", "signIn", "fixedSlot"] as const) {
-    await db.deleteFrom(table).where("memberId", "=", memberId).execute();
-  }
-  await db
-    .deleteFrom("storedAnswer")
-    .where("answer", "like", `%${memberId}%`)
+export function membersAskingForDeletion({
+  db,
+}: Sql): Promise<{ id: string; fullName: string; askedAt: string }[]> {
+  return db
+    .selectFrom("member")
+    .select((eb) => [
+      "id",
+      "fullName",
+      eb.ref("deletionAskedAt").$notNull().as("askedAt"),
+    ])
+    .where("deletionAskedAt", "is not", null)
+    .orderBy("deletionAskedAt")
     .execute();
 }

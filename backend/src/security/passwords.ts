@@ -1,6 +1,6 @@
 // How passwords are made, stored and checked.
 import { randomBytes, randomInt } from "node:crypto";
-import { hash, hashSync, verify } from "@node-rs/argon2";
+import { hash, hashSync, verify, verifySync } from "@node-rs/argon2";
 
 interface Cost {
   memoryCost: number;
@@ -48,7 +48,7 @@ export function generatePassword(): string {
 }
 
 /** What was typed, as it was generated, whatever its capitals, spaces and hyphens. Undefined if it cannot be a generated password. */
-export function asGenerated(typed: string): string | undefined {
+function asGenerated(typed: string): string | undefined {
   const bare = typed.toLowerCase().replace(/[\s\p{Pd}]/gu, "");
   return BARE_CODE.test(bare) ? inGroups(bare) : undefined;
 }
@@ -62,6 +62,15 @@ export interface IssuedPassword {
 export function issueGeneratedPassword(): IssuedPassword {
   const password = generatePassword();
   return { password, passwordHash: hashSync(password, GENERATED_COST) };
+}
+
+/** Which of these hashes, all from `issueGeneratedPassword`, is of what was typed. */
+export function findGenerated(
+  hashes: string[],
+  typed: string,
+): string | undefined {
+  const generated = asGenerated(typed);
+  return generated && hashes.find((stored) => verifySync(stored, generated));
 }
 
 interface StoredPassword {

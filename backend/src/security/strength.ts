@@ -1,8 +1,13 @@
-import { passwordLengthProblem, type Role } from "@gym/contract";
+// Which passwords a person may choose.
+import {
+  msg,
+  passwordLengthProblem,
+  type Message,
+  type Role,
+} from "@gym/contract";
 import { foldText } from "../utils/folding";
 import { invalidField } from "../utils/refusal";
 
-const SHORT_REPEAT = /^(?=.{0,31}$)(.{1,3})\1+$/u;
 const MIN_OWN_LETTERS = 4;
 
 /** True when, with the words of these names taken out, hardly a letter is left. */
@@ -25,21 +30,15 @@ async function weaknessOf(
   password: string,
   owner: Owner,
   gymName: string,
-): Promise<string | undefined> {
+): Promise<Message | undefined> {
   const lengthProblem = passwordLengthProblem(password, owner.role);
   if (lengthProblem) return lengthProblem;
-  const { COMMON_PASSWORDS } = await import("./commonPasswords");
-  if (COMMON_PASSWORDS.has(password.toLowerCase())) {
-    return "That is one of the most common passwords. Choose another";
-  }
-  if (SHORT_REPEAT.test(password))
-    return "A few characters over and over are easy to guess";
   const personal = [owner.fullName, owner.email ?? ""];
-  if (isMadeOf(password, personal))
-    return "A password made of your name or e-mail is easy to guess";
+  if (isMadeOf(password, personal)) return msg("password.personal");
   if (isMadeOf(password, [gymName, "gym", ...personal]))
-    return "A password made of the gym's name is easy to guess";
-  return undefined;
+    return msg("password.gymName");
+  const { guessableBecause } = await import("./guessability");
+  return guessableBecause(password, [gymName, ...personal]);
 }
 
 export async function refuseWeakPassword(

@@ -1,8 +1,8 @@
-// Waits are kept for an account on one network, and for a network as a whole, never for an account
-// alone: that would let a stranger lock a member out from anywhere.
-import { DAY_MS, HOUR_MS, sayCount } from "@gym/contract";
+// Limits on guessing and on signing in. The counts are in the database, so they hold across restarts and servers.
+import { DAY_MS, HOUR_MS, MINUTE_MS, msg } from "@gym/contract";
 import ipaddr from "ipaddr.js";
 import type { Scope, Tx } from "../db/store";
+import type { Row } from "../db/tables";
 import { deleteRow } from "../repository/rows";
 import {
   clearThrottles,
@@ -13,22 +13,27 @@ import { isoOf } from "../utils/clock";
 import { Refusal } from "../utils/refusal";
 import { digest } from "./tokens";
 
-const FREE_GUESSES = 5;
-const FREE_GUESSES_A_NETWORK = 200;
-/** Past this many failures from anywhere, an account gives each network one guess before the waits begin. */
-const ACCOUNT_UNDER_ATTACK = 30;
-const FIRST_WAIT_MS = 30_000;
-
-/** The ids of the counters that one guess is held against. */
-export interface Guess {
-  account: string;
-  source: string;
-  accountAtSource: string;
+/**
+ * A count that refuses once it reaches `free`. With `drainMs` it falls by one in that time, which is then
+ * also its longest wait. Without, each further try doubles the wait, and a right answer clears it.
+ */
+export interface Limit {
+  id: string;
+  free: number;
+  drainMs?: number;
 }
 
+const FIRST_WAIT_MS = 30_000;
+const ONE_GUESSER = { free: 5 };
+const ONE_ACCOUNT = { free: 50, drainMs: 55_000 };
+const ONE_NETWORK = { free: 200, drainMs: 15_000 };
+const ALL_NETWORKS = { free: 2000, drainMs: 1000 };
+const SIGN_INS = { free: 100, drainMs: 10_000 };
+const REFRESHES = { free: 200, drainMs: 5000 };
+
 // Hex, because the id is matched with LIKE.
-const accountId = (email: string): string =>
-  Buffer.from(digest(email), "base64url").toString("hex");
+const accountId = (email: string | null): string =>
+  Buffer.from(digest(email ?? ""), "base64url").toString("hex");
 
 /** One IPv6 customer holds a whole /64. */
 function networkOf(address: string): string {
@@ -39,86 +44,121 @@ function networkOf(address: string): string {
     : parsed.toString();
 }
 
-function guessFrom(email: string, origin: string): Guess {
-  const [account, source] = [accountId(email), digest(origin)];
-  return { account, source, accountAtSource: `${account} ${source}` };
+/** Addresses can be shared or forged, so the account and the server as a whole have limits too. */
+export function limitsForStranger(email: string, address: string): Limit[] {
+  const [account, network] = [accountId(email), digest(networkOf(address))];
+  return [
+    { id: `${account} ${network}`, ...ONE_GUESSER },
+    { id: `${account} strangers`, ...ONE_ACCOUNT },
+    { id: `network ${network}`, ...ONE_NETWORK },
+    { id: "all networks", ...ALL_NETWORKS },
+  ];
 }
 
-export const guessFromNetwork = (email: string, address: string): Guess =>
-  guessFrom(email, networkOf(address));
+/** A device that is or has been signed in to the account has a count of its own, which nobody else can raise. */
+export function limitsForDevice(email: string | null, id: string): Limit[] {
+  return [{ id: `${accountId(email)} ${digest(id)}`, ...ONE_GUESSER }];
+}
 
-/** For a device that is signed in, whose waits no one else can cause. */
-export const guessFromDevice = (email: string, signInId: string): Guess =>
-  guessFrom(email, signInId);
+/** Six digits are few, so all unknown devices share one count of wrong codes. */
+export function limitsForCode(email: string | null, deviceId = ""): Limit[] {
+  return limitsForDevice(email, `code ${deviceId}`);
+}
 
-async function countersOf(scope: Scope, guess: Guess) {
+export function limitsOnSignIns(email: string): Limit[] {
+  return [{ id: `${accountId(email)} sign-ins`, ...SIGN_INS }];
+}
+
+export function limitsOnRefreshes(memberId: string): Limit[] {
+  return [{ id: `refreshes ${memberId}`, ...REFRESHES }];
+}
+
+interface Count {
+  limit: Limit;
+  tries: number;
+  /** Since the last try, or for a count that drains, since it last fell. */
+  sinceMs: number;
+}
+
+function countOf(limit: Limit, nowMs: number, row?: Row<"throttle">): Count {
+  const none = { limit, tries: 0, sinceMs: 0 };
+  if (!row) return none;
+  const agoMs = nowMs - Date.parse(row.lastFailureAt);
+  // A time well ahead means that the clock has been put back, and the wait is taken as served.
+  const sinceMs = agoMs < -MINUTE_MS ? DAY_MS : Math.max(agoMs, 0);
+  if (!limit.drainMs) return { limit, tries: row.failures, sinceMs };
+  const tries = row.failures - Math.floor(sinceMs / limit.drainMs);
+  return tries > 0 ? { limit, tries, sinceMs: sinceMs % limit.drainMs } : none;
+}
+
+async function readCounts(scope: Scope, limits: Limit[]): Promise<Count[]> {
   const rows = await findThrottles(
     scope,
-    Object.values(guess),
+    limits.map(({ id }) => id),
     isoOf(scope.nowMs - DAY_MS),
   );
-  return (id: string) => {
-    const row = rows.find((counter) => counter.id === id);
-    const sinceMs = row
-      ? scope.nowMs - Date.parse(row.lastFailureAt)
-      : Infinity;
-    // A whole gym's typing mistakes add up, so a network's count is forgotten after a quiet hour.
-    const forgotten = id === guess.source && sinceMs > HOUR_MS;
-    return { failures: forgotten ? 0 : (row?.failures ?? 0), sinceMs };
-  };
-}
-
-function waitLeftMs(
-  { failures, sinceMs }: { failures: number; sinceMs: number },
-  free: number,
-): number {
-  return failures < free
-    ? 0
-    : Math.min(FIRST_WAIT_MS * 2 ** (failures - free), HOUR_MS) - sinceMs;
-}
-
-export async function refuseWhileWaiting(
-  scope: Scope,
-  guess: Guess,
-): Promise<void> {
-  const counter = await countersOf(scope, guess);
-  const free =
-    counter(guess.account).failures >= ACCOUNT_UNDER_ATTACK ? 1 : FREE_GUESSES;
-  const waitMs = Math.max(
-    waitLeftMs(counter(guess.accountAtSource), free),
-    waitLeftMs(counter(guess.source), FREE_GUESSES_A_NETWORK),
+  return limits.map((limit) =>
+    countOf(
+      limit,
+      scope.nowMs,
+      rows.find(({ id }) => id === limit.id),
+    ),
   );
-  if (waitMs <= 0) return;
-  const seconds = Math.ceil(waitMs / 1000);
-  const wait =
-    seconds < 60
-      ? sayCount(seconds, "second")
-      : sayCount(Math.ceil(seconds / 60), "minute");
+}
+
+function waitLeftMs({ limit, tries, sinceMs }: Count): number {
+  if (tries < limit.free) return 0;
+  const doubled = FIRST_WAIT_MS * 2 ** (tries - limit.free);
+  return (limit.drainMs ?? Math.min(doubled, HOUR_MS)) - sinceMs;
+}
+
+function refuseIfWaiting(counts: Count[]): void {
+  const seconds = Math.ceil(Math.max(...counts.map(waitLeftMs)) / 1000);
+  if (seconds <= 0) return;
   throw new Refusal({
     code: "TOO_MANY_ATTEMPTS",
-    message: `Too many tries. Wait ${wait}, then try again`,
+    message:
+      seconds < 60
+        ? msg("access.waitSeconds", { count: seconds })
+        : msg("access.waitMinutes", { count: Math.ceil(seconds / 60) }),
     retryAfterSeconds: seconds,
   });
 }
 
-/** Checks the wait again first, so that guesses sent all at once learn no more than guesses sent in turn. */
-export async function recordGuess(
-  tx: Tx,
-  guess: Guess,
-  right: boolean,
+export async function refuseWhileWaiting(
+  scope: Scope,
+  limits: Limit[],
 ): Promise<void> {
-  await refuseWhileWaiting(tx, guess);
-  if (right) return deleteRow(tx, "throttle", guess.accountAtSource);
-  const counter = await countersOf(tx, guess);
-  for (const id of Object.values(guess)) {
+  refuseIfWaiting(await readCounts(scope, limits));
+}
+
+/** Checks the wait again inside the write, so that tries sent all at once get no further than tries sent in turn. */
+export async function countTry(tx: Tx, limits: Limit[]): Promise<void> {
+  const counts = await readCounts(tx, limits);
+  refuseIfWaiting(counts);
+  for (const { limit, tries, sinceMs } of counts) {
     await saveThrottle(tx, {
-      id,
-      failures: counter(id).failures + 1,
-      lastFailureAt: tx.now,
+      id: limit.id,
+      failures: tries + 1,
+      lastFailureAt: isoOf(tx.nowMs - (limit.drainMs ? sinceMs : 0)),
     });
   }
 }
 
-export function forgiveGuesses(tx: Tx, email: string): Promise<void> {
-  return clearThrottles(tx, accountId(email));
+export async function recordGuess(
+  tx: Tx,
+  limits: Limit[],
+  right: boolean,
+): Promise<void> {
+  if (!right) return countTry(tx, limits);
+  await refuseWhileWaiting(tx, limits);
+  for (const { id, drainMs } of limits)
+    if (!drainMs) await deleteRow(tx, "throttle", id);
+}
+
+export async function forgiveGuesses(
+  tx: Tx,
+  email: string | null,
+): Promise<void> {
+  if (email) await clearThrottles(tx, accountId(email));
 }

@@ -4,12 +4,19 @@ import {
   DESK_IDLE_HOURS,
   HOUR_MS,
   MINUTE_MS,
+  msg,
+  mustHaveSecondFactor,
+  tokenFamily,
+  worksAtGym,
   type AppPlatform,
   type Language,
   type Role,
+  type RouteSpec,
   type TokenPair,
 } from "@gym/contract";
-import type { Store, Tx } from "../db/store";
+import type { SqlBool } from "kysely";
+import type { Flag } from "../db/columns";
+import type { Scope, Store, Tx } from "../db/store";
 import type { Row, SignInEnd } from "../db/tables";
 import { insertRow, newId } from "../repository/rows";
 import { findByAccessHash } from "../repository/signIns";
@@ -24,41 +31,54 @@ const LIFETIMES = {
   staffElsewhere: { idle: DESK_IDLE_HOURS * HOUR_MS, total: 30 * DAY_MS },
 };
 
-const WHY_ENDED: Record<SignInEnd, string> = {
-  signed_out: "You signed out",
-  other_device: "This device was signed out from another of your devices",
-  password_changed:
-    "Your password was changed on another device. Sign in with the new one",
-  reset:
-    "The gym reset your password. Sign in with the temporary one that they gave you",
-  staff: "The gym signed you out of all your devices",
-  deactivated: "Your access was paused. Sign in again",
-  token_reused: "You were signed out to keep your account safe. Sign in again",
-};
-
 export const digest = (text: string): string =>
   hash("sha256", text, "base64url");
 
 const randomToken = (): string => randomBytes(32).toString("base64url");
 
+/**
+ * A refresh token has two parts. The first, its family, is the same for the whole life of a sign-in, so a spent
+ * token is recognised without a row of its own. A token from version 1.0.0 has one part, which becomes the family.
+ */
+export function hashesOf(refreshToken: string): {
+  refreshHash: string;
+  familyHash: string;
+} {
+  return {
+    refreshHash: digest(refreshToken),
+    familyHash: digest(tokenFamily(refreshToken)),
+  };
+}
+
+export const accessDeadline = ({ nowMs }: Scope): string =>
+  isoOf(nowMs + ACCESS_MS);
+
+/** `relative` is any refresh token of the same family. */
 export async function issueTokens(
   tx: Tx,
   signInId: string,
   generation: number,
+  relative: string,
 ): Promise<TokenPair> {
-  const pair = { accessToken: randomToken(), refreshToken: randomToken() };
+  const pair = {
+    accessToken: randomToken(),
+    refreshToken: `${tokenFamily(relative)}.${randomToken()}`,
+  };
   await insertRow(tx, "tokenPair", {
     accessHash: digest(pair.accessToken),
     refreshHash: digest(pair.refreshToken),
     signInId,
     generation,
-    accessUntil: isoOf(tx.nowMs + ACCESS_MS),
+    accessUntil: accessDeadline(tx),
   });
   return pair;
 }
 
 export type DeviceDetails = Partial<
-  Pick<Row<"signIn">, "deviceName" | "platform" | "appVersion">
+  Pick<
+    Row<"signIn">,
+    "deviceName" | "deviceId" | "platform" | "appVersion" | "used"
+  >
 >;
 
 /** Signs an account in on one device. The caller has checked who is asking. */
@@ -67,10 +87,15 @@ export async function startSignIn(
   memberId: string,
   device: DeviceDetails = {},
 ): Promise<TokenPair> {
+  const family = randomToken();
   const { id } = await insertRow(tx, "signIn", {
     id: newId(),
     memberId,
     deviceName: device.deviceName || null,
+    deviceId: device.deviceId ?? null,
+    used: device.used ?? 1,
+    passwordEnteredAt: tx.now,
+    familyHash: digest(family),
     platform: device.platform ?? null,
     appVersion: device.appVersion ?? null,
     createdAt: tx.now,
@@ -79,7 +104,7 @@ export async function startSignIn(
     lastSpentHash: null,
     endedAs: null,
   });
-  return issueTokens(tx, id, 0);
+  return issueTokens(tx, id, 0, family);
 }
 
 type Aging = Pick<Row<"signIn">, "platform" | "createdAt" | "lastUsedAt"> & {
@@ -93,7 +118,7 @@ export function hasLapsed(
   const onPhone = platform === "ios" || platform === "android";
   const { idle, total } =
     LIFETIMES[
-      role === "member" ? role : onPhone ? "staffOnPhone" : "staffElsewhere"
+      !worksAtGym(role) ? "member" : onPhone ? "staffOnPhone" : "staffElsewhere"
     ];
   return (
     nowMs - Date.parse(lastUsedAt) >= idle ||
@@ -101,8 +126,8 @@ export function hasLapsed(
   );
 }
 
-export function signedOut(why: SignInEnd): Refusal {
-  return new Refusal({ code: "SIGNED_OUT", message: WHY_ENDED[why] });
+export function signedOut(why: SignInEnd | "lapsed"): Refusal {
+  return new Refusal({ code: "SIGNED_OUT", message: msg(`signedOut.${why}`) });
 }
 
 /** Passes a token's holder through, unless their access or this sign-in has been ended. */
@@ -122,7 +147,9 @@ export interface Caller {
   platform: AppPlatform | null;
   appVersion: string | null;
   accessUntil: string;
+  used: Flag;
   temporaryUntil: string | null;
+  secondFactor: SqlBool;
   language: Language | null;
   /** The database's revision when this was read. */
   revision: string;
@@ -146,4 +173,18 @@ export function temporaryHasExpired(
   now: string,
 ): boolean {
   return account.temporaryUntil !== null && account.temporaryUntil <= now;
+}
+
+/** An account that lacks what it must have can call only the routes that set that right. */
+export function refuseUnsecured(
+  scope: Scope,
+  caller: Caller,
+  spec?: RouteSpec,
+): void {
+  if (spec?.whenPasswordExpired) return;
+  if (temporaryHasExpired(caller, scope.now))
+    throw new Refusal("PASSWORD_CHANGE_REQUIRED");
+  const gymRequires = scope.gym.staffNeedSecondFactor === 1;
+  if (!caller.secondFactor && mustHaveSecondFactor(caller.role, gymRequires))
+    throw new Refusal("SECOND_FACTOR_SETUP_REQUIRED");
 }

@@ -7,6 +7,7 @@ import {
   line,
   listOf,
   momentSchema,
+  nothing,
   openEnum,
   pageQuery,
   prose,
@@ -14,6 +15,7 @@ import {
   wholeNumber,
 } from "../fields";
 import { LANGUAGES } from "../messages/locale";
+import { problem } from "../messages/message";
 import { ROLES } from "../permissions";
 import { defineRoutes } from "../route";
 import { membershipSchema } from "./memberships";
@@ -51,6 +53,11 @@ export const memberSchema = z.object({
   /** Null once the person has a password of their own. */
   temporaryUntil: momentSchema.nullable(),
   temporaryExpired: z.boolean(),
+  /** What the app makes them set up before anything else. */
+  firstStep: z.enum(["password", "second_factor"]).nullable().catch(null),
+  secondFactor: z.boolean().default(false),
+  recoveryCodesLeft: z.number().default(0),
+  deletionAsked: momentSchema.nullable().default(null),
   lastSignIn: momentSchema.nullable(),
   erased: z.boolean(),
   membership: membershipSchema.nullable(),
@@ -81,7 +88,7 @@ export const newMember = z.object({
     })
     .refine((term) => term.startDate <= term.endDate, {
       path: ["endDate"],
-      message: ENDS_BEFORE_START,
+      ...problem("access.endsBeforeStart"),
     })
     .optional(),
 });
@@ -102,12 +109,29 @@ const ACCOUNT_ACTIONS = [
   "suspended",
   "resumed",
   "end_date_changed",
+  "start_date_changed",
+  "plan_changed",
+  "pause_added",
+  "pause_changed",
+  "pause_removed",
+  "phone_changed",
+  "note_changed",
+  "instructor_changed",
+  "made_coach",
+  "access_given",
+  "second_factor_on",
+  "second_factor_off",
+  "recovery_codes_renewed",
+  "recovery_code_used",
+  "deletion_asked",
+  "deletion_dropped",
+  "other",
 ] as const;
 export type AccountAction = (typeof ACCOUNT_ACTIONS)[number];
 
 const accountEventSchema = momentSchema.extend({
   seq: z.number(),
-  action: openEnum(ACCOUNT_ACTIONS, "created"),
+  action: openEnum(ACCOUNT_ACTIONS, "other"),
   /** What the value was and became: text, a role, a date, or two dates with a slash between them. */
   from: z.string().nullable(),
   to: z.string().nullable(),
@@ -117,10 +141,22 @@ export type AccountEvent = z.infer<typeof accountEventSchema>;
 
 const credentialsSchema = z.object({
   member: memberSchema,
-  /** Null only when a repeated call finds that the first password has been used. */
+  /** Null for a member with no sign-in, and when a repeated call finds that the first password has been used. */
   temporaryPassword: z.string().nullable(),
 });
 export type Credentials = z.infer<typeof credentialsSchema>;
+
+const commitmentsSchema = z.object({
+  bookings: z.number(),
+  waitlistEntries: z.number(),
+  requests: z.number(),
+  devices: z.number(),
+});
+export type Commitments = z.infer<typeof commitmentsSchema>;
+
+const signedOutCounts = z.object({ people: z.number(), devices: z.number() });
+
+const editedText = z.string().nullish();
 
 export const memberAction = {
   access: "manageMembers",
@@ -152,7 +188,19 @@ export const memberRoutes = defineRoutes({
     ...memberAction,
     method: "PATCH",
     url: "/members/:id",
-    summary: "Correct a name or e-mail, or change a role",
+    summary:
+      "Correct a person's details, or change their role. An e-mail or a role needs a recently entered password",
+    follows: ["account", "bookings", "requests"],
+    facts: z.object({
+      fullName: editedText,
+      email: editedText,
+      phone: editedText,
+      note: editedText,
+      instructorName: editedText,
+      role: editedText,
+      /** With a role: what they hold, which only a member keeps. */
+      givesUp: commitmentsSchema.omit({ devices: true }).optional(),
+    }),
     body: newMember
       .pick({
         fullName: true,
@@ -164,16 +212,39 @@ export const memberRoutes = defineRoutes({
       .extend({ role: roleSchema })
       .partial(),
   },
+  giveAccess: {
+    ...memberAction,
+    url: "/members/:id/access",
+    summary:
+      "Give an address and a temporary password to a member who has no sign-in",
+    body: z.object({ email: emailAddress }),
+    reply: credentialsSchema,
+  },
   resetPassword: {
     ...memberAction,
     url: "/members/:id/reset-password",
-    summary: "Issue a new temporary password and end every sign-in",
+    summary:
+      "Issue a new temporary password, clear the second factor and end every sign-in",
+    follows: ["account", "devices"],
+    facts: z.object({ devices: z.number(), secondFactor: z.boolean() }),
     reply: credentialsSchema,
   },
   signOutEverywhere: {
     ...memberAction,
     url: "/members/:id/sign-out",
-    summary: "End every sign-in",
+    summary: "End every sign-in of one account",
+    follows: ["devices"],
+    facts: z.object({ devices: z.number() }),
+  },
+  signEveryoneOut: {
+    method: "POST",
+    url: "/members/sign-out",
+    access: "manageMembers",
+    summary:
+      "End every sign-in but the caller's. Needs a recently entered password",
+    follows: ["devices"],
+    facts: signedOutCounts,
+    reply: signedOutCounts,
   },
   commitments: {
     method: "GET",
@@ -182,27 +253,28 @@ export const memberRoutes = defineRoutes({
     follows: ["bookings", "requests", "devices"],
     params: byId,
     summary: "What a deactivation would cancel",
-    reply: z.object({
-      bookings: z.number(),
-      waitlistEntries: z.number(),
-      requests: z.number(),
-      devices: z.number(),
-    }),
+    reply: commitmentsSchema,
   },
   deactivate: {
     ...memberAction,
     url: "/members/:id/deactivate",
     summary: "Take access away at once",
+    follows: ["account", "bookings", "requests", "devices"],
+    facts: commitmentsSchema,
   },
   reactivate: {
     ...memberAction,
     url: "/members/:id/reactivate",
     summary: "Give access back",
+    follows: ["account"],
+    facts: z.object({ hasSignIn: z.boolean(), passwordExpired: z.boolean() }),
   },
   erase: {
     ...memberAction,
     url: "/members/:id/erase",
     summary: "Erase a deactivated member's personal data",
+    follows: ["account"],
+    facts: z.object({ fullName: z.string() }),
   },
   accountHistory: {
     method: "GET",
@@ -213,5 +285,27 @@ export const memberRoutes = defineRoutes({
     summary: "Who did what to this account, newest first",
     query: pageQuery,
     reply: listOf(accountEventSchema),
+  },
+  deletionRequests: {
+    method: "GET",
+    url: "/deletion-requests",
+    access: "manageMembers",
+    follows: ["account"],
+    summary: "Who has asked to be erased, oldest first",
+    reply: listOf(
+      z.object({
+        memberId: z.string(),
+        fullName: z.string(),
+        asked: momentSchema,
+      }),
+    ),
+  },
+  closeDeletionRequest: {
+    ...memberAction,
+    method: "DELETE",
+    url: "/members/:id/deletion-request",
+    summary:
+      "Close a request for deletion without erasing, and tell the person",
+    reply: nothing,
   },
 });

@@ -10,6 +10,9 @@ export type SignInEnd =
   | "reset"
   | "staff"
   | "deactivated"
+  | "access_removed"
+  | "slip_used"
+  | "restored"
   | "token_reused";
 
 export interface AccessTables {
@@ -37,6 +40,8 @@ export interface AccessTables {
     temporaryUntil: string | null;
     /** Set from the issue of a temporary password until its first sign-in. */
     passwordUnused: Flag;
+    /** Set when their own password is, or may be, too short for staff. */
+    shortPassword: Flag;
     /** The authenticator's key, in base 32. It counts only once `recoveryCodes` is set. */
     factorSecret: string | null;
     /** The 30-second step of the last code that was accepted. */
@@ -69,6 +74,13 @@ export interface AccessTables {
     generation: number;
     lastSpentHash: string | null;
     endedAs: SignInEnd | null;
+    /** The id of its row in `knownDevice`. */
+    deviceId: string | null;
+    /** Set by the first call that carries its tokens, which shows that they reached a device. */
+    used: Flag;
+    passwordEnteredAt: string | null;
+    /** Of the part that all its refresh tokens share, by which a spent one is recognised. */
+    familyHash: string | null;
   };
   /** A device that has signed in to an account. The id is a hash of the account and the device's own key. */
   knownDevice: { id: string; memberId: string; lastSeenAt: string };

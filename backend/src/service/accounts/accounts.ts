@@ -1,35 +1,51 @@
 // Making and correcting accounts. Only staff and the server's own shell reach this.
-import type { api, BodyOf, Member } from "@gym/contract";
+import {
+  can,
+  msg,
+  type AccountAction,
+  type api,
+  type BodyOf,
+  type Member,
+  type Role,
+  type Wording,
+} from "@gym/contract";
 import { insertRows } from "../../db/bulk";
 import { flagOf } from "../../db/columns";
 import type { Scope, Store, Tx } from "../../db/store";
 import {
-  countActive,
   findMemberByEmail,
   hasAnyAccount,
   type MemberRow,
 } from "../../repository/members";
 import { newId, updateRow } from "../../repository/rows";
-import { issuePassword, type IssuedPassword } from "../../security/passwords";
+import {
+  issueGeneratedPassword,
+  issuePassword,
+  type IssuedPassword,
+} from "../../security/passwords";
 import { refuseWeakPassword } from "../../security/strength";
 import { foldText, searchTextOf } from "../../utils/folding";
-import { Refusal } from "../../utils/refusal";
+import { invalidField, Refusal } from "../../utils/refusal";
 import { openMemberships } from "../membership/ledger";
+import { notify } from "../notices/notices";
 import {
-  NO_PASSWORD,
-  temporaryDeadline,
+  NO_CREDENTIALS,
+  resetPassword,
   temporaryPasswordColumns,
 } from "./credentials";
-import { recordAccountEvent } from "./history";
+import { recordAccountEvent, recordAccountEvents } from "./history";
 import { unerasedMember } from "./lookup";
 import { readMember, readOwnAccount } from "./memberViews";
+import { refuseLosingLastStaff, setRole } from "./roles";
+import { endSignIns } from "./signIns";
 
 const DEFAULT_REMINDER_MINUTES = 60;
 
 type NewMember = BodyOf<typeof api.createMember>;
+type Changes = BodyOf<typeof api.changeMember>;
 
 export interface NewAccount extends Omit<NewMember, "temporaryPassword"> {
-  /** Without one, the person has no sign-in. */
+  /** Without one, or without an address, the person has no sign-in. */
   passwordHash?: string | null;
   active?: boolean;
 }
@@ -71,7 +87,7 @@ export async function insertAccounts(
     }),
     ...(email && passwordHash
       ? temporaryPasswordColumns(tx, passwordHash)
-      : NO_PASSWORD),
+      : NO_CREDENTIALS),
     active: flagOf(person.active ?? true),
     reminderMinutes: DEFAULT_REMINDER_MINUTES,
     calendarSync: 0 as const,
@@ -81,27 +97,18 @@ export async function insertAccounts(
   const terms = people.flatMap(({ id, membership }) =>
     membership ? [{ memberId: id, ...membership }] : [],
   );
-  const action = importId ? ("imported" as const) : ("created" as const);
+  const ids = people.map(({ id }) => id);
 
   await insertRows(tx, "member", members);
   await openMemberships(tx, terms);
-  await insertRows(
-    tx,
-    "accountEvent",
-    people.map(({ id }) => ({
-      memberId: id,
-      action,
-      actorId: tx.actorId,
-      at: tx.now,
-    })),
-  );
-  return people.map(({ id }) => id);
+  await recordAccountEvents(tx, ids, importId ? "imported" : "created");
+  return ids;
 }
 
 async function refuseTakenEmail(scope: Scope, email: string): Promise<void> {
   const holder = await findMemberByEmail(scope, email);
   if (!holder) return;
-  const message = `${holder.fullName} already has that e-mail address`;
+  const message = msg("access.emailTakenBy", { name: holder.fullName });
   throw new Refusal({
     code: "EMAIL_TAKEN",
     message,
@@ -110,13 +117,22 @@ async function refuseTakenEmail(scope: Scope, email: string): Promise<void> {
   });
 }
 
+/** The desk can act for a member, but nobody can do a coach's or staff's work for them. */
+function refuseWithoutEmail(role: Role, email?: string | null): void {
+  if (!email && !can(role, "holdPlaces"))
+    throw invalidField("email", msg("access.roleNeedsEmail"));
+}
+
 export async function passwordForNewMember(
   scope: Scope,
   input: NewMember,
 ): Promise<IssuedPassword> {
-  const typed = input.temporaryPassword;
-  if (typed !== undefined)
+  // Spaces at either end cannot be seen on a slip, so they are no part of the password.
+  const typed = input.temporaryPassword?.trim().normalize("NFC");
+  if (typed !== undefined) {
+    if (!input.email) throw invalidField("email", msg("refusal.NO_EMAIL"));
     await refuseWeakPassword("temporaryPassword", typed, input, scope.gym.name);
+  }
   return issuePassword(typed);
 }
 
@@ -124,6 +140,7 @@ export async function createAccount(
   tx: Tx,
   account: NewAccount,
 ): Promise<Member> {
+  refuseWithoutEmail(account.role, account.email);
   if (account.email) await refuseTakenEmail(tx, account.email);
   const [id = ""] = await insertAccounts(tx, [account], null);
   return readMember(tx, id);
@@ -136,7 +153,7 @@ export async function createFirstStaff(
 ): Promise<{ email: string; password: string } | null> {
   if (await hasAnyAccount(await store.read())) return null;
   const email = await askEmail();
-  const { password, passwordHash } = await issuePassword();
+  const { password, passwordHash } = issueGeneratedPassword();
   return store.write(null, async (tx) => {
     if (await hasAnyAccount(tx)) return null;
     await createAccount(tx, {
@@ -149,48 +166,79 @@ export async function createFirstStaff(
   });
 }
 
-export async function refuseLosingLastStaff(
-  tx: Tx,
-  member: MemberRow,
-): Promise<void> {
-  if (
-    member.role === "staff" &&
-    member.active &&
-    (await countActive(tx, "staff")) <= 1
-  )
-    throw new Refusal("LAST_STAFF");
+const EDITABLE = [
+  ["fullName", "fullName", "name_changed"],
+  ["email", "email", "email_changed"],
+  ["phone", "phone", "phone_changed"],
+  ["note", "staffNote", "note_changed"],
+  ["instructorName", "instructorName", "instructor_changed"],
+] as const satisfies [keyof Changes, keyof MemberRow, AccountAction][];
+
+async function alertOwner(tx: Tx, id: string, body: Wording): Promise<void> {
+  if (tx.actorId !== id)
+    await notify(tx, id, { type: "account_changed", body });
 }
 
+/** Returns the row as it now is. Empty text clears a field. */
+async function changeDetails(
+  tx: Tx,
+  member: MemberRow,
+  changes: Changes,
+): Promise<MemberRow> {
+  const changed = { ...member };
+  for (const [field, column, action] of EDITABLE) {
+    const [from, to] = [member[column], changes[field] || null];
+    if (changes[field] === undefined || from === to) continue;
+    Object.assign(changed, { [column]: to });
+    await recordAccountEvent(tx, member.id, action, { from, to });
+  }
+  const emailChanged = changed.email !== member.email;
+  if (emailChanged && changed.email) await refuseTakenEmail(tx, changed.email);
+  const columns = {
+    ...detailColumns(changed),
+    instructorName: changed.instructorName,
+    ...(!changed.email && NO_CREDENTIALS),
+  };
+  await updateRow(tx, "member", member.id, columns);
+  if (!changed.email) await endSignIns(tx, member.id, "access_removed");
+  else if (emailChanged && member.lastSignInAt)
+    await alertOwner(
+      tx,
+      member.id,
+      msg("access.emailAlert", { email: changed.email }),
+    );
+  return { ...changed, ...columns };
+}
+
+/** Taking a member's address away also takes their sign-in. */
 export async function changeAccount(
   tx: Tx,
   id: string,
-  { fullName, email, role }: BodyOf<typeof api.changeMember>,
+  changes: Changes,
 ): Promise<Member> {
-  const member = await unerasedMember(tx, id);
-  if (fullName && fullName !== member.fullName) {
-    await updateRow(tx, "member", id, detailColumns({ ...member, fullName }));
-    await recordAccountEvent(tx, id, "name_changed");
-  }
-  if (email && email !== member.email) {
-    await refuseTakenEmail(tx, email);
-    await updateRow(tx, "member", id, { email });
-    await recordAccountEvent(tx, id, "email_changed");
-  }
-  if (role && role !== member.role) {
+  const member = await changeDetails(tx, await unerasedMember(tx, id), changes);
+  const role = changes.role ?? member.role;
+  if (role !== member.role) {
+    if (!member.passwordHash) throw new Refusal("NO_SIGN_IN");
     await refuseLosingLastStaff(tx, member);
-    // A member's password may be too short for staff, so it becomes temporary.
-    const temporaryUntil =
-      role === "staff"
-        ? (member.temporaryUntil ?? temporaryDeadline(tx))
-        : undefined;
-    await updateRow(tx, "member", id, { role, temporaryUntil });
-    await recordAccountEvent(
-      tx,
-      id,
-      role === "staff" ? "made_staff" : "made_member",
-    );
+    await setRole(tx, member, role);
+    await alertOwner(tx, id, msg(`access.roleAlert.${role}`));
   }
+  refuseWithoutEmail(role, member.email);
   return readMember(tx, id);
+}
+
+/** For a member who has had no sign-in until now. */
+export async function giveAccess(
+  tx: Tx,
+  id: string,
+  email: string,
+  passwordHash: string,
+): Promise<Member> {
+  if ((await unerasedMember(tx, id)).passwordHash)
+    throw new Refusal("HAS_SIGN_IN");
+  await changeAccount(tx, id, { email });
+  return resetPassword(tx, id, passwordHash);
 }
 
 export async function changePreferences(

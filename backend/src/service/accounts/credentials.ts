@@ -2,60 +2,75 @@
 import {
   DAY_MS,
   msg,
+  passwordLengthProblem,
   TEMPORARY_PASSWORD_DAYS,
   type api,
   type BodyOf,
   type Member,
 } from "@gym/contract";
+import { flagOf } from "../../db/columns";
 import type { Scope, Store, Tx } from "../../db/store";
 import type { MemberRow } from "../../repository/members";
-import { findRow, updateRow } from "../../repository/rows";
+import { updateRow } from "../../repository/rows";
+import { NO_SECOND_FACTOR } from "../../security/oneTimeCodes";
 import { hashPassword, passwordMatches } from "../../security/passwords";
 import { refuseWeakPassword } from "../../security/strength";
-import {
-  forgiveGuesses,
-  guessFromDevice,
-  recordGuess,
-  refuseWhileWaiting,
-} from "../../security/throttling";
-import { signedOut, type Caller } from "../../security/tokens";
+import { forgiveGuesses } from "../../security/throttling";
+import type { Caller } from "../../security/tokens";
 import { isoOf } from "../../utils/clock";
-import { found, invalidField, Refusal } from "../../utils/refusal";
+import { invalidField, Refusal } from "../../utils/refusal";
 import { recordAccountEvent } from "./history";
 import { unerasedMember } from "./lookup";
 import { readMember, readOwnAccount } from "./memberViews";
+import { provePassword, standingSignIn } from "./proof";
 import { endSignIns } from "./signIns";
 
-export const temporaryDeadline = (scope: Scope): string =>
-  isoOf(scope.nowMs + TEMPORARY_PASSWORD_DAYS * DAY_MS);
+/** Everything that an account signs in with, apart from its address. */
+export const NO_CREDENTIALS = {
+  passwordHash: null,
+  temporaryUntil: null,
+  passwordUnused: 0,
+  shortPassword: 0,
+  ...NO_SECOND_FACTOR,
+} as const;
+
+type CredentialColumns = Pick<MemberRow, keyof typeof NO_CREDENTIALS>;
 
 export function temporaryPasswordColumns(
   scope: Scope,
   passwordHash: string,
-): Pick<MemberRow, "passwordHash" | "temporaryUntil" | "passwordUnused"> {
+): CredentialColumns {
   return {
+    ...NO_CREDENTIALS,
     passwordHash,
-    temporaryUntil: temporaryDeadline(scope),
+    temporaryUntil: isoOf(scope.nowMs + TEMPORARY_PASSWORD_DAYS * DAY_MS),
     passwordUnused: 1,
   };
 }
 
-export const NO_PASSWORD = {
-  passwordHash: null,
-  temporaryUntil: null,
-  passwordUnused: 0,
-} as const;
+/** A hash does not tell its password's length, which matters if a member later joins the staff. */
+export function shortPasswordColumn(
+  password: string,
+): Pick<MemberRow, "shortPassword"> {
+  return { shortPassword: flagOf(!!passwordLengthProblem(password, "staff")) };
+}
 
+/** Also clears the second factor, and gives a first password to someone who had none. */
 export async function resetPassword(
   tx: Tx,
   id: string,
   passwordHash: string,
 ): Promise<Member> {
-  const { email } = await unerasedMember(tx, id);
+  const member = await unerasedMember(tx, id);
+  if (!member.email) throw new Refusal("NO_EMAIL");
   await updateRow(tx, "member", id, temporaryPasswordColumns(tx, passwordHash));
   await endSignIns(tx, id, "reset");
-  if (email) await forgiveGuesses(tx, email);
-  await recordAccountEvent(tx, id, "reset");
+  await forgiveGuesses(tx, member.email);
+  await recordAccountEvent(
+    tx,
+    id,
+    member.passwordHash ? "reset" : "access_given",
+  );
   return readMember(tx, id);
 }
 
@@ -76,27 +91,6 @@ export async function replaceUnusedPassword(
   return member.passwordUnused === 1;
 }
 
-async function proveCurrentPassword(
-  store: Store,
-  caller: Caller,
-  member: MemberRow,
-  password: string | undefined,
-): Promise<void> {
-  if (password === undefined) {
-    if (member.temporaryUntil) return;
-    throw invalidField("currentPassword", "Enter your current password");
-  }
-  const guess = guessFromDevice(member.email ?? "", caller.signInId);
-  await refuseWhileWaiting(await store.read(), guess);
-  const right = await passwordMatches(member, password);
-  await store.write(null, (tx) => recordGuess(tx, guess, right));
-  if (!right)
-    throw new Refusal({
-      code: "WRONG_PASSWORD",
-      fields: { currentPassword: msg("refusal.WRONG_PASSWORD") },
-    });
-}
-
 /** Does the slow checks and the hashing, and returns the write that makes the change. */
 export async function preparePasswordChange(
   store: Store,
@@ -105,24 +99,30 @@ export async function preparePasswordChange(
 ): Promise<(tx: Tx) => Promise<Member>> {
   const scope = await store.read();
   const member = await unerasedMember(scope, caller.memberId);
-  await proveCurrentPassword(store, caller, member, currentPassword);
+  if (currentPassword !== undefined)
+    await provePassword(store, caller, currentPassword, "currentPassword");
+  else if (!member.temporaryUntil)
+    throw invalidField("currentPassword", msg("password.enterCurrent"));
   await refuseWeakPassword("newPassword", newPassword, member, scope.gym.name);
-  if (member.temporaryUntil && (await passwordMatches(member, newPassword))) {
+  if (await passwordMatches(member, newPassword))
     throw invalidField(
       "newPassword",
-      "That is the temporary password. Choose one of your own",
+      msg(
+        member.temporaryUntil ? "password.isTemporary" : "password.isCurrent",
+      ),
     );
-  }
   const passwordHash = await hashPassword(newPassword);
 
   return async (tx) => {
-    // A reset that landed during the hashing must win.
-    const { endedAs } = found(await findRow(tx, "signIn", caller.signInId));
-    if (endedAs) throw signedOut(endedAs);
+    await standingSignIn(tx, caller);
     await updateRow(tx, "member", member.id, {
       passwordHash,
       temporaryUntil: null,
       passwordUnused: 0,
+      ...shortPasswordColumn(newPassword),
+    });
+    await updateRow(tx, "signIn", caller.signInId, {
+      passwordEnteredAt: tx.now,
     });
     await endSignIns(tx, member.id, "password_changed", caller.signInId);
     await recordAccountEvent(tx, member.id, "password_chosen");

@@ -1,34 +1,19 @@
 // Taking access away, giving it back, and erasing a person.
-import type { api, Member, ReplyOf } from "@gym/contract";
-import type { Scope, Tx } from "../../db/store";
-import { unstartedBookings } from "../../repository/bookings";
-import { forgetTraces } from "../../repository/members";
-import { pendingRequestsOf } from "../../repository/requests";
+import { inLocale, msg, t, type Member } from "@gym/contract";
+import type { Tx } from "../../db/store";
+import { forgetTraces } from "../../repository/erasure";
+import type { MemberRow } from "../../repository/members";
 import { updateRow } from "../../repository/rows";
-import { entriesOfMember } from "../../repository/waitlists";
 import { forgiveGuesses } from "../../security/throttling";
 import { Refusal } from "../../utils/refusal";
-import { withdrawFromClasses } from "../booking/promotion";
-import { moveRequest } from "../requests/requestStates";
-import { detailColumns, refuseLosingLastStaff } from "./accounts";
-import { NO_PASSWORD } from "./credentials";
-import { recordAccountEvent } from "./history";
+import { detailColumns } from "./accounts";
+import { releaseCommitments } from "./commitments";
+import { NO_CREDENTIALS } from "./credentials";
+import { recordAccountEvent, recordAccountEvents } from "./history";
 import { unerasedMember } from "./lookup";
 import { readMember } from "./memberViews";
-import { endSignIns, listDevices } from "./signIns";
-
-export async function countCommitments(
-  scope: Scope,
-  id: string,
-): Promise<ReplyOf<typeof api.commitments>> {
-  await unerasedMember(scope, id);
-  return {
-    bookings: (await unstartedBookings(scope, id, scope.now)).length,
-    waitlistEntries: (await entriesOfMember(scope, id, scope.now)).length,
-    requests: (await pendingRequestsOf(scope, id, scope.today)).length,
-    devices: (await listDevices(scope, id)).length,
-  };
-}
+import { refuseLosingLastStaff } from "./roles";
+import { endEverySignIn, endSignIns, standingSignIns } from "./signIns";
 
 export async function signOutEverywhere(tx: Tx, id: string): Promise<Member> {
   await unerasedMember(tx, id);
@@ -37,17 +22,31 @@ export async function signOutEverywhere(tx: Tx, id: string): Promise<Member> {
   return readMember(tx, id);
 }
 
+/** Spares the device that asks. Returns how many people and devices were signed out. */
+export async function signEveryoneOut(
+  tx: Tx,
+  spare: string,
+): Promise<{ people: number; devices: number }> {
+  const ending = (await standingSignIns(tx)).filter(({ id }) => id !== spare);
+  const people = [...new Set(ending.map(({ memberId }) => memberId))];
+  await endEverySignIn(tx, "staff", spare);
+  await recordAccountEvents(tx, people, "signed_out_everywhere");
+  return { people: people.length, devices: ending.length };
+}
+
+/** Deactivates with no checks. */
+export async function takeAccessAway(tx: Tx, { id }: MemberRow): Promise<void> {
+  await updateRow(tx, "member", id, { active: 0 });
+  await releaseCommitments(tx, id, msg("access.closedByDeactivation"));
+  await endSignIns(tx, id, "deactivated");
+  await recordAccountEvent(tx, id, "deactivated");
+}
+
 export async function deactivate(tx: Tx, id: string): Promise<Member> {
   const member = await unerasedMember(tx, id);
   if (member.active) {
     await refuseLosingLastStaff(tx, member);
-    await updateRow(tx, "member", id, { active: 0 });
-    await withdrawFromClasses(tx, id);
-    for (const request of await pendingRequestsOf(tx, id, tx.today)) {
-      await moveRequest(tx, request, "rejected", "The account was deactivated");
-    }
-    await endSignIns(tx, id, "deactivated");
-    await recordAccountEvent(tx, id, "deactivated");
+    await takeAccessAway(tx, member);
   }
   return readMember(tx, id);
 }
@@ -64,16 +63,18 @@ export async function reactivate(tx: Tx, id: string): Promise<Member> {
 export async function erase(tx: Tx, id: string): Promise<Member> {
   const member = await unerasedMember(tx, id);
   if (member.active) throw new Refusal("MEMBER_ACTIVE");
-  if (member.email) await forgiveGuesses(tx, member.email);
+  await forgiveGuesses(tx, member.email);
   await forgetTraces(tx, id);
   await updateRow(tx, "member", id, {
     ...detailColumns({
-      fullName: "Erased member",
+      fullName: inLocale(tx.gym, () => t("access.erasedName")),
       email: null,
       phone: null,
       staffNote: null,
     }),
-    ...NO_PASSWORD,
+    ...NO_CREDENTIALS,
+    instructorName: null,
+    deletionAskedAt: null,
     lastSignInAt: null,
     erasedAt: tx.now,
   });

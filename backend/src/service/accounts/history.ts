@@ -4,6 +4,7 @@ import {
   type PageQuery,
   type ReplyOf,
 } from "@gym/contract";
+import { insertRows } from "../../db/bulk";
 import { type Scope, type Tx } from "../../db/store";
 import { accountEvents, findMember } from "../../repository/members";
 import { mapPage } from "../../repository/paging";
@@ -31,6 +32,20 @@ export async function recordAccountEvent(
     actorId: tx.actorId,
     at: tx.now,
   });
+}
+
+/** The same event for many accounts at once. */
+export function recordAccountEvents(
+  tx: Tx,
+  memberIds: string[],
+  action: AccountAction,
+): Promise<void> {
+  const event = { action, actorId: tx.actorId, at: tx.now };
+  return insertRows(
+    tx,
+    "accountEvent",
+    memberIds.map((memberId) => ({ memberId, ...event })),
+  );
 }
 
 export async function listAccountHistory(

@@ -1,11 +1,28 @@
-import { type Member, type Membership } from "@gym/contract";
+import {
+  mustHaveSecondFactor,
+  worksAtGym,
+  type Member,
+  type Membership,
+} from "@gym/contract";
 import type { Scope } from "../../db/store";
 import { findMember, type ListedMember } from "../../repository/members";
 import { findMembership } from "../../repository/memberships";
+import { hasSecondFactor, recoveryHashes } from "../../security/oneTimeCodes";
 import { temporaryHasExpired } from "../../security/tokens";
 import { found } from "../../utils/refusal";
 import { momentAt } from "../../utils/zone";
 import { membershipView } from "../membership/balance";
+
+function firstStepOf(scope: Scope, row: ListedMember): Member["firstStep"] {
+  const unfit = row.temporaryUntil !== null || row.shortPassword === 1;
+  if (temporaryHasExpired(row, scope.now) || (worksAtGym(row.role) && unfit))
+    return "password";
+  const required = mustHaveSecondFactor(
+    row.role,
+    scope.gym.staffNeedSecondFactor === 1,
+  );
+  return required && !hasSecondFactor(row) ? "second_factor" : null;
+}
 
 // Field by field, because this also becomes a stored answer, which must never hold the password's hash.
 export function memberView(
@@ -32,6 +49,10 @@ export function memberView(
     access: row.access,
     temporaryUntil: moment(row.temporaryUntil),
     temporaryExpired: temporaryHasExpired(row, scope.now),
+    firstStep: firstStepOf(scope, row),
+    secondFactor: hasSecondFactor(row),
+    recoveryCodesLeft: recoveryHashes(row).length,
+    deletionAsked: moment(row.deletionAskedAt),
     lastSignIn: moment(row.lastSignInAt),
     erased: row.erasedAt !== null,
     membership: membershipView(scope, membership),

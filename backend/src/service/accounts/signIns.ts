@@ -1,38 +1,49 @@
+// A sign-in is one device's tokens. This file keeps it going, lists it and ends it.
 import {
   type api,
   type AppPlatform,
   type BodyOf,
-  type ReplyOf,
   type SignedInDevice,
   type TokenPair,
 } from "@gym/contract";
 import type { Scope, Store, Tx } from "../../db/store";
 import type { SignInEnd } from "../../db/tables";
-import { findMemberByEmail } from "../../repository/members";
-import { insertRow, newId, updateRow } from "../../repository/rows";
+import { saveKnownDevice } from "../../repository/knownDevices";
+import type { MemberRow } from "../../repository/members";
+import { updateRow } from "../../repository/rows";
 import {
-  findByRefreshHash,
+  findByRefreshToken,
+  markEverySignInEnded,
   markSignInsEnded,
   openSignIns,
+  shortenAccess,
+  trimTokenPairs,
+  type OpenSignIn,
 } from "../../repository/signIns";
-import { passwordMatches } from "../../security/passwords";
+import { hasSecondFactor } from "../../security/oneTimeCodes";
 import {
-  guessFromNetwork,
-  recordGuess,
+  countTry,
+  limitsOnRefreshes,
   refuseWhileWaiting,
 } from "../../security/throttling";
 import {
+  accessDeadline,
   digest,
+  hashesOf,
   hasLapsed,
   issueTokens,
   signedOut,
   stillSignedIn,
-  temporaryHasExpired,
   type Caller,
 } from "../../security/tokens";
-import { found, Refusal } from "../../utils/refusal";
+import { found, type Refusal } from "../../utils/refusal";
 import { momentAt } from "../../utils/zone";
-import { readOwnAccount } from "./memberViews";
+import { unerasedMember } from "./lookup";
+import { standingSignIn, writeThenRefuse } from "./proof";
+
+const KNOWN_DEVICES_KEPT = 30;
+/** Each replay of a refresh whose reply was lost makes another pair. The newest of them stay valid. */
+const PAIRS_KEPT_A_GENERATION = 20;
 
 /** What an app says of itself in its headers. */
 export interface Client {
@@ -40,70 +51,33 @@ export interface Client {
   appVersion: string | null;
 }
 
-/** Runs a write whose refusal must still be committed: a wrong guess counts, and a reused token ends its sign-in. */
-async function writeThenRefuse<T>(
-  store: Store,
-  work: (tx: Tx) => Promise<T | Refusal>,
-): Promise<T> {
-  const result = await store.write(null, work);
-  if (result instanceof Refusal) throw result;
-  return result;
-}
+/** True while the temporary password alone is enough to sign in. */
+export const isOnSlip = (member: MemberRow): boolean =>
+  member.temporaryUntil !== null && !hasSecondFactor(member);
 
-export async function signIn(
-  store: Store,
-  { email, password, deviceName }: BodyOf<typeof api.signIn>,
-  client: Client,
-  address: string,
-): Promise<ReplyOf<typeof api.signIn>> {
-  const guess = guessFromNetwork(email, address);
-  const scope = await store.read();
-  await refuseWhileWaiting(scope, guess);
-  const checked = await findMemberByEmail(scope, email);
-  const matches = await passwordMatches(checked, password);
+/** The account is part of the hash, so the table does not show which accounts share a device. */
+export const deviceIdOf = (memberId: string, deviceKey: string): string =>
+  digest(`${memberId} ${deviceKey}`);
 
-  return writeThenRefuse(store, async (tx) => {
-    // Read again: a reset may have landed while the password was being checked.
-    const member = await findMemberByEmail(tx, email);
-    const right =
-      matches &&
-      member !== undefined &&
-      member.passwordHash === checked?.passwordHash;
-    await recordGuess(tx, guess, right);
-    if (!right) return new Refusal("BAD_CREDENTIALS");
-    if (!member.active) return new Refusal("ACCOUNT_INACTIVE");
-    if (temporaryHasExpired(member, tx.now))
-      return new Refusal("TEMPORARY_PASSWORD_EXPIRED");
-
-    const { id } = await insertRow(tx, "signIn", {
-      id: newId(),
-      memberId: member.id,
-      deviceName: deviceName || null,
-      ...client,
-      createdAt: tx.now,
-      lastUsedAt: tx.now,
-      generation: 0,
-      lastSpentHash: null,
-      endedAs: null,
-    });
-    await updateRow(tx, "member", member.id, {
-      lastSignInAt: tx.now,
-      passwordUnused: 0,
-    });
-    return {
-      ...(await issueTokens(tx, id, 0)),
-      member: await readOwnAccount(tx, member.id),
-    };
-  });
-}
-
-async function end(
+export function rememberDevice(
   tx: Tx,
   memberId: string,
-  signInIds: string[],
-  why: SignInEnd,
+  id: string,
 ): Promise<void> {
-  await markSignInsEnded(tx, signInIds, why);
+  return saveKnownDevice(
+    tx,
+    { id, memberId, lastSeenAt: tx.now },
+    KNOWN_DEVICES_KEPT,
+  );
+}
+
+/** Those that have neither been ended nor lapsed: one account's, or everyone's. */
+export async function standingSignIns(
+  scope: Scope,
+  memberId?: string,
+): Promise<OpenSignIn[]> {
+  const open = await openSignIns(scope, memberId);
+  return open.filter((row) => !hasLapsed(row, scope.nowMs));
 }
 
 export async function endSignIns(
@@ -115,43 +89,87 @@ export async function endSignIns(
   const ids = (await openSignIns(tx, memberId))
     .map(({ id }) => id)
     .filter((id) => id !== spare);
-  await end(tx, memberId, ids, why);
+  await markSignInsEnded(tx, ids, why);
 }
 
-export function refresh(
+export function endEverySignIn(
+  tx: Tx,
+  why: SignInEnd,
+  spare?: string,
+): Promise<void> {
+  return markEverySignInEnded(tx, why, spare);
+}
+
+/**
+ * The first call with a sign-in's tokens shows that they reached a device. On a slip, that device becomes the
+ * only one, so that of two who signed in at the same moment, one keeps the account.
+ */
+async function markUsed(
+  tx: Tx,
+  { memberId, signInId }: Pick<Caller, "memberId" | "signInId">,
+): Promise<void> {
+  await updateRow(tx, "signIn", signInId, { used: 1 });
+  if (isOnSlip(await unerasedMember(tx, memberId)))
+    await endSignIns(tx, memberId, "slip_used", signInId);
+}
+
+async function rotateTokens(
+  tx: Tx,
+  { refreshToken, deviceKey }: BodyOf<typeof api.refresh>,
+): Promise<TokenPair | Refusal> {
+  const hashes = hashesOf(refreshToken);
+  const holder = stillSignedIn(await findByRefreshToken(tx, hashes));
+  const { memberId, signInId } = holder;
+  if (hasLapsed(holder, tx.nowMs)) return signedOut("lapsed");
+  // The token spent last, while its successor is unspent, means that the reply was lost.
+  const replyWasLost = hashes.refreshHash === holder.lastSpentHash;
+  if (!replyWasLost && holder.tokenGeneration !== holder.generation) {
+    await markSignInsEnded(tx, [signInId], "token_reused");
+    return signedOut("token_reused");
+  }
+
+  await countTry(tx, limitsOnRefreshes(memberId));
+  if (!holder.used) await markUsed(tx, holder);
+  // This is how a device that signed in under version 1.0.0 becomes known.
+  const deviceId =
+    holder.deviceId ?? (deviceKey && deviceIdOf(memberId, deviceKey));
+  if (deviceId) await rememberDevice(tx, memberId, deviceId);
+  const generation = holder.generation + (replyWasLost ? 0 : 1);
+  await updateRow(tx, "signIn", signInId, {
+    generation,
+    deviceId,
+    lastSpentHash: hashes.refreshHash,
+    familyHash: hashes.familyHash,
+    // Never backwards: under a clock that is behind, the sign-in would look abandoned once that is corrected.
+    lastUsedAt: tx.now > holder.lastUsedAt ? tx.now : undefined,
+  });
+  await trimTokenPairs(tx, signInId, generation, PAIRS_KEPT_A_GENERATION - 1);
+  return issueTokens(tx, signInId, generation, refreshToken);
+}
+
+export async function refresh(
+  store: Store,
+  body: BodyOf<typeof api.refresh>,
+): Promise<TokenPair> {
+  // Read first, so that a loop of bad or replayed tokens is refused without waiting in line with real writes.
+  const scope = await store.read();
+  const { memberId } = stillSignedIn(
+    await findByRefreshToken(scope, hashesOf(body.refreshToken)),
+  );
+  await refuseWhileWaiting(scope, limitsOnRefreshes(memberId));
+  return writeThenRefuse(store, (tx) => rotateTokens(tx, body));
+}
+
+export async function signOut(
   store: Store,
   refreshToken: string,
-): Promise<TokenPair> {
-  const hash = digest(refreshToken);
-  return writeThenRefuse(store, async (tx) => {
-    const holder = stillSignedIn(await findByRefreshHash(tx, hash));
-    const { signInId, generation } = holder;
-    if (hasLapsed(holder, tx.nowMs)) {
-      return new Refusal({
-        code: "SIGNED_OUT",
-        message: "Your sign-in has expired. Sign in again",
-      });
-    }
-    // The token spent last, while its successor is unspent, means that the reply was lost.
-    if (hash === holder.lastSpentHash)
-      return issueTokens(tx, signInId, generation);
-    if (holder.tokenGeneration !== generation) {
-      await end(tx, holder.memberId, [signInId], "token_reused");
-      return signedOut("token_reused");
-    }
-    await updateRow(tx, "signIn", signInId, {
-      generation: generation + 1,
-      lastSpentHash: hash,
-      lastUsedAt: tx.now,
-    });
-    return issueTokens(tx, signInId, generation + 1);
-  });
-}
-
-export async function signOut(tx: Tx, refreshToken: string): Promise<void> {
-  const holder = await findByRefreshHash(tx, digest(refreshToken));
+): Promise<void> {
+  const scope = await store.read();
+  const holder = await findByRefreshToken(scope, hashesOf(refreshToken));
   if (holder && !holder.endedAs)
-    await end(tx, holder.memberId, [holder.signInId], "signed_out");
+    await store.write(null, (tx) =>
+      markSignInsEnded(tx, [holder.signInId], "signed_out"),
+    );
 }
 
 export async function listDevices(
@@ -159,15 +177,16 @@ export async function listDevices(
   memberId: string,
   currentSignInId?: string,
 ): Promise<SignedInDevice[]> {
-  return (await openSignIns(scope, memberId))
-    .filter((row) => !hasLapsed(row, scope.nowMs))
-    .map(({ id, deviceName, platform, lastUsedAt }) => ({
+  return (await standingSignIns(scope, memberId)).map(
+    ({ id, deviceName, platform, createdAt, lastUsedAt }) => ({
       id,
       name: deviceName,
       platform,
       current: id === currentSignInId,
+      since: momentAt(createdAt, scope.gym.timeZone),
       lastUsed: momentAt(lastUsedAt, scope.gym.timeZone),
-    }));
+    }),
+  );
 }
 
 export async function signOutDevice(
@@ -178,30 +197,35 @@ export async function signOutDevice(
   found(
     (await openSignIns(tx, caller.memberId)).find(({ id }) => id === signInId),
   );
-  await end(
+  await markSignInsEnded(
     tx,
-    caller.memberId,
     [signInId],
     signInId === caller.signInId ? "signed_out" : "other_device",
   );
 }
 
-/** Keeps the count of devices on each version true. A browser stays a browser, with its shorter sign-in. */
+/** Records a sign-in's first use, and its app's version when that changes. */
 export async function noteClient(
   store: Store,
   caller: Caller,
   { platform, appVersion }: Client,
 ): Promise<void> {
-  if (
-    !appVersion ||
-    (appVersion === caller.appVersion && caller.platform !== null) ||
-    !platform
-  )
-    return;
+  if (!caller.used)
+    await store.write(null, async (tx) => {
+      if (!(await standingSignIn(tx, caller)).used) await markUsed(tx, caller);
+    });
+  if (!appVersion || !platform) return;
+  if (appVersion === caller.appVersion && caller.platform !== null) return;
   await store.write(null, (tx) =>
     updateRow(tx, "signIn", caller.signInId, {
       appVersion,
+      // The platform decides how long a sign-in lasts, so a browser cannot later call itself a phone.
       platform: caller.platform ?? platform,
     }),
   );
+}
+
+/** Timed work. An access token issued while the clock was ahead would otherwise last until that time comes. */
+export function shortenOverlongAccess(tx: Tx): Promise<void> {
+  return shortenAccess(tx, accessDeadline(tx));
 }

@@ -10,11 +10,22 @@ export const access: Migration = () => [
   `alter table member add column "factorStep" integer`,
   `alter table member add column "recoveryCodes" text`,
   `alter table member add column "deletionAskedAt" text`,
+  `alter table member add column "shortPassword" integer not null default 0`,
+  `create index member_asking_for_deletion on member ("deletionAskedAt") where "deletionAskedAt" is not null`,
+  // Version 1.0.0 marked the password of a member who was made staff as temporary, though it was their own.
+  `update member set "temporaryUntil" = null, "shortPassword" = 1
+   where "temporaryUntil" is not null and 'password_chosen' = (
+     select action from "accountEvent"
+     where "memberId" = member.id and action in ('password_chosen', 'reset')
+     order by seq desc limit 1
+   )`,
+  `update member set "shortPassword" = 1 where role = 'member'`,
   `update member set email = null, "passwordHash" = null where "erasedAt" is not null`,
 
   `alter table "accountEvent" add column "fromValue" text`,
   `alter table "accountEvent" add column "toValue" text`,
 
+  `alter table "signIn" add column "deviceId" text`,
   `alter table "signIn" add column used integer not null default 1`,
   `alter table "signIn" add column "passwordEnteredAt" text`,
   `alter table "signIn" add column "familyHash" text`,

@@ -2,6 +2,7 @@ import {
   api,
   MIN_PASSWORD_LENGTH,
   passwordLengthProblem,
+  say,
   sayDay,
 } from "@gym/contract";
 import type { ReactElement } from "react";
@@ -24,7 +25,7 @@ export function usePasswordForm(onDone?: () => void): Form<Values> {
       : z.string("Enter your current password"),
     newPassword: z.string().superRefine((password, check) => {
       const problem = passwordLengthProblem(password, role);
-      if (problem) check.addIssue(problem);
+      if (problem) check.addIssue(say(problem));
     }),
   });
   return useForm({

@@ -1,0 +1,63 @@
+import { t } from "@gym/contract";
+import { csvFile } from "@gym/contract/csv";
+import type { ReactElement } from "react";
+import { Button } from "../../../components/Button";
+import { VStack } from "../../../components/Stacks";
+import { files } from "../../../device/files";
+import { useWrite } from "../../../hooks/useWrite";
+import { slipLink, slipsHtml, slipText, type Issuer, type Slip } from "./slips";
+import { useSlipIssuer } from "./useSlipIssuer";
+
+function slipsCsv(issuer: Issuer, slips: Slip[]): string {
+  return csvFile(
+    [
+      t("access.fullName"),
+      t("access.email"),
+      t("access.temporaryPassword"),
+      t("slip.linkHeading"),
+    ],
+    slips.map((slip) => [
+      slip.fullName,
+      slip.email,
+      slip.temporaryPassword ?? null,
+      slipLink(issuer, slip),
+    ]),
+  );
+}
+
+type Props = { slips: Slip[] };
+
+/** The ways to hand many passwords over. People who got no password are left out. */
+export function SlipActions({ slips }: Props): ReactElement | null {
+  const issuer = useSlipIssuer();
+  const issued = slips.filter((slip) => slip.temporaryPassword);
+  const saveText = useWrite(() =>
+    files.save(
+      "slips.txt",
+      "text/plain",
+      issued.map((slip) => slipText(issuer, slip)).join("\n\n"),
+    ),
+  );
+  const saveCsv = useWrite(() =>
+    files.save("slips.csv", "text/csv", slipsCsv(issuer, issued)),
+  );
+  if (issued.length === 0) return null;
+  // Backing out of the system's print dialog rejects, and is no failure.
+  const print = (): void =>
+    void files.print(slipsHtml(issuer, issued)).catch(() => {});
+  return (
+    <VStack>
+      <Button label={t("slip.printAll")} onPress={print} />
+      <Button
+        look="outline"
+        label={t("slip.saveText")}
+        onPress={() => saveText.run()}
+      />
+      <Button
+        look="outline"
+        label={t("slip.saveCsv")}
+        onPress={() => saveCsv.run()}
+      />
+    </VStack>
+  );
+}
