@@ -36,6 +36,7 @@ export async function forgetTraces(
     "notice",
     "signIn",
     "knownDevice",
+    "sentReminder",
     "fixedSlot",
   ] as const) {
     await db.deleteFrom(table).where("memberId", "=", memberId).execute();

@@ -101,7 +101,11 @@ export async function insertAccounts(
 
   await insertRows(tx, "member", members);
   await openMemberships(tx, terms);
-  await recordAccountEvents(tx, ids, importId ? "imported" : "created");
+  await recordAccountEvents(
+    tx,
+    importId ? "imported" : "created",
+    ids.map((memberId) => ({ memberId })),
+  );
   return ids;
 }
 

@@ -30,7 +30,11 @@ export async function signEveryoneOut(
   const ending = (await standingSignIns(tx)).filter(({ id }) => id !== spare);
   const people = [...new Set(ending.map(({ memberId }) => memberId))];
   await endEverySignIn(tx, "staff", spare);
-  await recordAccountEvents(tx, people, "signed_out_everywhere");
+  await recordAccountEvents(
+    tx,
+    "signed_out_everywhere",
+    people.map((memberId) => ({ memberId })),
+  );
   return { people: people.length, devices: ending.length };
 }
 

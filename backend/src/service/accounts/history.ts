@@ -8,7 +8,6 @@ import { insertRows } from "../../db/bulk";
 import { type Scope, type Tx } from "../../db/store";
 import { accountEvents, findMember } from "../../repository/members";
 import { mapPage } from "../../repository/paging";
-import { insertRow } from "../../repository/rows";
 import { found } from "../../utils/refusal";
 import { momentAt } from "../../utils/zone";
 
@@ -18,33 +17,32 @@ export interface ValueChange {
   to?: string | null;
 }
 
-export async function recordAccountEvent(
+export function recordAccountEvent(
   tx: Tx,
   memberId: string,
   action: AccountAction,
-  { from = null, to = null }: ValueChange = {},
+  change?: ValueChange,
 ): Promise<void> {
-  await insertRow(tx, "accountEvent", {
-    memberId,
-    action,
-    fromValue: from,
-    toValue: to,
-    actorId: tx.actorId,
-    at: tx.now,
-  });
+  return recordAccountEvents(tx, action, [{ memberId, ...change }]);
 }
 
 /** The same event for many accounts at once. */
 export function recordAccountEvents(
   tx: Tx,
-  memberIds: string[],
   action: AccountAction,
+  changes: ({ memberId: string } & ValueChange)[],
 ): Promise<void> {
-  const event = { action, actorId: tx.actorId, at: tx.now };
   return insertRows(
     tx,
     "accountEvent",
-    memberIds.map((memberId) => ({ memberId, ...event })),
+    changes.map(({ memberId, from = null, to = null }) => ({
+      memberId,
+      action,
+      fromValue: from,
+      toValue: to,
+      actorId: tx.actorId,
+      at: tx.now,
+    })),
   );
 }
 

@@ -11,7 +11,6 @@ import { hasSecondFactor, recoveryHashes } from "../../security/oneTimeCodes";
 import { temporaryHasExpired } from "../../security/tokens";
 import { found } from "../../utils/refusal";
 import { momentAt } from "../../utils/zone";
-import { membershipView } from "../membership/balance";
 
 function firstStepOf(scope: Scope, row: ListedMember): Member["firstStep"] {
   const unfit = row.temporaryUntil !== null || row.shortPassword === 1;
@@ -55,7 +54,7 @@ export function memberView(
     deletionAsked: moment(row.deletionAskedAt),
     lastSignIn: moment(row.lastSignInAt),
     erased: row.erasedAt !== null,
-    membership: membershipView(scope, membership),
+    membership: membership ?? null,
   };
 }
 

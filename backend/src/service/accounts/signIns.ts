@@ -1,5 +1,6 @@
 // A sign-in is one device's tokens. This file keeps it going, lists it and ends it.
 import {
+  msg,
   type api,
   type AppPlatform,
   type BodyOf,
@@ -8,6 +9,7 @@ import {
 } from "@gym/contract";
 import type { Scope, Store, Tx } from "../../db/store";
 import type { SignInEnd } from "../../db/tables";
+import { readClockRecord } from "../../repository/hosting";
 import { saveKnownDevice } from "../../repository/knownDevices";
 import type { MemberRow } from "../../repository/members";
 import { updateRow } from "../../repository/rows";
@@ -36,7 +38,7 @@ import {
   stillSignedIn,
   type Caller,
 } from "../../security/tokens";
-import { found, type Refusal } from "../../utils/refusal";
+import { found, Refusal } from "../../utils/refusal";
 import { momentAt } from "../../utils/zone";
 import { unerasedMember } from "./lookup";
 import { standingSignIn, writeThenRefuse } from "./proof";
@@ -113,6 +115,13 @@ async function markUsed(
     await endSignIns(tx, memberId, "slip_used", signInId);
 }
 
+/** An app that is told it is signed out drops its tokens, which a clock that is later corrected could not undo. */
+async function lapsedRefusal(scope: Scope): Promise<Refusal> {
+  return (await readClockRecord(scope)).doubtedAt
+    ? new Refusal({ code: "UNAVAILABLE", message: msg("access.clockInDoubt") })
+    : signedOut("lapsed");
+}
+
 async function rotateTokens(
   tx: Tx,
   { refreshToken, deviceKey }: BodyOf<typeof api.refresh>,
@@ -120,7 +129,7 @@ async function rotateTokens(
   const hashes = hashesOf(refreshToken);
   const holder = stillSignedIn(await findByRefreshToken(tx, hashes));
   const { memberId, signInId } = holder;
-  if (hasLapsed(holder, tx.nowMs)) return signedOut("lapsed");
+  if (hasLapsed(holder, tx.nowMs)) return lapsedRefusal(tx);
   // The token spent last, while its successor is unspent, means that the reply was lost.
   const replyWasLost = hashes.refreshHash === holder.lastSpentHash;
   if (!replyWasLost && holder.tokenGeneration !== holder.generation) {

@@ -13,10 +13,21 @@ import { Loaded, ShowMore } from "../../../components/States";
 import { useServerPages } from "../../../hooks/useServer";
 import { sayStamp } from "../../../utils/phrases";
 
+const OF_DATES: AccountAction[] = [
+  "start_date_changed",
+  "end_date_changed",
+  "renewed",
+  "extended",
+  "extension_taken_back",
+  "paused",
+  "pause_changed",
+  "pause_removed",
+];
+
 function sayValue(action: AccountAction, value: string | null): string {
   if (!value) return t("history.nothing");
   // A pause is stored as its first and last day, with a slash between them.
-  if (action.endsWith("date_changed") || action.startsWith("pause"))
+  if (OF_DATES.includes(action))
     return value
       .split("/")
       .map((day) => sayDay(day, "full"))
