@@ -4,13 +4,7 @@ import { sayStored } from "../db/columns";
 import type { Db, Sql } from "../db/engine";
 import { prepared, type Slots } from "../db/prepared";
 import type { Row } from "../db/tables";
-
-// A no-show or an attended booking still holds its place.
-const freePlaces = sql<number>`"classSession".capacity - (
-  select count(*) from booking where booking."sessionId" = "classSession".id and booking."cancelledAt" is null)`;
-
-const waiting = sql<number>`(
-  select count(*) from "waitlistEntry" as w where w."sessionId" = "classSession".id and w.status = 'waiting')`;
+import { freePlaces, waiting } from "./bookings";
 
 const classes = (db: Db) =>
   db
@@ -141,6 +135,24 @@ export async function waitingMemberIds(
     .where("startsAt", ">", now)
     .execute();
   return rows.map(({ memberId }) => memberId);
+}
+
+/** For a class that is back on. Nobody's lists may go on saying that the gym cancelled it. */
+export async function forgetCancellation(
+  { db }: Sql,
+  sessionId: string,
+): Promise<void> {
+  await db
+    .updateTable("booking")
+    .set({ cancelledAs: "staff" })
+    .where("sessionId", "=", sessionId)
+    .where("cancelledAs", "=", sql.lit("class" as const))
+    .execute();
+  await db
+    .updateTable("waitlistEntry")
+    .set({ leftWaiting: 0 })
+    .where("sessionId", "=", sessionId)
+    .execute();
 }
 
 export function cancelledBookingsOf(

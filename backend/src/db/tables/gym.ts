@@ -7,9 +7,6 @@ export interface GymTables {
     name: string;
     timeZone: string;
     cancelCutoffMinutes: number;
-    plan3: number;
-    plan6: number;
-    plan12: number;
     confirmed: Flag;
     language: Language;
     clock: 12 | 24;

@@ -46,7 +46,7 @@ export interface PlanningTables {
 }
 
 export const planningTables: Signals<PlanningTables> = {
-  classType: { topic: "planning" },
+  classType: { topic: ["planning", "classes"], everyone: true },
   templateClass: { topic: "planning" },
   week: { topic: "weeks", everyone: true },
   closure: { topic: "weeks", everyone: true },

@@ -8,9 +8,12 @@ import {
 } from "@gym/contract";
 import type { Scope, Tx } from "../../db/store";
 import { flagOf } from "../../db/columns";
-import type { Row } from "../../db/tables";
 import { updateGym } from "../../repository/gym";
 import { knownZone, utcOffsetMinutes } from "../../utils/zone";
+import {
+  changeFirstPlanSessions,
+  firstPlanSessions,
+} from "../membership/plans";
 import { rezoneClasses } from "../schedule/timeZone";
 
 export function publicFacts({
@@ -27,10 +30,11 @@ export function publicFacts({
   };
 }
 
-export function settingsOf(gym: Row<"gym">): GymSettings {
+export async function readSettings(scope: Scope): Promise<GymSettings> {
+  const { gym } = scope;
   return {
     ...gym,
-    planSessions: { 3: gym.plan3, 6: gym.plan6, 12: gym.plan12 },
+    planSessions: await firstPlanSessions(scope),
     confirmed: gym.confirmed === 1,
     staffNeedSecondFactor: gym.staffNeedSecondFactor === 1,
   };
@@ -42,20 +46,18 @@ export async function changeSettings(
   tx: Tx,
   input: BodyOf<typeof api.changeSettings>,
 ): Promise<{ facts: FactsOf<typeof api.changeSettings>; answer: GymSettings }> {
-  const before = valuesBefore(settingsOf(tx.gym), input);
+  const before = valuesBefore(await readSettings(tx), input);
   const timeZone =
     input.timeZone === undefined ? tx.gym.timeZone : knownZone(input.timeZone);
   const rezoning =
     timeZone === tx.gym.timeZone
       ? undefined
       : await rezoneClasses(tx, timeZone);
+  await changeFirstPlanSessions(tx, input.planSessions);
   await updateGym(tx, {
     name: input.name,
     timeZone,
     cancelCutoffMinutes: input.cancelCutoffMinutes,
-    plan3: input.planSessions?.[3],
-    plan6: input.planSessions?.[6],
-    plan12: input.planSessions?.[12],
     language: input.language,
     clock: input.clock,
     waitlistCutoffMinutes: offAtZero(input.waitlistCutoffMinutes),
@@ -64,5 +66,5 @@ export async function changeSettings(
     staffNeedSecondFactor: flagOf(input.staffNeedSecondFactor),
     confirmed: input.timeZone ? 1 : undefined,
   });
-  return { facts: { ...before, rezoning }, answer: settingsOf(tx.gym) };
+  return { facts: { ...before, rezoning }, answer: await readSettings(tx) };
 }

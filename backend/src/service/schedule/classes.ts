@@ -34,8 +34,8 @@ import {
 } from "../../repository/rows";
 import { queueOfClass } from "../../repository/waitlists";
 import { found, Refusal } from "../../utils/refusal";
-import { cancelPlace } from "../booking/places";
 import { followClassChange, offerPlacesTo } from "../booking/promotion";
+import { emptyClass } from "../booking/withdrawals";
 import { alertEachOnce, type News } from "./alerts";
 import { offeredClassType } from "./classTypes";
 import { checkedInstants, instantsOf } from "./timing";
@@ -241,16 +241,8 @@ export async function callOffClass(
     sequence: sequence + 1,
     ...why,
   });
-  const people: Turnout[] = [];
-  for (const entry of await queueOfClass(tx, id)) {
-    await updateRow(tx, "waitlistEntry", entry.id, { status: "expired" });
-    people.push({ memberId: entry.memberId });
-  }
-  for (const booking of await bookingsOfClass(tx, id)) {
-    const { refund } = await cancelPlace(tx, booking, { as: "class" });
-    people.push({ memberId: booking.memberId, refund });
-  }
-  return people;
+  const { entries, bookings } = await emptyClass(tx, id);
+  return [...entries, ...bookings];
 }
 
 function outcomeOf({ refund }: Turnout): Wording {

@@ -20,6 +20,7 @@ import type { Row } from "../../db/tables";
 import {
   cancelledBookingsOf,
   classRowsWithin,
+  forgetCancellation,
   waitingMemberIds,
   type ClassRow,
 } from "../../repository/classes";
@@ -176,13 +177,12 @@ async function enrolAgain(
   classes: ClassRow[],
 ): Promise<SlotOutcome[]> {
   const classIds = classes.map(({ id }) => id);
-  const gaveUp = new Set<string>();
-  for (const booking of await cancelledBookingsOf(tx, classIds)) {
-    if (booking.cancelledAs !== "class")
-      gaveUp.add(booking.sessionId + booking.memberId);
-    // Their lists must stop saying that the class is cancelled.
-    else await updateRow(tx, "booking", booking.id, { cancelledAs: "staff" });
-  }
+  const gaveUp = new Set(
+    (await cancelledBookingsOf(tx, classIds))
+      .filter(({ cancelledAs }) => cancelledAs !== "class")
+      .map(({ sessionId, memberId }) => sessionId + memberId),
+  );
+  for (const id of classIds) await forgetCancellation(tx, id);
   const slots = await findRegulars(tx);
   const outcomes: SlotOutcome[] = [];
   for (const week of await weeksStarting(tx, mondayOf(fromDate), toDate))

@@ -10,6 +10,7 @@ import {
   say,
   weekdayOf,
   weekRange,
+  type DayRange,
   type Enrolment,
   type Regular,
   type Week,
@@ -22,7 +23,7 @@ import type { SlotPlace } from "../../repository/fixedSlots";
 import { closuresWithin, templateClasses } from "../../repository/planning";
 import { findWaiting } from "../../repository/waitlists";
 import { joinQueue, takePlace } from "../booking/places";
-import { payingObjection } from "../membership/paying";
+import { judgeClaim, type Claim } from "../membership/paying";
 
 export const slotKey = ({ classTypeId, weekday, time }: SlotPlace): string =>
   `${classTypeId} ${weekday} ${time}`;
@@ -47,7 +48,7 @@ export interface SlotOutcome extends Pick<Enrolment, "outcome"> {
   };
   why?: Wording;
   /** The member knows already: the gym is closed, they have paused, or they are in the class. */
-  expected?: true;
+  expected?: boolean;
 }
 
 export function enrolmentOf(
@@ -64,6 +65,12 @@ export function enrolmentOf(
 
 /** A waitlist would not help with these, since only staff or another week can lift them. */
 const SKIPS = ["MEMBERSHIP_SUSPENDED", "MEMBERSHIP_PAUSED", "WEEKLY_LIMIT"];
+
+const claimOf = ({ memberId }: Regular): Claim => ({
+  memberId,
+  creditId: null,
+  waived: ["UPCOMING_LIMIT"],
+});
 
 async function alreadyIn(
   tx: Tx,
@@ -95,26 +102,32 @@ async function enrol(
     gymClass,
     outcome: "skipped",
     why,
-    ...(expected && { expected }),
+    expected,
   });
   if (gymClass.closureId) return skipped(msg("refusal.GYM_CLOSED"), true);
   if (await alreadyIn(tx, slot.memberId, running))
     return skipped(msg("planning.slot.alreadyIn"), true);
 
-  const claim = { memberId: slot.memberId, creditId: null };
-  const unpaid = await payingObjection(tx, claim, gymClass.localDate);
-  const code: string | undefined = unpaid?.code;
-  if (unpaid && SKIPS.includes(unpaid.code))
-    return skipped(objectionWording(unpaid), code === "MEMBERSHIP_PAUSED");
+  const claim = claimOf(slot);
+  const { paidWith, objection } = await judgeClaim(
+    tx,
+    claim,
+    gymClass.localDate,
+  );
+  if (objection && SKIPS.includes(objection.code))
+    return skipped(
+      objectionWording(objection),
+      objection.code === "MEMBERSHIP_PAUSED",
+    );
   if (running.length === 0) return skipped(msg("planning.slot.cancelled"));
   if (gymClass.startsAt <= tx.now) return skipped(msg("refusal.CLASS_STARTED"));
-  if (!unpaid && gymClass.freePlaces > 0) {
-    await takePlace(tx, claim, gymClass, "fixed");
+  if (paidWith && gymClass.freePlaces > 0) {
+    await takePlace(tx, { ...claim, paidWith }, gymClass, "fixed");
     gymClass.freePlaces -= 1;
     return { slot, gymClass, outcome: "enrolled" };
   }
   await joinQueue(tx, claim, gymClass.id);
-  const why = objectionWording(unpaid ?? { code: "CLASS_FULL" });
+  const why = objectionWording(objection ?? { code: "CLASS_FULL" });
   return { slot, gymClass, outcome: "waitlisted", why };
 }
 
@@ -122,7 +135,7 @@ async function withoutClass(
   tx: Tx,
   slot: Regular,
   week: Week,
-  closures: Parameters<typeof rangeOn>[0],
+  closures: DayRange[],
 ): Promise<SlotOutcome> {
   const localDate = plusDays(week.startDate, slot.weekday - 1);
   const gymClass = { name: slot.name, localDate, localTime: slot.time };
@@ -130,16 +143,9 @@ async function withoutClass(
     const why = msg("refusal.GYM_CLOSED");
     return { slot, gymClass, outcome: "skipped", why, expected: true };
   }
-  const claim = { memberId: slot.memberId, creditId: null };
-  const code: string | undefined = (await payingObjection(tx, claim, localDate))
-    ?.code;
-  const paused = code === "MEMBERSHIP_PAUSED";
-  return {
-    slot,
-    gymClass,
-    outcome: "unmatched",
-    ...(paused && { expected: true }),
-  };
+  const { objection } = await judgeClaim(tx, claimOf(slot), localDate);
+  const expected = objection?.code === "MEMBERSHIP_PAUSED";
+  return { slot, gymClass, outcome: "unmatched", expected };
 }
 
 /**

@@ -1,51 +1,90 @@
 // The fields that a class, a template class and a fixed slot have in common.
-import { api, WEEKDAY_NAMES, type ClassType } from "@gym/contract";
+import { api, sameName, sayWeekday, t, type ClassType } from "@gym/contract";
 import type { ReactElement } from "react";
 import { Button } from "../../../components/Button";
 import { Field } from "../../../components/Field";
-import { VStack } from "../../../components/Stacks";
 import { Pills } from "../../../components/Pills";
+import { VStack } from "../../../components/Stacks";
 import { openSheet } from "../../../context/sheets";
-import type { FieldControl } from "../../../hooks/useForm";
+import { typedNumber, type FieldControl } from "../../../hooks/useForm";
 import { useServer } from "../../../hooks/useServer";
 import { ClassTypeSheet } from "./ClassTypeSheet";
 
-export const WEEKDAY_OPTIONS = WEEKDAY_NAMES.map(
-  (name, index) => [index + 1, name.slice(0, 3)] as const,
-);
+const MOST_SUGGESTIONS = 8;
 
-function useClassTypes(): ClassType[] {
-  return useServer(api.classTypes, {}).data?.items ?? [];
+export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
+
+export const weekdayOptions = (): (readonly [number, string])[] =>
+  WEEKDAYS.map((weekday) => [weekday, sayWeekday(weekday, "short")]);
+
+export function useClassTypes(): ClassType[] {
+  const types = useServer(api.classTypes, {}).data?.items ?? [];
+  return types.filter(({ retired }) => !retired);
+}
+
+export function ClassTypePills(control: FieldControl<string>): ReactElement {
+  return (
+    <Pills
+      label={t("planning.field.type")}
+      options={useClassTypes().map(({ id, name }) => [id, name] as const)}
+      {...control}
+    />
+  );
 }
 
 export function ClassTypeField(control: FieldControl<string>): ReactElement {
-  const types = useClassTypes();
   const addType = (): void =>
-    openSheet(<ClassTypeSheet onSaved={({ id }) => control.onChange(id)} />);
+    openSheet(<ClassTypeSheet onAdded={({ id }) => control.onChange(id)} />);
   return (
     <VStack>
-      <Pills
-        label="Class type"
-        options={types.map(({ id, name }) => [id, name] as const)}
-        {...control}
-      />
+      <ClassTypePills {...control} />
       <Button
         compact
-        look={types.length > 0 ? "quiet" : "outline"}
-        label="New class type"
+        look={useClassTypes().length > 0 ? "quiet" : "outline"}
+        label={t("planning.type.new")}
         onPress={addType}
       />
     </VStack>
   );
 }
 
-type Details = Record<"capacity" | "instructor" | "room", string>;
+/** Each name once, however it was typed, in alphabetical order. */
+export function distinctNames(names: string[]): string[] {
+  return names
+    .filter((name, at) => names.findIndex((n) => sameName(n, name)) === at)
+    .sort((a, b) => a.localeCompare(b));
+}
 
-export function detailsOf(planned?: {
-  capacity: number;
-  instructor: string;
-  room: string;
-}): Details {
+type NameProps = FieldControl<string> & { label: string; known: string[] };
+
+/** A name to type, or to take with one tap from those already in use. */
+export function NameField({ known, ...props }: NameProps): ReactElement {
+  const { label, value, onChange } = props;
+  const names = distinctNames(known);
+  const typed = names.includes(value) ? "" : value.trim().toLowerCase();
+  const offered = names
+    .filter((name) => name.toLowerCase().includes(typed))
+    .slice(0, MOST_SUGGESTIONS);
+  return (
+    <VStack>
+      <Field autoCapitalize="words" {...props} />
+      {offered.length > 0 && (
+        <Pills
+          filter
+          label={t("planning.field.suggestions", { field: label })}
+          options={offered.map((name) => [name, name] as const)}
+          value={value}
+          onChange={onChange}
+        />
+      )}
+    </VStack>
+  );
+}
+
+type Staffing = { instructor: string; room: string };
+type Details = Staffing & { capacity: string };
+
+export function detailsOf(planned?: Staffing & { capacity: number }): Details {
   return {
     capacity: String(planned?.capacity ?? ""),
     instructor: planned?.instructor ?? "",
@@ -53,29 +92,50 @@ export function detailsOf(planned?: {
   };
 }
 
+/** In a new class, an empty capacity means the type's usual one. */
+export const newClassInput = <V extends Details>(values: V): unknown => ({
+  ...values,
+  capacity: typedNumber(values.capacity),
+});
+
+/** In an edit, it must be refused. */
+export const editedClassInput = <V extends Details>(values: V): unknown => ({
+  ...values,
+  capacity: typedNumber(values.capacity) ?? NaN,
+});
+
 type Props = {
   classTypeId: string;
+  /** Classes whose instructors and rooms are suggested, beside the template's. */
+  others?: Staffing[];
   field: (name: keyof Details) => FieldControl<string>;
 };
 
-export function ClassDetailFields({ classTypeId, field }: Props): ReactElement {
-  const usual = useClassTypes().find(
-    ({ id }) => id === classTypeId,
-  )?.defaultCapacity;
+export function ClassDetailFields({
+  classTypeId,
+  others = [],
+  field,
+}: Props): ReactElement {
+  const type = useClassTypes().find(({ id }) => id === classTypeId);
+  const known = [...(useServer(api.template, {}).data?.items ?? []), ...others];
   return (
     <>
-      <Field
-        label="Capacity"
-        inputMode="numeric"
-        placeholder={usual ? String(usual) : undefined}
-        {...field("capacity")}
-      />
-      <Field
-        label="Instructor"
-        autoCapitalize="words"
+      <NameField
+        label={t("planning.field.instructor")}
+        known={known.map(({ instructor }) => instructor)}
         {...field("instructor")}
       />
-      <Field label="Room" {...field("room")} />
+      <NameField
+        label={t("planning.field.room")}
+        known={known.map(({ room }) => room)}
+        {...field("room")}
+      />
+      <Field
+        label={t("planning.field.capacity")}
+        inputMode="numeric"
+        placeholder={type && String(type.defaultCapacity)}
+        {...field("capacity")}
+      />
     </>
   );
 }

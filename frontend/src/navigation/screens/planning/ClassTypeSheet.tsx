@@ -1,56 +1,81 @@
-import { api, classTypeInput, type ClassType } from "@gym/contract";
+import { api, classTypeInput, t, type ClassType } from "@gym/contract";
 import type { ReactElement } from "react";
-import { call } from "../../../api/call";
 import { Field } from "../../../components/Field";
 import { FormSheet } from "../../../components/FormSheet";
+import { RowGroup, SwitchRow } from "../../../components/Rows";
 import { useCloseSheet } from "../../../context/sheets";
 import { typedNumber, useForm } from "../../../hooks/useForm";
+import { useServer } from "../../../hooks/useServer";
 
-type Props = { type?: ClassType; onSaved?: (type: ClassType) => void };
+export const USUAL_TYPE = { defaultCapacity: 12, durationMin: 60 };
 
-export function ClassTypeSheet({ type, onSaved }: Props): ReactElement {
+type Props = { id?: string; onAdded?: (type: ClassType) => void };
+
+/** Adds a class type or, given an id, edits one. */
+export function ClassTypeSheet({ id, onAdded }: Props): ReactElement {
   const close = useCloseSheet();
+  const type = useServer(api.classTypes, {}).data?.items.find(
+    (each) => each.id === id,
+  );
+  const { defaultCapacity, durationMin } = type ?? USUAL_TYPE;
   const form = useForm({
     initial: {
       name: type?.name ?? "",
       description: type?.description ?? "",
-      defaultCapacity: String(type?.defaultCapacity ?? 12),
-      durationMin: String(type?.durationMin ?? 60),
+      defaultCapacity: String(defaultCapacity),
+      durationMin: String(durationMin),
+      retired: type?.retired ?? false,
     },
-    schema: classTypeInput,
+    schema: classTypeInput.extend({
+      retired: api.changeClassType.body.shape.retired,
+    }),
     toInput: (values) => ({
       ...values,
       defaultCapacity: typedNumber(values.defaultCapacity),
       durationMin: typedNumber(values.durationMin),
     }),
-    submit: async (body) => {
-      const saved = await (type
-        ? call(api.changeClassType, { params: { id: type.id }, body })
-        : call(api.createClassType, { body }));
-      onSaved?.(saved);
+    submit: async (body, send, { changes, shown }) => {
+      const saved = await (id
+        ? send(api.changeClassType, { params: { id }, body: changes, shown })
+        : send(api.createClassType, { body }));
+      onAdded?.(saved);
       close();
-      return `${saved.name} saved`;
+      return t("planning.type.saved", saved);
     },
   });
   return (
     <FormSheet
       form={form}
-      title={type ? "Edit class type" : "New class type"}
-      intro={type && "Classes already planned keep their length and capacity."}
-      action="Save class type"
+      title={t(id ? "planning.type.edit" : "planning.type.new")}
+      intro={id && t("planning.type.editIntro")}
+      action={t("planning.type.save")}
     >
-      <Field label="Name" {...form.field("name")} />
-      <Field label="Description" multiline {...form.field("description")} />
+      <Field label={t("planning.type.name")} {...form.field("name")} />
       <Field
-        label="Usual capacity"
+        label={t("planning.type.description")}
+        multiline
+        {...form.field("description")}
+      />
+      <Field
+        label={t("planning.type.capacity")}
         inputMode="numeric"
         {...form.field("defaultCapacity")}
       />
       <Field
-        label="Length, minutes"
+        label={t("planning.type.length")}
         inputMode="numeric"
         {...form.field("durationMin")}
       />
+      {!!id && (
+        <RowGroup>
+          <SwitchRow
+            label={t("planning.type.retired")}
+            detail={t("planning.type.retiredDetail")}
+            value={form.values.retired}
+            onChange={(retired) => form.set({ retired })}
+          />
+        </RowGroup>
+      )}
     </FormSheet>
   );
 }

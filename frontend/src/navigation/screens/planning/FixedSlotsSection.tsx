@@ -1,56 +1,62 @@
-import { api, indexedBy, saySlot, type FixedSlot } from "@gym/contract";
+import { api, indexedBy, saySlot, t } from "@gym/contract";
 import type { ReactElement } from "react";
-import { call } from "../../../api/call";
-import { Callout } from "../../../components/Callout";
-import { confirm } from "../../../components/Confirmation";
 import { FormSheet } from "../../../components/FormSheet";
 import { Pills } from "../../../components/Pills";
-import { IconButton } from "../../../components/IconButton";
 import { Row, RowGroup } from "../../../components/Rows";
 import { Section } from "../../../components/Section";
 import { Loaded } from "../../../components/States";
 import { TimeField } from "../../../components/TimeField";
 import { openSheet, useCloseSheet } from "../../../context/sheets";
+import { useFacts } from "../../../hooks/useFacts";
 import { useForm } from "../../../hooks/useForm";
 import { useServer } from "../../../hooks/useServer";
-import { ClassTypeField, WEEKDAY_OPTIONS } from "./ClassFields";
+import { ClassTypeField, weekdayOptions } from "./ClassFields";
+import { PublishedWeeksOffer, RemoveSlotButton } from "./slotParts";
 
 type Props = { memberId: string };
 
 function SlotSheet({ memberId }: Props): ReactElement {
   const close = useCloseSheet();
   const template = useServer(api.template, {}).data?.items ?? [];
+  const schema = api.addFixedSlot.body;
   const form = useForm({
-    initial: { classTypeId: "", weekday: 1, time: "18:00" },
-    schema: api.addFixedSlot.body,
-    submit: (body) =>
-      call(api.addFixedSlot, { params: { id: memberId }, body })
-        .then(close)
-        .then(() => "Fixed slot added"),
+    initial: {
+      classTypeId: "",
+      weekday: 1,
+      time: "18:00",
+      bookPublished: true,
+    },
+    schema,
+    submit: async (_body, send): Promise<string> => {
+      await facts.confirm(send);
+      close();
+      return t("planning.slot.added");
+    },
   });
+  const { values } = form;
+  const complete = schema.safeParse(values).success;
+  const facts = useFacts(
+    api.addFixedSlot,
+    { params: { id: memberId }, body: values },
+    { enabled: complete },
+  );
   const timesOf = (typeId: string) =>
     template
       .filter(({ classTypeId }) => classTypeId === typeId)
       .map(({ weekday, time }) => ({ weekday, time }));
-  const usual = indexedBy(timesOf(form.values.classTypeId), saySlot);
+  const usual = indexedBy(timesOf(values.classTypeId), saySlot);
   const unmatched =
-    template.length > 0 &&
-    !!form.values.classTypeId &&
-    !usual.has(saySlot(form.values));
+    template.length > 0 && complete && !usual.has(saySlot(values));
   return (
     <FormSheet
       form={form}
-      title="Add a fixed slot"
-      intro="It applies from the next week that you publish."
-      action="Add slot"
-      extra={
-        <Callout
-          tone="news"
-          text={
-            unmatched &&
-            "The template has no such class at this time, so the slot may book nothing."
-          }
-        />
+      title={t("planning.slot.add")}
+      action={t("planning.slot.addAction")}
+      blocked={complete && !facts.ready}
+      warning={
+        facts.warning ??
+        facts.error?.message ??
+        (unmatched ? t("planning.slot.unmatched") : undefined)
       }
     >
       <ClassTypeField
@@ -61,34 +67,31 @@ function SlotSheet({ memberId }: Props): ReactElement {
       />
       {usual.size > 0 && (
         <Pills
-          label="In the template"
+          label={t("planning.slot.inTemplate")}
           options={[...usual.keys()].map((when) => [when, when] as const)}
-          value={saySlot(form.values)}
+          value={saySlot(values)}
           onChange={(when) => form.set(usual.get(when) ?? {})}
         />
       )}
-      <Pills label="Day" options={WEEKDAY_OPTIONS} {...form.field("weekday")} />
-      <TimeField label="Time" {...form.field("time")} />
+      <Pills
+        label={t("planning.field.day")}
+        options={weekdayOptions()}
+        {...form.field("weekday")}
+      />
+      <TimeField label={t("planning.field.time")} {...form.field("time")} />
+      <PublishedWeeksOffer
+        value={values.bookPublished}
+        enrolments={facts.ready ? facts.data?.enrolments : undefined}
+        onChange={(bookPublished) => form.set({ bookPublished })}
+      />
     </FormSheet>
   );
-}
-
-function confirmRemoval(slot: FixedSlot): void {
-  const run = () =>
-    call(api.removeFixedSlot, { params: { id: slot.id } }).then(
-      () => "Fixed slot removed",
-    );
-  confirm({
-    title: "Remove this fixed slot?",
-    intro: `${slot.name}, ${saySlot(slot)}. Bookings already made stay.`,
-    choices: [{ label: "Remove slot", look: "danger", run }],
-  });
 }
 
 export function FixedSlotsSection({ memberId }: Props): ReactElement {
   const query = useServer(api.fixedSlots, { params: { id: memberId } });
   return (
-    <Section label="Fixed slots">
+    <Section label={t("planning.slot.title")}>
       <Loaded query={query}>
         {({ items }) => (
           <RowGroup>
@@ -98,17 +101,15 @@ export function FixedSlotsSection({ memberId }: Props): ReactElement {
                 label={slot.name}
                 detail={saySlot(slot)}
                 trailing={
-                  <IconButton
-                    bare
-                    icon="close"
-                    label={`Remove ${slot.name}, ${saySlot(slot)}`}
-                    onPress={() => confirmRemoval(slot)}
+                  <RemoveSlotButton
+                    slot={slot}
+                    label={t("planning.slot.named", { name: slot.name, slot })}
                   />
                 }
               />
             ))}
             <Row
-              label="Add a fixed slot"
+              label={t("planning.slot.add")}
               onPress={() => openSheet(<SlotSheet memberId={memberId} />)}
             />
           </RowGroup>

@@ -1,66 +1,82 @@
-import { settingsChange } from "@gym/contract";
+import { api, settingsChange, t, type GymSettings } from "@gym/contract";
 import { getCalendars } from "expo-localization";
-import { type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { Button } from "../../../components/Button";
-import { Callout } from "../../../components/Callout";
-import { Field, VERBATIM } from "../../../components/Field";
+import { Field } from "../../../components/Field";
 import { FormSheet } from "../../../components/FormSheet";
+import { useCloseSheet } from "../../../context/sheets";
+import { useFacts } from "../../../hooks/useFacts";
 import { useForm } from "../../../hooks/useForm";
-import { type Props } from "../settings/SettingsSheets";
-import { useSave } from "../settings/useSaveSettings";
+import { useSettings } from "../settings/useSaveSettings";
+import { Consequences } from "./Consequences";
+import { TimeZoneField } from "./TimeZoneField";
 
-export function GymIdentitySheet({ settings }: Props): ReactElement {
+/** The gym's name and zone. A new gym starts from this device's zone, and confirms it. */
+export function GymIdentitySheet(props: {
+  settings: GymSettings;
+}): ReactElement {
+  const close = useCloseSheet();
+  const settings = useSettings(props.settings);
   const deviceZone = getCalendars()[0].timeZone ?? settings.timeZone;
-  const { confirmed } = settings;
+  const { confirmed } = props.settings;
   const form = useForm({
-    initial: confirmed
-      ? { name: settings.name, timeZone: settings.timeZone }
-      : { name: settings.name, timeZone: deviceZone },
+    initial: {
+      name: settings.name,
+      timeZone: confirmed ? settings.timeZone : deviceZone,
+    },
     schema: settingsChange,
-    submit: useSave(),
+    submit: async (input, send, { changes, shown }): Promise<string> => {
+      const timeZone = setsZone ? input.timeZone : undefined;
+      await send(api.changeSettings, {
+        body: { name: changes.name, timeZone },
+        shown: { name: shown.name, ...(setsZone && facts.data) },
+      });
+      close();
+      return t("settings.saved");
+    },
   });
   const { timeZone } = form.values;
+  const setsZone: boolean = !confirmed || timeZone !== settings.timeZone;
+  const facts = useFacts(
+    api.changeSettings,
+    { body: { timeZone } },
+    { enabled: setsZone },
+  );
   const words = confirmed
-    ? { title: "Name and time zone", action: "Save" }
+    ? { title: t("planning.gym.title"), action: t("common.save") }
     : {
-        title: "Set up your gym",
-        intro: "Members see this name, and every class time is in this zone.",
-        action: "Confirm",
-        cancel: "Later",
+        title: t("planning.setUp.title"),
+        intro: t("planning.gym.intro"),
+        action: t("planning.gym.confirm"),
+        cancel: t("common.later"),
       };
   return (
-    <FormSheet form={form} {...words}>
+    <FormSheet form={form} {...words} blocked={setsZone && !facts.ready}>
       <Field
-        label="Gym name"
+        label={t("planning.gym.name")}
         selectTextOnFocus={!confirmed}
         {...form.field("name")}
       />
-      <Field
-        label="Time zone"
-        {...VERBATIM}
-        hint={
-          timeZone === deviceZone
-            ? "This device's zone"
-            : "For example Europe/Madrid"
-        }
-        {...form.field("timeZone")}
-      />
+      <TimeZoneField {...form.field("timeZone")} />
       {timeZone !== deviceZone && (
         <Button
           compact
           look="outline"
-          label={`Use ${deviceZone}`}
+          label={t("planning.gym.useZone", { zone: deviceZone })}
           onPress={() => form.set({ timeZone: deviceZone })}
         />
       )}
-      <Callout
-        tone="news"
-        text={
-          confirmed &&
-          timeZone !== settings.timeZone &&
-          "Coming classes keep their clock times: an 18:00 class stays at 18:00, now in the new zone, and reminders follow. Past classes do not change."
-        }
-      />
+      {setsZone && (
+        <Consequences
+          facts={facts}
+          say={({ rezoning: { moved = 0, kept = [] } = {} }) => [
+            moved > 0 && t("planning.gym.zoneMoves", { count: moved }),
+            ...kept.map((gymClass) =>
+              t("planning.gym.zoneKeeps", { gymClass }),
+            ),
+          ]}
+        />
+      )}
     </FormSheet>
   );
 }

@@ -1,129 +1,99 @@
-import {
-  api,
-  MINUTE_MS,
-  mondayOf,
-  type GymClass,
-  type Week as GymWeek,
-} from "@gym/contract";
+import { api, sameName, t, type GymClass, type Week } from "@gym/contract";
 import { useNavigation } from "@react-navigation/native";
-import { useState, type ReactElement } from "react";
-import { call } from "../../../api/call";
+import type { ReactElement } from "react";
+import { AppText } from "../../../components/AppText";
 import { Button } from "../../../components/Button";
-import { ClassCard } from "../../../components/ClassCard";
-import { ClassesByDay } from "../../../components/ClassesByDay";
-import { confirm } from "../../../components/Confirmation";
+import { confirmFacts } from "../../../components/ConfirmFacts";
 import { HStack } from "../../../components/Stacks";
 import { EmptyState, Loaded } from "../../../components/States";
-import { Tag } from "../../../components/Tag";
-import { openSheet } from "../../../context/sheets";
+import { useCan } from "../../../hooks/useCan";
+import { useMe } from "../../../hooks/useMe";
 import { useServer } from "../../../hooks/useServer";
-import { ClassSheet } from "./ClassSheet";
+import { WeekClasses } from "./WeekClasses";
 
-function classTag({ status, waiting }: GymClass): ReactElement | false {
-  if (status === "cancelled") return <Tag tone="danger" label="Cancelled" />;
-  return waiting > 0 && <Tag label={`${waiting} waiting`} />;
-}
-
-export function PlannedWeek({
-  week,
-  today,
+function DraftActions({
+  id,
+  empty,
 }: {
-  week: GymWeek;
-  today: string;
+  id: string;
+  empty: boolean;
 }): ReactElement {
   const navigation = useNavigation();
-  const [showsEarlier, setShowsEarlier] = useState(false);
-  const params = { id: week.id };
-  const classes = useServer(
-    api.weekClasses,
-    { params },
-    { refetchInterval: MINUTE_MS },
-  );
-  const draft = week.status === "draft";
-  const all = classes.data?.items ?? [];
-  const shown =
-    showsEarlier || mondayOf(today) !== week.startDate
-      ? all
-      : all.filter(({ localDate }) => localDate >= today);
-
-  const drop = () =>
-    call(api.dropWeek, { params }).then(() => "Draft discarded");
   const discard = (): void =>
-    confirm({
-      title: "Discard this draft?",
-      intro: "Its classes are deleted. The template stays.",
-      choices: [{ label: "Discard draft", look: "danger", run: drop }],
+    confirmFacts({
+      route: api.dropWeek,
+      input: { params: { id } },
+      title: t("planning.draft.discardTitle"),
+      intro: ({ classes }) =>
+        t("planning.draft.discardIntro", { count: classes }),
+      action: t("planning.draft.discard"),
+      look: "danger",
+      onDone: () => t("planning.draft.discarded"),
     });
   return (
+    <HStack wrap>
+      <Button
+        compact
+        needsServer
+        label={t("planning.publish.title")}
+        disabled={empty}
+        onPress={() => navigation.navigate("Publish", { id })}
+      />
+      <Button
+        needsServer
+        look="quiet"
+        label={t("planning.draft.discard")}
+        onPress={discard}
+      />
+    </HStack>
+  );
+}
+
+type ClassesProps = { monday: string; classes: GymClass[] };
+
+/** A coach's own classes come first, and then everyone else's. */
+function CoachClasses({ monday, classes }: ClassesProps): ReactElement {
+  const me = useMe().instructorName ?? "";
+  const own = classes.filter(({ instructor }) => sameName(instructor, me));
+  const others = classes.filter((gymClass) => !own.includes(gymClass));
+  if (own.length === 0) return <WeekClasses {...{ monday, classes }} />;
+  const groups = [
+    [t("planning.coach.own"), own],
+    [t("planning.coach.others"), others],
+  ] as const;
+  return (
     <>
-      <HStack>
-        <Button
-          grow
-          compact
-          needsServer
-          look="outline"
-          label="Add class"
-          onPress={() =>
-            openSheet(
-              <ClassSheet
-                weekId={week.id}
-                monday={week.startDate}
-                published={!draft}
-              />,
-            )
-          }
-        />
-        {draft && (
-          <Button
-            grow
-            compact
-            needsServer
-            label="Publish"
-            disabled={all.length === 0}
-            onPress={() => navigation.navigate("Publish", params)}
-          />
-        )}
-      </HStack>
-      {shown.length < all.length && (
-        <Button
-          look="quiet"
-          label="Show earlier days"
-          onPress={() => setShowsEarlier(true)}
-        />
-      )}
-      <Loaded query={classes}>
-        {() =>
-          all.length === 0 ? (
-            <EmptyState
-              text={
-                draft
-                  ? "No classes yet. Add some, or discard this draft and build it from the template."
-                  : "No classes in this week"
-              }
-            />
-          ) : (
-            <ClassesByDay classes={shown}>
-              {(gymClass) => (
-                <ClassCard
-                  gymClass={gymClass}
-                  trailing={classTag(gymClass)}
-                  onPress={() =>
-                    navigation.navigate("Roster", { id: gymClass.id })
-                  }
-                />
-              )}
-            </ClassesByDay>
-          )
-        }
-      </Loaded>
-      {draft && (
-        <Button
-          needsServer
-          look="quiet"
-          label="Discard draft"
-          onPress={discard}
-        />
+      {groups.flatMap(([title, group]) =>
+        group.length === 0
+          ? []
+          : [
+              <AppText key={title} kind="heading" level={2}>
+                {title}
+              </AppText>,
+              <WeekClasses key={`${title}.`} monday={monday} classes={group} />,
+            ],
       )}
     </>
+  );
+}
+
+export function PlannedWeek({ week }: { week: Week }): ReactElement {
+  const query = useServer(api.weekClasses, { params: { id: week.id } });
+  const Classes = useCan("planClasses") ? WeekClasses : CoachClasses;
+  const draft = week.status === "draft";
+  return (
+    <Loaded query={query}>
+      {({ items }) => (
+        <>
+          {draft && <DraftActions id={week.id} empty={items.length === 0} />}
+          {items.length === 0 && (
+            <EmptyState
+              text={t(draft ? "planning.draft.empty" : "planning.week.empty")}
+            />
+          )}
+          <Classes monday={week.startDate} classes={items} />
+        </>
+      )}
+    </Loaded>
   );
 }

@@ -2,62 +2,57 @@ import {
   api,
   groupedBy,
   sayRange,
-  saySlot,
+  t,
   weekRange,
   type Enrolment,
 } from "@gym/contract";
 import type { StaticScreenProps } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { call } from "../../../api/call";
 import { Button } from "../../../components/Button";
+import { Callout } from "../../../components/Callout";
 import { Figures } from "../../../components/Figures";
 import { Page } from "../../../components/Page";
 import { Row, RowGroup } from "../../../components/Rows";
 import { Section } from "../../../components/Section";
 import { EmptyState, Loaded } from "../../../components/States";
+import { useFacts } from "../../../hooks/useFacts";
 import { useGoBack } from "../../../hooks/useGoBack";
 import { useServer } from "../../../hooks/useServer";
 import { useWrite } from "../../../hooks/useWrite";
 import { joined } from "../../../utils/phrases";
 
-const HEADINGS: Record<Enrolment["outcome"], string> = {
-  unmatched: "Fixed slots with no class",
-  waitlisted: "Will be waitlisted",
-  skipped: "Will be skipped",
-  enrolled: "Will be enrolled",
-};
+/** What needs a look comes first. */
+const OUTCOMES = ["unmatched", "waitlisted", "skipped", "enrolled"] as const;
 
 function Outcomes({ enrolments }: { enrolments: Enrolment[] }): ReactElement {
-  const byOutcome = groupedBy(enrolments, ({ outcome }) => outcome as string);
+  const byOutcome = groupedBy(enrolments, ({ outcome }) => outcome);
   const count = (outcome: Enrolment["outcome"]): number =>
     byOutcome.get(outcome)?.length ?? 0;
   return (
     <>
       <Figures
         figures={{
-          Enrolled: count("enrolled"),
-          Waitlisted: count("waitlisted"),
-          "No class": count("unmatched"),
+          [t("planning.publish.enrolledFigure")]: count("enrolled"),
+          [t("planning.publish.waitlistedFigure")]: count("waitlisted"),
+          [t("planning.publish.unmatchedFigure")]: count("unmatched"),
         }}
       />
-      {Object.entries(HEADINGS).map(([outcome, heading]) => {
-        const lines = groupedBy(byOutcome.get(outcome) ?? [], (each) =>
-          joined(`${each.name}, ${saySlot(each)}`, each.why),
+      {OUTCOMES.filter(count).map((outcome) => {
+        const lines = groupedBy(byOutcome.get(outcome) ?? [], (slot) =>
+          joined(t("planning.slot.named", { name: slot.name, slot }), slot.why),
         );
         return (
-          lines.size > 0 && (
-            <Section key={outcome} label={heading}>
-              <RowGroup>
-                {[...lines].map(([line, people]) => (
-                  <Row
-                    key={line}
-                    label={line}
-                    detail={people.map(({ fullName }) => fullName).join(", ")}
-                  />
-                ))}
-              </RowGroup>
-            </Section>
-          )
+          <Section key={outcome} label={t(`planning.publish.${outcome}`)}>
+            <RowGroup>
+              {[...lines].map(([line, people]) => (
+                <Row
+                  key={line}
+                  label={line}
+                  detail={people.map(({ fullName }) => fullName).join(", ")}
+                />
+              ))}
+            </RowGroup>
+          </Section>
         );
       })}
     </>
@@ -71,47 +66,48 @@ export function Publish({
   const week = useServer(api.weeks, {
     query: { include: "drafts" },
   }).data?.items.find(({ id }) => id === params.id);
-  const preview = useServer(
-    api.publishPreview,
-    { params },
-    { staleTime: 0, gcTime: 0 },
-  );
-  const publish = useWrite(async () => {
-    const { enrolled, waitlisted } = await call(api.publish, { params });
+  const facts = useFacts(api.publish, { params });
+  const publish = useWrite(async (_nothing: void, send) => {
+    const result = await facts.confirm(send);
     goBack();
     return {
-      title: "Week published",
-      body: `${enrolled} enrolled, ${waitlisted} waitlisted.`,
+      title: t("planning.publish.done"),
+      body: t("planning.publish.result", result),
     };
   });
   const published = week?.status === "published";
   return (
     <Page
-      label={week ? sayRange(weekRange(week.startDate)) : "Week"}
-      title="Publish"
+      label={
+        week ? sayRange(weekRange(week.startDate)) : t("planning.week.title")
+      }
+      title={t("planning.publish.title")}
       footer={
         !published && (
-          <Button
-            needsServer
-            label="Publish week"
-            disabled={!preview.data}
-            pending={publish.pending}
-            onPress={() => publish.run()}
-          />
+          <>
+            <Callout tone="news" text={facts.warning} />
+            <Button
+              needsServer
+              label={t("planning.publish.action")}
+              disabled={!facts.ready}
+              pending={publish.pending}
+              onPress={() => publish.run()}
+            />
+          </>
         )
       }
     >
-      <Loaded query={preview}>
-        {({ items }) =>
-          items.length > 0 ? (
-            <Outcomes enrolments={items} />
+      <Loaded query={facts}>
+        {({ enrolments }) =>
+          enrolments.length > 0 ? (
+            <Outcomes enrolments={enrolments} />
           ) : (
             <EmptyState
-              text={
+              text={t(
                 published
-                  ? "This week is published"
-                  : "Nobody has a fixed slot. Members can book as soon as you publish."
-              }
+                  ? "planning.publish.already"
+                  : "planning.publish.noSlots",
+              )}
             />
           )
         }

@@ -1,61 +1,50 @@
-import { api } from "@gym/contract";
+import { api, t } from "@gym/contract";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { call } from "../../../api/call";
 import { Button } from "../../../components/Button";
-import { VStack } from "../../../components/Stacks";
-import { EmptyState } from "../../../components/States";
+import { EmptyState, Loaded } from "../../../components/States";
 import { useServer } from "../../../hooks/useServer";
 import { useWrite } from "../../../hooks/useWrite";
 
-export function UnplannedWeek({
-  monday,
-  onLeftOut,
-}: {
-  monday: string;
-  onLeftOut: (lines: string[]) => void;
-}): ReactElement {
+type Props = { monday: string; onLeftOut: (lines: string[]) => void };
+
+export function UnplannedWeek({ monday, onLeftOut }: Props): ReactElement {
   const navigation = useNavigation();
-  const hasTemplate = !!useServer(api.template, {}).data?.items.length;
-  const create = useWrite(async (fromTemplate: boolean) => {
-    onLeftOut(
-      (
-        await call(api.createWeek, {
-          body: { startDate: monday, fromTemplate },
-        })
-      ).leftOut,
-    );
-    return "Draft ready";
+  const create = useWrite(async (fromTemplate: boolean, send) => {
+    const body = { startDate: monday, fromTemplate };
+    onLeftOut((await send(api.createWeek, { body })).leftOut);
+    return t("planning.draft.ready");
   });
   return (
-    <VStack>
-      <EmptyState
-        text={
-          hasTemplate
-            ? "This week is not planned yet"
-            : "Put your regular classes in the template, and each week then takes one tap"
-        }
-      />
-      {hasTemplate && (
-        <Button
-          needsServer
-          label="Build from template"
-          pending={create.pendingWith === true}
-          onPress={() => create.run(true)}
-        />
+    <Loaded query={useServer(api.template, {})}>
+      {({ items: [usual] }) => (
+        <EmptyState
+          text={t(
+            usual ? "planning.week.unplanned" : "planning.week.noTemplate",
+          )}
+        >
+          {usual ? (
+            <Button
+              needsServer
+              label={t("planning.week.build")}
+              pending={create.pendingWith === true}
+              onPress={() => create.run(true)}
+            />
+          ) : (
+            <Button
+              label={t("planning.week.setUpTemplate")}
+              onPress={() => navigation.navigate("Template")}
+            />
+          )}
+          <Button
+            needsServer
+            look="quiet"
+            label={t("planning.week.startEmpty")}
+            pending={create.pendingWith === false}
+            onPress={() => create.run(false)}
+          />
+        </EmptyState>
       )}
-      <Button
-        look={hasTemplate ? "outline" : "main"}
-        label={hasTemplate ? "Edit the template" : "Set up the template"}
-        onPress={() => navigation.navigate("Template")}
-      />
-      <Button
-        needsServer
-        look="quiet"
-        label="Start an empty week"
-        pending={create.pendingWith === false}
-        onPress={() => create.run(false)}
-      />
-    </VStack>
+    </Loaded>
   );
 }

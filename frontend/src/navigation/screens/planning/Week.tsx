@@ -4,6 +4,7 @@ import {
   mondayOf,
   plusDays,
   sayRange,
+  t,
   weekRange,
 } from "@gym/contract";
 import {
@@ -12,75 +13,131 @@ import {
   type StaticScreenProps,
 } from "@react-navigation/native";
 import { useState, type ReactElement } from "react";
+import { useWindowDimensions } from "react-native";
 import { Callout } from "../../../components/Callout";
-import { Page } from "../../../components/Page";
 import { IconButton } from "../../../components/IconButton";
+import { Page } from "../../../components/Page";
+import { HStack } from "../../../components/Stacks";
 import { EmptyState, Loaded } from "../../../components/States";
 import { Tag } from "../../../components/Tag";
+import { useCan } from "../../../hooks/useCan";
+import { useBreakpoints } from "../../../hooks/useBreakpoints";
+import { useOpenItemId } from "../../../hooks/useOpenItemId.ts
+frontend/src/navigation/screens/planning/wide";
 import { useGymClock } from "../../../hooks/useGymClock";
 import { useServer } from "../../../hooks/useServer";
-import { PlannedWeek } from "./PlannedWeek";
+import { joined } from "../../../utils/phrases";
 import { SettingsButton } from "../settings/SettingsButton";
+import { Announcements } from "./Announcements";
+import { Withdrawal } from "./AnnounceSheet";
+import { PlannedWeek } from "./PlannedWeek";
 import { UnplannedWeek } from "./UnplannedWeek";
+import { MissingWeek, PublishedUntil, SetUpList } from "./WeekOutlook";
+import { WeekTools } from "./WeekTools";
 
-/** Staff step through the calendar's weeks, planned or not. */
+const WIDTH_FOR_ALL_TOOLS = 1240;
+
+/** Staff step through the calendar's weeks, planned or not. A coach sees the published ones, and changes nothing. */
 export function Week({
   route,
 }: StaticScreenProps<{ from?: string } | undefined>): ReactElement {
   const navigation = useNavigation();
   const { today } = useGymClock();
+  const { wide } = useBreakpoints();
+  const { width } = useWindowDimensions();
+  const besideRoster = useOpenItemId() !== undefined;
+  const plans = useCan("planClasses");
   const [leftOut, setLeftOut] = useState<string[]>([]);
   const weeks = useServer(api.weeks, { query: { include: "drafts" } });
+  const outlook = useServer(api.outlook, {}, { enabled: plans }).data;
   // In the address, so that a reload keeps it.
   const monday = mondayOf(day.safeParse(route.params?.from).data ?? today);
   const week = weeks.data?.items.find(({ startDate }) => startDate === monday);
-  const step = (by: number) => (): void => {
-    navigation.dispatch(
-      CommonActions.setParams({ from: plusDays(monday, 7 * by) }),
-    );
+  const show = (from: string): void => {
+    navigation.dispatch(CommonActions.setParams({ from }));
     setLeftOut([]);
   };
-  const status =
-    week &&
-    (week.status === "draft" ? (
-      <Tag tone="news" label="Draft: members cannot see it" />
-    ) : (
-      <Tag tone="good" label="Published" />
-    ));
+  const status = plans && week && t(`planning.week.${week.status}`);
+  const roomy = !besideRoster && width >= WIDTH_FOR_ALL_TOOLS;
+  const tools = plans && (
+    <WeekTools
+      monday={monday}
+      week={week}
+      buttons={wide ? (roomy ? "all" : "none") : "everyday"}
+    />
+  );
+  const arrows = (
+    <>
+      <IconButton
+        icon="chevron-back"
+        label={t("planning.week.earlier")}
+        onPress={() => show(plusDays(monday, -7))}
+      />
+      <IconButton
+        icon="chevron-forward"
+        label={t("planning.week.later")}
+        onPress={() => show(plusDays(monday, 7))}
+      />
+    </>
+  );
   return (
     <Page
       tab
-      label={sayRange(weekRange(monday))}
-      title="Week"
+      wide
+      label={joined(sayRange(weekRange(monday)), wide && status)}
+      title={t("planning.week.title")}
       actions={
         <>
-          <IconButton
-            icon="chevron-back"
-            label="Earlier week"
-            onPress={step(-1)}
-          />
-          <IconButton
-            icon="chevron-forward"
-            label="Later week"
-            onPress={step(1)}
-          />
-          <SettingsButton />
+          {wide && arrows}
+          {wide ? tools : <SettingsButton />}
         </>
       }
-      pinned={status}
+      pinned={
+        !wide && (
+          <HStack>
+            <HStack grow>
+              {status && (
+                <Tag tone={week.status === "draft" ? "news" : "good"} label={status} />
+              )}
+            </HStack>
+            {arrows}
+          </HStack>
+        )
+      }
     >
-      <Callout text={leftOut.map((line) => `Left out ${line}.`).join("\n")} />
+      {!wide && tools}
+      {outlook && <SetUpList {...outlook} />}
+      {outlook && !wide && (
+        <MissingWeek {...outlook} monday={monday} onShow={show} />
+      )}
+      <Callout
+        text={leftOut
+          .map((why) => t("planning.week.leftOut", { why }))
+          .join("\n")}
+      />
       <Loaded query={weeks}>
-        {() =>
-          week ? (
-            <PlannedWeek week={week} today={today} />
-          ) : monday < mondayOf(today) ? (
-            <EmptyState text="Nothing was planned for this week" />
+        {() => {
+          if (week) return <PlannedWeek key={week.id} week={week} />;
+          if (monday < mondayOf(today))
+            return <EmptyState text={t("planning.week.neverPlanned")} />;
+          return plans ? (
+            <UnplannedWeek
+              key={monday}
+              monday={monday}
+              onLeftOut={setLeftOut}
+            />
           ) : (
-            <UnplannedWeek monday={monday} onLeftOut={setLeftOut} />
-          )
-        }
+            <EmptyState text={t("refusal.WEEK_NOT_PUBLISHED")} />
+          );
+        }}
       </Loaded>
+      {outlook && wide && (
+        <MissingWeek {...outlook} monday={monday} onShow={show} />
+      )}
+      {outlook && <PublishedUntil {...outlook} />}
+      <Announcements
+        actions={plans ? (each) => <Withdrawal {...each} /> : undefined}
+      />
     </Page>
   );
 }
