@@ -22,8 +22,7 @@ import { EmptyState, Loaded } from "../../../components/States";
 import { Tag } from "../../../components/Tag";
 import { useCan } from "../../../hooks/useCan";
 import { useBreakpoints } from "../../../hooks/useBreakpoints";
-import { useOpenItemId } from "../../../hooks/useOpenItemId.ts
-frontend/src/navigation/screens/planning/wide";
+import { useOpenItemId } from "../../../hooks/useOpenItemId";
 import { useGymClock } from "../../../hooks/useGymClock";
 import { useServer } from "../../../hooks/useServer";
 import { joined } from "../../../utils/phrases";
@@ -97,7 +96,10 @@ export function Week({
           <HStack>
             <HStack grow>
               {status && (
-                <Tag tone={week.status === "draft" ? "news" : "good"} label={status} />
+                <Tag
+                  tone={week.status === "draft" ? "news" : "good"}
+                  label={status}
+                />
               )}
             </HStack>
             {arrows}

@@ -14,8 +14,7 @@ import { ClassCard } from "../../../components/ClassCard";
 import { Section } from "../../../components/Section";
 import { Tag } from "../../../components/Tag";
 import { useBreakpoints } from "../../../hooks/useBreakpoints";
-import { useOpenItemId } from "../../../hooks/useOpenItemId.ts
-frontend/src/navigation/screens/planning/wide";
+import { useOpenItemId } from "../../../hooks/useOpenItemId";
 import { useGymClock } from "../../../hooks/useGymClock";
 import { joined } from "../../../utils/phrases";
 import { ClosedDay, useClosureOn } from "./ClosedDay";
