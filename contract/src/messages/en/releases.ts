@@ -18,7 +18,7 @@ export const releases = {
   "update.daysLeft_other": "{{count}} days left to update",
   "update.whenFinished": "Finish this, then update to continue",
   "update.unreadable": "Update the app to see everything",
-  "update.unreadableReply":
+  "failure.UNREADABLE_REPLY":
     "This version of the app cannot read the gym's answer. Update the app",
   "update.here": "Version {{version}} is here",
   "update.installed": "You have {{version}}",
