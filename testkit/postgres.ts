@@ -1,9 +1,8 @@
 // A PostgreSQL server of the test's own, in a scratch folder, on loopback.
 import { execFileSync } from "node:child_process";
-import { once } from "node:events";
 import { chownSync, existsSync, readdirSync, rmSync } from "node:fs";
-import { createServer, type AddressInfo } from "node:net";
 import { join } from "node:path";
+import { freePort } from "./ports";
 import { scratchFolder } from "./process";
 
 /** Debian keeps the server's programs off PATH. */
@@ -14,14 +13,6 @@ export interface Cluster {
   start: () => void;
   stop: () => void;
   remove: () => void;
-}
-
-async function freePort(): Promise<number> {
-  const probe = createServer().listen(0, "127.0.0.1");
-  await once(probe, "listening");
-  const { port } = probe.address() as AddressInfo;
-  await once(probe.close(), "close");
-  return port;
 }
 
 export async function startCluster(): Promise<Cluster> {

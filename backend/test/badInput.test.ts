@@ -1,6 +1,7 @@
+import { can } from "@gym/contract";
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
-import { dump, openGym } from "./support/gym";
+import { dump, MINUTE, openGym } from "./support/gym";
 
 describe("bad input", () => {
   it("gets a code and a message, and changes nothing", async () => {
@@ -207,7 +208,7 @@ function requestsFor(path, { parameters = [], requestBody }, ids) {
 }
 
 it("requests generated from the OpenAPI document, valid and broken, never get a 500", async () => {
-  const { desk, nobody, log } = await openGym();
+  const { desk, nobody, log, pass } = await openGym();
   const { paths } = await nobody.get("/openapi.json");
   const [member, subject] = await desk.members(2, { sessions: 500 });
   const [full, draft] = [
@@ -259,12 +260,14 @@ it("requests generated from the OpenAPI document, valid and broken, never get a 
     (a, b) => removes(a) - removes(b),
   )) {
     if (path === "/me/stream") continue;
-    const who = operation.tags[0] === "staff" ? desk : member;
+    const who = can("member", operation.tags[0]) ? member : desk;
+    // Gives the member back the writes that the last route used up.
+    pass(2 * MINUTE);
     for (const request of fc.sample(
       requestsFor(path, operation, [...ids, ...Array(8).fill(likelyId(path))]),
       { numRuns: 100, seed: 20_270_301 },
     )) {
-      const { status, body } = await who.raw(method.toUpperCase(), ...request);
+      const { status, body } = await who.call(method.toUpperCase(), ...request);
       expect(
         status,
         `${method} ${JSON.stringify(request)} ${log}`,

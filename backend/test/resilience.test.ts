@@ -1,11 +1,10 @@
 // Real processes, real load, on loopback only.
 import { randomUUID } from "node:crypto";
-import { setTimeout as sleep } from "node:timers/promises";
 import { expect, it, onTestFinished } from "vitest";
 import { openDesk } from "../../testkit/desk";
 import { Person } from "../../testkit/person";
 import { startCluster } from "../../testkit/postgres";
-import { emptyPlace, POSTGRES_URL } from "./support/database";
+import { emptyPlace, POSTGRES_URL, sqlitePlace } from "./support/database";
 import { addCrowd, keyed, serveProcess, storeAt, tally } from "./support/gym";
 import { expectSoundTables, readTables } from "./support/invariants";
 
@@ -60,8 +59,9 @@ it("loses no acknowledged booking and half makes none, killed 20 times under loa
     const load = players.map(async (player) => {
       for (let turn = 0; turn < 500 && (await play(player)); turn++);
     });
-    for (let wait = 0; acknowledged.size < target && wait < 5000; wait++)
-      await sleep(2);
+    await expect
+      .poll(() => acknowledged.size, { interval: 2 })
+      .toBeGreaterThanOrEqual(target);
     await server.stop("SIGKILL");
     await Promise.all(load);
     server = await serveProcess(place);
@@ -122,7 +122,7 @@ it.runIf(POSTGRES_URL)(
   async () => {
     const cluster = await startCluster();
     onTestFinished(cluster.remove);
-    const place = { DATABASE_URL: cluster.url };
+    const place = { ...sqlitePlace(), DATABASE_URL: cluster.url };
     const servers = [await serveProcess(place), await serveProcess(place)];
     const desk = await openDesk(
       servers[0].url,
