@@ -10,7 +10,12 @@ import type { AxiosRequestConfig, AxiosResponse } from "axios";
 import { tokenVault } from "../device/tokenVault";
 import { createListeners } from "../utils/listeners";
 import { setReachable } from "./connection";
-import { failureOf, signedOutFailure, type CallFailure } from "./failure";
+import {
+  failureOf,
+  signedOutFailure,
+  unreadableFailure,
+  type CallFailure,
+} from "./failure";
 import { http } from "./http";
 
 /** The server has ended this device's sign-in. */
@@ -124,16 +129,17 @@ export async function exchange<R extends RouteSpec>(
       { ...requestFor(spec, input), signal },
       { ...headers, "Accept-Language": currentLocale().language },
     );
-    const reply = spec.reply.parse(answer.data) as ReplyOf<R>;
+    const read = spec.reply.safeParse(answer.data);
+    if (!read.success) throw unreadableFailure(answer.data);
     onAnswered?.(answer.headers);
     if (!incidental) setReachable(true);
-    return reply;
+    return read.data as ReplyOf<R>;
   } catch (error) {
     const failure = failureOf(error);
     // A read that the app itself gave up says nothing about the connection.
     if (signal?.aborted) throw failure;
     if (failure.unreachable && !incidental) setReachable(false);
-    refused.emit(failure);
+    if (!incidental) refused.emit(failure);
     throw failure;
   }
 }

@@ -7,7 +7,8 @@ import {
 import { isAxiosError } from "axios";
 
 /** Failures that the app finds by itself. Their words are the message `failure.CODE`. */
-type LocalCode = "NO_CONNECTION" | "TIMED_OUT" | "UNEXPECTED";
+type LocalCode =
+  "NO_CONNECTION" | "TIMED_OUT" | "UNEXPECTED" | "UNREADABLE_REPLY";
 
 type Code = RefusalCode | LocalCode;
 
@@ -47,6 +48,11 @@ export function signedOutFailure(): CallFailure {
     { code: "TOKEN_INVALID", message: t("refusal.TOKEN_INVALID") },
     401,
   );
+}
+
+/** JSON of a shape that this app does not know needs an update. Any other body came from a proxy or a Wi-Fi sign-in page. */
+export function unreadableFailure(body: unknown): CallFailure {
+  return local(typeof body === "object" ? "UNREADABLE_REPLY" : "UNEXPECTED");
 }
 
 /** The one place where anything thrown becomes plain text. */

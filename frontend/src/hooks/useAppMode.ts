@@ -1,6 +1,6 @@
 import { can } from "@gym/contract";
 import { useAccount } from "../context/account";
-import { useRelease } from "./useRelease";
+import { useIsBlocked } from "./useRelease";
 
 /** "desk" is the screens of whoever works at the gym. */
 export type AppMode =
@@ -9,9 +9,9 @@ export type AppMode =
 /** Which set of screens there is. An expired password comes first, because until it is replaced nobody can even cancel. */
 export function useAppMode(): AppMode {
   const member = useAccount((account) => account.member);
-  const { status } = useRelease();
+  const blocked = useIsBlocked();
   if (member?.temporaryExpired) return "passwordExpired";
-  if (status === "blocked") return "outdated";
+  if (blocked) return "outdated";
   if (!member) return "signedOut";
   return can(member.role, "holdPlaces") ? "member" : "desk";
 }

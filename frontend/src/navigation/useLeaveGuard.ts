@@ -1,8 +1,8 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
-import { useEffect, useRef } from "react";
+import { useRef } from "react";
 import { confirmDiscard } from "../components/Confirmation";
-import { appEvents } from "../device/appEvents";
 import { useGoBack } from "../hooks/useGoBack";
+import { useUnsavedWork } from "../hooks/useUnsavedWork";
 
 /** While `active`, asks before the screen is left. Returns a way to leave without the question. */
 export function useLeaveGuard(
@@ -12,10 +12,7 @@ export function useLeaveGuard(
   const navigation = useNavigation();
   const goBack = useGoBack();
   const finished = useRef(false);
-  useEffect(
-    () => (active ? appEvents.askBeforeUnload?.() : undefined),
-    [active],
-  );
+  useUnsavedWork(active);
   usePreventRemove(active, ({ data }) => {
     const leave = (): void => navigation.dispatch(data.action);
     if (finished.current) leave();

@@ -17,6 +17,7 @@ import { useServer } from "../../../hooks/useServer";
 import { joined } from "../../../utils/phrases";
 import { OwnAccount } from "../access/OwnAccount";
 import { DeviceAlertsSection } from "../notices/DeviceAlerts";
+import { AutoPublishRow } from "../planning/AutoPublishRow";
 import { GymIdentitySheet } from "../planning/GymIdentitySheet";
 import { WaitlistCutoffRow } from "../roster/WaitlistCutoffRow";
 import { LANGUAGE_NAMES } from "./LanguageRow";
@@ -61,6 +62,7 @@ function GymRows({ settings }: { settings: Settings }): ReactElement {
             label={t("settings.template")}
             onPress={() => navigation.navigate("Template")}
           />
+          <AutoPublishRow settings={settings} />
           <Row
             label={t("settings.cancelCutoff")}
             value={sayMinutes(settings.cancelCutoffMinutes)}

@@ -7,7 +7,7 @@ import { typedNumber, useForm } from "../../../hooks/useForm";
 import { LANGUAGE_NAMES } from "./LanguageRow";
 import { useSaveSettings, useSettings } from "./useSaveSettings";
 
-export type Props = { settings: GymSettings };
+type Props = { settings: GymSettings };
 
 export function CancelCutoffSheet({ settings }: Props): ReactElement {
   const form = useForm({

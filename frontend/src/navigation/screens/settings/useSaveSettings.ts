@@ -33,5 +33,3 @@ export function useSaveSettings(): (
     return t("settings.saved");
   };
 }
-
-export { useSaveSettings as useSave };
