@@ -7,8 +7,7 @@ import {
   type ServerResponse,
 } from "node:http";
 import { connect } from "node:net";
-import type { Duplex } from "node:stream";
-import { pipeline } from "node:stream";
+import { pipeline, type Duplex } from "node:stream";
 
 /** Each resolves to a port on loopback once that program is ready, so a request made during a restart waits. */
 interface Targets {
@@ -16,12 +15,17 @@ interface Targets {
   metro: () => Promise<number>;
 }
 
-const METRO_PATH =
-  /^\/(app\/(?!manifest\.webmanifest)|(_expo|assets|inspector|json|logs|open-stack-frame|status|symbolicate)\b|[^?]*\.(bundle|map)\b)/;
+const METRO_PATHS = [
+  // The app's screens. Its manifest and icons have file endings, and are the server's.
+  /^\/app\/[^.?]*(\?|$)/,
+  /^[^?]*\.(bundle|map)(\?|$)/,
+  /^(\/app)?\/(_expo|assets|inspector|json|logs|open-stack-frame|status|symbolicate)\b/,
+];
 
 // A development build asks for its manifest at the root, with this header.
 const isForMetro = ({ url = "", headers }: IncomingMessage): boolean =>
-  METRO_PATH.test(url) || (url === "/" && "expo-platform" in headers);
+  METRO_PATHS.some((path) => path.test(url)) ||
+  (url === "/" && "expo-platform" in headers);
 
 const ignore = (): void => {};
 

@@ -57,6 +57,7 @@ program
   )
   .requiredOption("--latest <version>", "the version now in the store")
   .option("--minimum <version>", "block versions older than this")
+  .option("--required-from <date>", "the day on which that minimum starts")
   .option("--store-url <address>", "the app's page in the store")
   .option("--note <lines...>", "what is new, up to five lines")
   .action(release);

@@ -5,6 +5,7 @@ import { expireStartedEntries } from "../../repository/waitlists";
 import { isoOf } from "../../utils/clock";
 import { momentAt } from "../../utils/zone";
 import { queueReminders } from "../notices/reminders";
+import { remindOfComingMinimums } from "../releases/releaseAlerts";
 import { remindOfEndingCredits } from "../requests/creditAlerts";
 import { expireCredits } from "../requests/credits";
 import { remindOfEndingRequests } from "../requests/requestReminders";
@@ -20,6 +21,7 @@ const PROMPT_WORK: TimedWork[] = [
   expireCredits,
   remindOfEndingCredits,
   remindOfEndingRequests,
+  remindOfComingMinimums,
   keepWeeksAhead,
   queueReminders,
   sweepSignals,
