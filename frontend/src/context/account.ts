@@ -1,18 +1,25 @@
-import { api, type BodyOf, type Member } from "@gym/contract";
+import { api, can, type BodyOf, type Member } from "@gym/contract";
 import { create } from "zustand";
 import { keepPersonalCache, personalCache } from "../api/caches";
 import { call } from "../api/call";
+import type { CallFailure } from "../api/failure";
 import { useDeviceMemory } from "../device/deviceMemory";
 import { installedApp } from "../device/installedApp";
 import { forgetPersonalValues, personalValue } from "../device/storage";
 import { tokenVault } from "../device/tokenVault";
 import pLimit from "p-limit";
 import { clearDevice } from "./deviceSync";
+import { queueSignOut, sendQueuedSignOuts } from "./signOutQueue";
+
+/** Why the last sign-out happened, where the person did not choose it. */
+interface Farewell {
+  text: string;
+  accessEnded: boolean;
+}
 
 interface Account {
   member: Member | null;
-  /** Why the last sign-out happened, where the person did not choose it. */
-  farewell: string | null;
+  farewell: Farewell | null;
 }
 
 export const useAccount = create<Account>(() => ({
@@ -27,12 +34,12 @@ let stopSavingCache: (() => void) | undefined;
 
 async function enter(member: Member): Promise<void> {
   // Other people's details stay off the disk of a shared front desk.
-  if (member.role === "member")
+  if (can(member.role, "holdPlaces"))
     stopSavingCache = await keepPersonalCache(member.id);
   useAccount.setState({ member, farewell: null });
 }
 
-function leaveScreens(farewell: string | null): void {
+function leaveScreens(farewell: Farewell | null): void {
   stopSavingCache?.();
   useAccount.setState({ member: null, farewell });
 }
@@ -46,27 +53,35 @@ async function wipe(): Promise<void> {
     await tokenVault.write(null);
     return held;
   });
-  // Offline, the tokens are still gone from here, and lapse on the server.
-  if (tokens)
-    call(api.signOut, { body: { refreshToken: tokens.refreshToken } }).catch(
-      () => {},
-    );
+  if (tokens) await queueSignOut(tokens.refreshToken);
   await clearDevice();
   personalCache.clear();
   await forgetPersonalValues();
 }
 
-export function signOut(farewell: string | null = null): Promise<void> {
-  if (useAccount.getState().member) leaveScreens(farewell);
+function farewellFor(why: CallFailure | string): Farewell {
+  return typeof why === "string"
+    ? { text: why, accessEnded: false }
+    : { text: why.message, accessEnded: why.is("ACCOUNT_INACTIVE") };
+}
+
+export function signOut(why?: CallFailure | string): Promise<void> {
+  if (useAccount.getState().member) leaveScreens(why ? farewellFor(why) : null);
   return inTurn(wipe);
 }
 
+/** Whoever was signed in is signed out only once the new credentials have been accepted. */
 export async function signIn(
   credentials: BodyOf<typeof api.signIn>,
 ): Promise<void> {
   const { member, ...tokens } = await call(api.signIn, {
-    body: { ...credentials, deviceName: installedApp.deviceName },
+    body: {
+      ...credentials,
+      deviceName: installedApp.deviceName,
+      deviceKey: await tokenVault.deviceKey(),
+    },
   });
+  if (useAccount.getState().member) void signOut();
   await inTurn(async () => {
     useDeviceMemory.setState({ lastEmail: credentials.email });
     await storedMember.write(member);
@@ -82,6 +97,7 @@ export function resumeAccount(): Promise<void> {
       storedMember.read(),
       tokenVault.read(),
     ]);
+    void sendQueuedSignOuts();
     leaveScreens(null);
     personalCache.clear();
     if (member && tokens) await enter(member);
@@ -93,7 +109,7 @@ export function resumeAccount(): Promise<void> {
 
 export function updateMember(member: Member): void {
   if (useAccount.getState().member?.id !== member.id) return;
-  if (member.role === "staff") stopSavingCache?.();
+  if (!can(member.role, "holdPlaces")) stopSavingCache?.();
   useAccount.setState({ member });
   void storedMember.write(member);
 }

@@ -1,8 +1,10 @@
 import type { TokenPair } from "@gym/contract";
+import { randomUUID } from "expo-crypto";
 import pLimit from "p-limit";
 import type { TokenVault } from "./tokenVault";
 
 const KEY = "tokens";
+const DEVICE_KEY = "device-key";
 const MARK_KEPT_MS = 10_000;
 
 const inThisTab = pLimit(1);
@@ -43,6 +45,11 @@ export const tokenVault: TokenVault = {
     await markReplaced();
     if (tokens) localStorage.setItem(KEY, JSON.stringify(tokens));
     else localStorage.removeItem(KEY);
+  },
+  deviceKey: async () => {
+    const key = localStorage.getItem(DEVICE_KEY) ?? randomUUID();
+    localStorage.setItem(DEVICE_KEY, key);
+    return key;
   },
   exclusively: async (task) =>
     locks

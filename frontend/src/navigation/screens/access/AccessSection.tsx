@@ -1,135 +1,161 @@
-import {
-  api,
-  sayWhen,
-  TEMPORARY_PASSWORD_DAYS,
-  type Member,
-} from "@gym/contract";
+import { sayWhen, t, worksAtGym, type Member } from "@gym/contract";
 import type { ReactElement } from "react";
-import { call } from "../../../api/call";
-import { confirm, type Choice } from "../../../components/Confirmation";
+import { Button } from "../../../components/Button";
+import { Callout } from "../../../components/Callout";
 import { Row, RowGroup } from "../../../components/Rows";
 import { Section } from "../../../components/Section";
 import { openSheet } from "../../../context/sheets";
 import { useMe } from "../../../hooks/useMe";
-import { firstName } from "../../../utils/phrases";
-import { DeactivationSheet, DetailsSheet } from "./AccessSheets";
-import { HandoverSheet } from "./HandoverSheet";
+import {
+  ContactSheet,
+  DetailsSheet,
+  GiveAccessSheet,
+  InstructorSheet,
+  RoleSheet,
+} from "./AccountSheets";
+import {
+  confirmClosingDeletion,
+  confirmDeactivation,
+  confirmErasure,
+  confirmReactivation,
+  confirmReset,
+  confirmSignOut,
+} from "./confirmations";
 import { sayAccess } from "./phrases";
 
 type Props = { member: Member };
 
-export function AccessSection({ member }: Props): ReactElement {
-  const params = { id: member.id };
-  const name = firstName(member.fullName);
-  // Resetting yourself would sign you out before you could read the new password.
-  const self = useMe().id === member.id;
-  const isStaff = member.role === "staff";
-  const ask = (title: string, intro: string, choice: Choice) => (): void =>
-    confirm({ title, intro, choices: [choice] });
-
-  const reset = ask(
-    `Reset ${name}'s password?`,
-    "Their password stops working and every device is signed out. You get a temporary one to hand over.",
-    {
-      label: "Reset password",
-      run: async () =>
-        openSheet(
-          <HandoverSheet {...await call(api.resetPassword, { params })} />,
-        ),
-    },
-  );
-  const signOutAll = ask(
-    `Sign ${name} out everywhere?`,
-    "Their password still works. For a lost phone, or a shared one.",
-    {
-      label: "Sign out everywhere",
-      run: () =>
-        call(api.signOutEverywhere, { params }).then(
-          () => `${name} is signed out`,
-        ),
-    },
-  );
-  const changeRole = ask(
-    isStaff ? `Make ${name} a member?` : `Make ${name} staff?`,
-    isStaff
-      ? "They lose the staff screens at once."
-      : `They can then see and change everything, and have ${TEMPORARY_PASSWORD_DAYS} days to choose a longer password.`,
-    {
-      label: "Change role",
-      run: () =>
-        call(api.changeMember, {
-          params,
-          body: { role: isStaff ? "member" : "staff" },
-        }).then(() => "Role changed"),
-    },
-  );
-  const reactivate = ask(
-    `Reactivate ${name}?`,
-    "They can sign in again, with the balance that they had. Cancelled bookings do not come back.",
-    {
-      label: "Reactivate",
-      run: () =>
-        call(api.reactivate, { params }).then(
-          () => `${name} can sign in again`,
-        ),
-    },
-  );
-  const erase = ask(
-    `Erase ${name}'s data?`,
-    "Their name, e-mail, notes and alerts are deleted, and their balance can never be used. This cannot be undone.",
-    {
-      label: "Erase for good",
-      look: "danger",
-      run: () => call(api.erase, { params }).then(() => "Personal data erased"),
-    },
-  );
-
+function DetailRows({ member }: Props): ReactElement {
+  const contact = [member.phone, member.note].filter(Boolean).join("\n");
   return (
-    <Section label="Access">
-      <RowGroup>
+    <RowGroup>
+      <Row
+        label={t("access.nameAndEmail")}
+        detail={member.email ?? t("access.noEmail")}
+        onPress={() => openSheet(<DetailsSheet member={member} />)}
+      />
+      <Row
+        label={t("access.phoneAndNote")}
+        detail={contact || undefined}
+        onPress={() => openSheet(<ContactSheet member={member} />)}
+      />
+      {worksAtGym(member.role) && (
         <Row
-          label="Status"
-          value={sayAccess(member)}
-          detail={
-            member.access === "never_signed_in" && member.temporaryUntil
-              ? `Password lasts until ${sayWhen(member.temporaryUntil)}`
-              : undefined
-          }
+          label={t("access.instructor")}
+          value={member.instructorName ?? t("history.nothing")}
+          onPress={() => openSheet(<InstructorSheet member={member} />)}
         />
+      )}
+    </RowGroup>
+  );
+}
+
+function StatusRows({ member }: Props): ReactElement {
+  const { access, temporaryUntil, temporaryExpired, lastSignIn } = member;
+  const lasts =
+    access === "never_signed_in" && !temporaryExpired && temporaryUntil;
+  return (
+    <RowGroup>
+      <Row
+        label={t("access.status")}
+        value={sayAccess(member)}
+        detail={lasts ? t("access.lastsUntil", { when: lasts }) : undefined}
+      />
+      {access !== "no_sign_in" && (
         <Row
-          label="Last sign-in"
-          value={member.lastSignIn ? sayWhen(member.lastSignIn) : "Never"}
+          label={t("access.lastSignIn")}
+          value={lastSignIn ? sayWhen(lastSignIn) : t("access.never")}
         />
+      )}
+      {(member.secondFactor || worksAtGym(member.role)) && (
         <Row
-          label="Name and e-mail"
-          detail={member.email ?? undefined}
-          onPress={() => openSheet(<DetailsSheet member={member} />)}
+          label={t("factor.title")}
+          value={t(member.secondFactor ? "factor.on" : "factor.off")}
         />
-        {member.active && (
-          <Row
-            label="Role"
-            value={isStaff ? "Staff" : "Member"}
-            onPress={changeRole}
+      )}
+    </RowGroup>
+  );
+}
+
+function ActiveRows({ member }: Props): ReactElement {
+  const self = useMe().id === member.id;
+  const signsIn = member.access !== "no_sign_in";
+  return (
+    <RowGroup>
+      {signsIn ? (
+        <Row
+          label={t("access.role")}
+          value={t(`role.${member.role}`)}
+          onPress={() => openSheet(<RoleSheet member={member} />)}
+        />
+      ) : (
+        <Row
+          label={t("access.give")}
+          onPress={() => openSheet(<GiveAccessSheet member={member} />)}
+        />
+      )}
+      {/* Resetting yourself would sign you out before you could read the new password. */}
+      {signsIn && !self && (
+        <Row label={t("reset.row")} onPress={() => confirmReset(member)} />
+      )}
+      {signsIn && (
+        <Row
+          label={t("everywhere.action")}
+          onPress={() => confirmSignOut(member, self)}
+        />
+      )}
+      <Row
+        danger
+        label={t("deactivate.action")}
+        onPress={() => confirmDeactivation(member, self)}
+      />
+    </RowGroup>
+  );
+}
+
+function DeactivatedRows({ member }: Props): ReactElement {
+  return (
+    <RowGroup>
+      <Row
+        label={t("reactivate.action")}
+        onPress={() => confirmReactivation(member)}
+      />
+      <Row
+        danger
+        label={t("erase.row")}
+        onPress={() => confirmErasure(member)}
+      />
+    </RowGroup>
+  );
+}
+
+/** The part of a member's page about who they are and how they get in. */
+export function AccessSection({ member }: Props): ReactElement {
+  const asked = member.deletionAsked;
+  return (
+    <>
+      <Section label={t("access.details")}>
+        <DetailRows member={member} />
+      </Section>
+      <Section label={t("access.section")}>
+        <Callout
+          tone="news"
+          text={asked && t("deletion.forStaff", { day: asked.localDate })}
+        >
+          <Button
+            compact
+            look="outline"
+            label={t("deletion.close")}
+            onPress={() => confirmClosingDeletion(member)}
           />
+        </Callout>
+        <StatusRows member={member} />
+        {member.active ? (
+          <ActiveRows member={member} />
+        ) : (
+          <DeactivatedRows member={member} />
         )}
-        {member.active && !self && (
-          <Row label="Reset credentials" onPress={reset} />
-        )}
-        {member.active && (
-          <Row label="Sign out everywhere" onPress={signOutAll} />
-        )}
-        {member.active && (
-          <Row
-            danger
-            label="Deactivate"
-            onPress={() => openSheet(<DeactivationSheet member={member} />)}
-          />
-        )}
-        {!member.active && <Row label="Reactivate" onPress={reactivate} />}
-        {!member.active && (
-          <Row danger label="Erase personal data" onPress={erase} />
-        )}
-      </RowGroup>
-    </Section>
+      </Section>
+    </>
   );
 }

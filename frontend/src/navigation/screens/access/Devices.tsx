@@ -1,55 +1,87 @@
-import { api, sayWhen, type SignedInDevice } from "@gym/contract";
-import type { ReactElement } from "react";
-import { call } from "../../../api/call";
+import { api, t, type SignedInDevice } from "@gym/contract";
+import { useState, type ReactElement } from "react";
 import { Button } from "../../../components/Button";
 import { ItemCard } from "../../../components/ItemCard";
-import { VStack } from "../../../components/Stacks";
 import { Page } from "../../../components/Page";
+import { VStack } from "../../../components/Stacks";
 import { Loaded } from "../../../components/States";
-import { signOut } from "../../../context/account";
+import { Tag } from "../../../components/Tag";
+import { AppText } from "../../../components/AppText";
 import { useServer } from "../../../hooks/useServer";
 import { useWrite } from "../../../hooks/useWrite";
+import { requireRecentPassword } from "./AskPasswordSheet";
+import { signOutByChoice } from "./signingOut";
 
-function DeviceCard({ device }: { device: SignedInDevice }): ReactElement {
-  const name = device.name ?? "Unnamed device";
-  const end = useWrite(async () => {
-    if (device.current) return signOut();
-    await call(api.signOutDevice, { params: { id: device.id } });
-    return `${name} is signed out`;
+type CardProps = { device: SignedInDevice; signedOut: boolean };
+
+function DeviceCard({ device, signedOut }: CardProps): ReactElement {
+  const name = device.name ?? t("devices.unnamed");
+  const end = useWrite<void>(async (_, send) => {
+    await requireRecentPassword();
+    await send(api.signOutDevice, { params: { id: device.id } });
+    return t("devices.isSignedOut", { name });
   });
+  const action = device.current ? (
+    <Button
+      compact
+      look="outline"
+      label={t("access.signOut")}
+      spoken={t("devices.signOutThis")}
+      onPress={signOutByChoice}
+    />
+  ) : (
+    <Button
+      compact
+      look="outline"
+      label={t("access.signOut")}
+      spoken={t("devices.signOutNamed", { name })}
+      needsServer
+      pending={end.pending}
+      onPress={() => end.run()}
+    />
+  );
+  const use = device.current
+    ? t("devices.this")
+    : t("devices.lastUsed", { when: device.lastUsed });
   return (
     <ItemCard
       title={name}
-      detail={
-        device.current ? "This device" : `Last used ${sayWhen(device.lastUsed)}`
-      }
-      trailing={
-        <Button
-          compact
-          look="outline"
-          label="Sign out"
-          spoken={`Sign out ${device.current ? "this device" : name}`}
-          needsServer={!device.current}
-          pending={end.pending}
-          onPress={() => end.run()}
-        />
-      }
+      detail={`${use}\n${t("devices.since", { when: device.since })}`}
+      trailing={signedOut ? <Tag label={t("devices.signedOut")} /> : action}
     />
+  );
+}
+
+/** A device keeps its row until the screen is left, so that no other row slides under a second tap. */
+function DeviceList({ devices }: { devices: SignedInDevice[] }): ReactElement {
+  const [rows, setRows] = useState(() =>
+    [...devices].sort((a, b) => Number(b.current) - Number(a.current)),
+  );
+  const added = devices.filter(({ id }) => !rows.some((row) => row.id === id));
+  if (added.length > 0) setRows([...rows, ...added]);
+  return (
+    <VStack>
+      {rows.map((row) => {
+        const standing = devices.find(({ id }) => id === row.id);
+        return (
+          <DeviceCard
+            key={row.id}
+            device={standing ?? row}
+            signedOut={!standing}
+          />
+        );
+      })}
+      <AppText kind="small">{t("devices.advice")}</AppText>
+    </VStack>
   );
 }
 
 export function Devices(): ReactElement {
   return (
-    <Page label="Your account" title="Signed-in devices">
-      <VStack>
-        <Loaded query={useServer(api.devices, {})}>
-          {({ items }) =>
-            items.map((device) => (
-              <DeviceCard key={device.id} device={device} />
-            ))
-          }
-        </Loaded>
-      </VStack>
+    <Page label={t("access.yourAccount")} title={t("devices.title")}>
+      <Loaded query={useServer(api.devices, {}, { gcTime: 0 })}>
+        {({ items }) => <DeviceList devices={items} />}
+      </Loaded>
     </Page>
   );
 }

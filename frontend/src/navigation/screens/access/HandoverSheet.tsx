@@ -1,78 +1,121 @@
-import { sayDay, type Credentials } from "@gym/contract";
+import { api, t, type Credentials } from "@gym/contract";
 import { setStringAsync } from "expo-clipboard";
 import { useState, type ReactElement } from "react";
+import { AppText } from "../../../components/AppText";
 import { Button } from "../../../components/Button";
 import { Callout } from "../../../components/Callout";
-import { confirm } from "../../../components/Confirmation";
 import { CopyBox } from "../../../components/CopyBox";
 import { Sheet } from "../../../components/Sheet";
+import { HStack, VStack } from "../../../components/Stacks";
 import { useCloseSheet } from "../../../context/sheets";
 import { files } from "../../../device/files";
+import { useServer } from "../../../hooks/useServer";
+import { QrCode } from "./QrCode";
+import {
+  printSlips,
+  slipLink,
+  slipText,
+  type Issuer,
+  type Slip,
+} from "./slips";
+import { useShownOnce } from "./useShownOnce";
 import { useSlipIssuer } from "./useSlipIssuer";
-import { useSheetGuard } from "../../../hooks/useSheetGuard";
-import { firstName } from "../../../utils/phrases";
-import { slipText } from "./slips";
 
-/** The only time that a temporary password is shown. */
+const ONLY_THIS_COMPUTER = /\/\/(localhost|127\.[\d.]+|\[::1\])(:|$)/;
+
+type SlipProps = { issuer: Issuer; slip: Slip };
+
+function SendButtons({ issuer, slip }: SlipProps): ReactElement {
+  const [copied, setCopied] = useState(false);
+  const text = slipText(issuer, slip);
+  const { shareText } = files;
+  return (
+    <HStack>
+      <Button
+        grow
+        compact
+        look="outline"
+        label={t("handover.print")}
+        onPress={() => printSlips(issuer, [slip])}
+      />
+      {shareText ? (
+        <Button
+          grow
+          compact
+          look="outline"
+          label={t("handover.share")}
+          // Backing out of the system's share sheet rejects, and is no failure.
+          onPress={() => void shareText(text).catch(() => {})}
+        />
+      ) : (
+        <Button
+          grow
+          compact
+          look="outline"
+          label={t(copied ? "handover.copied" : "handover.copy")}
+          onPress={() => void setStringAsync(text).then(setCopied)}
+        />
+      )}
+    </HStack>
+  );
+}
+
+function Credential({ issuer, slip }: SlipProps): ReactElement {
+  return (
+    <>
+      <VStack gap={6}>
+        <QrCode text={slipLink(issuer, slip)} label={t("handover.qr")} />
+        <AppText kind="small" centered>
+          {ONLY_THIS_COMPUTER.test(issuer.address)
+            ? t("handover.localAddress", { address: issuer.address })
+            : t("handover.scan")}
+        </AppText>
+      </VStack>
+      <CopyBox label={t("access.email")} text={slip.email ?? ""} />
+      <CopyBox
+        label={t("access.temporaryPassword")}
+        kind="code"
+        text={slip.temporaryPassword ?? ""}
+      />
+    </>
+  );
+}
+
+/** The only time that a temporary password is shown. It says so when the person has signed in with it. */
 export function HandoverSheet({
   member,
   temporaryPassword,
 }: Credentials): ReactElement {
   const close = useCloseSheet();
   const issuer = useSlipIssuer();
-  const [copied, setCopied] = useState(false);
-  useSheetGuard(true, () =>
-    confirm({
-      title: "Close for good?",
-      intro: "The password cannot be shown again.",
-      keep: "Go back",
-      choices: [{ label: "Close", run: close }],
-    }),
-  );
+  const now = useServer(api.member, { params: { id: member.id } }).data;
+  const lastSignIn = now?.lastSignIn?.at ?? "";
+  const signedIn =
+    !temporaryPassword || lastSignIn > (member.lastSignIn?.at ?? "");
+  useShownOnce(!signedIn, t("handover.closeIntro"), close);
 
-  const name = firstName(member.fullName);
-  const text = slipText(issuer, { ...member, temporaryPassword });
-  const until =
-    member.temporaryUntil && sayDay(member.temporaryUntil.localDate);
-  const { shareText } = files;
-  // Backing out of the system's share sheet rejects, and is no failure.
-  const handOver = shareText ? (
-    <Button
-      label="Share"
-      onPress={() => void shareText(text).catch(() => {})}
-    />
-  ) : (
-    <Button
-      label={copied ? "Copied" : "Copy as a message"}
-      onPress={() => void setStringAsync(text).then(setCopied)}
-    />
-  );
+  const name = member.fullName;
+  const slip = { ...member, temporaryPassword };
   return (
     <Sheet
-      title={`Access for ${name}`}
+      title={t("handover.title", { name })}
       intro={
-        temporaryPassword
-          ? `The password is shown only now. It works until ${until}; ${name} then needs one of their own.`
+        temporaryPassword && member.temporaryUntil
+          ? t("handover.intro", { day: member.temporaryUntil.localDate })
           : undefined
       }
       footer={
         <>
-          {!!temporaryPassword && handOver}
-          <Button look="quiet" label="Done" onPress={close} />
+          <Callout
+            tone="good"
+            text={signedIn && t("handover.signedIn", { name })}
+          />
+          {!signedIn && <SendButtons issuer={issuer} slip={slip} />}
+          <Button label={t("common.done")} onPress={close} />
         </>
       }
     >
-      <CopyBox label="E-mail" text={member.email ?? ""} />
-      {temporaryPassword ? (
-        <CopyBox
-          label="Temporary password"
-          kind="code"
-          hint="To be typed exactly as shown, with any hyphens."
-          text={temporaryPassword}
-        />
-      ) : (
-        <Callout tone="neutral" text={`${name} has already signed in.`} />
-      )}
+      {!!temporaryPassword && <Credential issuer={issuer} slip={slip} />}
     </Sheet>
   );
 }

@@ -2,69 +2,139 @@ import {
   api,
   newMember,
   plusMonths,
-  type GymSettings,
+  t,
+  worksAtGym,
+  type Plan,
   type PlanMonths,
   type Role,
 } from "@gym/contract";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { call } from "../../../api/call";
 import { Button } from "../../../components/Button";
 import { DayField } from "../../../components/DayPickers";
 import { Field, VERBATIM } from "../../../components/Field";
 import { FormSheet } from "../../../components/FormSheet";
 import { Pills } from "../../../components/Pills";
 import { openSheet, useCloseSheet } from "../../../context/sheets";
-import { typedNumber, useForm } from "../../../hooks/useForm";
+import { typedNumber, useForm, type Form } from "../../../hooks/useForm";
 import { useGymClock } from "../../../hooks/useGymClock";
-import { PLAN_OPTIONS } from "../membership/phrases";
+import { monthOptions } from "../membership/phrases";
+import { PlanField, usePlans } from "../membership/PlanField";
+import { requireRecentPassword } from "./AskPasswordSheet";
 import { HandoverSheet } from "./HandoverSheet";
-import { EMAIL_FIELD, NAME_FIELD } from "./personFields";
+import {
+  EmailField,
+  InstructorField,
+  NameField,
+  NoteField,
+  orNull,
+  PhoneField,
+  RoleField,
+} from "./PersonFields";
 
-const ROLES = [
-  ["member", "Member"],
-  ["staff", "Staff"],
-] as const;
+const BLANK = {
+  fullName: "",
+  email: "",
+  phone: "",
+  note: "",
+  instructorName: "",
+  temporaryPassword: "",
+  role: "member" as Role,
+  planId: "",
+  months: 3 as PlanMonths,
+  startDate: "",
+  /** These two are null until staff set them, and meanwhile follow the plan, the months and the start. */
+  endDate: null as string | null,
+  sessionsTotal: null as string | null,
+};
+type Values = typeof BLANK;
 
-/** A name and an address are all that must be typed. */
-export function NewMemberSheet({
-  settings,
-}: {
-  settings: GymSettings;
-}): ReactElement {
+function termOf(values: Values, plans: Plan[]) {
+  const { months, startDate, endDate, sessionsTotal } = values;
+  const plan = plans.find(({ id }) => id === values.planId) ?? plans[0];
+  return {
+    plan,
+    endDate: endDate ?? plusMonths(startDate, months),
+    sessionsTotal: sessionsTotal ?? String(plan?.sessions?.[months] ?? 0),
+  };
+}
+
+function toNewMember(values: Values, plans: Plan[]): unknown {
+  const { plan, endDate, sessionsTotal } = termOf(values, plans);
+  const email = orNull(values.email);
+  return {
+    ...values,
+    email,
+    temporaryPassword: (email && values.temporaryPassword) || undefined,
+    ...(!worksAtGym(values.role) && {
+      instructorName: null,
+      membership: {
+        planId: plan?.id,
+        startDate: values.startDate,
+        endDate,
+        sessionsTotal: typedNumber(sessionsTotal),
+      },
+    }),
+  };
+}
+
+function MembershipFields({ form }: { form: Form<Values> }): ReactElement {
+  const { plan, endDate, sessionsTotal } = termOf(form.values, usePlans());
+  return (
+    <>
+      <PlanField
+        value={plan?.id ?? ""}
+        error={form.field("planId").error}
+        onChange={({ id }) => form.set({ planId: id, sessionsTotal: null })}
+      />
+      <Pills
+        label={t("newMember.membership")}
+        options={monthOptions()}
+        value={form.values.months}
+        onChange={(months) =>
+          form.set({ months, endDate: null, sessionsTotal: null })
+        }
+      />
+      {plan?.sessions && (
+        <Field
+          label={t("newMember.sessions")}
+          inputMode="numeric"
+          {...form.field("sessionsTotal")}
+          value={sessionsTotal}
+        />
+      )}
+      <DayField label={t("newMember.starts")} {...form.field("startDate")} />
+      <DayField
+        label={t("newMember.ends")}
+        earliest={form.values.startDate}
+        {...form.field("endDate")}
+        value={endDate}
+      />
+    </>
+  );
+}
+
+/** A name is all that must be typed. With an address too, the person gets a sign-in. */
+export function NewMemberSheet(_: { settings?: unknown }): ReactElement {
   const navigation = useNavigation();
   const close = useCloseSheet();
-  const { today } = useGymClock();
-  const termOf = (plan: PlanMonths, startDate: string) => ({
-    plan,
-    startDate,
-    endDate: plusMonths(startDate, plan),
-    sessionsTotal: String(settings.planSessions[plan]),
-  });
+  const plans = usePlans();
   const form = useForm({
-    initial: {
-      fullName: "",
-      email: "",
-      temporaryPassword: "",
-      role: "member" as Role,
-      ...termOf(3, today),
-    },
+    initial: { ...BLANK, startDate: useGymClock().today },
     schema: newMember,
-    toInput: ({ startDate, endDate, sessionsTotal, ...person }) => ({
-      ...person,
-      temporaryPassword: person.temporaryPassword || undefined,
-      membership:
-        person.role === "member"
-          ? { startDate, endDate, sessionsTotal: typedNumber(sessionsTotal) }
-          : undefined,
-    }),
-    submit: async (body) => {
-      const credentials = await call(api.createMember, { body });
+    toInput: (values) => toNewMember(values, plans),
+    submit: async (body, send) => {
+      // Otherwise anyone at an unattended desk could make themselves an account.
+      if (worksAtGym(body.role)) await requireRecentPassword();
+      const credentials = await send(api.createMember, { body });
       close();
-      openSheet(<HandoverSheet {...credentials} />);
+      if (!body.email) return t("newMember.added", { name: body.fullName });
+      return openSheet(<HandoverSheet {...credentials} />);
     },
   });
-  const { role, plan, startDate } = form.values;
+  const { role } = form.values;
+  const isMember = !worksAtGym(role);
+  const signsIn = !isMember || orNull(form.values.email) !== null;
   const holderId = form.refusal?.refusal.memberId;
   const openHolder = (id: string): void => {
     close();
@@ -73,12 +143,13 @@ export function NewMemberSheet({
   return (
     <FormSheet
       form={form}
-      title={role === "staff" ? "New staff account" : "New member"}
-      action="Create and show password"
+      title={t(`newMember.title.${role}`)}
+      action={t(signsIn ? "newMember.create" : "newMember.createWithout")}
+      blocked={isMember && plans.length === 0}
     >
-      <Field {...NAME_FIELD} autoFocus {...form.field("fullName")} />
-      <Field
-        {...EMAIL_FIELD}
+      <NameField autoFocus {...form.field("fullName")} />
+      <EmailField
+        hint={t(isMember ? "access.emailOptional" : "access.emailHint")}
         onSubmitEditing={form.submit}
         {...form.field("email")}
       />
@@ -86,46 +157,28 @@ export function NewMemberSheet({
         <Button
           compact
           look="outline"
-          label="Open that member"
+          label={t("newMember.openHolder")}
           onPress={() => openHolder(holderId)}
         />
       )}
-      <Pills label="Role" options={ROLES} {...form.field("role")} />
-      {role === "member" && (
-        <>
-          <Pills
-            label="Membership"
-            options={PLAN_OPTIONS}
-            value={plan}
-            onChange={(months) => form.set(termOf(months, startDate))}
-          />
-          <Field
-            label="Sessions"
-            inputMode="numeric"
-            {...form.field("sessionsTotal")}
-          />
-          <DayField
-            label="Starts"
-            value={startDate}
-            onChange={(day) =>
-              form.set({ startDate: day, endDate: plusMonths(day, plan) })
-            }
-          />
-          <DayField
-            label="Ends"
-            earliest={startDate}
-            {...form.field("endDate")}
-          />
-        </>
+      <PhoneField {...form.field("phone")} />
+      <RoleField {...form.field("role")} />
+      {isMember ? (
+        <MembershipFields form={form} />
+      ) : (
+        <InstructorField {...form.field("instructorName")} />
       )}
-      <Field
-        label="Temporary password"
-        {...VERBATIM}
-        autoComplete="off"
-        placeholder="Made for you"
-        hint="Leave it empty for one that is easy to read aloud."
-        {...form.field("temporaryPassword")}
-      />
+      <NoteField {...form.field("note")} />
+      {signsIn && (
+        <Field
+          label={t("access.temporaryPassword")}
+          {...VERBATIM}
+          autoComplete="off"
+          placeholder={t("newMember.passwordPlaceholder")}
+          hint={t("newMember.passwordHint")}
+          {...form.field("temporaryPassword")}
+        />
+      )}
     </FormSheet>
   );
 }

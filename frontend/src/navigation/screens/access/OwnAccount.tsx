@@ -1,16 +1,38 @@
+import { t, worksAtGym } from "@gym/contract";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { Row, RowGroup, SwitchRow } from "../../../components/Rows";
 import { Section } from "../../../components/Section";
-import { signOut } from "../../../context/account";
 import { openSheet } from "../../../context/sheets";
 import { useDeviceMemory } from "../../../device/deviceMemory";
 import { installedApp } from "../../../device/installedApp";
 import { useMe } from "../../../hooks/useMe";
 import { UpdateCheckRow } from "../releases/UpdateCheckRow";
+import { LanguageRow } from "../settings/LanguageRow";
+import { DeletionRow } from "./DeletionRow";
 import { PasswordSheet } from "./PasswordForm";
+import { manageSecondFactor, setUpSecondFactor } from "./SecondFactorSheets";
+import { signOutByChoice } from "./signingOut";
 
-/** The rows that members and staff both have. */
+function SecondFactorRow(): ReactElement {
+  const { secondFactor, recoveryCodesLeft, role } = useMe();
+  return secondFactor ? (
+    <Row
+      label={t("factor.title")}
+      value={t("factor.on")}
+      onPress={() => manageSecondFactor(recoveryCodesLeft)}
+    />
+  ) : (
+    <Row
+      label={t("factor.title")}
+      value={t("factor.off")}
+      detail={worksAtGym(role) ? t("factor.recommended") : undefined}
+      onPress={setUpSecondFactor}
+    />
+  );
+}
+
+/** The rows that every role has. */
 export function OwnAccount(): ReactElement {
   const navigation = useNavigation();
   const me = useMe();
@@ -19,38 +41,45 @@ export function OwnAccount(): ReactElement {
   );
   return (
     <>
-      <Section label="Your account">
+      <Section label={t("access.yourAccount")}>
         <RowGroup>
-          <Row label="E-mail" value={me.email ?? ""} />
+          <Row label={t("access.email")} value={me.email ?? undefined} />
           <Row
-            label={
-              me.temporaryUntil ? "Choose your password" : "Change password"
-            }
+            label={t(me.temporaryUntil ? "password.choose" : "password.change")}
             onPress={() => openSheet(<PasswordSheet />)}
           />
+          {!me.temporaryUntil && <SecondFactorRow />}
           <Row
-            label="Signed-in devices"
+            label={t("devices.title")}
             onPress={() => navigation.navigate("Devices")}
           />
+          <LanguageRow />
+          <DeletionRow />
         </RowGroup>
       </Section>
-      <Section label="This app">
+      <Section label={t("access.thisApp")}>
         <RowGroup>
-          <Row label="Version" value={installedApp.version ?? "Unknown"} />
+          <Row
+            label={t("access.version")}
+            value={installedApp.version ?? t("access.unknownVersion")}
+          />
           <UpdateCheckRow />
           <SwitchRow
-            label="Send crash reports"
-            detail="Anonymous, and only to the gym"
+            label={t("access.crashReports")}
+            detail={t("access.crashReportsDetail")}
             value={sendsCrashReports}
             onChange={(on) =>
               useDeviceMemory.setState({ sendsCrashReports: on })
             }
           />
-          <Row label="Privacy" onPress={() => navigation.navigate("Privacy")} />
+          <Row
+            label={t("privacy.title")}
+            onPress={() => navigation.navigate("Privacy")}
+          />
         </RowGroup>
       </Section>
       <RowGroup>
-        <Row danger label="Sign out" onPress={() => void signOut()} />
+        <Row danger label={t("access.signOut")} onPress={signOutByChoice} />
       </RowGroup>
     </>
   );

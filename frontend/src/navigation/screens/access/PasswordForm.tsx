@@ -2,12 +2,12 @@ import {
   api,
   MIN_PASSWORD_LENGTH,
   passwordLengthProblem,
+  problem,
   say,
-  sayDay,
+  t,
 } from "@gym/contract";
 import type { ReactElement } from "react";
 import { z } from "zod";
-import { call } from "../../../api/call";
 import { PasswordField } from "../../../components/Field";
 import { FormSheet } from "../../../components/FormSheet";
 import { updateMember } from "../../../context/account";
@@ -22,10 +22,10 @@ export function usePasswordForm(onDone?: () => void): Form<Values> {
   const schema = z.object({
     currentPassword: temporaryUntil
       ? z.undefined()
-      : z.string("Enter your current password"),
+      : z.string(problem("password.enterCurrent")),
     newPassword: z.string().superRefine((password, check) => {
-      const problem = passwordLengthProblem(password, role);
-      if (problem) check.addIssue(say(problem));
+      const lengthProblem = passwordLengthProblem(password, role);
+      if (lengthProblem) check.addIssue(say(lengthProblem));
     }),
   });
   return useForm({
@@ -35,56 +35,62 @@ export function usePasswordForm(onDone?: () => void): Form<Values> {
       ...values,
       currentPassword: values.currentPassword || undefined,
     }),
-    submit: async (body) => {
-      updateMember(await call(api.changePassword, { body }));
+    submit: async (body, send) => {
+      updateMember(await send(api.changePassword, { body }));
       onDone?.();
-      return temporaryUntil
-        ? "Password saved"
-        : "Password changed. Your other devices are signed out";
+      return t(temporaryUntil ? "password.saved" : "password.changed");
     },
   });
 }
 
-export function NewPasswordField({
-  form,
-}: {
-  form: Form<Values>;
-}): ReactElement {
-  const least = MIN_PASSWORD_LENGTH[useMe().role];
+/** Someone on a temporary password has just given it, so they are not asked for it again. */
+export function PasswordFields({ form }: { form: Form<Values> }): ReactElement {
+  const { role, temporaryUntil } = useMe();
+  const min = MIN_PASSWORD_LENGTH[role];
   return (
-    <PasswordField
-      label="New password"
-      hint={`At least ${least} characters. A few unrelated words work well.`}
-      autoComplete="new-password"
-      passwordRules={`minlength: ${least};`}
-      returnKeyType="done"
-      onSubmitEditing={form.submit}
-      {...form.field("newPassword")}
-    />
-  );
-}
-
-/** Someone on a temporary password has just typed it, so they are not asked for it again. */
-export function PasswordSheet(): ReactElement {
-  const { temporaryUntil } = useMe();
-  const form = usePasswordForm(useCloseSheet());
-  const words = temporaryUntil
-    ? {
-        title: "Choose your password",
-        intro: `Your temporary one works until ${sayDay(temporaryUntil.localDate)}.`,
-        cancel: "Later",
-      }
-    : { title: "Change password", intro: "This signs out your other devices." };
-  return (
-    <FormSheet form={form} action="Save password" {...words}>
+    <>
       {!temporaryUntil && (
         <PasswordField
-          label="Current password"
+          label={t("password.current")}
           autoComplete="current-password"
           {...form.field("currentPassword")}
         />
       )}
-      <NewPasswordField form={form} />
+      <PasswordField
+        label={t("password.new")}
+        hint={t("password.hint", { min })}
+        autoComplete="new-password"
+        passwordRules={`minlength: ${min};`}
+        returnKeyType="done"
+        onSubmitEditing={form.submit}
+        {...form.field("newPassword")}
+      />
+    </>
+  );
+}
+
+type Props = { onSaved?: () => void };
+
+export function PasswordSheet({ onSaved }: Props): ReactElement {
+  const { temporaryUntil, email } = useMe();
+  const close = useCloseSheet();
+  const form = usePasswordForm(() => {
+    close();
+    onSaved?.();
+  });
+  const words = temporaryUntil
+    ? {
+        title: t("password.choose"),
+        intro: t("password.chooseIntro", {
+          day: temporaryUntil.localDate,
+          email: email ?? "",
+        }),
+        cancel: t("common.later"),
+      }
+    : { title: t("password.change"), intro: t("password.changeIntro") };
+  return (
+    <FormSheet form={form} action={t("password.save")} {...words}>
+      <PasswordFields form={form} />
     </FormSheet>
   );
 }

@@ -5,7 +5,13 @@ import { Button } from "../../../components/Button";
 import { VStack } from "../../../components/Stacks";
 import { files } from "../../../device/files";
 import { useWrite } from "../../../hooks/useWrite";
-import { slipLink, slipsHtml, slipText, type Issuer, type Slip } from "./slips";
+import {
+  printSlips,
+  slipLink,
+  slipText,
+  type Issuer,
+  type Slip,
+} from "./slips";
 import { useSlipIssuer } from "./useSlipIssuer";
 
 function slipsCsv(issuer: Issuer, slips: Slip[]): string {
@@ -42,12 +48,12 @@ export function SlipActions({ slips }: Props): ReactElement | null {
     files.save("slips.csv", "text/csv", slipsCsv(issuer, issued)),
   );
   if (issued.length === 0) return null;
-  // Backing out of the system's print dialog rejects, and is no failure.
-  const print = (): void =>
-    void files.print(slipsHtml(issuer, issued)).catch(() => {});
   return (
     <VStack>
-      <Button label={t("slip.printAll")} onPress={print} />
+      <Button
+        label={t("slip.printAll")}
+        onPress={() => printSlips(issuer, issued)}
+      />
       <Button
         look="outline"
         label={t("slip.saveText")}

@@ -1,6 +1,7 @@
 // What goes with a temporary password: as a message, on paper, and as a row for a mail merge.
 import { t, TEMPORARY_PASSWORD_DAYS } from "@gym/contract";
 import { escape } from "html-escaper";
+import { files } from "../../../device/files";
 import { qrDrawing } from "./qrDrawing";
 import { signInLink } from "./signInLink";
 
@@ -59,4 +60,9 @@ function slipHtml(issuer: Issuer, slip: Slip): string {
 
 export function slipsHtml(issuer: Issuer, slips: Slip[]): string {
   return PAPER_STYLE + slips.map((slip) => slipHtml(issuer, slip)).join("");
+}
+
+export function printSlips(issuer: Issuer, slips: Slip[]): void {
+  // Backing out of the system's print dialog rejects, and is no failure.
+  files.print(slipsHtml(issuer, slips)).catch(() => {});
 }
