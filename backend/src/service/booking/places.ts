@@ -38,11 +38,7 @@ export function pastCancelCutoff(scope: Scope, startsAt: string): boolean {
 /** The caller has checked that there is room and that the claim can be paid for. */
 export async function takePlace(
   tx: Tx,
-  {
-    memberId,
-    creditId,
-    paidWith = creditId ? "credit" : "session",
-  }: Claim & Partial<Pick<Booking, "paidWith">>,
+  { memberId, creditId, paidWith }: Claim & Pick<Booking, "paidWith">,
   gymClass: Pick<ClassToBook, "id" | "startsAt" | "endsAt">,
   source: Booking["source"],
 ): Promise<Booking> {

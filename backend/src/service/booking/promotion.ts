@@ -150,5 +150,3 @@ export async function followClassChange(
     await excuseMovedBookings(tx, after.id, after.endsAt);
   await promote(tx, after.id, { places: after.capacity - before.capacity });
 }
-
-export { withdrawFromClasses } from "./withdrawals";

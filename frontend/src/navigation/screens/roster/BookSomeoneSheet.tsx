@@ -12,9 +12,9 @@ import { useCloseSheet } from "../../../context/sheets";
 import { useCan } from "../../../hooks/useCan";
 import { useGymClock } from "../../../hooks/useGymClock";
 import { useServer } from "../../../hooks/useServer";
+import { useSheetWrite } from "../../../hooks/useSheetWrite";
 import { sayMemberLine } from "../members/phrases";
 import { useMemberSearch } from "../members/useMemberSearch";
-import { useSheetWrite } from "../schedule/useSheetWrite";
 
 type Candidate = PersonToRing & { detail?: string };
 

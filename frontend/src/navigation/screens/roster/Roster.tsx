@@ -9,7 +9,6 @@ import { Loaded } from "../../../components/States";
 import { files } from "../../../device/files";
 import { useGymClock } from "../../../hooks/useGymClock";
 import { useServer } from "../../../hooks/useServer";
-import { hasEnded } from "../../../utils/classTimes";
 import { joined } from "../../../utils/phrases";
 import { ClassActions } from "../planning/ClassActions";
 import { BookedPeople } from "./BookedPeople";
@@ -35,9 +34,7 @@ function Running({ roster }: { roster: ClassRoster }): ReactElement {
           <WaitingPeople roster={roster} />
         </>
       )}
-      {(!published || !hasEnded(session, nowMs)) && (
-        <ClassActions session={session} published={published} />
-      )}
+      <ClassActions session={session} published={published} />
     </>
   );
 }

@@ -15,6 +15,7 @@ import { sayPlaces } from "../../../utils/phrases";
 import { sayWouldPay } from "../bookings/phrases";
 import { useOverlapping, useUpcoming } from "../bookings/useUpcoming";
 import { AddToCalendar } from "../notices/CalendarControls";
+import { AskRecoveryButton } from "../recovery/AskRecoveryButton";
 import { FurtherActions, TakeActions } from "./PlaceActions";
 import { placeTag } from "./placeTags";
 import { useMyClass } from "./useMyClass";
@@ -90,6 +91,7 @@ function Content({ gymClass, creditId }: ContentProps): ReactElement {
       {!!gymClass.description && <AppText>{gymClass.description}</AppText>}
       <ClassRows gymClass={gymClass} />
       {open && <FurtherActions gymClass={gymClass} />}
+      <AskRecoveryButton gymClass={gymClass} />
     </>
   );
 }

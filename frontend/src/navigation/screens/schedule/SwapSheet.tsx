@@ -24,9 +24,9 @@ import { useCloseSheet } from "../../../context/sheets";
 import { useFacts } from "../../../hooks/useFacts";
 import { useGymClock } from "../../../hooks/useGymClock";
 import { useServer } from "../../../hooks/useServer";
+import { useSheetWrite } from "../../../hooks/useSheetWrite";
 import { hasStarted } from "../../../utils/classTimes";
 import { useUpcoming } from "../bookings/useUpcoming";
-import { useSheetWrite } from "./useSheetWrite";
 import { useWeekChoice } from "./useWeekChoice";
 
 /** A swap costs nothing more unless it is late, so only that needs saying. */

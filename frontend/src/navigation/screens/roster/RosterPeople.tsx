@@ -1,3 +1,0 @@
-import type { ClassRoster } from "@gym/contract";
-
-export type RosterData = Pick<ClassRoster, "session" | "published">;
