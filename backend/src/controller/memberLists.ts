@@ -1,53 +1,36 @@
 import { memberListRoutes } from "@gym/contract";
 import { exportMemberList } from "../service/memberList/exporting";
 import {
-  openJob,
-  planImport,
-  readJob,
-  reopenJob,
+  passwordsFor,
+  previewImport,
+  replaceLostPasswords,
   runImport,
+  withPasswords,
 } from "../service/memberList/importing";
-import { listMembers } from "../service/memberList/searching";
+import { countMembers, listMembers } from "../service/memberList/searching";
+import { sendCsv } from "./csvReply";
 import { endpoints } from "./routing";
 
 export const memberListEndpoints = endpoints(memberListRoutes, {
-  importMembers: async ({
-    resources: { store },
-    scope,
-    caller,
-    write,
-    body,
-    query,
-    reply,
-  }) => {
+  importMembers: async ({ scope, confirmed, body, query, request }) => {
     // Loaded on first use, because its encoding tables would slow every start.
     const { readMemberList } = await import("../service/memberList/reading");
-    const people = readMemberList(body, query.dateOrder || undefined);
-    if (query.dryRun)
-      return {
-        rows: await planImport(scope, people, () => query.reissue),
-        job: null,
-      };
+    const list = await readMemberList(body, query, scope.locale);
+    if (query.dryRun && !request.routeOptions.config.spec?.previews)
+      return previewImport(scope, list, query);
 
-    const job = await write(openJob, reopenJob);
-    const plan = await planImport(
-      await store.read(),
-      people,
-      (importId) => query.reissue || importId === job.id,
+    const passwords = await passwordsFor(list);
+    const report = await confirmed(
+      async (tx) => {
+        const answer = await runImport(tx, list, query, passwords);
+        return { facts: answer.facts, answer };
+      },
+      (tx, first) => replaceLostPasswords(tx, first, passwords),
     );
-    const answer = await runImport(store, caller.memberId, job, plan, (err) =>
-      reply.log.error({ err }, "import failed"),
-    );
-    if (answer.job?.status === "running") reply.code(202);
-    return answer;
+    return withPasswords(report, passwords);
   },
-  importJob: ({ scope, params }) => readJob(scope, params.id),
-  exportMembers: async ({ scope, reply }) => {
-    const csv = await exportMemberList(scope);
-    return reply
-      .type("text/csv; charset=utf-8")
-      .header("content-disposition", 'attachment; filename="members.csv"')
-      .send(csv);
-  },
+  exportMembers: async ({ scope, reply }) =>
+    sendCsv(reply, "members.csv", await exportMemberList(scope)),
   members: ({ scope, query }) => listMembers(scope, query),
+  memberCounts: ({ scope }) => countMembers(scope),
 });

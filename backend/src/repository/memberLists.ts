@@ -1,48 +1,45 @@
-import { sql } from "kysely";
-import { type Sql } from "../db/engine";
-import { type MemberRow } from "./members";
+import { indexedBy, type Membership } from "@gym/contract";
+import type { Sql } from "../db/engine";
+import type { Scope } from "../db/store";
+import type { MemberRow } from "./members";
+import { membershipsOf } from "./memberships";
 
-export async function membersByEmail(
-  { db }: Sql,
-  emails: string[],
-): Promise<MemberRow[]> {
-  return emails.length
-    ? db.selectFrom("member").selectAll().where("email", "in", emails).execute()
-    : [];
-}
+export type Account = MemberRow & { membership?: Membership };
 
-export interface ExportedMember extends Pick<
-  MemberRow,
-  "fullName" | "email" | "active"
-> {
-  endDate: string | null;
-  sessionsLeft: number | null;
-  credits: number | null;
-}
-
-export function exportedMembers(
-  { db }: Sql,
-  today: string,
-): Promise<ExportedMember[]> {
-  return db
+/** Everyone who has not been erased, by name. */
+export async function everyAccount(scope: Scope): Promise<Account[]> {
+  const members = await scope.db
     .selectFrom("member")
-    .leftJoin("membership", "membership.memberId", "member.id")
-    .select((eb) => [
-      "fullName",
-      "email",
-      "active",
-      "endDate",
-      sql<number | null>`"sessionsTotal" - "sessionsUsed"`.as("sessionsLeft"),
-      eb
-        .selectFrom("makeupCredit")
-        .select(eb.fn.countAll<number>().as("count"))
-        .whereRef("makeupCredit.memberId", "=", "member.id")
-        .where("makeupCredit.status", "=", "available")
-        .where("expiresOn", ">=", today)
-        .as("credits"),
-    ])
-    .where("role", "=", "member")
+    .selectAll()
     .where("erasedAt", "is", null)
     .orderBy("foldedName")
+    .orderBy("id")
+    .execute();
+  const ids = members.map(({ id }) => id);
+  const memberships = indexedBy(
+    await membershipsOf(scope, ids),
+    (membership) => membership.memberId,
+  );
+  return members.map((member) =>
+    Object.assign(member, { membership: memberships.get(member.id) }),
+  );
+}
+
+export interface HeldSlot {
+  memberId: string;
+  classTypeId: string;
+  name: string;
+  weekday: number;
+  time: string;
+}
+
+export function everyFixedSlot({ db }: Sql): Promise<HeldSlot[]> {
+  return db
+    .selectFrom("fixedSlot")
+    .innerJoin("classType", "classType.id", "classTypeId")
+    .select(["memberId", "classTypeId", "name", "weekday", "time"])
+    .where("fixedSlot.active", "=", 1)
+    .orderBy("weekday")
+    .orderBy("time")
     .execute();
 }

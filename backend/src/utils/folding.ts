@@ -43,3 +43,6 @@ export function wordsOf(text: string): string[] {
     .split(/[^\p{L}\p{N}]|\p{Lm}/u)
     .filter(Boolean);
 }
+
+/** The same for every spelling of a word or a name that differs only in case, accents or punctuation. */
+export const keyOf = (text: string): string => wordsOf(text).join(" ") || text;

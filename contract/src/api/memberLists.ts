@@ -1,73 +1,74 @@
 import { z } from "zod";
-import { byId, id, line, listOf, pageQuery } from "../fields";
+import { id, line, listOf, pageQuery } from "../fields";
 import { defineRoutes } from "../route";
+import {
+  importFactsSchema,
+  importFile,
+  importQuery,
+  importReportSchema,
+} from "./memberImport";
 import { accessStateSchema, memberSchema, roleSchema } from "./members";
 
-export const MAX_IMPORT_ROWS = 5000;
-export const MAX_IMPORT_BYTES = 5 * 1024 * 1024;
+export * from "./memberImport";
+
 export const IMPORT_TOO_LARGE =
   "A member list can be at most 5 MB. Split the file";
 
-const importRowSchema = z.object({
-  line: z.number(),
-  fullName: z.string(),
-  email: z.string(),
-  endDate: z.string().nullable(),
-  sessionsLeft: z.number().nullable(),
-  action: z.enum(["create", "reissue", "skip"]),
-  /** Why a row is skipped, or what was assumed for it. */
-  remark: z.string().nullable(),
-  temporaryPassword: z.string().optional(),
-});
-export type ImportRow = z.infer<typeof importRowSchema>;
+/** The limits of the month-end filters. */
+export const MONTH_END = { endingDays: 30, lowSessions: 2, absentDays: 21 };
 
-const importJobSchema = z.object({
-  id: z.string(),
-  status: z.enum(["running", "done", "failed"]),
-  done: z.number(),
-  total: z.number(),
-  message: z.string().nullable(),
-});
-export type ImportJob = z.infer<typeof importJobSchema>;
+export const MEMBERSHIP_FILTERS = [
+  "current",
+  "ending",
+  "low",
+  "absent",
+  "paused",
+  "ended",
+  "suspended",
+  "lapsed",
+] as const;
+export type MembershipFilter = (typeof MEMBERSHIP_FILTERS)[number];
 
-const flag = z
-  .enum(["true", "false", "1", "0", ""])
-  .optional()
-  .transform((value) => value === "true" || value === "1");
+export const MEMBER_SORTS = ["name", "plan", "left", "ends", "last"] as const;
+export type MemberSort = (typeof MEMBER_SORTS)[number];
+
+const memberQuery = pageQuery.extend({
+  search: line(100).optional(),
+  access: accessStateSchema
+    .optional()
+    .describe("`temporary` includes every temporary password that has expired"),
+  role: roleSchema.optional(),
+  notInClass: id
+    .optional()
+    .describe("Only active members who hold no place in this class"),
+  membership: z
+    .enum(MEMBERSHIP_FILTERS)
+    .optional()
+    .describe("Of active members. `lapsed` is `ended` or `suspended`"),
+  sort: z.enum(MEMBER_SORTS).default("name"),
+  order: z.enum(["asc", "desc"]).default("asc"),
+});
+export type MemberQuery = z.output<typeof memberQuery>;
+
+const memberEntrySchema = memberSchema.extend({
+  /** The date of the last class that they came to. */
+  lastClass: z.string().nullable(),
+});
+export type MemberEntry = z.infer<typeof memberEntrySchema>;
 
 export const memberListRoutes = defineRoutes({
   importMembers: {
     method: "POST",
     url: "/members/import",
     access: "manageMembers",
+    follows: [],
     summary:
-      "Import a CSV file, all or nothing. Above 100 new members the answer is 202, and its passwords work once the job is done",
-    query: z.object({
-      dryRun: flag,
-      dateOrder: z.enum(["dmy", "mdy", ""]).optional(),
-      reissue: flag.describe(
-        "Also issue new passwords to listed members who never used theirs",
-      ),
-    }),
+      "Import a CSV file or an .xlsx workbook, all or nothing. Its temporary passwords are shown only in this reply",
+    query: importQuery,
     consumes: "text/csv",
-    startsJob: true,
-    body: z.custom<Uint8Array>(
-      (body) => body instanceof Uint8Array,
-      "Send the file's bytes as text/csv",
-    ),
-    reply: z.object({
-      rows: z.array(importRowSchema),
-      job: importJobSchema.nullable(),
-    }),
-  },
-  importJob: {
-    method: "GET",
-    url: "/imports/:id",
-    access: "manageMembers",
-    follows: ["server"],
-    summary: "How far an import has come",
-    params: byId,
-    reply: importJobSchema,
+    body: importFile,
+    facts: importFactsSchema,
+    reply: importReportSchema,
   },
   exportMembers: {
     method: "GET",
@@ -83,19 +84,21 @@ export const memberListRoutes = defineRoutes({
     url: "/members",
     access: "manageMembers",
     follows: ["account", "balance"],
-    summary: "Members and staff by name. Search ignores case and accents",
-    query: pageQuery.extend({
-      search: line(100).optional(),
-      access: accessStateSchema.optional(),
-      role: roleSchema.optional(),
-      notInClass: id
-        .optional()
-        .describe("Only active members who hold no place in this class"),
-      membership: z
-        .literal("lapsed")
-        .optional()
-        .describe("Only those whose membership has ended or is suspended"),
-    }),
-    reply: listOf(memberSchema).extend({ activeCount: z.number() }),
+    summary:
+      "Members and staff. Search looks in names, addresses, phones and notes, and ignores case, accents and punctuation",
+    query: memberQuery,
+    reply: listOf(memberEntrySchema).extend({ activeCount: z.number() }),
+  },
+  memberCounts: {
+    method: "GET",
+    url: "/members/counts",
+    access: "manageMembers",
+    follows: ["account", "balance"],
+    summary: "How many members each membership filter finds",
+    reply: z.object(
+      Object.fromEntries(
+        MEMBERSHIP_FILTERS.map((filter) => [filter, z.number()]),
+      ) as Record<MembershipFilter, z.ZodNumber>,
+    ),
   },
 });

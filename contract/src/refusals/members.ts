@@ -1,3 +1,1 @@
-export const membersRefusals = {
-  IMPORT_CONFLICT: 409,
-};
+export const membersRefusals = {};

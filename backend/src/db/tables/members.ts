@@ -1,8 +1,7 @@
-import type { ImportJob } from "@gym/contract";
 import type { Signals } from "./signals";
 
 export interface MembersTables {
-  importJob: ImportJob & { attempt: number; updatedAt: string };
+  importJob: { id: string; updatedAt: string };
 }
 
 export const membersTables: Signals<MembersTables> = {

@@ -1,38 +1,26 @@
-// End dates, as spreadsheets and people spell them.
-import { day, plusDays } from "@gym/contract";
-import { invalidField } from "../../utils/refusal";
+// Dates, as spreadsheets and people spell them.
+import { day, msg, plusDays } from "@gym/contract";
+import { foldText } from "../../../utils/folding";
+import { invalidField } from "../../../utils/refusal";
+import { monthNamed, weekdayNamed } from "./calendarWords";
 
 export type DateOrder = "dmy" | "mdy";
 
-const MONTHS = [
-  "january",
-  "february",
-  "march",
-  "april",
-  "may",
-  "june",
-  "july",
-  "august",
-  "september",
-  "october",
-  "november",
-  "december",
-];
-const TIME_OF_DAY = /[t, ]+\d{1,2}:\d{2}.*$/;
-const WEEKDAY = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*\W+/;
+const TIME_OF_DAY = /[t, ]\d{1,2}:\d{2}.*$/;
 const SPREADSHEET_EPOCH = "1899-12-30";
 
 function partsOf(text: string): string[] {
-  const bare = text
-    .toLowerCase()
+  const bare = foldText(text)
     .replace(TIME_OF_DAY, "")
-    .replace(WEEKDAY, "")
-    .replace(/(\d)(st|nd|rd|th)\b|\bof\b/g, "$1");
-  return (
+    .replace(/(\d)(st|nd|rd|th)\b|\b(of|del?)\b/g, "$1");
+  const parts =
     /^(\d{4})(\d\d)(\d\d)$/.exec(bare)?.slice(1) ??
     bare.match(/\d+|\p{L}+/gu) ??
-    []
-  );
+    [];
+  // "Mar" is a weekday in Spanish and Italian, but only when a whole date follows it.
+  return parts.length === 4 && weekdayNamed(parts[0] ?? "")
+    ? parts.slice(1)
+    : parts;
 }
 
 /** The first two numbers of a date such as 03/04/2028, whose order is not given by its own shape. */
@@ -60,7 +48,9 @@ export function settleDateOrder(
   if (dayFirst && monthFirst) {
     throw invalidField(
       "file",
-      `Line ${dayFirst.line} puts the day first (${dayFirst.text}) and line ${monthFirst.line} the month (${monthFirst.text}). Write every date one way`,
+      msg("members.import.mixedDates", {
+        dayLine: dayFirst.line, dayFirst: dayFirst.text, monthLine: monthFirst.line, monthFirst: monthFirst.text,
+      }),
     );
   }
   const unclear = pairs.find(
@@ -69,7 +59,7 @@ export function settleDateOrder(
   if (!dayFirst && !monthFirst && unclear) {
     throw invalidField(
       "dateOrder",
-      `Does the day or the month come first in ${unclear.text}, on line ${unclear.line}?`,
+      msg("members.import.askDateOrder", { text: unclear.text, line: unclear.line }),
     );
   }
   return monthFirst ? "mdy" : "dmy";
@@ -81,8 +71,7 @@ function yearMonthDay(
 ): (string | number | undefined)[] {
   const [first = "", second, third] = parts;
   const named = parts.findIndex((part) => /^\p{L}{3,}$/u.test(part));
-  const month =
-    MONTHS.findIndex((name) => name.startsWith(parts[named] ?? "?")) + 1;
+  const month = monthNamed(parts[named] ?? "");
   if (named === 0) return [third, month, second];
   if (/^\d{4}$/.test(first))
     return [first, named === 1 ? month : second, third];
