@@ -118,20 +118,21 @@ export type FoundMember = ListedMember & { lastClass: string | null };
 export async function searchMembers(
   scope: Scope,
   query: MemberQuery,
-): Promise<Listing<FoundMember>> {
+): Promise<Listing<FoundMember> & { total: number }> {
   const { db, now } = scope;
+  const matching = conditionsOf(scope, query).reduce((found, one) => found.where(one), withMemberships(scope));
+  const { total } = await matching.select((eb) => eb.fn.countAll<number>().as("total")).executeTakeFirstOrThrow();
   // Only keys are sorted. The rest is read for the one page.
-  const keys = conditionsOf(scope, query)
-    .reduce((found, one) => found.where(one), withMemberships(scope))
+  const keys = matching
     .select(["member.id", "foldedName", sortKey(query.sort, now).as("key")]);
   const byName = ["found.foldedName", "found.id"] as const;
   const { items, nextCursor } = await pageOf(
-    db.selectFrom(keys.as("found")).selectAll(),
+    db.selectFrom(keys.as("found")).selectAll().offset(query.offset),
     query.sort === "name" ? [...byName] : ["found.key", ...byName],
     query.order,
     query,
   );
-  if (items.length === 0) return { items: [] };
+  if (items.length === 0) return { items: [], total };
 
   const ids = items.map(({ id }) => id);
   const classDate = sql`(select "localDate" from "classSession" where "classSession".id = booking."sessionId")`;
@@ -142,7 +143,7 @@ export async function searchMembers(
     .where("id", "in", ids)
     .execute();
   rows.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
-  return { items: rows, nextCursor };
+  return { items: rows, nextCursor, total };
 }
 
 export async function countMemberships(

@@ -1,9 +1,15 @@
 import { z } from "zod";
 import { day } from "../fields";
 import { defineRoutes } from "../route";
+import { mondayOf, plusDays, type DayRange } from "../rules/days";
 
 export const DEFAULT_INSIGHT_WEEKS = 12;
 export const MAX_INSIGHT_YEARS = 5;
+
+/** So many weeks, of which the last is that of `toDate` and ends with it. */
+export function weeksUpTo(toDate: string, weeks: number): DayRange {
+  return { fromDate: plusDays(mondayOf(toDate), -7 * (weeks - 1)), toDate };
+}
 
 const rangeQuery = z.object({
   fromDate: day

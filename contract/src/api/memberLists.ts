@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { id, line, listOf, pageQuery } from "../fields";
+import { id, line, listOf, pageQuery, wholeNumber } from "../fields";
 import { defineRoutes } from "../route";
 import {
   importFactsSchema,
@@ -11,8 +11,6 @@ import { accessStateSchema, memberSchema, roleSchema } from "./members";
 
 export * from "./memberImport";
 
-export const IMPORT_TOO_LARGE =
-  "A member list can be at most 5 MB. Split the file";
 
 /** The limits of the month-end filters. */
 export const MONTH_END = { endingDays: 30, lowSessions: 2, absentDays: 21 };
@@ -33,6 +31,11 @@ export const MEMBER_SORTS = ["name", "plan", "left", "ends", "last"] as const;
 export type MemberSort = (typeof MEMBER_SORTS)[number];
 
 const memberQuery = pageQuery.extend({
+  offset: z.coerce
+    .number<number>()
+    .pipe(wholeNumber(0, 1_000_000))
+    .default(0)
+    .describe("How many to pass over, in place of a cursor"),
   search: line(100).optional(),
   access: accessStateSchema
     .optional()
@@ -83,17 +86,17 @@ export const memberListRoutes = defineRoutes({
     method: "GET",
     url: "/members",
     access: "manageMembers",
-    follows: ["account", "balance"],
+    follows: ["account", "balance", "bookings", "gym"],
     summary:
       "Members and staff. Search looks in names, addresses, phones and notes, and ignores case, accents and punctuation",
     query: memberQuery,
-    reply: listOf(memberEntrySchema).extend({ activeCount: z.number() }),
+    reply: listOf(memberEntrySchema).extend({ total: z.number(), activeCount: z.number() }),
   },
   memberCounts: {
     method: "GET",
     url: "/members/counts",
     access: "manageMembers",
-    follows: ["account", "balance"],
+    follows: ["account", "balance", "bookings", "gym"],
     summary: "How many members each membership filter finds",
     reply: z.object(
       Object.fromEntries(

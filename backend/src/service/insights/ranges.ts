@@ -6,6 +6,7 @@ import {
   msg,
   plusDays,
   plusMonths,
+  weeksUpTo,
   type DayRange,
 } from "@gym/contract";
 import { invalidField } from "../../utils/refusal";
@@ -17,7 +18,7 @@ export function rangeAskedFor(
   const toDate = asked.toDate ?? today;
   const fromDate =
     asked.fromDate ??
-    plusDays(mondayOf(toDate), -7 * (DEFAULT_INSIGHT_WEEKS - 1));
+    weeksUpTo(toDate, DEFAULT_INSIGHT_WEEKS).fromDate;
   if (toDate < fromDate)
     throw invalidField("toDate", msg("insights.endsBeforeStart"));
   if (toDate > plusMonths(fromDate, 12 * MAX_INSIGHT_YEARS))

@@ -18,6 +18,7 @@ export async function listMembers(
   );
   return {
     ...mapPage(page, (row) => ({...memberView(scope, row, memberships.get(row.id)), lastClass: row.lastClass})),
+    total: page.total,
     activeCount: await countActive(scope, "member"),
   };
 }

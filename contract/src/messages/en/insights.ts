@@ -16,11 +16,13 @@ export const insights = {
   "insights.lateCancels": "Late cancels",
   "insights.noShows": "No-shows",
   "insights.leftWaiting": "Left waiting",
+  "insights.soFar": "This week counts only the classes that have ended.",
   "insights.visitsAWeek": "Visits a week",
   "insights.weekOf": "Week of {{day:dayMonth}}",
   "insights.visitsSummary":
     "Visits a week: from {{first}} in the first week to {{last}} in the last. The most was {{most}}, in the week of {{day:dayMonth}}.",
   "insights.howFull": "How full each class runs",
+  "insights.howFullPercent": "How full each class runs, in %",
   "insights.howFullSummary":
     "Places filled, by day and time. The list gives the figures of each class.",
   "insights.asList": "Show as a list",

@@ -17,6 +17,7 @@ const fillSearchText: Step = async ({ db }) => {
 export const members: Migration = () => [
   `alter table member add column "searchText" text not null default ''`,
   fillSearchText,
+  `drop table "importJob"`,
   // Partial, so that making a booking does not pay for them.
   `create index booking_cancelled on booking ("sessionId", "cancelledAs") where "cancelledAt" is not null`,
   `create index booking_no_show on booking ("sessionId") where status = 'no_show'`,

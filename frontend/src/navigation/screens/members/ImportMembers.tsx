@@ -1,113 +1,97 @@
-import { sayCount, sayDay, type ImportRow } from "@gym/contract";
+import { t, type ImportRow } from "@gym/contract";
 import type { ReactElement } from "react";
-import { FlatList, StyleSheet } from "react-native";
-import { Button } from "../../../components/Button";
-import { Callout } from "../../../components/Callout";
+import { StyleSheet } from "react-native";
 import { confirm } from "../../../components/Confirmation";
 import { ItemCard } from "../../../components/ItemCard";
+import { Page } from "../../../components/Page";
 import { VStack } from "../../../components/Stacks";
-import { columnStyle, Page } from "../../../components/Page";
-import { Tag, type TagProps } from "../../../components/Tag";
-import { useMemberImport } from "./useMemberImport";
-import { joined } from "../../../utils/phrases";
-import { Choosing, Finishing } from "./ImportSteps";
+import { WindowedList } from "../../../components/WindowedList";
 import { useLeaveGuard } from "../../useLeaveGuard";
-
-const ACTION_TAGS: Record<ImportRow["action"], TagProps> = {
-  create: { label: "New", tone: "good" },
-  reissue: { label: "New password", tone: "news" },
-  skip: { label: "Skipped" },
-};
+import { SlipActions } from "../access/SlipActions";
+import { ImportFooter } from "./import/ImportFooter";
+import { PreviewHeader } from "./import/PreviewHeader";
+import { RowCard } from "./import/RowCard";
+import { useMemberImport, type MemberImport } from "./import/useMemberImport";
 
 function askBeforeLeaving(leave: () => void): void {
   confirm({
-    title: "Leave the passwords behind?",
-    intro: "They cannot be shown again. Print or save the slips first.",
-    keep: "Stay",
-    choices: [{ label: "Leave", look: "danger", run: leave }],
+    title: t("members.import.leaveTitle"),
+    intro: t("members.import.leaveIntro"),
+    keep: t("members.import.stay"),
+    choices: [{ label: t("members.import.leave"), look: "danger", run: leave }],
   });
 }
 
-function RowCard({
-  row,
-  done,
-}: {
-  row: ImportRow;
-  done: boolean;
-}): ReactElement {
-  if (done)
-    return (
-      <ItemCard
-        title={row.fullName}
-        detail={`${row.email}\n${row.temporaryPassword}`}
-      />
-    );
-  const balance =
-    row.action === "create" &&
-    (row.endDate
-      ? joined(
-          `Until ${sayDay(row.endDate, "full")}`,
-          sayCount(row.sessionsLeft ?? 0, "session"),
-        )
-      : "No membership yet");
+/** Rows that ask something come first, then those that differ, then those with any other remark. */
+function needsChecking(row: ImportRow): number {
+  if (row.doubtful) return 3;
+  if (row.differs) return 2;
+  return row.remark && !row.memberId ? 1 : 0;
+}
+
+function PreviewList(state: MemberImport): ReactElement {
+  const { answers, answer } = state;
+  const rows = [...(state.report?.rows ?? [])].sort(
+    (a, b) => needsChecking(b) - needsChecking(a),
+  );
   return (
-    <ItemCard
-      title={row.fullName}
-      detail={[row.email, balance, row.remark].filter(Boolean).join("\n")}
-      trailing={<Tag {...ACTION_TAGS[row.action]} />}
+    <WindowedList
+      data={rows}
+      resetKey={state.fileName}
+      keyExtractor={({ line }) => String(line)}
+      renderItem={({ item }) => (
+        <RowCard
+          row={item}
+          identity={answers.people?.[item.line]}
+          onIdentify={(identity) =>
+            answer({ people: { ...answers.people, [item.line]: identity } })
+          }
+        />
+      )}
+      ListHeaderComponent={
+        <VStack gap={18} style={styles.header}>
+          <PreviewHeader {...state} />
+        </VStack>
+      }
     />
   );
 }
 
 export function ImportMembers(): ReactElement {
   const state = useMemberImport();
-  const job = state.job?.status === "failed" ? undefined : state.job;
-  const issued = state.rows?.filter(({ action }) => action !== "skip") ?? [];
-  const done = job?.status === "done";
-  useLeaveGuard(!!job, askBeforeLeaving);
+  const slips = state.result?.rows.flatMap(
+    ({ fullName, email, temporaryPassword }) =>
+      email && temporaryPassword ? { fullName, email, temporaryPassword } : [],
+  );
+  useLeaveGuard(slips ? slips.length > 0 : state.locked, askBeforeLeaving);
   return (
     <Page
       still
-      label="Members"
-      title="Import or export"
-      footer={
-        !job &&
-        issued.length > 0 && (
-          <Button
-            needsServer
-            label={
-              issued.some(({ action }) => action === "create")
-                ? `Import ${sayCount(issued.length, "member")}`
-                : `Replace ${sayCount(issued.length, "password")}`
-            }
-            pending={state.busy}
-            onPress={state.confirm}
-          />
-        )
-      }
+      label={t("members.title")}
+      title={t("members.import.title")}
+      footer={(state.report ?? state.failure) && <ImportFooter {...state} />}
     >
-      <FlatList
-        tabIndex={0}
-        data={done ? issued : state.rows}
-        keyExtractor={({ email }) => email}
-        contentContainerStyle={[columnStyle, styles.list]}
-        renderItem={({ item }) => <RowCard row={item} done={done} />}
-        ListHeaderComponent={
-          <VStack gap={14} style={styles.header}>
-            <Callout text={state.job?.message} />
-            {job ? (
-              <Finishing job={job} slips={issued} />
-            ) : (
-              <Choosing {...state} />
-            )}
-          </VStack>
-        }
-      />
+      {slips ? (
+        <WindowedList
+          data={slips}
+          keyExtractor={({ email }) => email}
+          renderItem={({ item }) => (
+            <ItemCard
+              title={item.fullName}
+              detail={`${item.email}\n${item.temporaryPassword}`}
+            />
+          )}
+          ListHeaderComponent={
+            <VStack style={styles.header}>
+              {slips.length > 0 && <SlipActions slips={slips} />}
+            </VStack>
+          }
+        />
+      ) : (
+        <PreviewList {...state} />
+      )}
     </Page>
   );
 }
 
-const styles = StyleSheet.create({
-  list: { gap: 8, paddingBottom: 20 },
-  header: { marginBottom: 8 },
-});
+const styles = StyleSheet.create({ header: { marginBottom: 12 } });
