@@ -23,7 +23,7 @@ const bookingsWhere = (condition: string) =>
 
 const leftWaiting = sql<number>`(
   select count(distinct entry."memberId") from "waitlistEntry" as entry
-  where entry."sessionId" = "classSession".id and entry.status in ('waiting', 'expired')
+  where entry."sessionId" = "classSession".id and (entry.status = 'waiting' or entry."leftWaiting" = 1)
     and not exists (
       select 1 from booking
       where booking."sessionId" = entry."sessionId" and booking."memberId" = entry."memberId" and "cancelledAt" is null

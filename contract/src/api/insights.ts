@@ -29,7 +29,7 @@ const attendance = {
   visits: z.number(),
   noShows: z.number(),
   lateCancels: z.number(),
-  /** People who joined a class's waitlist, never left it, and never got a place. */
+  /** People who were still on a class's waitlist when it started, and got no place. */
   leftWaiting: z.number(),
 };
 

@@ -9,6 +9,7 @@ import {
 } from "./memberImport";
 import { accessStateSchema, memberSchema, roleSchema } from "./members";
 
+export * from "./insights";
 export * from "./memberImport";
 
 

@@ -51,7 +51,7 @@ export const insights = {
   "insights.define.noShows":
     "Bookings marked as no-shows, out of visits, no-shows and late cancels together: {{part}} of {{whole}}.",
   "insights.define.leftWaiting":
-    "People who joined a class's waitlist, never left it, and never got a place.",
+    "People who were still on a class's waitlist when it started, and got no place.",
   "insights.define.recoveries":
     "Requests made in these dates, in the app or at the desk. Of those, the ones that stand approved, and the ones whose make-up has booked a class.",
   "insights.export": "Export bookings",

@@ -1,5 +1,5 @@
 import {
-  api,
+  insightRoutes as api,
   day,
   DEFAULT_INSIGHT_WEEKS,
   earlierDay,

@@ -1,59 +1,102 @@
-import { api, sayCount, type Member } from "@gym/contract";
-import { useNavigation } from "@react-navigation/native";
-import { useState, type ReactElement } from "react";
-import { ScrollView, StyleSheet } from "react-native";
+import { api, t, type Member } from "@gym/contract";
+import {
+  useNavigation,
+  type NavigationProp,
+  type StaticScreenProps,
+} from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
 import { Button } from "../../../components/Button";
 import { IconButton } from "../../../components/IconButton";
-import { ItemCard } from "../../../components/ItemCard";
 import { columnStyle, Page } from "../../../components/Page";
-import { Pills } from "../../../components/Pills";
 import { HStack, VStack } from "../../../components/Stacks";
-import { EmptyState, Loaded, ShowMore } from "../../../components/States";
+import { EmptyState, Loaded } from "../../../components/States";
 import { openSheet } from "../../../context/sheets";
-import { useGymClock } from "../../../hooks/useGymClock";
+import { useBreakpoints } from "../../../hooks/useBreakpoints";
 import { useServer } from "../../../hooks/useServer";
 import { NewMemberSheet } from "../access/NewMemberSheet";
 import { SettingsButton } from "../settings/SettingsButton";
-import { sayMemberLine } from "./phrases";
-import { useMemberSearch, type MemberFilter } from "./useMemberSearch";
+import { MemberFilters } from "./MemberFilters";
+import { MemberList } from "./MemberList";
+import { TableHead } from "./MemberTable";
+import type { MemberPage } from "./useMemberPages";
+import { useMemberSearch } from "./useMemberSearch";
+import { filterOf, readParams, type MembersParams } from "./views";
 
-const FILTERS = {
-  All: {},
-  Active: { access: "active" },
-  "Never signed in": { access: "never_signed_in" },
-  "Temporary password": { access: "temporary" },
-  "Ended or suspended": { membership: "lapsed" },
-  Deactivated: { access: "deactivated" },
-  Staff: { role: "staff" },
-} satisfies Record<string, MemberFilter>;
+function NewMemberButton(): ReactElement {
+  const settings = useServer(api.settings, {}).data;
+  return (
+    <Button
+      compact
+      label={t("members.new")}
+      spoken={t("members.newSpoken")}
+      disabled={!settings}
+      onPress={() =>
+        settings && openSheet(<NewMemberSheet settings={settings} />)
+      }
+    />
+  );
+}
 
-type FilterName = keyof typeof FILTERS;
-
-const FILTER_OPTIONS = (Object.keys(FILTERS) as FilterName[]).map(
-  (name) => [name, name] as const,
-);
-
-export function Members(): ReactElement {
+function ListEnd({ total, activeCount }: MemberPage): ReactElement {
   const navigation = useNavigation();
-  const [filter, setFilter] = useState<FilterName>("All");
-  const { today } = useGymClock();
+  return (
+    <VStack style={styles.end}>
+      {total === 0 && <EmptyState text={t("members.noMatch")} />}
+      {activeCount === 0 && (
+        <EmptyState text={t("members.none")}>
+          <Button
+            compact
+            look="outline"
+            label={t("members.importList")}
+            onPress={() => navigation.navigate("ImportMembers")}
+          />
+        </EmptyState>
+      )}
+    </VStack>
+  );
+}
+
+export function Members({
+  route: { params = {} },
+}: StaticScreenProps<MembersParams | undefined>): ReactElement {
+  const navigation = useNavigation();
+  const { setParams } =
+    useNavigation<NavigationProp<{ Members: MembersParams }, "Members">>();
+  const { wide } = useBreakpoints();
+  const { view, ...sorting } = readParams(params);
   const open = ({ id }: Member): void =>
     navigation.navigate("MemberPage", { id });
-  const { box, members } = useMemberSearch(FILTERS[filter], open);
-  const settings = useServer(api.settings, {}).data;
+  const { box, query, members } = useMemberSearch(
+    { ...filterOf(view), ...sorting },
+    {
+      onOnlyMatch: open,
+      kept: params.search,
+      onChange: (search) => setParams({ search: search || undefined }),
+    },
+  );
+  const counts = useServer(api.memberCounts, {}).data;
+  const tools = (
+    <HStack>
+      <VStack grow={!wide} style={wide && styles.search}>
+        {box}
+      </VStack>
+      <NewMemberButton />
+    </HStack>
+  );
   return (
     <Page
       tab
       still
-      label={
-        members.data ? sayCount(members.data.activeCount, "member") : "Everyone"
-      }
-      title="Members"
+      wide
+      label={counts ? t("members.current", counts) : t("members.everyone")}
+      title={t("members.title")}
       actions={
         <>
+          {wide && tools}
           <IconButton
             icon="document-text-outline"
-            label="Import or export"
+            label={t("members.import.title")}
             onPress={() => navigation.navigate("ImportMembers")}
           />
           <SettingsButton />
@@ -61,71 +104,35 @@ export function Members(): ReactElement {
       }
       pinned={
         <>
-          <HStack>
-            <VStack grow>{box}</VStack>
-            <Button
-              compact
-              label="New"
-              spoken="New member"
-              disabled={!settings}
-              onPress={() =>
-                settings && openSheet(<NewMemberSheet settings={settings} />)
-              }
-            />
-          </HStack>
-          <Pills
-            filter
-            label="Show"
-            options={FILTER_OPTIONS}
-            value={filter}
-            onChange={setFilter}
+          {!wide && tools}
+          <MemberFilters
+            view={view}
+            counts={counts}
+            onChange={(show) =>
+              setParams({ show: show === "all" ? undefined : show })
+            }
           />
+          {wide && <TableHead {...sorting} onSort={setParams} />}
         </>
       }
     >
-      {/* Not a FlatList, whose window can stall in a fast scroll in a browser. Paging keeps this one short. */}
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[columnStyle, styles.list]}
-        scrollEventThrottle={100}
-        onScroll={({
-          nativeEvent: { contentSize, contentOffset, layoutMeasurement },
-        }) => {
-          const below = contentSize.height - contentOffset.y;
-          if (below < 2 * layoutMeasurement.height) members.loadMore?.();
-        }}
-      >
-        <Loaded query={members}>
-          {({ items }) =>
-            items.length === 0 ? (
-              <EmptyState text="Nobody matches" />
-            ) : (
-              items.map((member) => (
-                <ItemCard
-                  key={member.id}
-                  title={member.fullName}
-                  detail={sayMemberLine(member, today)}
-                  onPress={() => open(member)}
-                />
-              ))
-            )
-          }
-        </Loaded>
-        {members.data?.activeCount === 0 ? (
-          <EmptyState text="Add members one at a time with New, or all at once from a spreadsheet">
-            <Button
-              compact
-              look="outline"
-              label="Import a list"
-              onPress={() => navigation.navigate("ImportMembers")}
-            />
-          </EmptyState>
-        ) : (
-          <ShowMore pages={members} />
-        )}
-      </ScrollView>
+      {members.data ? (
+        <MemberList
+          query={query}
+          firstPage={members.data}
+          onOpen={open}
+          footer={<ListEnd {...members.data} />}
+        />
+      ) : (
+        <View style={columnStyle}>
+          <Loaded query={members}>{() => null}</Loaded>
+        </View>
+      )}
     </Page>
   );
 }
 
-const styles = StyleSheet.create({ list: { gap: 8, paddingBottom: 20 } });
+const styles = StyleSheet.create({
+  search: { width: 230 },
+  end: { paddingTop: 8 },
+});

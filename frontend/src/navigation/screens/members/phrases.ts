@@ -1,19 +1,42 @@
-import { sayCount, sessionsLeft, type Member } from "@gym/contract";
+import {
+  can,
+  pauseOn,
+  t,
+  type Member,
+  type Role,
+} from "@gym/contract";
 import { joined } from "../../../utils/phrases";
 import { sayAccess } from "../access/phrases";
-import { sayMembership } from "../membership/phrases";
+import { sayLeft, sayMembership } from "../membership/phrases";
 
-/** "Active" is kept for someone who can both sign in and book. */
-export function sayMemberLine(member: Member, today: string): string {
-  const lapsed =
-    member.active &&
-    member.role === "member" &&
-    member.membership?.status !== "active";
+const sayRole = (role: Role): string | false =>
+  role !== "member" && t(`members.role.${role}`);
+
+/** Whatever sets a person apart from an ordinary member who can book, if anything does. */
+export function sayExceptions(member: Member, today: string): string {
+  const { active, membership, role } = member;
   return joined(
-    !(lapsed && member.access === "active") && sayAccess(member),
-    lapsed && sayMembership(member.membership, today),
-    member.role === "staff"
-      ? "Staff"
-      : sayCount(sessionsLeft(member.membership), "session"),
+    sayRole(role),
+    !active && t("members.status.deactivated"),
+    active && !!pauseOn(membership?.pauses ?? [], today) && t("members.show.paused"),
+    !!member.deletionAsked && t("members.asksDeletion"),
+  );
+}
+
+/** The plan, what is left of it and when it ends. With `withAccess`, also how they sign in. */
+export function sayMemberLine(
+  member: Member,
+  today: string,
+  withAccess = false,
+): string {
+  const { active, membership, role } = member;
+  const books = active && can(role, "holdPlaces");
+  const [plan, left] = [membership?.plan.name, sayLeft(membership)];
+  return joined(
+    sayExceptions(member, today),
+    active && withAccess && sayAccess(member),
+    books && plan,
+    books && membership?.status === "active" && left !== plan && left,
+    books && sayMembership(membership, today),
   );
 }

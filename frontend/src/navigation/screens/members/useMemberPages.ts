@@ -1,0 +1,42 @@
+// The list is read by position, and each drawn row reads its own page. So a change refetches only the first page and
+// those near the screen, however far the list has been scrolled.
+import { api, MINUTE_MS, type MemberEntry, type ReplyOf } from "@gym/contract";
+import { keepPreviousData, type UseQueryResult } from "@tanstack/react-query";
+import { useServer, type Loadable } from "../../../hooks/useServer";
+import type { MemberFilter } from "./views";
+
+const PAGE_SIZE = 50;
+
+/** Each letter of a search makes a new query, and those are not worth keeping on the device. */
+const keeping = ({ search }: MemberFilter): { gcTime?: number } =>
+  search ? { gcTime: MINUTE_MS } : {};
+
+export type MemberPage = ReplyOf<typeof api.members>;
+
+/** The last results stay while the next ones load. */
+export function useFirstPage(filter: MemberFilter): UseQueryResult<MemberPage> {
+  return useServer(
+    api.members,
+    { query: { limit: PAGE_SIZE, ...filter } },
+    { placeholderData: keepPreviousData, ...keeping(filter) },
+  );
+}
+
+export function useMemberAt(
+  position: number,
+  filter: MemberFilter,
+  firstPage: MemberPage,
+): Loadable<MemberEntry> {
+  const offset = position - (position % PAGE_SIZE);
+  const later = useServer(
+    api.members,
+    { query: { ...filter, limit: PAGE_SIZE, offset } },
+    { enabled: offset > 0, ...keeping(filter) },
+  );
+  const page = offset > 0 ? later.data : firstPage;
+  return {
+    data: page?.items[position - offset],
+    error: later.error,
+    refetch: later.refetch,
+  };
+}

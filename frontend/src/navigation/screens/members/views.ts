@@ -1,0 +1,64 @@
+// The views of the member list, under the names that they have in the address.
+import {
+  MEMBER_SORTS,
+  type api,
+  type MemberSort,
+  type RouteInput,
+} from "@gym/contract";
+
+export type MemberFilter = RouteInput<typeof api.members>["query"];
+
+export const MEMBERSHIP_VIEWS = [
+  "current",
+  "ending",
+  "low",
+  "absent",
+  "paused",
+  "ended",
+  "suspended",
+] as const;
+
+export const ACCESS_VIEWS = {
+  never: { access: "never_signed_in" },
+  temporary: { access: "temporary" },
+  signedIn: { access: "active" },
+  noSignIn: { access: "no_sign_in" },
+  deactivated: { access: "deactivated" },
+  coaches: { role: "coach" },
+  staff: { role: "staff" },
+} satisfies Record<string, MemberFilter>;
+
+export type AccessView = keyof typeof ACCESS_VIEWS;
+export type MemberView = "all" | (typeof MEMBERSHIP_VIEWS)[number] | AccessView;
+
+export const isAccessView = (name: string): name is AccessView =>
+  Object.hasOwn(ACCESS_VIEWS, name);
+
+export function filterOf(view: MemberView): MemberFilter {
+  if (view === "all") return {};
+  return isAccessView(view) ? ACCESS_VIEWS[view] : { membership: view };
+}
+
+export interface Sorting {
+  sort: MemberSort;
+  order: "asc" | "desc";
+}
+
+export type MembersParams = Partial<
+  Record<"search" | "show" | "sort" | "order", string>
+>;
+
+/** An address can hold anything, so what is not known falls back on the default. */
+export function readParams({
+  show = "",
+  sort,
+  order,
+}: MembersParams): Sorting & { view: MemberView } {
+  return {
+    view: isAccessView(show)
+      ? show
+      : (MEMBERSHIP_VIEWS.find((view) => view === show) ?? "all"),
+    sort: MEMBER_SORTS.find((known) => known === sort) ?? "name",
+    order: order === "desc" ? order : "asc",
+  };
+}
