@@ -48,7 +48,9 @@ export function classTallies(
       "capacity",
       bookingsWhere(`"cancelledAt" is null`).as("held"),
       bookingsWhere(`booking.status = 'no_show'`).as("noShows"),
-      bookingsWhere(`"cancelledAt" is not null and "cancelledAs" = 'late'`).as("lateCancels"),
+      bookingsWhere(`"cancelledAt" is not null and "cancelledAs" = 'late'`).as(
+        "lateCancels",
+      ),
       leftWaiting.as("leftWaiting"),
     ])
     .where("localDate", ">=", fromDate)
@@ -97,17 +99,18 @@ export function bookingsBetween(
   { fromDate, toDate }: DayRange,
 ): Promise<ExportedBooking[]> {
   // Live and cancelled bookings have an index each, so they are read apart.
-  const bookings = (cancelled: "is" | "is not") => db
-    .selectFrom("classSession")
-    .innerJoin("classType", "classType.id", "classTypeId")
-    .innerJoin("booking", "booking.sessionId", "classSession.id")
-    .innerJoin("member", "member.id", "booking.memberId")
-    .select(["fullName", "foldedName", "email", "localDate", "localTime"])
-    .select(["name", "instructor", "booking.status", "source", "paidWith"])
-    .select(["cancelledAs", "booking.endsAt"])
-    .where("localDate", ">=", fromDate)
-    .where("localDate", "<=", toDate)
-    .where("booking.cancelledAt", cancelled, null);
+  const bookings = (cancelled: "is" | "is not") =>
+    db
+      .selectFrom("classSession")
+      .innerJoin("classType", "classType.id", "classTypeId")
+      .innerJoin("booking", "booking.sessionId", "classSession.id")
+      .innerJoin("member", "member.id", "booking.memberId")
+      .select(["fullName", "foldedName", "email", "localDate", "localTime"])
+      .select(["name", "instructor", "booking.status", "source", "paidWith"])
+      .select(["cancelledAs", "booking.endsAt"])
+      .where("localDate", ">=", fromDate)
+      .where("localDate", "<=", toDate)
+      .where("booking.cancelledAt", cancelled, null);
   return bookings("is")
     .unionAll(bookings("is not"))
     .orderBy("localDate")

@@ -90,7 +90,10 @@ function conditionsOf(scope: Scope, query: MemberQuery): Condition[] {
   return conditions;
 }
 
-const lastVisit = (now: string, column: RawBuilder<unknown>): RawBuilder<string | null> =>
+const lastVisit = (
+  now: string,
+  column: RawBuilder<unknown>,
+): RawBuilder<string | null> =>
   sql`(select ${column} from booking where ${visits(now)} order by booking."endsAt" desc limit 1)`;
 
 /** Always text, which is what a cursor holds. Someone with no value sorts first, and an unlimited balance last. */
@@ -120,11 +123,19 @@ export async function searchMembers(
   query: MemberQuery,
 ): Promise<Listing<FoundMember> & { total: number }> {
   const { db, now } = scope;
-  const matching = conditionsOf(scope, query).reduce((found, one) => found.where(one), withMemberships(scope));
-  const { total } = await matching.select((eb) => eb.fn.countAll<number>().as("total")).executeTakeFirstOrThrow();
+  const matching = conditionsOf(scope, query).reduce(
+    (found, one) => found.where(one),
+    withMemberships(scope),
+  );
+  const { total } = await matching
+    .select((eb) => eb.fn.countAll<number>().as("total"))
+    .executeTakeFirstOrThrow();
   // Only keys are sorted. The rest is read for the one page.
-  const keys = matching
-    .select(["member.id", "foldedName", sortKey(query.sort, now).as("key")]);
+  const keys = matching.select([
+    "member.id",
+    "foldedName",
+    sortKey(query.sort, now).as("key"),
+  ]);
   const byName = ["found.foldedName", "found.id"] as const;
   const { items, nextCursor } = await pageOf(
     db.selectFrom(keys.as("found")).selectAll().offset(query.offset),
@@ -139,7 +150,10 @@ export async function searchMembers(
   const rows = await db
     .selectFrom("member")
     .selectAll()
-    .select([accessState.as("access"), lastVisit(now, classDate).as("lastClass")])
+    .select([
+      accessState.as("access"),
+      lastVisit(now, classDate).as("lastClass"),
+    ])
     .where("id", "in", ids)
     .execute();
   rows.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
@@ -154,7 +168,9 @@ export async function countMemberships(
     .where(canHoldPlaces())
     .select(
       MEMBERSHIP_FILTERS.map((filter) =>
-        sql<number>`count(case when ${conditions[filter]} then 1 end)`.as(filter),
+        sql<number>`count(case when ${conditions[filter]} then 1 end)`.as(
+          filter,
+        ),
       ),
     )
     .executeTakeFirstOrThrow();

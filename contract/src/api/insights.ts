@@ -64,7 +64,8 @@ export const insightRoutes = defineRoutes({
     url: "/insights",
     access: "viewInsights",
     follows: ["bookings", "classes", "requests"],
-    summary: "Visits, how full classes ran, and recoveries, by the class's date",
+    summary:
+      "Visits, how full classes ran, and recoveries, by the class's date",
     query: rangeQuery,
     reply: insightsSchema,
   },

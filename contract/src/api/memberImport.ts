@@ -30,7 +30,12 @@ const COLUMN_USES = [...IMPORT_FIELDS, "ignored"] as const;
 export type ColumnUse = (typeof COLUMN_USES)[number];
 
 /** What a status word can mean, from the most access to the least. Someone who has `left` is not imported. */
-export const STATUS_MEANINGS = ["active", "ended", "suspended", "left"] as const;
+export const STATUS_MEANINGS = [
+  "active",
+  "ended",
+  "suspended",
+  "left",
+] as const;
 export type StatusMeaning = (typeof STATUS_MEANINGS)[number];
 
 const identitySchema = z.enum(["same", "different"]);

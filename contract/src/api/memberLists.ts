@@ -12,7 +12,6 @@ import { accessStateSchema, memberSchema, roleSchema } from "./members";
 export * from "./insights";
 export * from "./memberImport";
 
-
 /** The limits of the month-end filters. */
 export const MONTH_END = { endingDays: 30, lowSessions: 2, absentDays: 21 };
 
@@ -91,7 +90,10 @@ export const memberListRoutes = defineRoutes({
     summary:
       "Members and staff. Search looks in names, addresses, phones and notes, and ignores case, accents and punctuation",
     query: memberQuery,
-    reply: listOf(memberEntrySchema).extend({ total: z.number(), activeCount: z.number() }),
+    reply: listOf(memberEntrySchema).extend({
+      total: z.number(),
+      activeCount: z.number(),
+    }),
   },
   memberCounts: {
     method: "GET",

@@ -1,9 +1,3 @@
-import type { Signals } from "./signals";
+export type MembersTables = Record<never, never>;
 
-export interface MembersTables {
-  importJob: { id: string; updatedAt: string };
-}
-
-export const membersTables: Signals<MembersTables> = {
-  importJob: { topic: "server" },
-};
+export const membersTables = {};

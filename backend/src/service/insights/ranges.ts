@@ -17,8 +17,7 @@ export function rangeAskedFor(
 ): DayRange {
   const toDate = asked.toDate ?? today;
   const fromDate =
-    asked.fromDate ??
-    weeksUpTo(toDate, DEFAULT_INSIGHT_WEEKS).fromDate;
+    asked.fromDate ?? weeksUpTo(toDate, DEFAULT_INSIGHT_WEEKS).fromDate;
   if (toDate < fromDate)
     throw invalidField("toDate", msg("insights.endsBeforeStart"));
   if (toDate > plusMonths(fromDate, 12 * MAX_INSIGHT_YEARS))

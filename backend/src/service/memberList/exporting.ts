@@ -41,7 +41,9 @@ function balanceOf(membership: Membership): CsvCell {
 
 /** With bars between the figures, because a spreadsheet would take 10/10/10 for a date. */
 function planSessionsOf({ plan: { sessions } }: Membership): string {
-  return sessions ? Object.values(sessions).join(" | ") : t("members.unlimited");
+  return sessions
+    ? Object.values(sessions).join(" | ")
+    : t("members.unlimited");
 }
 
 function cellsOf(

@@ -1,4 +1,9 @@
-import { indexedBy, type api, type MemberQuery, type ReplyOf } from "@gym/contract";
+import {
+  indexedBy,
+  type api,
+  type MemberQuery,
+  type ReplyOf,
+} from "@gym/contract";
 import { type Scope } from "../../db/store";
 import { countActive } from "../../repository/members";
 import { countMemberships, searchMembers } from "../../repository/memberSearch";
@@ -17,7 +22,10 @@ export async function listMembers(
     (row) => row.memberId,
   );
   return {
-    ...mapPage(page, (row) => ({...memberView(scope, row, memberships.get(row.id)), lastClass: row.lastClass})),
+    ...mapPage(page, (row) => ({
+      ...memberView(scope, row, memberships.get(row.id)),
+      lastClass: row.lastClass,
+    })),
     total: page.total,
     activeCount: await countActive(scope, "member"),
   };

@@ -232,7 +232,8 @@ export const members = {
   "members.row.mayBeNoAddress": "Looks like the existing member {{name}}.",
   "members.differs.endDate":
     "Ends {{file:full}} in the file, {{gym:full}} here.",
-  "members.differs.sessions": "Sessions left: {{file}} in the file, {{gym}} here.",
+  "members.differs.sessions":
+    "Sessions left: {{file}} in the file, {{gym}} here.",
   "members.differs.plan": "Plan: {{file}} in the file, {{gym}} here.",
   "members.differs.suspended": "Suspended in the file, but not here.",
   "members.differs.resumed": "Suspended here, but not in the file.",

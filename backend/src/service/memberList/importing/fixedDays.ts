@@ -23,7 +23,9 @@ function slotsIn(text: string): WrittenSlot[] {
   let days: number[] = [];
   let timed = false;
   let leadingTime: string | undefined;
-  for (const [, word, hour, minute, half, , , endHalf] of text.matchAll(TOKEN)) {
+  for (const [, word, hour, minute, half, , , endHalf] of text.matchAll(
+    TOKEN,
+  )) {
     const weekday = word && weekdayNamed(word);
     if (weekday) {
       days = timed ? [weekday] : [...days, weekday];

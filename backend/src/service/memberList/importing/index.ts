@@ -1,6 +1,5 @@
 // An import is one write, so it is all or nothing.
 import {
-
   inLocale,
   t,
   type ImportOptions,
@@ -125,7 +124,9 @@ export async function runImport(
     })),
     importId,
   );
-  const newIds = new Map(newcomers.map(({ person }, n) => [person.line, ids[n]]));
+  const newIds = new Map(
+    newcomers.map(({ person }, n) => [person.line, ids[n]]),
+  );
 
   for (const step of steps.filter(({ action }) => action !== "skip")) {
     const memberId = found(step.memberId ?? newIds.get(step.person.line));

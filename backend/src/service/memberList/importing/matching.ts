@@ -90,7 +90,10 @@ export function matchPeople<M extends Known>(
     (row) => withoutAddress(row).filter((m) => digitsOf(m) === digitsOf(row)),
     sure,
   );
-  claim((row) => withoutAddress(row).filter((m) => !areToldApart(m, row)), sure);
+  claim(
+    (row) => withoutAddress(row).filter((m) => !areToldApart(m, row)),
+    sure,
+  );
   claim(namedLike, { sure: false });
   claim((row) => [holderOf(row)], { sure: false });
 

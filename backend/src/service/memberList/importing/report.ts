@@ -13,7 +13,8 @@ import type { Step, Steps } from "./steps";
 /** The plans that these steps need and the gym lacks. */
 export function plansToAdd(steps: Step[]): ImportPlan[] {
   const plans = steps.map(
-    ({ term, changes }) => (term ?? changes?.opened ?? changes?.corrected)?.plan,
+    ({ term, changes }) =>
+      (term ?? changes?.opened ?? changes?.corrected)?.plan,
   );
   return [...new Set(plans)].flatMap((plan) => (plan && !plan.id ? plan : []));
 }

@@ -29,7 +29,9 @@ export function statusOf(
 ): StatusMeaning | undefined {
   const meanings = statuses
     .map(keyOf)
-    .map((key) => (Object.hasOwn(chosen, key) ? chosen[key] : knownMeaning(key)));
+    .map((key) =>
+      Object.hasOwn(chosen, key) ? chosen[key] : knownMeaning(key),
+    );
   if (meanings.includes("left")) return "left";
   if (meanings.includes(undefined)) return undefined;
   return (

@@ -31,7 +31,10 @@ export interface Term {
 }
 
 /** Someone marked as ended must not be able to book, whatever their date says. */
-function statedEnd({ person, status }: Understood, today: string): string | null {
+function statedEnd(
+  { person, status }: Understood,
+  today: string,
+): string | null {
   const yesterday = plusDays(today, -1);
   return status === "ended"
     ? earlierDay(person.endDate ?? yesterday, yesterday)
@@ -89,7 +92,10 @@ function corrections(
     corrected.endDate = endDate;
     if (endDate < membership.startDate) corrected.startDate = endDate;
     remarks.push(
-      msg("members.differs.endDate", { file: endDate, gym: membership.endDate }),
+      msg("members.differs.endDate", {
+        file: endDate,
+        gym: membership.endDate,
+      }),
     );
   }
   const left = sessionsLeft(membership);
@@ -104,7 +110,10 @@ function corrections(
   if (plan && plan.id !== membership.planId && !fits) {
     corrected.plan = plan;
     remarks.push(
-      msg("members.differs.plan", { file: plan.name, gym: membership.plan.name }),
+      msg("members.differs.plan", {
+        file: plan.name,
+        gym: membership.plan.name,
+      }),
     );
   }
   const suspended = status === "suspended";

@@ -49,7 +49,10 @@ export function settleDateOrder(
     throw invalidField(
       "file",
       msg("members.import.mixedDates", {
-        dayLine: dayFirst.line, dayFirst: dayFirst.text, monthLine: monthFirst.line, monthFirst: monthFirst.text,
+        dayLine: dayFirst.line,
+        dayFirst: dayFirst.text,
+        monthLine: monthFirst.line,
+        monthFirst: monthFirst.text,
       }),
     );
   }
@@ -59,7 +62,10 @@ export function settleDateOrder(
   if (!dayFirst && !monthFirst && unclear) {
     throw invalidField(
       "dateOrder",
-      msg("members.import.askDateOrder", { text: unclear.text, line: unclear.line }),
+      msg("members.import.askDateOrder", {
+        text: unclear.text,
+        line: unclear.line,
+      }),
     );
   }
   return monthFirst ? "mdy" : "dmy";

@@ -15,7 +15,8 @@ const LINES_LISTED = 20;
 const EXCERPT_LENGTH = 60;
 const LONGEST_NAME_WORDS = 7;
 const NOTHING = /^([-–—]+|n\/?a|n\/d|#n\/a|none|null|ningun[oa]|nessun[oa])$/i;
-const COUNTED = "(rows?|records?|members?|clients?|socios|soci|registros|righe)";
+const COUNTED =
+  "(rows?|records?|members?|clients?|socios|soci|registros|righe)";
 // A whole label, so that "Sum Lee" and "Page Turner" stay people.
 const FOOTER = new RegExp(
   [

@@ -60,11 +60,7 @@ const PATTERNS: Record<ImportField, string[]> = {
     ".*\\b(expir\\w*|exp|ends?|ending|until|valid (to|through|thru))\\b.*|vence|caduca|scade|(valid[oa] )?(hasta|fino)",
     "(next )?renewal( date| due)?|renews( on)?|(fecha |proxima )?renovacion|(data |prossimo )?rinnovo",
   ],
-  sessionsLeft: [
-    unitsThatAre(LEFT),
-    `.*\\b${unitsThatAre(LEFT)}\\b.*`,
-    LEFT,
-  ],
+  sessionsLeft: [unitsThatAre(LEFT), `.*\\b${unitsThatAre(LEFT)}\\b.*`, LEFT],
   sessionsTotal: [unitsThatAre(TOTAL)],
   sessionsUsed: [unitsThatAre(USED), USED],
   fixedDays: [

@@ -19,7 +19,8 @@ const QUOTED_LENGTH = 60;
 // Three digits after a point or comma could be thousands or decimals, so they are refused.
 const SESSION_COUNT =
   /^\+?(\d+([.,]\d{1,2})?|\d(\.\d+)?e\+\d+) ?(sessions?|credits?|class(es)?|visits?|sesion(es)?|clases?|ingress[oi]|lezion[ei])?$/;
-export const UNLIMITED = /\b(unlimited|no limit|ilimitad[ao]s?|sin limite|illimitat[aeio])\b|∞/;
+export const UNLIMITED =
+  /\b(unlimited|no limit|ilimitad[ao]s?|sin limite|illimitat[aeio])\b|∞/;
 // The export writes the sessions that an unlimited member keeps from an earlier plan like this.
 const KEPT_SESSIONS = /\+ ?(\d+)$/;
 // What a spreadsheet makes of a long number. Its last digits are lost.

@@ -72,7 +72,10 @@ function Report({ figures }: { figures: InsightFigures }): ReactElement {
         />
         <Figures
           figures={{
-            [t("insights.lateCancels")]: sayShare(lateCancels, expected(figures)),
+            [t("insights.lateCancels")]: sayShare(
+              lateCancels,
+              expected(figures),
+            ),
             [t("insights.noShows")]: sayShare(noShows, expected(figures)),
           }}
         />
@@ -101,7 +104,8 @@ export function Insights({
   const weeks =
     LENGTHS.find((length) => `${length}` === params.weeks) ??
     DEFAULT_INSIGHT_WEEKS;
-  const range = from && to ? { fromDate: from, toDate: to } : weeksUpTo(today, weeks);
+  const range =
+    from && to ? { fromDate: from, toDate: to } : weeksUpTo(today, weeks);
   const query = useServer(
     api.insights,
     { query: range },
@@ -112,7 +116,12 @@ export function Insights({
   });
 
   const show = (chosen: Params): void =>
-    navigation.setParams({ weeks: undefined, from: undefined, to: undefined, ...chosen } as never);
+    navigation.setParams({
+      weeks: undefined,
+      from: undefined,
+      to: undefined,
+      ...chosen,
+    } as never);
   const showDates = ({ fromDate, toDate }: DayRange): void =>
     show({ from: fromDate, to: toDate });
   const exportButton = (

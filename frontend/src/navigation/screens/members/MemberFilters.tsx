@@ -16,7 +16,8 @@ function sayMeaning(view: MemberView): string | undefined {
   const { endingDays, lowSessions, absentDays } = MONTH_END;
   if (view === "ending")
     return t("members.meaning.ending", { days: endingDays });
-  if (view === "low") return t("members.meaning.low", { sessions: lowSessions });
+  if (view === "low")
+    return t("members.meaning.low", { sessions: lowSessions });
   if (view === "absent")
     return t("members.meaning.absent", { days: absentDays });
   return undefined;

@@ -29,7 +29,11 @@ function MemberRow({
   wide,
 }: RowProps): ReactElement {
   const colors = useColors();
-  const { data: member, error, refetch } = useMemberAt(position, query, firstPage);
+  const {
+    data: member,
+    error,
+    refetch,
+  } = useMemberAt(position, query, firstPage);
   const withAccess = !!(query.access ?? query.role);
   if (!member)
     return (
@@ -40,7 +44,11 @@ function MemberRow({
         ]}
       >
         {!!error && (
-          <Button look="quiet" label={t("members.rowFailed")} onPress={refetch} />
+          <Button
+            look="quiet"
+            label={t("members.rowFailed")}
+            onPress={refetch}
+          />
         )}
       </View>
     );

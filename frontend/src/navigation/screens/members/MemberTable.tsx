@@ -40,15 +40,24 @@ export function TableHead({ sort, order, onSort }: HeadProps): ReactElement {
               sorted ? `members.sorted.${order}` : "members.sortBy",
               { column },
             )}
-            onPress={() => onSort({ sort: key, order: sorted ? flipped : "asc" })}
+            onPress={() =>
+              onSort({ sort: key, order: sorted ? flipped : "asc" })
+            }
             style={columns[key]}
           >
             <HStack gap={2}>
-              <AppText kind="label" color={sorted ? "text" : "secondary"} style={styles.heading}>
+              <AppText
+                kind="label"
+                color={sorted ? "text" : "secondary"}
+                style={styles.heading}
+              >
                 {column}
               </AppText>
               {sorted && (
-                <Icon name={order === "asc" ? "arrow-up" : "arrow-down"} size={13} />
+                <Icon
+                  name={order === "asc" ? "arrow-up" : "arrow-down"}
+                  size={13}
+                />
               )}
             </HStack>
           </Tappable>

@@ -1,10 +1,4 @@
-import {
-  can,
-  pauseOn,
-  t,
-  type Member,
-  type Role,
-} from "@gym/contract";
+import { can, pauseOn, t, type Member, type Role } from "@gym/contract";
 import { joined } from "../../../utils/phrases";
 import { sayAccess } from "../access/phrases";
 import { sayLeft, sayMembership } from "../membership/phrases";
@@ -18,7 +12,9 @@ export function sayExceptions(member: Member, today: string): string {
   return joined(
     sayRole(role),
     !active && t("members.status.deactivated"),
-    active && !!pauseOn(membership?.pauses ?? [], today) && t("members.show.paused"),
+    active &&
+      !!pauseOn(membership?.pauses ?? [], today) &&
+      t("members.show.paused"),
     !!member.deletionAsked && t("members.asksDeletion"),
   );
 }

@@ -31,7 +31,8 @@ function statusOf(state: MemberImport): [Tone, string] | undefined {
     return ["danger", t("members.import.replyLost")];
   if (importFailure) return ["danger", importFailure.message];
   const [field = ""] = Object.keys(failure?.refusal.fields ?? {});
-  if (field.startsWith("line")) return ["danger", t("members.import.mendLines")];
+  if (field.startsWith("line"))
+    return ["danger", t("members.import.mendLines")];
   if (failure && field !== "dateOrder") return ["danger", failure.message];
   const count = failure ? 1 : countUnanswered(state);
   if (count > 0) return ["news", t("members.import.unanswered", { count })];

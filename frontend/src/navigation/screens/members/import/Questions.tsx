@@ -9,7 +9,7 @@ import {
 import type { ReactElement } from "react";
 import { Pills } from "../../../../components/Pills";
 import { useServer } from "../../../../hooks/useServer";
-import type { MemberImport } from "./useMemberImport";
+import type { Answers, MemberImport } from "./useMemberImport";
 
 const ENCODINGS = {
   "windows-1252": "western",
@@ -89,7 +89,7 @@ function FileQuestions({
         />
       )}
       {!!(asksOrder ?? answers.dateOrder) && (
-        <Pills
+        <Pills<Answers["dateOrder"]>
           label={t("members.import.dateOrder")}
           hint={asksOrder}
           options={[
@@ -104,7 +104,11 @@ function FileQuestions({
   );
 }
 
-function PlanQuestions({ report, answers, answer }: MemberImport): ReactElement {
+function PlanQuestions({
+  report,
+  answers,
+  answer,
+}: MemberImport): ReactElement {
   const plans = useServer(api.plans, {}).data?.items ?? [];
   return (
     <>

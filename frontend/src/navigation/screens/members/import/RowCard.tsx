@@ -50,8 +50,11 @@ export function RowCard({ row, identity, onIdentify }: Props): ReactElement {
         }
       />
       {row.doubtful && (
-        <Pills
-          label={t("members.import.who", { name: row.fullName, line: row.line })}
+        <Pills<Identity | undefined>
+          label={t("members.import.who", {
+            name: row.fullName,
+            line: row.line,
+          })}
           options={[
             ["same", t("members.import.same")],
             ["different", t("members.import.different")],

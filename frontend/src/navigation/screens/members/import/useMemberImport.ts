@@ -116,7 +116,9 @@ export function useMemberImport(): MemberImport {
       if (failureOf(error).is("FACTS_CHANGED")) read(picked, answers);
     },
   });
-  const importFailure = importing.error ? failureOf(importing.error) : undefined;
+  const importFailure = importing.error
+    ? failureOf(importing.error)
+    : undefined;
   const locked =
     importing.isPending ||
     !!importFailure?.unanswered ||
