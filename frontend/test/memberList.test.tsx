@@ -19,7 +19,7 @@ async function pick(bytes) {
   await openAs(gym.desk);
   await tab("Members");
   await tap("Import or export");
-  await tap("Choose a CSV file");
+  await tap("Choose a file");
 }
 
 it("imports a picked file, prints and shares its slips, and keeps no copy after a sign-out", async () => {

@@ -50,7 +50,7 @@ function cellsSpanned(xml: Buffer): number {
   let [rows, columns] = [0, 1];
   for (const [, address = ""] of xml
     .toString("latin1")
-    .matchAll(/[\s:]r\s*=\s*["']([^"']*)/g)) {
+    .matchAll(/(?<!xmlns)[\s:]r\s*=\s*["']([^"']*)/g)) {
     const [, letters = "", row = Infinity] =
       /^([A-Z]{0,3})(\d+)$/.exec(address) ?? [];
     const column = [...letters].reduce(
