@@ -34,7 +34,9 @@ const listOf = (count) =>
   `Name,Email,End date,Sessions\n${Array.from({ length: count }, (_, n) => `Listed ${1000 + n},l${n}@example.com,2098-01-01,${n}`).join("\n")}`;
 
 const importList = (desk, file) =>
-  desk.post("/members/import", file, { headers: { "content-type": "text/csv" } });
+  desk.post("/members/import", file, {
+    headers: { "content-type": "text/csv" },
+  });
 
 const withoutPrinting = (page) =>
   page.addInitScript(() => (window.print = () => {}));
@@ -44,7 +46,10 @@ async function passwordOnSlip(staff) {
   return /Temporary password: (\S+)/.exec(slips)[1];
 }
 
-test("import: problems, questions, a column mapped, slips, and an export", async ({ gym, open }) => {
+test("import: problems, questions, a column mapped, slips, and an export", async ({
+  gym,
+  open,
+}) => {
   const staff = await open(gym, gym.desk, { before: withoutPrinting });
   await staff.tab("Members");
   await staff.tap("Import or export");
@@ -63,7 +68,9 @@ test("import: problems, questions, a column mapped, slips, and an export", async
   await staff.sees("Until 3 April 2098 · 12 sessions");
   await staff.tap("Import 1 member");
   await staff.tap("Print slips");
-  await expect(staff.page.locator("#printed")).toContainText("Inés <b>Muñoz</b>");
+  await expect(staff.page.locator("#printed")).toContainText(
+    "Inés <b>Muñoz</b>",
+  );
   const ines = new Person(gym.url, {
     email: "ines@example.com",
     password: await passwordOnSlip(staff),
@@ -78,7 +85,10 @@ test("import: problems, questions, a column mapped, slips, and an export", async
   );
 });
 
-test("a double tap and a lost reply import once, keep the passwords, and stay in sight", async ({ gym, open }) => {
+test("a double tap and a lost reply import once, keep the passwords, and stay in sight", async ({
+  gym,
+  open,
+}) => {
   const staff = await open(gym, gym.desk);
   await staff.goto("import");
   await choose(staff, listOf(300));
@@ -103,27 +113,49 @@ test("a double tap and a lost reply import once, keep the passwords, and stay in
   await expect(staff.button("Print slips")).toBeInViewport();
   const password = await passwordOnSlip(staff);
   await new Person(gym.url, { email: "l0@example.com", password }).signIn();
-  expect([sent, (await gym.desk.get("/members")).activeCount]).toEqual([2, 300]);
+  expect([sent, (await gym.desk.get("/members")).activeCount]).toEqual([
+    2, 300,
+  ]);
 });
 
-test("an import asks again when a colleague has added one of its members", async ({ gym, open }) => {
+test("an import asks again when a colleague has added one of its members", async ({
+  gym,
+  open,
+}) => {
   const staff = await open(gym, gym.desk);
   await staff.goto("import");
   await choose(staff, listOf(3));
   await expect(staff.button("Import 3 members")).toBeEnabled();
-  await gym.desk.newAccount({ fullName: "Listed 1000", email: "l0@example.com" });
+  await gym.desk.newAccount({
+    fullName: "Listed 1000",
+    email: "l0@example.com",
+  });
   await staff.tap("Import 3 members");
   await staff.sees("so nothing was done");
   await staff.tap("Import 2 members");
   await staff.sees("Done: 2 new");
 });
 
-test("300 members with three plans, families and 60 regulars are in within 15 taps", async ({ gym, open }) => {
+test("300 members with three plans, families and 60 regulars are in within 15 taps", async ({
+  gym,
+  open,
+}) => {
   const { desk } = gym;
   const classTypeId = (await desk.classType()).id;
   for (const weekday of [2, 4])
-    await desk.post("/template", { classTypeId, weekday, time: "18:00", capacity: 60, instructor: "Leo", room: "Studio" });
-  const PLANS = [["Unlimited", "Unlimited"], ["2 a week", 14], ["10 classes", 6]];
+    await desk.post("/template", {
+      classTypeId,
+      weekday,
+      time: "18:00",
+      capacity: 60,
+      instructor: "Leo",
+      room: "Studio",
+    });
+  const PLANS = [
+    ["Unlimited", "Unlimited"],
+    ["2 a week", 14],
+    ["10 classes", 6],
+  ];
   // Every tenth member shares the address of the one before.
   const rows = Array.from({ length: 300 }, (_, n) =>
     [
@@ -143,18 +175,29 @@ test("300 members with three plans, families and 60 regulars are in within 15 ta
 
   await staff.tab("Members");
   await staff.tap("Import a list");
-  await choose(staff, ["Name;Email;Status;Plan;Remaining;Expires;Fixed days", ...rows].join("\r\n"));
+  await choose(
+    staff,
+    ["Name;Email;Status;Plan;Remaining;Expires;Fixed days", ...rows].join(
+      "\r\n",
+    ),
+  );
   await staff.choose("Day first");
   await staff.choose("Western");
   await answer(staff, 'Status "Trial"', "Active");
-  for (const [plan] of PLANS) await answer(staff, `Plan "${plan}"`, "Add this plan");
+  for (const [plan] of PLANS)
+    await answer(staff, `Plan "${plan}"`, "Add this plan");
   await staff.tap("Import 300 members");
   await staff.tap("Print slips");
   const IN_THE_FILE_DIALOG = 2;
-  expect((await staff.page.evaluate(() => window.taps)) + IN_THE_FILE_DIALOG).toBeLessThanOrEqual(15);
+  expect(
+    (await staff.page.evaluate(() => window.taps)) + IN_THE_FILE_DIALOG,
+  ).toBeLessThanOrEqual(15);
 
   await staff.sees("270 temporary passwords");
-  const lines = (await desk.get("/members/export")).trim().split("\r\n").slice(1);
+  const lines = (await desk.get("/members/export"))
+    .trim()
+    .split("\r\n")
+    .slice(1);
   const countOf = (text) => lines.filter((line) => line.includes(text)).length;
   expect(
     [
@@ -169,7 +212,10 @@ test("300 members with three plans, families and 60 regulars are in within 15 ta
   ).toEqual([100, 100, 99, 1, 60, 270, 300]);
 });
 
-test("Members draws and refetches only what is near the screen, and a search starts at the top", async ({ gym, open }) => {
+test("Members draws and refetches only what is near the screen, and a search starts at the top", async ({
+  gym,
+  open,
+}) => {
   await importList(gym.desk, listOf(600));
   const neverIdle = (page) =>
     page.addInitScript(() => (window.requestIdleCallback = () => 1));
@@ -197,7 +243,10 @@ test("Members draws and refetches only what is near the screen, and a search sta
   await expect(staff.text("Listed 1000")).toBeInViewport();
 });
 
-test("in a wide window, the table sorts and filters, keeps its view in the address, and opens a member beside it", async ({ gym, open }) => {
+test("in a wide window, the table sorts and filters, keeps its view in the address, and opens a member beside it", async ({
+  gym,
+  open,
+}) => {
   await importList(gym.desk, listOf(20));
   const staff = await open(gym, gym.desk, WIDE);
   await staff.goto("members");
@@ -212,13 +261,19 @@ test("in a wide window, the table sorts and filters, keeps its view in the addre
 
   await staff.tap(/^Listed 1001/);
   await staff.isOn("MemberPage");
-  await expect(staff.button(/^Listed 1001/)).toHaveAttribute("aria-current", "true");
+  await expect(staff.button(/^Listed 1001/)).toHaveAttribute(
+    "aria-current",
+    "true",
+  );
   await staff.page.goBack();
   await expect(staff.part("MemberPage")).toHaveCount(0);
   await expect(staff.button(/^Listed/)).toHaveCount(3);
 });
 
-test("Insights shows its figures as charts and as lists, and exports the bookings", async ({ demo, open }) => {
+test("Insights shows its figures as charts and as lists, and exports the bookings", async ({
+  demo,
+  open,
+}) => {
   const { desk } = demo;
   const ann = await desk.member({ fullName: "Ann Oak" });
   await ann.book(await desk.gymClass({ capacity: 4 }));

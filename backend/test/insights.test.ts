@@ -66,7 +66,16 @@ it("counts each figure as defined, whether or not the timed job has run", async 
       { startDate: "2027-03-08", visits: 1 },
     ],
     weeklyClasses: [
-      { name: "Spin", weekday: 3, time: "18:00", classes: 2, fullClasses: 1, places: 4, placesFilled: 3, leftWaiting: 1 },
+      {
+        name: "Spin",
+        weekday: 3,
+        time: "18:00",
+        classes: 2,
+        fullClasses: 1,
+        places: 4,
+        placesFilled: 3,
+        leftWaiting: 1,
+      },
       { name: "Yoga", weekday: 4, classes: 1, places: 10, placesFilled: 1 },
     ],
     recoveries: { asked: 3, granted: 2, used: 1 },
@@ -90,8 +99,11 @@ it("dates a recovery by the gym's day", async () => {
   setClock("2027-03-01T20:00:00Z");
   await desk.grant(await desk.newAccount());
   const asked = async (day) =>
-    (await desk.get(`/insights?fromDate=${day}&toDate=${day}`)).recoveries.asked;
-  expect([await asked("2027-03-01"), await asked("2027-03-02")]).toEqual([0, 1]);
+    (await desk.get(`/insights?fromDate=${day}&toDate=${day}`)).recoveries
+      .asked;
+  expect([await asked("2027-03-01"), await asked("2027-03-02")]).toEqual([
+    0, 1,
+  ]);
 });
 
 it.each([

@@ -14,9 +14,20 @@ it.each([
 );
 
 async function addOneOfEachKind(desk) {
-  const plan = await desk.post("/plans", { name: "Open", sessions: null, perWeek: 3 });
-  const pack = await desk.post("/plans", { name: "Pack", sessions: { 3: 10, 6: 10, 12: 10 } });
-  const term = { startDate: "2027-04-01", endDate: "2027-09-01", sessionsTotal: 5 };
+  const plan = await desk.post("/plans", {
+    name: "Open",
+    sessions: null,
+    perWeek: 3,
+  });
+  const pack = await desk.post("/plans", {
+    name: "Pack",
+    sessions: { 3: 10, 6: 10, 12: 10 },
+  });
+  const term = {
+    startDate: "2027-04-01",
+    endDate: "2027-09-01",
+    sessionsTotal: 5,
+  };
   await desk.ok(...sending(CLEAN));
   await desk.newAccount({
     fullName: '=SUM(1,2) "x"',
@@ -30,8 +41,17 @@ async function addOneOfEachKind(desk) {
     email: undefined,
     membership: { ...term, planId: pack.id },
   });
-  const { classTypeId, weekday, time } = await addToTemplate(desk, "Spin", 2, "18:00");
-  await desk.post(`/members/${regular.id}/fixed-slots`, { classTypeId, weekday, time });
+  const { classTypeId, weekday, time } = await addToTemplate(
+    desk,
+    "Spin",
+    2,
+    "18:00",
+  );
+  await desk.post(`/members/${regular.id}/fixed-slots`, {
+    classTypeId,
+    weekday,
+    time,
+  });
   await desk.newAccount({ fullName: "No Plan", membership: undefined });
   await desk.newAccount({ fullName: "Past It", endDate: await desk.day(-1) });
   const held = await desk.newAccount({ fullName: "On Hold" });
@@ -70,6 +90,8 @@ it.each(["en", "es", "it"])(
     expect(report.unknownStatuses).toEqual([]);
     expect(await other.get("/members/export")).toBe(before);
     const { rows } = await desk.ok(...sending(file, { update: true }));
-    expect(rows.filter((row) => row.action !== "skip" || row.doubtful)).toEqual([]);
+    expect(rows.filter((row) => row.action !== "skip" || row.doubtful)).toEqual(
+      [],
+    );
   },
 );

@@ -78,7 +78,8 @@ describe("importing", () => {
     expect([status, body.fields]).toEqual([
       400,
       {
-        "line 4": 'On line 4: no name and "bo@example" is not an e-mail address.',
+        "line 4":
+          'On line 4: no name and "bo@example" is not an e-mail address.',
         "line 5": 'On line 5: there is no such date as "2028-02-30".',
       },
     ]);
@@ -193,13 +194,18 @@ describe("who a row is", () => {
 
   it("corrects a mistyped address once staff agree, with a new password", async () => {
     const { desk, nobody } = await openGym();
-    const [old] = (await desk.ok(...sending(listing(["Sam Lee,sma@example.com,"])))).rows;
+    const [old] = (
+      await desk.ok(...sending(listing(["Sam Lee,sma@example.com,"])))
+    ).rows;
     const file = listing(["Sam Lee,sam@example.com,"]);
-    expect((await desk.ok(...sending(file, { update: true }))).rows).toMatchObject([
+    expect(
+      (await desk.ok(...sending(file, { update: true }))).rows,
+    ).toMatchObject([
       { action: "skip", remark: expect.stringContaining("sma@example.com") },
     ]);
     const choices = { people: { 2: "same" } };
-    const [row] = (await desk.ok(...sending(file, { update: true, choices }))).rows;
+    const [row] = (await desk.ok(...sending(file, { update: true, choices })))
+      .rows;
     expect([row.memberId, row.email, await signingIn(nobody)(row)]).toEqual([
       old.memberId,
       "sam@example.com",
@@ -218,7 +224,11 @@ describe("who a row is", () => {
       `Bo Fir,${gone.email},555 0199`,
       "Gym owner,owner@example.com,555 0100",
     ]);
-    const options = { update: true, reissue: true, choices: { people: { 2: "same" } } };
+    const options = {
+      update: true,
+      reissue: true,
+      choices: { people: { 2: "same" } },
+    };
     expect((await desk.ok(...sending(file, options))).facts.skipped).toBe(3);
     expect((await dump(db)).member).toEqual(member);
   });
@@ -227,7 +237,16 @@ describe("who a row is", () => {
 describe("statuses and plans", () => {
   it("gives nobody access on a guess", async () => {
     const { desk } = await openGym();
-    const words = ["Activo", "Frozen", "Sospeso", "Expired", "Cancelled", "Not active", "Baja", "Trial"];
+    const words = [
+      "Activo",
+      "Frozen",
+      "Sospeso",
+      "Expired",
+      "Cancelled",
+      "Not active",
+      "Baja",
+      "Trial",
+    ];
     const file = [
       "Name,Status,End date",
       ...words.map((word) => `${word},${word},2028-01-01`),
@@ -239,9 +258,16 @@ describe("statuses and plans", () => {
       Object.values(await membersByName(desk)).map(
         ({ fullName, membership }) => `${fullName} ${membership.status}`,
       );
-    const known = ["Activo active", "Expired expired", "Frozen suspended", "Sospeso suspended"];
+    const known = [
+      "Activo active",
+      "Expired expired",
+      "Frozen suspended",
+      "Sospeso suspended",
+    ];
     expect(await statuses()).toEqual(known);
-    await desk.ok(...sending(file, { choices: { statuses: { trial: "active" } } }));
+    await desk.ok(
+      ...sending(file, { choices: { statuses: { trial: "active" } } }),
+    );
     expect(await statuses()).toEqual([...known, "Trial active"]);
   });
 
@@ -265,7 +291,9 @@ describe("statuses and plans", () => {
       "VIP",
       "Student",
     ]);
-    const on = (plan, sessionsTotal = 0) => ({ membership: { plan, sessionsTotal } });
+    const on = (plan, sessionsTotal = 0) => ({
+      membership: { plan, sessionsTotal },
+    });
     expect(await membersByName(desk)).toMatchObject({
       Ada: on(gold),
       Bo: on({ name: "10 classes", sessions: { 3: 10, 12: 10 } }, 4),
@@ -285,7 +313,9 @@ describe("statuses and plans", () => {
     await desk.ok(...sending(file));
     expect(await ann.remaining()).toBe(9);
 
-    expect(actionsOf(await desk.ok(...sending(file, { update: true })))).toEqual(["update"]);
+    expect(
+      actionsOf(await desk.ok(...sending(file, { update: true }))),
+    ).toEqual(["update"]);
     expect(await desk.get(`/members/${ann.id}`)).toMatchObject({
       phone: "555 0101",
       note: "Bad knee",
@@ -293,7 +323,11 @@ describe("statuses and plans", () => {
     });
     const { items } = await desk.get(`/members/${ann.id}/ledger`);
     expect(items.map(({ sessions }) => sessions)).toEqual([-5, -1, 10]);
-    expect((await desk.get(`/members/${ann.id}/fixed-slots`)).items).toHaveLength(1);
-    expect(actionsOf(await desk.ok(...sending(file, { update: true })))).toEqual(["skip"]);
+    expect(
+      (await desk.get(`/members/${ann.id}/fixed-slots`)).items,
+    ).toHaveLength(1);
+    expect(
+      actionsOf(await desk.ok(...sending(file, { update: true }))),
+    ).toEqual(["skip"]);
   });
 });

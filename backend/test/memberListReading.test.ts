@@ -12,7 +12,11 @@ const PEOPLE = [
 ];
 
 const open = (file, options) =>
-  readMemberList(Buffer.from(file), { choices: {}, ...options }, DEFAULT_LOCALE);
+  readMemberList(
+    Buffer.from(file),
+    { choices: {}, ...options },
+    DEFAULT_LOCALE,
+  );
 const read = async (file, options) =>
   (await open(file, options)).people.map((row) => [
     row.fullName,
@@ -47,7 +51,9 @@ describe("a CSV file", () => {
         'Muñoz,Inés,mum@example.com,ines@example.com,"Gold, 6 months",3,2028-01-25,7',
         "O’Hara,Björn,,bjorn@example.com,Basic,9,2028-06-02,0.00",
       ].join("\n"),
-      "a renewal date and a balance": headed("Client,Email,Renewal date,Balance"),
+      "a renewal date and a balance": headed(
+        "Client,Email,Renewal date,Balance",
+      ),
       "a total beside those used, and months left": [
         "Name,Email,End date,Sessions,Sessions used,Months left",
         "Inés Muñoz,ines@example.com,2028-01-25,20,13,5",
@@ -91,17 +97,37 @@ describe("a CSV file", () => {
   });
 
   it.each([
-    ["dates both ways", dated("25/01/2028", "01/25/2028"), "Line 2 puts the day first"],
+    [
+      "dates both ways",
+      dated("25/01/2028", "01/25/2028"),
+      "Line 2 puts the day first",
+    ],
     ["thousands", CLEAN.replace(",7", ",1.000"), "not a whole number"],
     ["half a session", CLEAN.replace(",7", ",7.5"), "not a whole number"],
-    ["an open quote", CLEAN.replace("Inés", '"Inés'), "Line 2 has a quotation mark"],
-    ["two address columns", headed("Name,Email,Ends,Email"), "could mean the same"],
+    [
+      "an open quote",
+      CLEAN.replace("Inés", '"Inés'),
+      "Line 2 has a quotation mark",
+    ],
+    [
+      "two address columns",
+      headed("Name,Email,Ends,Email"),
+      "could mean the same",
+    ],
     ["a shifted row", CLEAN.replace("Inés Muñoz,", "Muñoz, Inés,"), "line 2:"],
-    ["more used than bought", "Name,Sessions,Used\nAnn,3,4", "4 sessions are used of only 3"],
+    [
+      "more used than bought",
+      "Name,Sessions,Used\nAnn,3,4",
+      "4 sessions are used of only 3",
+    ],
     ["no headings", "Inés,ines@example.com", "No heading row"],
     ["no rows", "Name,Email\n", "no members"],
     ["a broken workbook", "PK\x03\x04\0\0\0\0\0\0\0\0", "not a CSV file"],
-    ["a million blank rows inside", `${CLEAN}${"\n".repeat(1e6)}Ann`, "5,000 rows"],
+    [
+      "a million blank rows inside",
+      `${CLEAN}${"\n".repeat(1e6)}Ann`,
+      "5,000 rows",
+    ],
   ])("with %s is refused with the cause", (_, file, cause) =>
     expect(read(file)).rejects.toThrow(cause),
   );
@@ -144,15 +170,18 @@ describe("a CSV file", () => {
   it.each([
     ["windows-1250", "Łucja Wójcik", "£ucja Wójcik"],
     ["macintosh", "René Roy", "RenŽ Roy"],
-  ])("in %s shows its accented names, and reads them once told", async (encoding, name, misread) => {
-    const file = iconv.encode(`Name\nAnn\n${name}`, encoding);
-    expect((await open(file)).layout).toMatchObject({
-      encoding: "windows-1252",
-      accentedNames: [misread],
-    });
-    expect((await read(file, { encoding }))[1][0]).toBe(name);
-    expect((await open(CLEAN)).layout.accentedNames).toEqual([]);
-  });
+  ])(
+    "in %s shows its accented names, and reads them once told",
+    async (encoding, name, misread) => {
+      const file = iconv.encode(`Name\nAnn\n${name}`, encoding);
+      expect((await open(file)).layout).toMatchObject({
+        encoding: "windows-1252",
+        accentedNames: [misread],
+      });
+      expect((await read(file, { encoding }))[1][0]).toBe(name);
+      expect((await open(CLEAN)).layout.accentedNames).toEqual([]);
+    },
+  );
 });
 
 describe("a workbook", () => {

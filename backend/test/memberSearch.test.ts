@@ -53,7 +53,10 @@ it("lists an expired password as temporary, used or not", async () => {
 async function monthEndGym() {
   const gym = await openGym();
   const { desk } = gym;
-  const { id: planId } = await desk.post("/plans", { name: "Open", sessions: null });
+  const { id: planId } = await desk.post("/plans", {
+    name: "Open",
+    sessions: null,
+  });
   const add = (fullName, endDate, sessionsTotal, more) =>
     desk.member({
       fullName,
@@ -113,11 +116,19 @@ it("sorts by each column, the same by cursor and by offset", async () => {
     last: ["Cy", "Ed", "Flo", "Ann", "Bo"],
   })) {
     const query = { membership: "current", sort };
-    const first = await desk.get(`/members?membership=current&sort=${sort}&limit=2`);
+    const first = await desk.get(
+      `/members?membership=current&sort=${sort}&limit=2`,
+    );
     expect(first.total).toBe(5);
-    expect(await names({ ...query, order: "desc" }), sort).toEqual(order.toReversed());
-    expect(await names({ ...query, cursor: first.nextCursor })).toEqual(order.slice(2));
+    expect(await names({ ...query, order: "desc" }), sort).toEqual(
+      order.toReversed(),
+    );
+    expect(await names({ ...query, cursor: first.nextCursor })).toEqual(
+      order.slice(2),
+    );
     expect(await names({ ...query, offset: 2 })).toEqual(order.slice(2));
   }
-  expect((await desk.get("/members?search=bo")).items[0].lastClass).toBe("2027-03-03");
+  expect((await desk.get("/members?search=bo")).items[0].lastClass).toBe(
+    "2027-03-03",
+  );
 });

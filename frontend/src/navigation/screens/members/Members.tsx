@@ -19,8 +19,8 @@ import { SettingsButton } from "../settings/SettingsButton";
 import { MemberFilters } from "./MemberFilters";
 import { MemberList } from "./MemberList";
 import { TableHead } from "./MemberTable";
-import type { MemberPage } from "./useMemberPages";
-import { useMemberSearch } from "./useMemberSearch";
+import { useFirstPage, type MemberPage } from "./useMemberPages";
+import { useSearchBox } from "./useSearchBox";
 import { filterOf, readParams, type MembersParams } from "./views";
 
 function NewMemberButton(): ReactElement {
@@ -67,19 +67,20 @@ export function Members({
   const { view, ...sorting } = readParams(params);
   const open = ({ id }: Member): void =>
     navigation.navigate("MemberPage", { id });
-  const { box, query, members } = useMemberSearch(
-    { ...filterOf(view), ...sorting },
-    {
-      onOnlyMatch: open,
-      kept: params.search,
-      onChange: (search) => setParams({ search: search || undefined }),
-    },
+  const { search, drawBox } = useSearchBox(params.search, (typed) =>
+    setParams({ search: typed || undefined }),
   );
+  const query = { ...filterOf(view), ...sorting, search };
+  const members = useFirstPage(query);
+  const onlyMatch =
+    members.data?.total === 1 && !members.isPlaceholderData
+      ? members.data.items[0]
+      : undefined;
   const counts = useServer(api.memberCounts, {}).data;
   const tools = (
     <HStack>
       <VStack grow={!wide} style={wide && styles.search}>
-        {box}
+        {drawBox(onlyMatch && (() => open(onlyMatch)))}
       </VStack>
       <NewMemberButton />
     </HStack>
