@@ -1,5 +1,12 @@
 import { z } from "zod";
-import { problem } from "./messages/message";
+import { currentLocale } from "./messages/locale";
+import { problem, t } from "./messages/message";
+
+// A check with no message of its own keeps zod's, which is more exact but only in English.
+z.config({
+  customError: () =>
+    currentLocale().language === "en" ? undefined : t("field.invalid"),
+});
 
 export function characterCount(text: string): number {
   return [...text].length;

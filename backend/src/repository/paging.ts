@@ -1,4 +1,4 @@
-import type { Listing, PageQuery } from "@gym/contract";
+import { msg, type Listing, type PageQuery } from "@gym/contract";
 import { sql, type SelectQueryBuilder } from "kysely";
 import { invalidField } from "../utils/refusal";
 
@@ -15,7 +15,7 @@ export function readCursor(
     values.length !== columns.length ||
     !values.every((value) => shape.test(value))
   ) {
-    throw invalidField("cursor", "That is not a cursor from this list");
+    throw invalidField("cursor", msg("field.cursor"));
   }
   return numeric ? values.map(Number) : values;
 }

@@ -118,6 +118,7 @@ export const common = {
   "field.emailTooLong": "That address is too long",
   "field.emailShape": "Enter an e-mail address, such as name@example.com",
   "field.cursor": "That is not a cursor",
+  "field.invalid": "That is not valid",
   "refusal.INVALID_INPUT": "Some of that is not valid",
   "refusal.STAFF_ONLY": "Only staff can do that",
   "refusal.NOT_ALLOWED": "Your account cannot do that",
