@@ -14,6 +14,7 @@ import { join, resolve } from "node:path";
 import { brotliCompressSync, constants, gzipSync } from "node:zlib";
 import manifest from "../package.json";
 import { runExpo } from "./expo.mjs";
+import { SERVER_BUNDLE } from "./serverBundle.mjs";
 
 const WEB = "dist/web";
 
@@ -53,29 +54,17 @@ async function buildServer(): Promise<void> {
   const { build } = await import("esbuild");
   rmSync("dist/chunks", { recursive: true, force: true });
   await build({
+    ...SERVER_BUNDLE,
     entryPoints: {
       cli: "backend/src/cli/main.ts",
       backupWorker: "backend/src/db/backups/worker.ts",
     },
     outdir: "dist",
-    outExtension: { ".js": ".mjs" },
-    chunkNames: "chunks/[name]-[hash]",
-    bundle: true,
-    splitting: true,
-    platform: "node",
-    format: "esm",
-    target: "node20",
-    // Only what has native code is installed beside the bundle.
-    external: [...Object.keys(manifest.dependencies), "pg-native"],
-    banner: {
-      js: 'import { createRequire as __require_from } from "node:module"; const require = __require_from(import.meta.url);',
-    },
-    logLevel: "warning",
   });
 }
 
 async function buildWeb(): Promise<void> {
-  const { generateSW } = await import("workbox-build");
+  const { buildServiceWorker } = await import("./service-worker.mjs");
   rmSync(WEB, { recursive: true, force: true });
   runExpo("frontend", [
     "export",
@@ -88,18 +77,7 @@ async function buildWeb(): Promise<void> {
     join(WEB, "build.json"),
     JSON.stringify({ version: manifest.version }),
   );
-  await generateSW({
-    globDirectory: WEB,
-    globPatterns: ["**/*.{html,js,ttf,png,ico}"],
-    globIgnores: [],
-    swDest: join(WEB, "sw.js"),
-    navigateFallback: "index.html",
-    maximumFileSizeToCacheInBytes: 10 * 1024 * 1024,
-    inlineWorkboxRuntime: true,
-    skipWaiting: true,
-    clientsClaim: true,
-    sourcemap: false,
-  });
+  await buildServiceWorker(WEB, filesIn(WEB));
   for (const file of filesIn(WEB).filter((name) => /\.(js|ttf)$/.test(name))) {
     const bytes = readFileSync(file);
     writeFileSync(`${file}.gz`, gzipSync(bytes, { level: 9 }));
@@ -113,13 +91,19 @@ async function buildWeb(): Promise<void> {
 }
 
 mkdirSync("dist", { recursive: true });
-await whenChanged("server", ["backend/src"], buildServer);
+await whenChanged(
+  "server",
+  ["backend/src", "scripts/serverBundle.mts"],
+  buildServer,
+);
 await whenChanged(
   "web",
   [
     "frontend/src",
     "frontend/assets",
     "frontend/public",
+    "frontend/worker",
+    "scripts/service-worker.mts",
     "frontend/index.tsx",
     "frontend/app.config.ts",
     "frontend/metro.config.js",

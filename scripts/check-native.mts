@@ -1,5 +1,5 @@
-// Exports both phone bundles, and holds the generated native projects to the permissions that the app uses.
-import { deepStrictEqual } from "node:assert";
+// Checks what can be checked of the phone apps without Xcode or Android Studio: the generated projects and both bundles.
+import { deepStrictEqual, match, ok, throws } from "node:assert";
 import {
   cpSync,
   existsSync,
@@ -11,8 +11,12 @@ import {
 } from "node:fs";
 import { tmpdir } from "node:os";
 import { join, resolve } from "node:path";
+import { CATALOGUES } from "@gym/contract/catalogues";
 import frontend from "../frontend/package.json";
 import { runExpo } from "./expo.mjs";
+
+const LANGUAGES = Object.keys(CATALOGUES);
+const SERVER_URL = "https://gym.example";
 
 const ANDROID = [
   "ACCESS_NETWORK_STATE",
@@ -58,12 +62,74 @@ function androidPermissions(project: string): string[] {
     .sort();
 }
 
-function iosPermissions(project: string): string[] {
-  const plist = readFileSync(
-    join(project, "ios/GymClasses/Info.plist"),
-    "utf8",
+function checkProjects(project: string): void {
+  const ios = (file: string): string =>
+    readFileSync(join(project, "ios/GymClasses", file), "utf8");
+  const plist = ios("Info.plist");
+  deepStrictEqual(
+    {
+      android: androidPermissions(project),
+      ios: found(plist, /<key>(NS\w+UsageDescription)</g).sort(),
+    },
+    { android: ANDROID, ios: IOS },
   );
-  return found(plist, /<key>(NS\w+UsageDescription)</g).sort();
+  // Without these, an app built with Xcode 27 does not launch on iOS 27.
+  match(plist, /UIApplicationSceneManifest[^]*EXExpoAppSceneDelegate/);
+  match(ios("AppDelegate.swift"), /ExpoReactNativeFactoryProvider/);
+  for (const language of LANGUAGES)
+    match(
+      ios(`Supporting/${language}.lproj/InfoPlist.strings`),
+      /NSCalendarsFullAccessUsageDescription/,
+    );
+  console.log(
+    "The native projects use scenes, and ask for the listed permissions and no others, in each language.",
+  );
+}
+
+/** Returns the bundle and its source map. Hermes' bytecode keeps strings as text, so they can be searched for. */
+function exported(platform: string, folder: string, serverUrl: string): string {
+  // Hermes' compiler has no build for Linux on Arm.
+  const flags = process.arch === "arm64" ? ["--no-bytecode"] : [];
+  runExpo(
+    "frontend",
+    [
+      "export",
+      "--platform",
+      platform,
+      "--output-dir",
+      folder,
+      "--source-maps",
+      ...flags,
+    ],
+    {
+      EXPO_NO_DOTENV: "1",
+      EXPO_PUBLIC_API_URL: serverUrl,
+    },
+  );
+  const bundles = join(folder, "_expo/static/js", platform);
+  return readdirSync(bundles)
+    .map((file) => readFileSync(join(bundles, file), "latin1"))
+    .join();
+}
+
+function checkBundle(platform: string, folder: string): void {
+  const bundle = exported(platform, folder, SERVER_URL);
+  ok(
+    bundle.includes(SERVER_URL),
+    `The ${platform} bundle lacks the server's address`,
+  );
+  // Hermes has no Intl.PluralRules. The source map names each file of the polyfill that was bundled.
+  for (const file of [
+    "polyfill-force",
+    ...LANGUAGES.map((language) => `locale-data/${language}`),
+  ])
+    ok(
+      bundle.includes(`/intl-pluralrules/${file}.js"`),
+      `The ${platform} bundle lacks the plural rules in ${file}.js`,
+    );
+  console.log(
+    `The ${platform} bundle has the server's address, and plural rules for ${LANGUAGES.join(", ")}.`,
+  );
 }
 
 // Prebuild writes into the project, so it runs on a copy.
@@ -73,30 +139,13 @@ try {
   cpSync("frontend", project, { recursive: true });
   cpSync("package.json", join(copy, "package.json"));
   symlinkSync(resolve("node_modules"), join(copy, "node_modules"));
-  runExpo(project, ["prebuild", "--no-install"]);
-  deepStrictEqual(
-    { android: androidPermissions(project), ios: iosPermissions(project) },
-    { android: ANDROID, ios: IOS },
-  );
-  console.log(
-    "The native projects ask for the listed permissions and no others.",
-  );
+  runExpo(project, ["prebuild", "--no-install"], { EXPO_NO_DOTENV: "1" });
+  checkProjects(project);
 
-  for (const platform of ["ios", "android"]) {
-    const folder = join(copy, platform);
-    // Hermes' compiler has no build for Linux on Arm.
-    runExpo("frontend", [
-      "export",
-      "--platform",
-      platform,
-      "--output-dir",
-      folder,
-      ...(process.arch === "arm64" ? ["--no-bytecode"] : []),
-    ]);
-    console.log(
-      `Exported ${platform}: ${readdirSync(join(folder, "_expo/static/js", platform)).join()}`,
-    );
-  }
+  throws(() => exported("ios", join(copy, "refused"), ""), /https address/);
+  console.log("A release bundle with no https address is refused.");
+  for (const platform of ["ios", "android"])
+    checkBundle(platform, join(copy, platform));
 } finally {
   rmSync(copy, { recursive: true });
 }

@@ -1,6 +1,5 @@
 import { readFileSync, writeFileSync } from "node:fs";
 import { join, relative, sep } from "node:path";
-import { LANGUAGES } from "@gym/contract";
 import { CATALOGUES } from "@gym/contract/catalogues";
 
 /** Metro gives its chunks no useful names, so a language's is found by a message that only it has. */
@@ -21,11 +20,10 @@ export async function buildServiceWorker(
       address: addressOf(file),
       code: readFileSync(file, "utf8"),
     }));
-  const languages = LANGUAGES.map((language) => [
+  const languages = Object.entries(CATALOGUES).map(([language, catalogue]) => [
     language,
-    scripts.find(({ code }) =>
-      code.includes(CATALOGUES[language][TELLTALE] ?? TELLTALE),
-    )?.address,
+    scripts.find(({ code }) => code.includes(catalogue[TELLTALE] ?? TELLTALE))
+      ?.address,
   ]);
   writeFileSync(
     join(web, "languages.json"),

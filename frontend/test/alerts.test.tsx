@@ -5,7 +5,6 @@ import {
   control,
   eventually,
   gym,
-  idle,
   minutesBefore,
   openApp,
   openAs,
@@ -28,12 +27,10 @@ describe("reminders", () => {
     openApp();
     await signIn(await gym.desk.member());
     await control(/^Book Spin/);
-    await idle(1200);
-    expect(phone.notifications.prompts).toBe(0);
     await tap(/^Book Spin/);
+    expect(phone.notifications.prompts).toBe(0);
     await eventually(() => expect(phone.notifications.prompts).toBe(1));
     if (Platform.OS === "android") await tap("Allow alarms");
-    await idle(500);
     await eventually(() =>
       expect(reminders()).toEqual([minutesBefore(gymClass, 60)]),
     );
@@ -83,10 +80,69 @@ describe("reminders", () => {
     await eventually(() => expect(reminders()).toEqual([]));
   });
 
+  it("keep tonight's when a longer lead time has already passed", async () => {
+    const { gymClass, holder } = await gym.desk.fullClass({ inMinutes: 180 });
+    await openAs(holder);
+    await eventually(() =>
+      expect(reminders()).toEqual([minutesBefore(gymClass, 60)]),
+    );
+    const later = await gym.desk.gymClass({ inDays: 3 });
+    await holder.book(later);
+    await tab("Profile");
+    await tap("1 day", "radio");
+    await eventually(() =>
+      expect(reminders()).toEqual([
+        minutesBefore(gymClass, 60),
+        minutesBefore(later, 1440),
+      ]),
+    );
+  });
+
+  it("are set again by the launch after a force-stop", async () => {
+    const { holder } = await gym.desk.fullClass();
+    await openAs(holder);
+    await eventually(() => expect(phone.notifications.armed.size).toBe(1));
+    await closeApp();
+    phone.forceStop();
+    // The test's modules outlive the app, which a real launch starts afresh.
+    source("device/reminders").distrustSetReminders();
+    openApp();
+    await eventually(() =>
+      expect([phone.notifications.armed.size, reminders().length]).toEqual([
+        1, 1,
+      ]),
+    );
+  });
+
+  it("follow the member's language and the gym's clock", async () => {
+    const { holder } = await gym.desk.fullClass();
+    const words = () =>
+      [...phone.notifications.scheduled.values()].map(
+        ({ content }) => `${content.title}. ${content.body}`,
+      );
+    await openAs(holder);
+    await eventually(() =>
+      expect(words()).toEqual([
+        "Spin in 1 hour. Starts at 18:00 · Studio 1 · Leo",
+      ]),
+    );
+    await gym.desk.patch("/settings", { clock: 12 });
+    await holder.patch("/me", { language: "it" });
+    await eventually(() =>
+      expect(words()).toEqual([
+        expect.stringMatching(/^Spin tra .*Ora di inizio: 6:00/),
+      ]),
+    );
+    await gym.desk.patch("/settings", { clock: 24 });
+    await holder.patch("/me", { language: "en" });
+    await eventually(() => expect(words()[0]).toMatch(/Starts at 18:00/));
+  });
+
   it("are the nearest 60", async () => {
     const classes = Array.from({ length: 70 }, (_, n) => ({
       id: `class ${n}`,
       name: "Spin",
+      localTime: "18:00",
       startsAt: new Date(Date.now() + (n + 2) * 3_600_000).toISOString(),
     }));
     await source("device/reminders").reconcileReminders(

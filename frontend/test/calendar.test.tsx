@@ -7,12 +7,12 @@ import {
   events,
   eventually,
   gym,
-  idle,
   openApp,
   openAs,
   reminders,
   sees,
   signIn,
+  source,
   tab,
   tap,
   withRealServer,
@@ -75,11 +75,40 @@ it("leaves an event that the member deleted alone, until they add it again", asy
   phone.calendar.events.clear();
   await gym.desk.patch(`/sessions/${gymClass.id}`, { room: "Hall" });
   await tap("View");
-  await sees("Now in Hall.");
-  await idle(500);
+  await screen.findByTestId("ClassDetail");
+  await eventually(() => expect(phone.calendar.lookups).toBe(1));
+  await source("context/deviceSync").onDevice(() => {});
   expect(events()).toEqual([]);
   await tap("Add to calendar");
   await eventually(() => expect(events()).toEqual([gymClass.startsAt]));
+});
+
+it("has a colour, and is not read again for a class that is over or unchanged", async () => {
+  const { gymClass } = await synced();
+  expect([...phone.calendar.calendars.values()][0].color).toMatch(/^#/);
+  const { reconcile } = source("device/classCalendar").classCalendar;
+  await closeApp();
+  const past = {
+    ...gymClass,
+    id: "past",
+    startsAt: "2020-01-01T18:00:00.000Z",
+    endsAt: "2020-01-01T19:00:00.000Z",
+  };
+  await reconcile([gymClass, past]);
+  await reconcile([gymClass]);
+  expect([events(), phone.calendar.lookups]).toEqual([
+    [past.startsAt, gymClass.startsAt],
+    0,
+  ]);
+});
+
+it("removes a cancelled class's event of which only the id was kept", async () => {
+  const { gymClass } = await synced();
+  await closeApp();
+  await AsyncStorage.removeItem("personal:calendarEventDetails");
+  await gym.desk.post(`/sessions/${gymClass.id}/cancel`);
+  openApp();
+  await eventually(() => expect(events()).toEqual([]));
 });
 
 it("offers to turn sync on from Add to calendar", async () => {
@@ -106,7 +135,10 @@ it("a forced sign-out says why and leaves only the e-mail, so the next person se
   const { holder } = await synced();
   await gym.desk.post(`/members/${holder.id}/sign-out`);
   await sees("The gym signed you out of all your devices");
-  await idle(600);
+  // This one waits its turn behind the forced one.
+  await source("context/account").signOut(
+    "The gym signed you out of all your devices",
+  );
   expect([
     events(),
     reminders(),
@@ -117,6 +149,7 @@ it("a forced sign-out says why and leaves only the e-mail, so the next person se
   ]).toEqual([[], [], 0, 0, 0, false]);
   expect([...(await AsyncStorage.getAllKeys())].sort()).toEqual([
     "device",
+    "locale",
     "public-cache",
   ]);
   expect(screen.getByLabelText("E-mail")).toHaveDisplayValue(holder.email);

@@ -12,8 +12,6 @@ import { problem } from "../messages/message";
 import type { MessageKey } from "../messages/types";
 import { defineRoutes } from "../route";
 
-export * from "../rules/reminders";
-
 type NoticeTypeIn<K> = K extends `notice.${infer Type}` ? Type : never;
 
 /** Each kind of alert is declared by its usual title, the message `notice.TYPE`. */

@@ -5,7 +5,7 @@ import pLimit from "p-limit";
 import { notifier } from "../device/notifier";
 import type { PushGateway } from "../device/pushGateway";
 import { personalValue } from "../device/storage";
-import { personalCache, refreshWhere, routeQuery } from "./caches";
+import { personalCache, routeQuery } from "./caches";
 import { call } from "./call";
 
 /** Toasts, the unread mark and the first page of Alerts all share this one read. */
@@ -30,10 +30,6 @@ export function takeUnshown<N extends PushedNotice>(
 /** Oldest first, and without those that their reader has seen on any device. */
 export async function takeNewNotices(newestFirst: Notice[]): Promise<Notice[]> {
   return (await takeUnshown(newestFirst)).filter(({ seen }) => !seen).reverse();
-}
-
-export function deliverNewNotices(_when?: string): Promise<void> {
-  return refreshWhere(({ queryKey }) => queryKey[0] === api.notices.url);
 }
 
 /** A failure only leaves them marked as new. */

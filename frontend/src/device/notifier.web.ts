@@ -114,7 +114,7 @@ export const notifier: Notifier = {
   asksOnlyOnTap: true,
   pushToken: async (serverKey) => {
     await unsubscribing;
-    const subscription = serverKey.length ? await subscribe(serverKey) : null;
+    const subscription = await subscribe(serverKey);
     subscribed = !!subscription;
     return subscription;
   },

@@ -9,6 +9,7 @@ const fresh = () => ({
   haptics: [],
   tasks: new Set(),
   pushToken: "device-token",
+  timeDialogs: [],
   files: {
     toPick: null,
     folders: new Set(),
@@ -22,6 +23,11 @@ const fresh = () => ({
     prompts: 0,
     channels: [],
     scheduled: new Map(),
+    /** The ids that have an alarm. Android drops these at a force-stop, and still lists them. */
+    armed: new Set(),
+    /** Set to a promise that is slow to settle, for a phone that cannot reach its push service. */
+    unregistering: null,
+    channelsAtRegistration: null,
     shown: [],
     tapped: null,
     registered: false,
@@ -34,6 +40,7 @@ const fresh = () => ({
     calendars: new Map(),
     events: new Map(),
     lastId: 0,
+    lookups: 0,
   },
 });
 
@@ -41,6 +48,10 @@ export const phone = {
   ...fresh(),
   definedTasks: new Map(),
   onTap: new Set(),
+  onReceive: new Set(),
+  notificationHandler: null,
+  forceStop: () =>
+    Platform.OS === "android" && phone.notifications.armed.clear(),
   reset: () => Object.assign(phone, fresh()),
 };
 
@@ -60,10 +71,51 @@ function prompt(service) {
   return permission(service);
 }
 
+/** What the system does with a notification. An open app is asked whether to show it, and is told of it. */
+async function present(request, appIsOpen) {
+  const notification = { request };
+  const { shouldShowBanner } = appIsOpen
+    ? await phone.notificationHandler.handleNotification(notification)
+    : { shouldShowBanner: true };
+  if (appIsOpen) for (const listener of phone.onReceive) listener(notification);
+  if (shouldShowBanner) phone.notifications.shown.push(request);
+}
+
+/** Delivers one of gorush's notifications, in the shape that expo-notifications gives it on each platform. */
+export function deliverPush(push, { appIsOpen }) {
+  const { title, message, data } = push;
+  const request =
+    Platform.OS === "ios"
+      ? {
+          identifier: push.collapse_id,
+          content: { title, body: message, data: data.body },
+          trigger: { type: "push", payload: data },
+        }
+      : {
+          identifier: data.tag,
+          content: {
+            title: data.title,
+            body: data.message,
+            data: JSON.parse(data.body),
+          },
+          trigger: {
+            type: "push",
+            channelId: data.channelId,
+            remoteMessage: { data },
+          },
+        };
+  return present(request, appIsOpen);
+}
+
+const listenersIn = (listeners) => (listener) => {
+  listeners.add(listener);
+  return { remove: () => listeners.delete(listener) };
+};
+
 export const notificationsModule = {
   AndroidImportance: { HIGH: 6 },
   SchedulableTriggerInputTypes: { DATE: "date" },
-  setNotificationHandler: () => {},
+  setNotificationHandler: (handler) => (phone.notificationHandler = handler),
   setNotificationChannelAsync: async (id) =>
     phone.notifications.channels.push(id),
   getPermissionsAsync: async () => permission(phone.notifications),
@@ -75,14 +127,20 @@ export const notificationsModule = {
   getDevicePushTokenAsync: async () => {
     if (!phone.pushToken) throw new Error("This build has no push set-up");
     phone.notifications.registered = true;
+    phone.notifications.channelsAtRegistration ??= [
+      ...phone.notifications.channels,
+    ];
     return { type: Platform.OS, data: phone.pushToken };
   },
-  unregisterForNotificationsAsync: async () =>
-    (phone.notifications.registered = false),
+  unregisterForNotificationsAsync: async () => {
+    await phone.notifications.unregistering;
+    phone.notifications.registered = false;
+  },
   scheduleNotificationAsync: async (request) => {
-    if (request.trigger?.type === "date")
+    if (request.trigger?.type === "date") {
       phone.notifications.scheduled.set(request.identifier, request);
-    else phone.notifications.shown.push(request);
+      phone.notifications.armed.add(request.identifier);
+    } else phone.notifications.shown.push(request);
     return request.identifier;
   },
   getAllScheduledNotificationsAsync: async () => [
@@ -98,11 +156,8 @@ export const notificationsModule = {
       notification: { request: phone.notifications.tapped },
     },
   clearLastNotificationResponse: () => (phone.notifications.tapped = null),
-  addNotificationReceivedListener: () => ({ remove: () => {} }),
-  addNotificationResponseReceivedListener: (listener) => {
-    phone.onTap.add(listener);
-    return { remove: () => phone.onTap.delete(listener) };
-  },
+  addNotificationReceivedListener: listenersIn(phone.onReceive),
+  addNotificationResponseReceivedListener: listenersIn(phone.onTap),
 };
 
 const LOCAL = { id: "local", type: "local", name: "On My iPhone" };
@@ -127,13 +182,33 @@ function stored(collection, fields) {
 }
 
 function addCalendar(fields) {
-  const createEvent = async (details) =>
-    stored(calendarState().events, { ...details, source: fields.source });
-  return stored(calendarState().calendars, {
+  const eventsIn = () =>
+    [...calendarState().events.values()].filter(
+      ({ calendarId }) => calendarId === calendar.id,
+    );
+  const calendar = stored(calendarState().calendars, {
     ...fields,
     allowsModifications: true,
-    createEvent,
+    createEvent: async (details) =>
+      stored(calendarState().events, {
+        ...details,
+        calendarId: calendar.id,
+        source: fields.source,
+      }),
+    listEvents: async (from, to) => {
+      calendarState().lookups += 1;
+      return eventsIn().filter(
+        ({ startDate, endDate }) => endDate >= from && startDate <= to,
+      );
+    },
   });
+  const deleteCalendar = calendar.delete;
+  calendar.delete = () =>
+    Promise.all([
+      ...eventsIn().map((event) => event.delete()),
+      deleteCalendar(),
+    ]);
+  return calendar;
 }
 
 export const calendarModule = {
@@ -165,8 +240,9 @@ export const calendarModule = {
     );
   },
   ExpoCalendarEvent: {
+    // On iOS an event's `id` is its calendarItemIdentifier, but this looks up an eventIdentifier.
     get: async (id) =>
-      calendarState().events.get(id) ??
+      (Platform.OS === "ios" ? undefined : calendarState().events.get(id)) ??
       Promise.reject(new Error("Event not found")),
   },
 };

@@ -13,7 +13,22 @@ jest.mock(
 jest.mock("react-native-worklets", () =>
   require("react-native-worklets/lib/module/mock"),
 );
-jest.mock("@react-native-community/datetimepicker", () => "DateTimePicker");
+jest.mock("@react-native-community/datetimepicker", () => {
+  const open = (props) => void mockPhone().timeDialogs.push(props);
+  // As in datetimepicker.android.js, the component opens its dialog again whenever a callback changes.
+  function AndroidPicker(props) {
+    require("react").useEffect(() => open(props), [props]);
+    return null;
+  }
+  return {
+    __esModule: true,
+    default:
+      require("react-native").Platform.OS === "android"
+        ? AndroidPicker
+        : "DateTimePicker",
+    DateTimePickerAndroid: { open },
+  };
+});
 
 jest.mock("expo-notifications", () => require("./phone").notificationsModule);
 jest.mock("expo-calendar", () => require("./phone").calendarModule);

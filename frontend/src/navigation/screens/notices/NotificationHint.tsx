@@ -1,4 +1,5 @@
 import { api, t } from "@gym/contract";
+import { useInfiniteQuery } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { Banner } from "../../../components/Banner";
 import { IconButton } from "../../../components/IconButton";
@@ -6,7 +7,7 @@ import { bookedClasses, UPCOMING } from "../../../context/deviceSync";
 import { useDeviceMemory } from "../../../device/deviceMemory";
 import { useHomeScreenOffer } from "../../../device/homeScreen";
 import { notifier } from "../../../device/notifier";
-import { useServer, useServerPages } from "../../../hooks/useServer";
+import { pagesQuery, useServer } from "../../../hooks/useServer";
 import { useWhenQuiet } from "../../../hooks/useWhenQuiet";
 import { useNotifyPermission } from "./useNotifyPermission";
 import { useTurnOnAlerts } from "./useTurnOnAlerts";
@@ -82,7 +83,11 @@ export function NotificationHint(): ReactElement | null {
   const holdsPlace =
     !!bookings &&
     bookedClasses(bookings).length + bookings.waitlistEntries.length > 0;
-  const recoveries = useServerPages(api.myRecoveries, { query: {} }).data;
+  // A hint is not worth a read of its own, so it takes what the screens have read.
+  const recoveries = useInfiniteQuery({
+    ...pagesQuery(api.myRecoveries, { query: {} }),
+    enabled: false,
+  }).data?.pages[0];
   const awaitsAnswer = recoveries?.items.some(
     ({ status }) => status === "pending",
   );
