@@ -1,38 +1,56 @@
-import { balanceRoutes, valuesBefore } from "@gym/contract";
+import { balanceRoutes } from "@gym/contract";
 import { allPlans } from "../repository/plans";
 import {
-  addPlan,
-  deletePlan,
-  readPlan,
-  savePlan,
-} from "../service/membership/plans";
-import { readBalance } from "../service/membership/balance";
-import { listLedger } from "../service/membership/ledger";
+  listLedger,
+  listOwnLedger,
+  readBalance,
+  readMemberBalance,
+} from "../service/membership/balance";
 import {
   adjustSessions,
   changeMembership,
 } from "../service/membership/memberships";
+import {
+  addPause,
+  changePause,
+  deletePause,
+  listPauses,
+} from "../service/membership/pauses";
+import { changePlan } from "../service/membership/planChanges";
+import { addPlan, deletePlan } from "../service/membership/plans";
 import { renewAtDesk } from "../service/membership/renewals";
 import { endpoints } from "./routing";
 
 export const balanceEndpoints = endpoints(balanceRoutes, {
+  balance: ({ scope, caller }) => readBalance(scope, caller.memberId),
+  myLedger: ({ scope, caller, query }) =>
+    listOwnLedger(scope, caller.memberId, query),
+  memberBalance: ({ scope, params }) => readMemberBalance(scope, params.id),
+  ledger: ({ scope, params, query }) => listLedger(scope, params.id, query),
+  renew: ({ confirmed, params, body }) =>
+    confirmed((tx) => renewAtDesk(tx, params.id, body)),
+  adjustSessions: ({ confirmed, params, body }) =>
+    confirmed((tx) => adjustSessions(tx, params.id, body)),
+  changeMembership: ({ confirmed, params, body }) =>
+    confirmed((tx) => changeMembership(tx, params.id, body)),
+
   plans: async ({ scope }) => ({ items: await allPlans(scope) }),
   addPlan: ({ write, body }) => write((tx) => addPlan(tx, body)),
   changePlan: ({ confirmed, params, body }) =>
-    confirmed(async (tx) => {
-      const plan = await readPlan(tx, params.id);
-      const answer = { ...plan, ...body };
-      await savePlan(tx, answer);
-      return { facts: valuesBefore(plan, body), answer };
-    }),
+    confirmed((tx) => changePlan(tx, params.id, body)),
   deletePlan: ({ perform, params }) =>
     perform((tx) => deletePlan(tx, params.id)),
-  balance: ({ scope, caller }) => readBalance(scope, caller.memberId),
-  renew: ({ write, params, body }) =>
-    write((tx) => renewAtDesk(tx, params.id, body.months)),
-  adjustSessions: ({ write, params, body }) =>
-    write((tx) => adjustSessions(tx, params.id, body)),
-  changeMembership: ({ write, params, body }) =>
-    write((tx) => changeMembership(tx, params.id, body)),
-  ledger: ({ scope, params, query }) => listLedger(scope, params.id, query),
+
+  pauses: async ({ scope, params }) => ({
+    items: await listPauses(scope, params.id),
+  }),
+  addPause: ({ confirmed, params, body }) =>
+    confirmed((tx) => addPause(tx, params.id, body)),
+  changePause: ({ confirmed, params, body }) =>
+    confirmed((tx) => changePause(tx, params.id, body.toDate)),
+  deletePause: ({ confirmed, params }) =>
+    confirmed(async (tx) => ({
+      facts: await deletePause(tx, params.id),
+      answer: {},
+    })),
 });

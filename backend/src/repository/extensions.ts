@@ -26,3 +26,15 @@ export function deleteExtensions(
     .returningAll()
     .execute();
 }
+
+export function pausesOfMember(
+  { db }: Sql,
+  memberId: string,
+): Promise<Row<"pause">[]> {
+  return db
+    .selectFrom("pause")
+    .selectAll()
+    .where("memberId", "=", memberId)
+    .orderBy("fromDate")
+    .execute();
+}

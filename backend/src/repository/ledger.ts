@@ -31,11 +31,15 @@ const sessionsQuery = prepared((db, p: Slots<SessionChange>) =>
     ]),
 );
 
+export type SessionCounts = Awaited<
+  ReturnType<typeof sessionsQuery.all>
+>[number];
+
 /** Adds to a membership's two session counts, and returns them. */
 export function addToSessions(
   on: Sql,
   change: SessionChange,
-): ReturnType<typeof sessionsQuery.one> {
+): Promise<SessionCounts | undefined> {
   return sessionsQuery.one(on, change);
 }
 

@@ -15,7 +15,12 @@ const REQUEST_PATHS = [
 
 export async function readTables(db) {
   const names = [
+    "gym",
     "member",
+    "plan",
+    "pause",
+    "extension",
+    "closure",
     "membership",
     "classSession",
     "booking",
@@ -26,32 +31,78 @@ export async function readTables(db) {
     "requestEvent",
   ];
   const tables = {};
-  for (const name of names)
-    tables[name] = await db.selectFrom(name).selectAll().execute();
+  const keyOf = (row) =>
+    String(row.id ?? row.seq ?? row.causeId + row.memberId);
+  for (const name of names) {
+    const rows = await db.selectFrom(name).selectAll().execute();
+    tables[name] = rows.sort((a, b) => (keyOf(a) < keyOf(b) ? -1 : 1));
+  }
   return tables;
 }
 
-export function canPay(
-  { member, membership, makeupCredit },
-  entry,
-  { localDate },
-) {
-  const term = membership.find(({ memberId }) => memberId === entry.memberId);
-  const { active } = member.find(({ id }) => id === entry.memberId);
-  if (
-    !active ||
-    !term ||
-    term.status === "suspended" ||
-    localDate < term.startDate ||
-    localDate > term.endDate
-  )
-    return false;
-  if (!entry.creditId) return term.sessionsUsed < term.sessionsTotal;
-  const credit = makeupCredit.find(({ id }) => id === entry.creditId);
+const DAY = 86_400_000;
+
+export const dayNumber = (day) => Date.parse(day) / DAY;
+
+// Day 0 was a Thursday.
+const weekNumber = (day) => Math.floor((dayNumber(day) + 3) / 7);
+
+export const covers = ({ fromDate, toDate }, day) =>
+  fromDate <= day && day <= toDate;
+
+export const rowsOf = (rows, memberId) =>
+  rows.filter((row) => row.memberId === memberId);
+
+export const classOf = ({ classSession }, { sessionId }) =>
+  classSession.find(({ id }) => id === sessionId);
+
+export function planOf({ membership, plan }, memberId) {
+  const [{ planId }] = rowsOf(membership, memberId);
+  return plan.find(({ id }) => id === planId);
+}
+
+/** Places held, no-shows and late cancels in the week of a day, apart from those that a credit paid for. */
+export function usedInWeek(tables, memberId, day) {
+  return rowsOf(tables.booking, memberId).filter(
+    (row) =>
+      !row.creditId &&
+      (row.status !== "cancelled" || row.cancelledAs === "late") &&
+      weekNumber(classOf(tables, row).localDate) === weekNumber(day),
+  ).length;
+}
+
+export function mayTrain({ member, membership, pause }, memberId, day) {
+  const [term] = rowsOf(membership, memberId);
   return (
-    credit.status === "available" &&
-    credit.validFrom <= localDate &&
-    localDate <= credit.expiresOn
+    !!member.find(({ id }) => id === memberId).active &&
+    !!term &&
+    term.status !== "suspended" &&
+    covers({ fromDate: term.startDate, toDate: term.endDate }, day) &&
+    !rowsOf(pause, memberId).some((days) => covers(days, day))
+  );
+}
+
+/** Says no wherever the limit on upcoming bookings is set, since time alone lifts that one and promotes nobody. */
+export function canPay(tables, { memberId, creditId }, { localDate }) {
+  if (!mayTrain(tables, memberId, localDate)) return false;
+  const fits = ({ status, validFrom, expiresOn }) =>
+    status === "available" &&
+    covers({ fromDate: validFrom, toDate: expiresOn }, localDate);
+  if (creditId && rowsOf(tables.makeupCredit, memberId).some(fits)) return true;
+  const [term] = rowsOf(tables.membership, memberId);
+  const { sessions3, perWeek } = planOf(tables, memberId);
+  return (
+    (sessions3 === null || term.sessionsUsed < term.sessionsTotal) &&
+    (perWeek === null || usedInWeek(tables, memberId, localDate) < perWeek) &&
+    tables.gym[0].maxUpcomingBookings === null
+  );
+}
+
+export function pastWaitlistCutoff({ gym }, { startsAt }, now) {
+  const minutes = gym[0].waitlistCutoffMinutes;
+  return (
+    minutes !== null &&
+    Date.parse(startsAt) - Date.parse(now) < minutes * 60_000
   );
 }
 
@@ -75,7 +126,16 @@ function checkClasses(tables, now) {
     );
     if (gymClass.status === "cancelled")
       expect(people, "people in a cancelled class").toEqual([]);
-    if (gymClass.startsAt > now && places.length < gymClass.capacity) {
+    else if (gymClass.startsAt > now)
+      expect(
+        tables.closure.filter((days) => covers(days, gymClass.localDate)),
+        "a class on a closed day",
+      ).toEqual([]);
+    if (
+      gymClass.startsAt > now &&
+      places.length < gymClass.capacity &&
+      !pastWaitlistCutoff(tables, gymClass, now)
+    ) {
       expect(
         waiting.filter((entry) => canPay(tables, entry, gymClass)),
         "a free place with a payer waiting",
@@ -87,7 +147,7 @@ function checkClasses(tables, now) {
 function checkBalances({ membership, ledger, makeupCredit, booking }) {
   for (const term of membership) {
     const { memberId, sessionsTotal, sessionsUsed } = term;
-    const own = (rows) => rows.filter((row) => row.memberId === memberId);
+    const own = (rows) => rowsOf(rows, memberId);
     const spent = own(booking).filter(
       (row) =>
         row.paidWith === "session" &&
@@ -113,8 +173,9 @@ function checkCredits({ makeupCredit, booking, request, requestEvent }) {
     );
     if (credit.originBookingId)
       expect(
-        booking.find(({ id }) => id === credit.originBookingId).cancelledAs,
-      ).toBe("late");
+        booking.find(({ id }) => id === credit.originBookingId),
+        "what earned a make-up",
+      ).toMatchObject({ cancelledAs: "late", paidWith: "session" });
     else
       expect(request.find(({ id }) => id === credit.requestId).status).toBe(
         credit.status === "revoked" ? "revoked" : "approved",
@@ -134,9 +195,34 @@ function checkCredits({ makeupCredit, booking, request, requestEvent }) {
   }
 }
 
+function checkPausesAndExtensions({ pause, closure, extension }) {
+  for (const { id, memberId, fromDate, toDate, extend } of pause) {
+    const overlapping = rowsOf(pause, memberId).filter(
+      (other) => other.fromDate <= toDate && fromDate <= other.toDate,
+    );
+    expect(overlapping.length, "pauses on one day").toBe(1);
+    expect(
+      extension.filter(({ causeId }) => causeId === id),
+      "a pause's extension",
+    ).toEqual(extend ? [{ causeId: id, memberId, fromDate, toDate }] : []);
+  }
+  const causes = [
+    ...pause.filter(({ extend }) => extend),
+    ...closure.filter(({ extendMemberships }) => extendMemberships),
+  ];
+  for (const { causeId, fromDate, toDate } of extension) {
+    const cause = causes.find(({ id }) => id === causeId);
+    expect(
+      !!cause && covers(cause, fromDate) && covers(cause, toDate),
+      "an extension lies within its pause or closure",
+    ).toBe(true);
+  }
+}
+
 /** Staff must not have removed anyone without a refund, which these sums do not allow for. */
 export function expectSoundTables(tables, now) {
   checkClasses(tables, now);
   checkBalances(tables);
   checkCredits(tables);
+  checkPausesAndExtensions(tables);
 }

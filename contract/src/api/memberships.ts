@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { openEnum } from "../fields";
+import { id, openEnum, wholeNumber } from "../fields";
 import { problem } from "../messages/message";
 
 export const PLAN_MONTHS = [3, 6, 12] as const;
@@ -48,3 +48,47 @@ export const membershipSchema = z.object({
   pauses: z.array(pauseSchema),
 });
 export type Membership = z.infer<typeof membershipSchema>;
+
+export const planSize = wholeNumber(0, 2000);
+
+/** What staff choose for a renewal. The plan is the member's own and the sessions the plan's, unless they are given. */
+export const renewalTerms = z.object({
+  months: planMonths,
+  planId: id.optional(),
+  sessions: planSize.optional(),
+});
+export type RenewalTerms = z.infer<typeof renewalTerms>;
+
+export const renewalFactsSchema = z.object({
+  months: z.number(),
+  /** What the member's pending request asked for, if this renewal closes one. */
+  askedMonths: z.number().nullable(),
+  planName: z.string(),
+  unlimited: z.boolean(),
+  /** Null where the months count from today. */
+  endDateBefore: z.string().nullable(),
+  endDate: z.string(),
+  sessionsBefore: z.number(),
+  sessionsAdded: z.number(),
+  /** Classes that the member was waiting for, and now gets. */
+  placesTaken: z.number(),
+  /** Why the member still cannot book afterwards. */
+  suspended: z.boolean(),
+  deactivated: z.boolean(),
+});
+export type RenewalFacts = z.infer<typeof renewalFactsSchema>;
+
+const classNamed = z.object({
+  name: z.string(),
+  localDate: z.string(),
+  localTime: z.string(),
+});
+
+/** What a pause or a suspension takes away. */
+export const lostPlacesSchema = z.object({
+  bookings: z.array(classNamed),
+  waits: z.array(classNamed),
+  sessionsBack: z.number(),
+  creditsBack: z.number(),
+});
+export type LostPlaces = z.infer<typeof lostPlacesSchema>;

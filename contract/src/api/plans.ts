@@ -1,9 +1,7 @@
 import { z } from "zod";
 import { byId, listOf, nothing, requiredLine, wholeNumber } from "../fields";
 import { defineRoutes } from "../route";
-import { planSchema } from "./memberships";
-
-export const planSize = wholeNumber(0, 2000);
+import { planSchema, planSize } from "./memberships";
 
 const planFields = z.object({
   name: requiredLine(40),

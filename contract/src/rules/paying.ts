@@ -60,3 +60,7 @@ export function pauseOn<T extends DayRange>(
     ({ fromDate, toDate }) => fromDate <= day && day <= toDate,
   );
 }
+
+/** A member is warned when this many sessions are left, and when this many days are. */
+export const LOW_SESSIONS = 2;
+export const ENDING_WARNING_DAYS = 14;

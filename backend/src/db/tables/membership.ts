@@ -14,7 +14,7 @@ export interface MembershipTables {
     perWeek: number | null;
   };
   membership: Omit<Membership, "plan" | "pauses"> & {
-    /** The end date that the member was last warned of. */
+    /** The day on which the member was last warned that the membership ends. */
     warnedOfEnd: Generated<string | null>;
     /** Whether the member was warned that few sessions are left, since sessions were last added. */
     warnedOfLow: Generated<Flag>;
@@ -41,7 +41,7 @@ export interface MembershipTables {
 }
 
 export const membershipTables: Signals<MembershipTables> = {
-  plan: { topic: "gym", everyone: true },
+  plan: { topic: ["gym", "balance"], everyone: true },
   membership: { topic: "balance", member: "memberId" },
   pause: { topic: "balance", member: "memberId" },
   extension: null,

@@ -21,6 +21,7 @@ import {
   termsOverlapping,
   type Term,
 } from "../../repository/memberships";
+import { recordAccountEvents } from "../accounts/history";
 
 type Dated = Pick<Term, "memberId" | "startDate" | "endDate">;
 type Cause = DayRange & { id: string };
@@ -109,21 +110,43 @@ export async function takeBackExtensions(
   return moveEndDates(tx, terms, await deleteExtensions(tx, causeId), -1);
 }
 
+function recordChanges(
+  tx: Tx,
+  action: "extended" | "extension_taken_back",
+  changes: EndDateChange[],
+): Promise<void> {
+  return recordAccountEvents(
+    tx,
+    action,
+    changes.map(({ memberId, before, after }) => ({
+      memberId,
+      from: before,
+      to: after,
+    })),
+  );
+}
+
 /**
  * Extends every active member whose membership covers a day of the closure. One that would have ended during
- * the closure gets its whole length too, so that its remaining days fall after it. The caller alerts the members.
+ * the closure gets its whole length too, so that its remaining days fall after it.
+ * The caller alerts the members, and offers them places.
  */
 export async function extendForClosure(
   tx: Tx,
   closure: Cause,
 ): Promise<EndDateChange[]> {
-  return extendTerms(tx, await termsOverlapping(tx, closure), closure);
+  const terms = await termsOverlapping(tx, closure);
+  const changes = await extendTerms(tx, terms, closure);
+  await recordChanges(tx, "extended", changes);
+  return changes;
 }
 
 /** Takes back the days that no pause or other closure covers. The caller alerts the members. */
-export function takeBackClosureExtension(
+export async function takeBackClosureExtension(
   tx: Tx,
   closureId: string,
 ): Promise<EndDateChange[]> {
-  return takeBackExtensions(tx, closureId);
+  const changes = await takeBackExtensions(tx, closureId);
+  await recordChanges(tx, "extension_taken_back", changes);
+  return changes;
 }

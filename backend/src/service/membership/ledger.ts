@@ -1,27 +1,19 @@
 // Every change to a balance goes through here, so that the ledger always adds up to it.
 import {
   FIRST_PLAN_ID,
-  type LedgerLine,
   type LedgerReason,
-  type Listing,
   type Membership,
-  type PageQuery,
   type Wording,
 } from "@gym/contract";
 import { insertRows } from "../../db/bulk";
-import { sayStored, storeWording } from "../../db/columns";
-import type { Scope, Tx } from "../../db/store";
+import { storeWording } from "../../db/columns";
+import type { Tx } from "../../db/store";
 import type { CreditRow } from "../../repository/credits";
-import {
-  addToSessions,
-  ledgerLines,
-  type NewLine,
-} from "../../repository/ledger";
-import { mapPage } from "../../repository/paging";
-import { findRow, insertRow, newId, updateRow } from "../../repository/rows";
+import { addToSessions, type NewLine } from "../../repository/ledger";
+import { insertRow, newId, updateRow } from "../../repository/rows";
 import { found } from "../../utils/refusal";
-import { momentAt } from "../../utils/zone";
 import { chosenPlan } from "./plans";
+import { warnIfLow } from "./warnings";
 
 export interface Cause {
   reason: LedgerReason;
@@ -96,7 +88,8 @@ export async function moveSessions(
 ): Promise<void> {
   const sessions = total - used;
   await insertRow(tx, "ledger", lineFor(tx, memberId, cause, { sessions }));
-  await addToSessions(tx, { memberId, total, used });
+  const change = { memberId, total, used };
+  await warnIfLow(tx, found(await addToSessions(tx, change)), change);
 }
 
 export async function addCredit(
@@ -125,23 +118,5 @@ export async function moveCredit(
     tx,
     "ledger",
     lineFor(tx, credit.memberId, cause, { credits, creditId: credit.id }),
-  );
-}
-
-export async function listLedger(
-  scope: Scope,
-  memberId: string,
-  page: PageQuery,
-): Promise<Listing<LedgerLine>> {
-  found(await findRow(scope, "member", memberId));
-  return mapPage(
-    await ledgerLines(scope, memberId, page),
-    ({ name, localDate, localTime, ...row }) => ({
-      ...row,
-      note: row.note && sayStored(scope.locale, row.note),
-      ...momentAt(row.at, scope.gym.timeZone),
-      session:
-        name && localDate && localTime ? { name, localDate, localTime } : null,
-    }),
   );
 }

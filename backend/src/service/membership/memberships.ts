@@ -1,31 +1,32 @@
-// What the desk can do to a membership.
+// What the desk can correct in a membership. Each change is kept in the history, and the member is told.
 import {
-  ENDS_BEFORE_START,
-  renewedEndDate,
   msg,
-  sayCount,
-  sayDay,
   sessionsLeft,
+  valuesBefore,
   type api,
   type BodyOf,
+  type FactsOf,
+  type LostPlaces,
   type Member,
   type Membership,
-  type PlanMonths,
+  type Plan,
+  type Wording,
 } from "@gym/contract";
 import type { Tx } from "../../db/store";
-import { findMembership } from "../../repository/memberships";
+import { upcomingPlaces } from "../../repository/limits";
+import { findMembership, setEndDates } from "../../repository/memberships";
 import { updateRow } from "../../repository/rows";
 import { invalidField, Refusal } from "../../utils/refusal";
 import { recordAccountEvent } from "../accounts/history";
 import { unerasedMember } from "../accounts/lookup";
 import { readMember } from "../accounts/memberViews";
 import { offerPlacesTo } from "../booking/promotion";
-import { withdrawFromClasses } from "../booking/withdrawals";
 import { notify } from "../notices/notices";
-import { moveSessions, openMemberships } from "./ledger";
+import { moveSessions } from "./ledger";
+import { lostSentences, NOTHING_LOST, takePlacesAway } from "./lostPlaces";
 import { chosenPlan } from "./plans";
 
-async function existingMembership(
+export async function existingMembership(
   tx: Tx,
   memberId: string,
 ): Promise<Membership> {
@@ -35,129 +36,165 @@ async function existingMembership(
   return membership;
 }
 
-/** An ended membership becomes active again. A suspended one stays suspended. */
-function setEndDate(
+/** Returns the sentences that tell the member of the change: none where nothing changed. So do the next two. */
+export async function movePlan(
   tx: Tx,
-  { id, status }: Membership,
-  endDate: string,
-): Promise<void> {
-  return updateRow(tx, "membership", id, {
-    endDate,
-    status: status === "expired" ? "active" : status,
+  membership: Membership,
+  plan: Plan,
+): Promise<Wording[]> {
+  if (plan.id === membership.planId) return [];
+  await updateRow(tx, "membership", membership.id, { planId: plan.id });
+  await recordAccountEvent(tx, membership.memberId, "plan_changed", {
+    from: membership.plan.name,
+    to: plan.name,
   });
+  return [msg("membership.alert.plan", { plan: plan.name })];
 }
 
-/** Adds a plan's months and sessions, and says what it did. The caller tells the member, then offers them places. */
-export async function extendMembership(
+async function moveDates(
   tx: Tx,
-  memberId: string,
-  months: PlanMonths,
-): Promise<string> {
-  await unerasedMember(tx, memberId);
-  const membership = await findMembership(tx, memberId);
-  const endDate = renewedEndDate(membership?.endDate, months, tx.today);
-  if (membership) await setEndDate(tx, membership, endDate);
-  else await openMemberships(tx, [{ memberId, startDate: tx.today, endDate }]);
-  const plan = await chosenPlan(tx, membership?.planId);
-  const total = plan.sessions?.[months] ?? 0;
-  await moveSessions(
-    tx,
-    memberId,
-    { total },
-    { reason: "renewed", note: `${months} months` },
-  );
-  return `It now runs until ${sayDay(endDate, "full")}, with ${sayCount(total, "more session")}.`;
+  membership: Membership,
+  {
+    startDate = membership.startDate,
+    endDate = membership.endDate,
+  }: Correction,
+): Promise<Wording[]> {
+  const { id, memberId } = membership;
+  if (endDate < startDate)
+    throw invalidField("endDate", msg("access.endsBeforeStart"));
+  const sentences: Wording[] = [];
+  if (startDate !== membership.startDate) {
+    await updateRow(tx, "membership", id, { startDate });
+    const change = { from: membership.startDate, to: startDate };
+    await recordAccountEvent(tx, memberId, "start_date_changed", change);
+    sentences.push(msg("membership.alert.startDate", change));
+  }
+  if (endDate !== membership.endDate) {
+    await setEndDates(tx, [memberId], endDate);
+    const change = { from: membership.endDate, to: endDate };
+    await recordAccountEvent(tx, memberId, "end_date_changed", change);
+    sentences.push(msg("membership.alert.endDate", change));
+  }
+  return sentences;
 }
 
-export async function adjustSessions(
+async function addSessions(
   tx: Tx,
-  memberId: string,
-  { count, reason }: BodyOf<typeof api.adjustSessions>,
-): Promise<Member> {
-  const left = sessionsLeft(await existingMembership(tx, memberId));
+  membership: Membership,
+  count: number,
+  note: Wording,
+): Promise<Wording[]> {
+  if (count === 0) return [];
+  const left = sessionsLeft(membership);
   if (left + count < 0)
     throw new Refusal({
       code: "NO_SESSIONS",
       message: msg("membership.onlyLeft", { count: left }),
     });
-  await moveSessions(
-    tx,
-    memberId,
-    { total: count },
-    { reason: "adjusted", note: reason },
-  );
-  await offerPlacesTo(tx, memberId);
-  return readMember(tx, memberId);
+  const cause = { reason: "adjusted", note } as const;
+  await moveSessions(tx, membership.memberId, { total: count }, cause);
+  return [
+    msg(count > 0 ? "membership.alert.added" : "membership.alert.taken", {
+      count: Math.abs(count),
+    }),
+    msg("membership.alert.left", { count: left + count }),
+  ];
 }
 
 async function setSuspended(
   tx: Tx,
   { id, memberId }: Membership,
   suspended: boolean,
-): Promise<void> {
+): Promise<LostPlaces> {
   await updateRow(tx, "membership", id, {
     status: suspended ? "suspended" : "active",
   });
-  if (suspended) await withdrawFromClasses(tx, memberId);
-  await recordAccountEvent(tx, memberId, suspended ? "suspended" : "resumed");
+  const action = suspended ? "suspended" : "resumed";
+  await recordAccountEvent(tx, memberId, action);
+  const lost = suspended ? await takePlacesAway(tx, memberId) : NOTHING_LOST;
+  const ended = (await findMembership(tx, memberId))?.status === "expired";
+  const resumed = ended ? "resumedEnded" : "resumedBody";
   await notify(tx, memberId, {
     type: "membership_changed",
-    title: suspended
-      ? "Your membership is suspended"
-      : "Your membership has resumed",
-    body: suspended
-      ? "Your coming bookings were cancelled and refunded."
-      : "You can book classes again.",
+    title: msg(`membership.alert.${action}`),
+    body: [
+      msg(`membership.alert.${suspended ? "suspendedBody" : resumed}`),
+      ...lostSentences(lost),
+    ],
   });
+  return lost;
 }
 
-export async function changeMembership(
+async function tellAndOffer(
   tx: Tx,
   memberId: string,
-  { endDate, suspended }: BodyOf<typeof api.changeMembership>,
-): Promise<Member> {
-  const membership = await existingMembership(tx, memberId);
-  if (endDate && endDate !== membership.endDate) {
-    if (endDate < membership.startDate)
-      throw invalidField("endDate", ENDS_BEFORE_START);
-    await setEndDate(tx, membership, endDate);
-    await recordAccountEvent(tx, memberId, "end_date_changed");
-  }
-  if (
-    suspended !== undefined &&
-    suspended !== (membership.status === "suspended")
-  ) {
-    await setSuspended(tx, membership, suspended);
-  }
+  body: Wording[],
+): Promise<void> {
+  if (body.length > 0)
+    await notify(tx, memberId, { type: "membership_changed", body });
   await offerPlacesTo(tx, memberId);
-  return readMember(tx, memberId);
 }
 
 export interface Correction {
   startDate?: string;
   endDate?: string;
+  /** Only an import sets this. */
   sessionsLeft?: number;
   planId?: string;
   suspended?: boolean;
 }
 
-/** Brings a membership in line with an imported list, through the ledger. Whatever is left out stays as it is. */
+/** Whatever is left out stays as it is. */
 export async function correctMembership(
   tx: Tx,
   memberId: string,
   correction: Correction,
-): Promise<void> {
+): Promise<LostPlaces> {
   const membership = await existingMembership(tx, memberId);
+  const { planId = membership.planId, suspended } = correction;
   const left = sessionsLeft(membership);
-  const total = (correction.sessionsLeft ?? left) - left;
-  if (total !== 0)
-    await moveSessions(
-      tx,
-      memberId,
-      { total },
-      { reason: "adjusted", note: msg("ledger.fromImport") },
-    );
-  const { planId, startDate } = correction;
-  await updateRow(tx, "membership", membership.id, { planId, startDate });
-  await changeMembership(tx, memberId, correction);
+  const count = (correction.sessionsLeft ?? left) - left;
+  const sentences = [
+    ...(await moveDates(tx, membership, correction)),
+    ...(await movePlan(tx, membership, await chosenPlan(tx, planId))),
+    ...(await addSessions(tx, membership, count, msg("ledger.fromImport"))),
+  ];
+  const flips = suspended === (membership.status !== "suspended");
+  const lost = flips
+    ? await setSuspended(tx, membership, suspended)
+    : NOTHING_LOST;
+  await tellAndOffer(tx, memberId, sentences);
+  return lost;
+}
+
+export async function changeMembership(
+  tx: Tx,
+  memberId: string,
+  change: BodyOf<typeof api.changeMembership>,
+): Promise<{ facts: FactsOf<typeof api.changeMembership>; answer: Member }> {
+  const { endDate, planId, status } = await existingMembership(tx, memberId);
+  const suspended = status === "suspended";
+  const before = valuesBefore({ endDate, planId, suspended }, change);
+  const lost = await correctMembership(tx, memberId, change);
+  const pastEnd = (await upcomingPlaces(tx, memberId, tx.now)).filter(
+    ({ localDate }) => change.endDate && localDate > change.endDate,
+  );
+  return {
+    facts: { before, lost, bookedPastEnd: pastEnd.length },
+    answer: await readMember(tx, memberId),
+  };
+}
+
+export async function adjustSessions(
+  tx: Tx,
+  memberId: string,
+  { count, reason }: BodyOf<typeof api.adjustSessions>,
+): Promise<{ facts: FactsOf<typeof api.adjustSessions>; answer: Member }> {
+  const membership = await existingMembership(tx, memberId);
+  const sentences = await addSessions(tx, membership, count, reason);
+  await tellAndOffer(tx, memberId, sentences);
+  return {
+    facts: { sessionsBefore: sessionsLeft(membership) },
+    answer: await readMember(tx, memberId),
+  };
 }

@@ -12,6 +12,9 @@ export const membership: Migration = () => [
   )`,
   `insert into plan (id, name, sessions3, sessions6, sessions12)
     select '${FIRST_PLAN_ID}', 'Standard', plan3, plan6, plan12 from gym`,
+  ...["plan3", "plan6", "plan12"].map(
+    (column) => `alter table gym drop column ${column}`,
+  ),
   // No foreign key: SQLite cannot add one together with a default.
   `alter table membership add column "planId" text not null default '${FIRST_PLAN_ID}'`,
   `alter table membership add column "warnedOfEnd" text`,

@@ -1,4 +1,4 @@
-import { api, sayWhen, type GymClass } from "@gym/contract";
+import { api, sayWhen, t, type GymClass } from "@gym/contract";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { Row, RowGroup } from "../../../components/Rows";
@@ -15,21 +15,20 @@ export function ComingClassesSection({
   memberId: string;
 }): ReactElement {
   const navigation = useNavigation();
-  const query = useServer(
-    api.memberBookings,
-    { params: { id: memberId }, ...UPCOMING },
-    { staleTime: 0 },
-  );
+  const query = useServer(api.memberBookings, {
+    params: { id: memberId },
+    ...UPCOMING,
+  });
   const row = (gymClass: GymClass, status?: string): ReactElement => (
     <Row
       key={gymClass.id}
       label={gymClass.name}
-      detail={joined(sayWhen(gymClass), status)}
+      value={joined(sayWhen(gymClass), status)}
       onPress={() => navigation.navigate("Roster", { id: gymClass.id })}
     />
   );
   return (
-    <Section label="Coming classes">
+    <Section label={t("memberPage.coming")}>
       <Loaded query={query}>
         {(held) => {
           const rows = [
@@ -37,13 +36,13 @@ export function ComingClassesSection({
               .reverse()
               .map((gymClass) => row(gymClass)),
             ...held.waitlistEntries.map(({ session, position }) =>
-              row(session, `Waitlisted #${position}`),
+              row(session, t("memberPage.waitlisted", { position })),
             ),
           ];
           return rows.length > 0 ? (
             <RowGroup>{rows}</RowGroup>
           ) : (
-            <EmptyState text="Nothing booked" />
+            <EmptyState text={t("memberPage.nothingBooked")} />
           );
         }}
       </Loaded>

@@ -1,7 +1,8 @@
 import {
   api,
-  sayDay,
+  can,
   sessionsLeft,
+  t,
   type Member,
   type Membership,
 } from "@gym/contract";
@@ -10,9 +11,6 @@ import {
   type StaticScreenProps,
 } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { call } from "../../../api/call";
-import { Button } from "../../../components/Button";
-import { confirm } from "../../../components/Confirmation";
 import { Page } from "../../../components/Page";
 import { Row, RowGroup } from "../../../components/Rows";
 import { Section } from "../../../components/Section";
@@ -22,84 +20,66 @@ import { useGymClock } from "../../../hooks/useGymClock";
 import { useServer } from "../../../hooks/useServer";
 import { AccessSection } from "../access/AccessSection";
 import { FixedSlotsSection } from "../planning/FixedSlotsSection";
+import { MemberMakeUps } from "../recovery/MemberMakeUps";
 import { ComingClassesSection } from "./ComingClassesSection";
-import { EndDateSheet, RenewSheet, SessionsSheet } from "./MembershipSheets";
+import { confirmSuspension, SessionsSheet } from "./MembershipSheets";
+import { MembershipSummary } from "./MembershipSummary";
 import { sayMembership } from "./phrases";
 
-function confirmSuspension({ memberId, status }: Membership): void {
-  const suspended = status !== "suspended";
-  const run = () =>
-    call(api.changeMembership, {
-      params: { id: memberId },
-      body: { suspended },
-    }).then(() => (suspended ? "Membership suspended" : "Membership resumed"));
-  confirm(
-    suspended
-      ? {
-          title: "Suspend this membership?",
-          intro:
-            "Coming bookings are cancelled and refunded, and fixed slots are skipped. The end date does not move.",
-          choices: [{ label: "Suspend", look: "danger", run }],
-        }
-      : {
-          title: "Resume this membership?",
-          intro:
-            "They can book again. Fixed slots apply from the next week that you publish.",
-          choices: [{ label: "Resume", run }],
-        },
-  );
-}
+type Props = { member: Member };
 
-function MembershipSection({ member }: { member: Member }): ReactElement {
+function MembershipActions({
+  member,
+  membership,
+}: Props & { membership: Membership }): ReactElement {
   const navigation = useNavigation();
-  const { membership } = member;
+  const suspended = membership.status === "suspended";
   return (
-    <Section label="Membership">
-      {membership && (
-        <RowGroup>
+    <Section label={t("membership.label")}>
+      <RowGroup>
+        <Row
+          label={t("sessions.addOrTake")}
+          value={t("sessions.left", { count: sessionsLeft(membership) })}
+          onPress={() => openSheet(<SessionsSheet membership={membership} />)}
+        />
+        {member.active && (
           <Row
-            label="Add or take sessions"
-            value={`${sessionsLeft(membership)} left`}
-            onPress={() => openSheet(<SessionsSheet membership={membership} />)}
-          />
-          <Row
-            label="End date"
-            value={sayDay(membership.endDate, "full")}
-            onPress={() => openSheet(<EndDateSheet membership={membership} />)}
-          />
-          {member.active && (
-            <Row
-              label="Grant a recovery session"
-              onPress={() =>
-                navigation.navigate("GrantRecovery", { id: member.id })
-              }
-            />
-          )}
-          <Row
-            label={
-              membership.status === "suspended"
-                ? "Resume membership"
-                : "Suspend membership"
+            label={t("memberPage.grantRecovery")}
+            onPress={() =>
+              navigation.navigate("GrantRecovery", { id: member.id })
             }
-            onPress={() => confirmSuspension(membership)}
           />
-        </RowGroup>
-      )}
-      <Button
-        needsServer
-        look={member.active ? "main" : "outline"}
-        label={membership ? "Renew" : "Start a membership"}
-        onPress={() => openSheet(<RenewSheet member={member} />)}
-      />
+        )}
+        <Row
+          label={t(suspended ? "resume.row" : "suspend.row")}
+          onPress={() => confirmSuspension(membership)}
+        />
+      </RowGroup>
     </Section>
   );
 }
 
-function sayHeading(member: Member, today: string): string {
-  if (!member.active) return "Deactivated";
-  return member.role === "staff"
-    ? "Staff"
-    : sayMembership(member.membership, today);
+function MemberSections({ member }: Props): ReactElement {
+  const { id, active, membership } = member;
+  return (
+    <>
+      <MembershipSummary member={member} />
+      {active && <ComingClassesSection memberId={id} />}
+      <FixedSlotsSection memberId={id} />
+      <MemberMakeUps member={member} />
+      {membership && (
+        <MembershipActions member={member} membership={membership} />
+      )}
+    </>
+  );
+}
+
+function sayHeading(member: Member | undefined, today: string): string {
+  if (!member) return t("memberPage.label");
+  if (!member.active) return t("memberPage.deactivated");
+  return can(member.role, "holdPlaces")
+    ? sayMembership(member.membership, today)
+    : t(`role.${member.role}`);
 }
 
 export function MemberPage({
@@ -107,31 +87,29 @@ export function MemberPage({
 }: StaticScreenProps<{ id: string }>): ReactElement {
   const navigation = useNavigation();
   const { today } = useGymClock();
-  const query = useServer(api.member, { params }, { staleTime: 0 });
-  const label = query.data && sayHeading(query.data, today);
+  const query = useServer(api.member, { params });
   return (
     <Page
-      label={label ?? "Membership and access"}
-      title={query.data?.fullName ?? "Member"}
+      label={sayHeading(query.data, today)}
+      title={query.data?.fullName ?? t("role.member")}
     >
       <Loaded query={query}>
         {(member) => (
           <>
-            {member.erased && (
-              <EmptyState text="This member's personal data has been erased" />
-            )}
-            {!member.erased && member.role === "member" && (
+            {member.erased ? (
+              <EmptyState text={t("memberPage.erased")} />
+            ) : (
               <>
-                <MembershipSection member={member} />
-                {member.active && <ComingClassesSection memberId={member.id} />}
-                <FixedSlotsSection memberId={member.id} />
+                {can(member.role, "holdPlaces") && (
+                  <MemberSections member={member} />
+                )}
+                <AccessSection member={member} />
               </>
             )}
-            {!member.erased && <AccessSection member={member} />}
             <RowGroup>
               <Row
-                label="History"
-                detail="Every change to the balance and the account, and who made it"
+                label={t("ledger.history")}
+                detail={t("ledger.staffHint")}
                 onPress={() => navigation.navigate("MemberHistory", params)}
               />
             </RowGroup>

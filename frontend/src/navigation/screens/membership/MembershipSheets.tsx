@@ -1,159 +1,193 @@
+// Staff's corrections to a membership. Each sheet reads the member itself, so that it follows another desk's changes.
 import {
   api,
-  renewedEndDate,
-  sayCount,
-  sayDay,
+  MAX_SESSIONS_A_CHANGE,
   sessionsLeft,
-  type Member,
+  t,
+  wholeNumber,
   type Membership,
-  type PlanMonths,
 } from "@gym/contract";
 import type { ReactElement } from "react";
-import { call } from "../../../api/call";
+import { Callout } from "../../../components/Callout";
+import { confirmFacts } from "../../../components/ConfirmFacts";
 import { DayField } from "../../../components/DayPickers";
 import { Field } from "../../../components/Field";
 import { FormSheet } from "../../../components/FormSheet";
 import { Pills } from "../../../components/Pills";
-import { Row, RowGroup } from "../../../components/Rows";
-import { Loaded } from "../../../components/States";
 import { useCloseSheet } from "../../../context/sheets";
-import { useForm } from "../../../hooks/useForm";
-import { useGymClock } from "../../../hooks/useGymClock";
+import { useFacts } from "../../../hooks/useFacts";
+import { typedNumber, useForm } from "../../../hooks/useForm";
 import { useServer } from "../../../hooks/useServer";
-import { firstName } from "../../../utils/phrases";
-import { PLAN_OPTIONS } from "./phrases";
+import { awaitingFacts } from "./awaitingFacts";
+import { LostPlacesList } from "./LostPlacesList";
+import { sayPlanTerms } from "./phrases";
+import { PlanField, usePlans } from "./PlanField";
 
-/** What a renewal will do, before it is confirmed. */
-export function RenewalResult({
-  membership,
-  months,
-}: {
-  membership: Membership | null;
-  months: PlanMonths;
-}): ReactElement {
-  const { today } = useGymClock();
-  const left = sessionsLeft(membership);
-  return (
-    <Loaded query={useServer(api.settings, {})}>
-      {({ planSessions }) => (
-        <RowGroup>
-          <Row
-            label="New end date"
-            detail={
-              membership && membership.endDate >= today
-                ? `Now ${sayDay(membership.endDate, "full")}`
-                : "Counted from today"
-            }
-            value={sayDay(
-              renewedEndDate(membership?.endDate, months, today),
-              "full",
-            )}
-          />
-          <Row
-            label="Sessions left"
-            detail={`${left} now, plus ${planSessions[months]}`}
-            value={String(left + planSessions[months])}
-          />
-        </RowGroup>
-      )}
-    </Loaded>
-  );
+type Props = { membership: Membership };
+
+function useLatest(membership: Membership): Membership {
+  const params = { id: membership.memberId };
+  return useServer(api.member, { params }).data?.membership ?? membership;
 }
 
-export function RenewSheet({ member }: { member: Member }): ReactElement {
-  const close = useCloseSheet();
-  const form = useForm({
-    initial: { months: 3 as PlanMonths },
-    schema: api.renew.body,
-    submit: (body) =>
-      call(api.renew, { params: { id: member.id }, body })
-        .then(close)
-        .then(() => "Membership renewed"),
-  });
-  return (
-    <FormSheet
-      form={{ ...form, dirty: false }}
-      title={`Renew ${firstName(member.fullName)}`}
-      action={`Renew ${form.values.months} months`}
-    >
-      <Pills label="Plan" options={PLAN_OPTIONS} {...form.field("months")} />
-      <RenewalResult
-        membership={member.membership}
-        months={form.values.months}
-      />
-    </FormSheet>
-  );
-}
+/** Add or Take gives the sign, so a typed minus is refused. */
+const typedChange = api.adjustSessions.body.extend({
+  count: wholeNumber(1, MAX_SESSIONS_A_CHANGE),
+});
 
-export function SessionsSheet({
-  membership,
-}: {
-  membership: Membership;
-}): ReactElement {
+export function SessionsSheet({ membership }: Props): ReactElement {
   const close = useCloseSheet();
+  const params = { id: membership.memberId };
   const form = useForm({
     initial: { sign: 1, count: "", reason: "" },
-    schema: api.adjustSessions.body,
-    toInput: ({ sign, count, reason }) => ({
-      count: sign * Number(count),
-      reason,
-    }),
-    submit: (body) =>
-      call(api.adjustSessions, { params: { id: membership.memberId }, body })
-        .then(close)
-        .then(() => "Sessions changed"),
+    schema: typedChange,
+    toInput: ({ count, reason }) => ({ count: typedNumber(count), reason }),
+    submit: async ({ reason }, send): Promise<string> => {
+      await facts.confirm(send, { params, body: { count, reason } });
+      close();
+      return t("sessions.changed");
+    },
   });
+  const { sign } = form.values;
+  const typed = typedChange.shape.count.safeParse(
+    typedNumber(form.values.count),
+  );
+  const count: number = sign * (typed.data ?? 0);
+  // The reason has no bearing on the facts, so typing it asks for no new preview.
+  const facts = useFacts(
+    api.adjustSessions,
+    { params, body: { count, reason: "preview" } },
+    { enabled: typed.success },
+  );
+  const left = sessionsLeft(useLatest(membership));
   return (
     <FormSheet
       form={form}
-      title="Add or take sessions"
-      intro={`${sayCount(sessionsLeft(membership), "session")} left now.`}
-      action={form.values.sign > 0 ? "Add sessions" : "Take sessions"}
+      title={t("sessions.addOrTake")}
+      intro={t("sessions.leftNow", { count: left })}
+      action={t(sign > 0 ? "sessions.addAction" : "sessions.takeAction")}
+      {...awaitingFacts(facts, typed.success)}
     >
       <Pills
-        label="Change"
+        label={t("sessions.change")}
         options={[
-          [1, "Add"],
-          [-1, "Take"],
+          [1, t("sessions.add")],
+          [-1, t("sessions.take")],
         ]}
         {...form.field("sign")}
       />
-      <Field label="How many" inputMode="numeric" {...form.field("count")} />
       <Field
-        label="Reason"
-        hint="Kept in the member's history."
+        label={t("sessions.howMany")}
+        inputMode="numeric"
+        hint={
+          facts.ready && facts.data
+            ? t("sessions.leftAfter", {
+                count: facts.data.sessionsBefore + count,
+              })
+            : undefined
+        }
+        {...form.field("count")}
+      />
+      <Field
+        label={t("sessions.reason")}
+        hint={t("sessions.reasonHint")}
         {...form.field("reason")}
       />
     </FormSheet>
   );
 }
 
-export function EndDateSheet({
-  membership,
-}: {
-  membership: Membership;
-}): ReactElement {
+/** A form over one field of a membership. Saving it unchanged sends nothing. */
+function useMembershipEdit<V extends { endDate: string } | { planId: string }>(
+  memberId: string,
+  initial: V,
+  done: string,
+) {
   const close = useCloseSheet();
   const form = useForm({
-    initial: { endDate: membership.endDate },
+    initial,
     schema: api.changeMembership.body,
-    submit: (body) =>
-      call(api.changeMembership, { params: { id: membership.memberId }, body })
-        .then(close)
-        .then(() => "End date saved"),
+    submit: async (_body, send): Promise<string | undefined> => {
+      if (!changed) return void close();
+      await facts.confirm(send);
+      close();
+      return done;
+    },
   });
+  const changed: boolean = form.dirty;
+  const facts = useFacts(
+    api.changeMembership,
+    { params: { id: memberId }, body: form.values },
+    { enabled: changed },
+  );
+  return {
+    form,
+    facts: facts.ready ? facts.data : undefined,
+    sheet: { form, action: t("common.save"), ...awaitingFacts(facts, changed) },
+  };
+}
+
+export function EndDateSheet({ membership }: Props): ReactElement {
+  const { memberId, startDate, endDate } = useLatest(membership);
+  const { form, facts, sheet } = useMembershipEdit(
+    memberId,
+    { endDate },
+    t("endDate.saved"),
+  );
+  const count = facts?.bookedPastEnd ?? 0;
   return (
-    <FormSheet
-      form={form}
-      title="Correct the end date"
-      intro="Sessions and existing bookings stay as they are."
-      action="Save"
-    >
+    <FormSheet {...sheet} title={t("endDate.title")} intro={t("endDate.intro")}>
       <DayField
-        label="Last day"
-        earliest={membership.startDate}
+        label={t("membership.lastDay")}
+        earliest={startDate}
+        hint={
+          form.dirty ? t("membership.endsNow", { day: endDate }) : undefined
+        }
         {...form.field("endDate")}
+      />
+      <Callout
+        tone="news"
+        text={count > 0 && t("endDate.bookedPast", { count })}
       />
     </FormSheet>
   );
+}
+
+export function MemberPlanSheet({ membership }: Props): ReactElement {
+  const { memberId, planId } = useLatest(membership);
+  const { form, sheet } = useMembershipEdit(
+    memberId,
+    { planId },
+    t("plan.changed"),
+  );
+  const chosen = usePlans().find(({ id }) => id === form.values.planId);
+  return (
+    <FormSheet
+      {...sheet}
+      title={t("plan.change")}
+      intro={t("plan.changeIntro")}
+    >
+      <PlanField
+        value={form.values.planId}
+        hint={chosen && sayPlanTerms(chosen)}
+        onChange={({ id }) => form.set({ planId: id })}
+      />
+    </FormSheet>
+  );
+}
+
+export function confirmSuspension({ memberId, status }: Membership): void {
+  const suspended = status !== "suspended";
+  const act = suspended ? "suspend" : "resume";
+  confirmFacts({
+    route: api.changeMembership,
+    input: { params: { id: memberId }, body: { suspended } },
+    title: t(`${act}.title`),
+    intro: ({ before }) =>
+      t(before.suspended === suspended ? `${act}.already` : `${act}.intro`),
+    children: ({ lost }) => suspended && <LostPlacesList lost={lost} />,
+    action: t(`${act}.action`),
+    look: suspended ? "danger" : "main",
+    onDone: () => t(`${act}.done`),
+  });
 }

@@ -1,41 +1,46 @@
-import { api, type RenewalRequest } from "@gym/contract";
+import { api, t, type RenewalRequest } from "@gym/contract";
 import { type ReactElement } from "react";
 import { AppText } from "../../../components/AppText";
 import { Card } from "../../../components/Card";
 import { Loaded } from "../../../components/States";
 import { useServer } from "../../../hooks/useServer";
-import { PendingPage } from "../recovery/DecisionPage";
+import { PendingPage, useApproval } from "../recovery/PendingPage";
 import { requestTitle } from "../recovery/requestStory";
-import { RenewalResult } from "./MembershipSheets";
+import {
+  RenewalFields,
+  RenewalResult,
+  useRenewalChoice,
+} from "./RenewalFields";
 
-export function PendingRenewal({
-  request,
-}: {
-  request: RenewalRequest;
-}): ReactElement {
-  const member = useServer(
-    api.member,
-    { params: { id: request.memberId } },
-    { staleTime: 0 },
-  );
+type Props = { request: RenewalRequest };
+
+export function PendingRenewal({ request }: Props): ReactElement {
+  const member = useServer(api.member, { params: { id: request.memberId } });
+  const choice = useRenewalChoice(request.months);
+  const approval = useApproval(request.id, choice.terms as never, {
+    enabled: !choice.error,
+  });
   return (
     <PendingPage
       request={request}
-      possible={!!member.data}
-      summary={
-        <AppText kind="small">
-          Take the payment at the desk, outside the app.
-        </AppText>
-      }
+      approval={approval}
+      summary={<AppText kind="small">{t("renewal.takePayment")}</AppText>}
     >
       <Card>
         <AppText kind="heading">{requestTitle(request)}</AppText>
       </Card>
       <Loaded query={member}>
         {({ membership }) => (
-          <RenewalResult membership={membership} months={request.months} />
+          <RenewalFields choice={choice} membership={membership} />
         )}
       </Loaded>
+      {!choice.error && (
+        <Loaded query={approval}>
+          {({ renewal }) =>
+            renewal && <RenewalResult facts={renewal as never} />
+          }
+        </Loaded>
+      )}
     </PendingPage>
   );
 }

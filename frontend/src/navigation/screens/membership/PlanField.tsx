@@ -12,6 +12,7 @@ type Props = {
   /** The chosen plan's id. */
   value: string;
   onChange: (plan: Plan) => void;
+  hint?: string;
   error?: string;
 };
 
@@ -19,7 +20,7 @@ type Props = {
 export function PlanField({
   value,
   onChange,
-  error,
+  ...notes
 }: Props): ReactElement | null {
   const plans = usePlans();
   if (plans.length < 2) return null;
@@ -28,7 +29,7 @@ export function PlanField({
       label={t("plan.label")}
       options={plans.map((plan) => [plan.id, plan.name] as const)}
       value={value}
-      error={error}
+      {...notes}
       onChange={(id) => {
         const plan = plans.find((each) => each.id === id);
         if (plan) onChange(plan);

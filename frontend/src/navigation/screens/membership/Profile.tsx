@@ -1,11 +1,9 @@
-import { api, saySlot } from "@gym/contract";
+import { api, FIRST_PLAN_ID, sayRange, saySlot, t } from "@gym/contract";
 import type { ReactElement } from "react";
-import { Button } from "../../../components/Button";
 import { Page } from "../../../components/Page";
 import { Row, RowGroup } from "../../../components/Rows";
 import { Section } from "../../../components/Section";
 import { EmptyState, Loaded } from "../../../components/States";
-import { openSheet } from "../../../context/sheets";
 import { useGymClock } from "../../../hooks/useGymClock";
 import { useMe } from "../../../hooks/useMe";
 import { useServer } from "../../../hooks/useServer";
@@ -15,40 +13,44 @@ import { ReminderSection } from "../notices/ReminderRows";
 import { RequestCard } from "../recovery/RequestCard";
 import { WithdrawButton } from "../recovery/WithdrawButton";
 import { sayMembership } from "./phrases";
-import { LATEST_RENEWAL, PAYMENT_NOTE, RenewalSheet } from "./RenewalSheet";
+import { AskForRenewalButton, LATEST_RENEWAL } from "./RenewalSheet";
 
 export function Profile(): ReactElement {
   const me = useMe();
+  const { membership } = me;
   const { today } = useGymClock();
   const renewal = useServer(api.myRenewals, LATEST_RENEWAL).data?.items[0];
   return (
-    <Page tab label={me.fullName} title="Profile">
-      <Section label="Membership" footnote={PAYMENT_NOTE}>
+    <Page tab label={me.fullName} title={t("profile.title")}>
+      <Section
+        label={t("membership.label")}
+        footnote={t("renewal.paymentNote")}
+      >
         <RowGroup>
-          <Row label={sayMembership(me.membership, today)} />
+          <Row label={sayMembership(membership, today)} />
+          {membership && membership.planId !== FIRST_PLAN_ID && (
+            <Row label={t("plan.label")} value={membership.plan.name} />
+          )}
+          {membership?.pauses.map((pause) => (
+            <Row
+              key={pause.id}
+              label={t("pause.label")}
+              value={sayRange(pause)}
+            />
+          ))}
         </RowGroup>
         {renewal && renewal.status !== "withdrawn" && (
           <RequestCard request={renewal}>
             <WithdrawButton request={renewal} />
           </RequestCard>
         )}
-        {renewal?.status !== "pending" && (
-          <Button
-            needsServer
-            look="outline"
-            label="Ask for a renewal"
-            onPress={() => openSheet(<RenewalSheet />)}
-          />
-        )}
+        {renewal?.status !== "pending" && <AskForRenewalButton />}
       </Section>
-      <Section
-        label="Fixed slots"
-        footnote="You are booked into these when each week is published. The gym sets them."
-      >
+      <Section label={t("profile.slots")} footnote={t("profile.slotsNote")}>
         <Loaded query={useServer(api.myFixedSlots, {})}>
           {({ items }) =>
             items.length === 0 ? (
-              <EmptyState text="You have no fixed slots" />
+              <EmptyState text={t("profile.noSlots")} />
             ) : (
               <RowGroup>
                 {items.map((slot) => (

@@ -1,12 +1,14 @@
 import {
   isUnlimited,
   mondayOf,
+  pauseOn,
   PLAN_MONTHS,
   sayDay,
   sessionsLeft,
   t,
   type Balance,
   type Membership,
+  type Plan,
   type PlanMonths,
 } from "@gym/contract";
 import { joined } from "../../../utils/phrases";
@@ -49,10 +51,6 @@ export function sayAllowance(
     : joined(weekUse, sayLeft(balance.membership));
 }
 
-export const PLAN_OPTIONS = PLAN_MONTHS.map(
-  (months) => [months, `${months} months`] as const,
-);
-
 /** The year is left out only where it is this year. */
 function sayDate(day: string, today: string): string {
   return sayDay(
@@ -65,11 +63,29 @@ export function sayMembership(
   membership: Membership | null,
   today: string,
 ): string {
-  if (!membership) return "No membership yet";
+  if (!membership) return t("membership.none");
   const end = sayDate(membership.endDate, today);
-  if (membership.status === "suspended") return `Suspended, ends ${end}`;
-  if (membership.status === "expired") return `Ended on ${end}`;
+  if (membership.status === "suspended")
+    return t("membership.suspendedUntil", { end });
+  if (membership.endDate < today) return t("membership.endedOn", { end });
+  const pause = pauseOn(membership.pauses, today);
+  if (pause)
+    return t("membership.pausedUntil", { end: sayDate(pause.toDate, today) });
+  const start = sayDate(membership.startDate, today);
   return membership.startDate > today
-    ? `From ${sayDate(membership.startDate, today)} until ${end}`
-    : `Active until ${end}`;
+    ? t("membership.fromUntil", { start, end })
+    : t("membership.activeUntil", { end });
+}
+
+export function sayPlanTerms({ sessions, perWeek }: Plan): string {
+  return joined(
+    sessions
+      ? t("plan.terms", {
+          three: sessions[3],
+          six: sessions[6],
+          twelve: sessions[12],
+        })
+      : t("membership.unlimited"),
+    perWeek !== null && t("plan.aWeek", { count: perWeek }),
+  );
 }

@@ -1,0 +1,37 @@
+import { sayWhen, t, type LostPlaces } from "@gym/contract";
+import type { ReactElement } from "react";
+import { AppText } from "../../../components/AppText";
+import { Row, RowGroup } from "../../../components/Rows";
+import { Section } from "../../../components/Section";
+import { joined } from "../../../utils/phrases";
+
+function sayRefund({ sessionsBack, creditsBack }: LostPlaces): string {
+  const back = [
+    sessionsBack > 0 && t("common.sessions", { count: sessionsBack }),
+    creditsBack > 0 && t("common.makeUps", { count: creditsBack }),
+  ].filter((part) => part !== false);
+  return back.length > 0 ? t("lost.refunded", { back }) : "";
+}
+
+/** What a pause or a suspension will cancel and refund. */
+export function LostPlacesList({ lost }: { lost: LostPlaces }): ReactElement {
+  const rows = [
+    ...lost.bookings.map((gymClass) => ({ gymClass, waiting: false })),
+    ...lost.waits.map((gymClass) => ({ gymClass, waiting: true })),
+  ];
+  if (rows.length === 0)
+    return <AppText kind="small">{t("lost.nothing")}</AppText>;
+  return (
+    <Section label={t("lost.title")} aside={sayRefund(lost)}>
+      <RowGroup>
+        {rows.map(({ gymClass, waiting }, index) => (
+          <Row
+            key={index}
+            label={gymClass.name}
+            detail={joined(sayWhen(gymClass), waiting && t("lost.waitlist"))}
+          />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}
