@@ -183,7 +183,7 @@ export const importReportSchema = importLayoutSchema.extend({
   job: z
     .object({
       id: z.string(),
-      status: z.literal("done"),
+      status: openEnum(["done"], "done"),
       done: z.number(),
       total: z.number(),
       message: z.null(),

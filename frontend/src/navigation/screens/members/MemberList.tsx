@@ -7,6 +7,7 @@ import { WindowedList } from "../../../components/WindowedList";
 import { useBreakpoints } from "../../../hooks/useBreakpoints";
 import { useGymClock } from "../../../hooks/useGymClock";
 import { useColors } from "../../../theme/colors";
+import { DeletionRequests } from "../access/DeletionRequests";
 import { TABLE_ROW_HEIGHT, TableRow } from "./MemberTable";
 import { sayMemberLine } from "./phrases";
 import { useMemberAt, type MemberPage } from "./useMemberPages";
@@ -84,6 +85,7 @@ export function MemberList({
       renderItem={({ item }) => (
         <MemberRow {...props} position={item} today={today} wide={wide} />
       )}
+      ListHeaderComponent={DeletionRequests}
       ListFooterComponent={footer}
     />
   );

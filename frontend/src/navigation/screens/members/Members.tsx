@@ -23,21 +23,6 @@ import { useFirstPage, type MemberPage } from "./useMemberPages";
 import { useSearchBox } from "./useSearchBox";
 import { filterOf, readParams, type MembersParams } from "./views";
 
-function NewMemberButton(): ReactElement {
-  const settings = useServer(api.settings, {}).data;
-  return (
-    <Button
-      compact
-      label={t("members.new")}
-      spoken={t("members.newSpoken")}
-      disabled={!settings}
-      onPress={() =>
-        settings && openSheet(<NewMemberSheet settings={settings} />)
-      }
-    />
-  );
-}
-
 function ListEnd({ total, activeCount }: MemberPage): ReactElement {
   const navigation = useNavigation();
   return (
@@ -82,7 +67,12 @@ export function Members({
       <VStack grow={!wide} style={wide && styles.search}>
         {drawBox(onlyMatch && (() => open(onlyMatch)))}
       </VStack>
-      <NewMemberButton />
+      <Button
+        compact
+        label={t("members.new")}
+        spoken={t("members.newSpoken")}
+        onPress={() => openSheet(<NewMemberSheet />)}
+      />
     </HStack>
   );
   return (
