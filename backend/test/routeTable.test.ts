@@ -11,6 +11,7 @@ const OPEN = [
   "GET /gym",
   "GET /health",
   "GET /openapi.json",
+  "GET /privacy",
   "POST /auth/login",
   "POST /auth/logout",
   "POST /auth/refresh",

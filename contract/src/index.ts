@@ -5,6 +5,7 @@ import { fixedSlotRoutes } from "./api/fixedSlots";
 import { crashRoutes, gymRoutes } from "./api/gym";
 import { healthRoutes } from "./api/health";
 import { liveRoutes } from "./api/live";
+import { insightRoutes } from "./api/insights";
 import { memberListRoutes } from "./api/memberLists";
 import { memberRoutes } from "./api/members";
 import { noticeRoutes } from "./api/notices";
@@ -20,6 +21,8 @@ export * from "./api/fixedSlots";
 export * from "./api/gym";
 export * from "./api/health";
 export * from "./api/live";
+export * from "./api/insights";
+export * from "./api/memberImport";
 export * from "./api/memberLists";
 export * from "./api/members";
 export * from "./api/memberships";
@@ -44,6 +47,7 @@ export * from "./rules/credits";
 export * from "./rules/days";
 export * from "./rules/passwords";
 export * from "./rules/paying";
+export * from "./rules/privacy";
 export * from "./rules/recovery";
 export * from "./rules/reminders";
 export * from "./rules/scrubbing";
@@ -60,6 +64,7 @@ export const api = {
   ...gymRoutes,
   ...healthRoutes,
   ...liveRoutes,
+  ...insightRoutes,
   ...memberListRoutes,
   ...memberRoutes,
   ...noticeRoutes,

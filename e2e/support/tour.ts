@@ -4,7 +4,7 @@ import { SCREENS } from "../../frontend/src/navigation/paths";
 import { Person } from "../../testkit/person";
 import { DEMO_PASSWORD } from "../../testkit/gyms";
 
-const SPECIAL = ["SignIn", "PasswordExpired", "UpdateRequired", "BookingsOnly"];
+const SPECIAL = ["SignIn", "SecureAccount", "UpdateRequired", "BookingsOnly"];
 
 export const MAYA = { email: "member@demo.test", password: DEMO_PASSWORD };
 
@@ -74,5 +74,5 @@ export async function tour(sample, open, options, look, meanwhile) {
 
   const late = await open(sample, await sample.desk.newAccount(), options);
   await sample.setClock(`${await sample.desk.day(15)}T12:00:00Z`);
-  await visit(late, "PasswordExpired");
+  await visit(late, "SecureAccount");
 }

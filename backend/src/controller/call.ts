@@ -55,7 +55,7 @@ export type Call<R extends RouteSpec> = ParsedInput<R> & {
 
 // A fast hash of a password would be as good as the password.
 const withoutPasswords = (key: string, value: unknown): unknown =>
-  key.endsWith("Password") ? undefined : value;
+  /password$/i.test(key) ? undefined : value;
 
 function repeatableOf({
   headers,

@@ -5,6 +5,7 @@ import { fixedSlotEndpoints } from "./fixedSlots";
 import { gymEndpoints } from "./gym";
 import { healthEndpoints } from "./health";
 import { liveEndpoints } from "./live";
+import { insightEndpoints } from "./insights";
 import { memberListEndpoints } from "./memberLists";
 import { memberEndpoints } from "./members";
 import { noticeEndpoints } from "./notices";
@@ -20,6 +21,7 @@ export const ALL_ENDPOINTS = [
   ...gymEndpoints,
   ...healthEndpoints,
   ...liveEndpoints,
+  ...insightEndpoints,
   ...memberEndpoints,
   ...memberListEndpoints,
   ...noticeEndpoints,

@@ -4,7 +4,6 @@ import type { Wording } from "../messages/types";
 import { accessRefusals } from "./access";
 import { bookingRefusals } from "./booking";
 import { commonRefusals } from "./common";
-import { membersRefusals } from "./members";
 import { membershipRefusals } from "./membership";
 import { planningRefusals } from "./planning";
 import { releasesRefusals } from "./releases";
@@ -16,7 +15,6 @@ export const REFUSAL_STATUS = {
   ...accessRefusals,
   ...bookingRefusals,
   ...commonRefusals,
-  ...membersRefusals,
   ...membershipRefusals,
   ...planningRefusals,
   ...releasesRefusals,

@@ -73,7 +73,10 @@ async function swapTokens(stale: TokenPair): Promise<TokenPair> {
   if (current.accessToken !== stale.accessToken) return current;
   try {
     const fresh = await call(api.refresh, {
-      body: { refreshToken: current.refreshToken },
+      body: {
+        refreshToken: current.refreshToken,
+        deviceKey: await tokenVault.deviceKey(),
+      },
     });
     await tokenVault.write(fresh);
     return fresh;

@@ -22,6 +22,8 @@ type Props<R extends ConfirmedRoute> = {
   action: string;
   look?: ButtonLook;
   keep?: string;
+  /** Runs between the tap and the write. If it rejects, nothing is sent. */
+  before?: () => Promise<void>;
   onDone: (reply: ReplyOf<R>, facts: FactsOf<R>) => Outcome;
 };
 
@@ -33,6 +35,7 @@ export function ConfirmFacts<R extends ConfirmedRoute>({
   children,
   action,
   look,
+  before,
   onDone,
   ...words
 }: Props<R>): ReactElement {
@@ -50,7 +53,10 @@ export function ConfirmFacts<R extends ConfirmedRoute>({
               {
                 label: action,
                 look,
-                run: async (send) => onDone(await facts.confirm(send), data),
+                run: async (send) => {
+                  await before?.();
+                  return onDone(await facts.confirm(send), data);
+                },
               },
             ]
       }

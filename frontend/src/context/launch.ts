@@ -19,11 +19,17 @@ function wireUp(): void {
   watchConnection();
   appEvents.onUncaught(reportCrash);
   tokenVault.onChangedElsewhere?.(() => void resumeAccount());
-  signInEnded.add((failure) => void signOut(failure.message));
+  signInEnded.add((failure) => void signOut(failure));
   refused.add((failure) => {
     if (failure.is("UPDATE_REQUIRED"))
       useRefusedAsOutdatedAt.setState(Date.now());
-    if (failure.is("PASSWORD_CHANGE_REQUIRED", "STAFF_ONLY"))
+    if (
+      failure.is(
+        "PASSWORD_CHANGE_REQUIRED",
+        "SECOND_FACTOR_SETUP_REQUIRED",
+        "STAFF_ONLY",
+      )
+    )
       void personalCache.invalidateQueries({ queryKey: [api.me.url] });
   });
 }

@@ -20,6 +20,7 @@ const DESK_TABS = ["Week", "Members", "Requests"] as const;
 
 const PAGES = [
   { name: "Alerts", label: "tab.alerts", icon: "notifications-outline" },
+  { name: "Insights", label: "tab.insights", icon: "stats-chart-outline" },
   { name: "GymSettings", label: "tab.settings", icon: "settings-outline" },
 ] as const;
 

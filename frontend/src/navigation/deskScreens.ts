@@ -1,4 +1,5 @@
 // All that only the gym's own people see. It is loaded on demand, so a member's browser never downloads it.
+export { Insights } from "./screens/insights/Insights";
 export { ImportMembers } from "./screens/members/ImportMembers";
 export { Members } from "./screens/members/Members";
 export { MemberHistory } from "./screens/membership/MemberHistory";

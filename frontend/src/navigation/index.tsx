@@ -17,7 +17,7 @@ import { fromDesk } from "./onDemand";
 import { oneItemAtATime } from "./oneItemAtATime";
 import { ScreenFrame } from "./ScreenFrame";
 import { Devices } from "./screens/access/Devices";
-import { PasswordExpired } from "./screens/access/PasswordExpired";
+import { SecureAccount } from "./screens/access/SecureAccount";
 import { Privacy } from "./screens/access/Privacy";
 import { SignIn } from "./screens/access/SignIn";
 import { UpdateRequired } from "./screens/releases/UpdateRequired";
@@ -67,8 +67,7 @@ const StaffTabs = createBottomTabNavigator({
 
 const useIsNobody = (): boolean => useAccount(({ member }) => !member);
 const useSignedOutMode = (): boolean => useAppMode() === "signedOut";
-const usePasswordExpiredMode = (): boolean =>
-  useAppMode() === "passwordExpired";
+const useUnsecuredMode = (): boolean => useAppMode() === "unsecured";
 const useOutdatedMode = (): boolean => useAppMode() === "outdated";
 const useMemberMode = (): boolean => useAppMode() === "member";
 const useDeskMode = (): boolean => useAppMode() === "desk";
@@ -88,17 +87,21 @@ const RootStack = createNativeStackNavigator({
   groups: {
     SignedOut: {
       if: useSignedOutMode,
-      screens: linked({ SignIn: { screen: SignIn } }),
+      screens: linked({
+        SignIn: { screen: SignIn },
+        Privacy: { screen: Privacy },
+      }),
     },
     Locked: {
-      if: usePasswordExpiredMode,
-      screens: linked({ PasswordExpired: { screen: PasswordExpired } }),
+      if: useUnsecuredMode,
+      screens: linked({ SecureAccount: { screen: SecureAccount } }),
     },
     Outdated: {
       if: useOutdatedMode,
       screens: linked({
         UpdateRequired: { screen: UpdateRequired },
         SignIn: { screen: SignIn, if: useIsNobody },
+        Privacy: { screen: Privacy },
         BookingsOnly: { screen: BookingsOnly },
         Versions: { screen: fromDesk("Versions") },
       }),
@@ -127,6 +130,7 @@ const RootStack = createNativeStackNavigator({
           MemberHistory: { screen: fromDesk("MemberHistory") },
           GrantRecovery: { screen: fromDesk("GrantRecovery") },
           ImportMembers: { screen: fromDesk("ImportMembers") },
+          Insights: { screen: fromDesk("Insights") },
           Decision: { screen: fromDesk("Decision") },
           GymSettings: { screen: fromDesk("GymSettings") },
           Versions: { screen: fromDesk("Versions") },

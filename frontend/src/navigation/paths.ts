@@ -9,7 +9,7 @@ interface Screen {
 /** Every screen, with its address in the web app and the permission that it needs, if any. The navigator needs an entry for each, and the browser tests walk this list. */
 export const SCREENS = {
   SignIn: { path: "sign-in", needs: null },
-  PasswordExpired: { path: "choose-password", needs: "ownAccount" },
+  SecureAccount: { path: "secure-account", needs: "ownAccount" },
   UpdateRequired: { path: "update", needs: null },
   BookingsOnly: { path: "update/bookings", needs: "holdPlaces" },
   Devices: { path: "devices", needs: "ownAccount" },
@@ -41,6 +41,7 @@ export const SCREENS = {
     needs: "decideRequests",
     beside: "Members",
   },
+  Insights: { path: "insights", needs: "viewInsights" },
   ImportMembers: { path: "import", needs: "manageMembers" },
   Decision: {
     path: "request/:id",

@@ -25,7 +25,7 @@ export const source = (path) => require(`../../src/${path}`);
 const pause = (ms) => new Promise((done) => setTimeout(done, ms));
 export const idle = (ms) => act(() => pause(ms));
 
-export function withRealServer() {
+export function withRealServer(settings = {}) {
   let [port, folder] = ["0", undefined];
   beforeAll(() => {
     if (Platform.OS === "android")
@@ -41,11 +41,18 @@ export function withRealServer() {
   });
   beforeEach(async () => {
     folder = scratchFolder();
-    Object.assign(gym, await startNewGym({ DATA_DIR: folder, PORT: port }));
+    Object.assign(
+      gym,
+      await startNewGym({ ...settings, DATA_DIR: folder, PORT: port }),
+    );
     gym.restart = async () =>
       Object.assign(
         gym,
-        await startCommand(["serve"], { DATA_DIR: folder, PORT: port }),
+        await startCommand(["serve"], {
+          ...settings,
+          DATA_DIR: folder,
+          PORT: port,
+        }),
       );
     [port, process.env.EXPO_PUBLIC_API_URL] = [gym.port, gym.url];
   });
@@ -134,6 +141,7 @@ export async function openAs(person, gateway) {
 
 export const reminders = () =>
   [...phone.notifications.scheduled.values()]
+    .filter(({ identifier }) => phone.notifications.armed.has(identifier))
     .map(({ trigger }) => new Date(trigger.date).toISOString())
     .sort();
 export const events = () =>

@@ -3,7 +3,6 @@ import type { Generated, Selectable } from "kysely";
 import { accessTables, type AccessTables } from "./access";
 import { bookingTables, type BookingTables } from "./booking";
 import { gymTables, type GymTables } from "./gym";
-import { membersTables, type MembersTables } from "./members";
 import { membershipTables, type MembershipTables } from "./membership";
 import { noticesTables, type NoticesTables } from "./notices";
 import { planningTables, type PlanningTables } from "./planning";
@@ -23,7 +22,6 @@ export interface Tables
     BookingTables,
     NoticesTables,
     ReleasesTables,
-    MembersTables,
     ServerTables {
   migration: { version: number };
   /** A `Revision`, as JSON. */
@@ -43,7 +41,6 @@ export const TABLE_SIGNALS = {
   ...bookingTables,
   ...noticesTables,
   ...releasesTables,
-  ...membersTables,
   ...serverTables,
 };
 

@@ -15,6 +15,8 @@ import { useCan } from "../../../hooks/useCan";
 import { useMe } from "../../../hooks/useMe";
 import { useServer } from "../../../hooks/useServer";
 import { joined } from "../../../utils/phrases";
+import { AccessSettings, SecondFactorAdvice } from "../access/AccessSettings";
+import { useDeskLayout } from "../../useOwnPanes";
 import { OwnAccount } from "../access/OwnAccount";
 import { DeviceAlertsSection } from "../notices/DeviceAlerts";
 import { AutoPublishRow } from "../planning/AutoPublishRow";
@@ -71,6 +73,7 @@ function GymRows({ settings }: { settings: Settings }): ReactElement {
           <WaitlistCutoffRow settings={settings} />
         </RowGroup>
       </Section>
+      <AccessSettings settings={settings} />
     </>
   );
 }
@@ -79,9 +82,14 @@ export function GymSettings(): ReactElement {
   const enabled = useCan("manageSettings");
   const query = useServer(api.settings, {}, { enabled });
   return (
-    <Page label={useMe().fullName} title={t("tab.settings")}>
+    <Page
+      tab={useDeskLayout()}
+      label={useMe().fullName}
+      title={t("tab.settings")}
+    >
       {enabled && (
         <>
+          <SecondFactorAdvice />
           <Loaded query={query}>
             {(settings) => <GymRows settings={settings} />}
           </Loaded>
