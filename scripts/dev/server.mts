@@ -1,13 +1,20 @@
 import { fork, type ChildProcess } from "node:child_process";
 import { createHash } from "node:crypto";
 import { once } from "node:events";
-import { mkdtempSync, readFileSync, rmSync, watch } from "node:fs";
+import {
+  cpSync,
+  mkdtempSync,
+  readFileSync,
+  rmSync,
+  watch,
+  writeFileSync,
+} from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { context } from "esbuild";
+import manifest from "../../package.json";
 import { SERVER_BUNDLE } from "../serverBundle.mjs";
 
-const OUT = "node_modules/.cache/gym-dev";
 const WATCHED = ["backend/src", "contract/src"];
 /** Editors save a file in several steps. */
 const SETTLE_MS = 30;
@@ -22,13 +29,26 @@ function sampleVersion(sources: string[]): string {
   return hash.digest("hex").slice(0, 12);
 }
 
+/** Metro serves the app itself, but the server still has its icons and says its version. */
+function makeWebDir(scratch: string): string {
+  const webDir = join(scratch, "web");
+  cpSync("frontend/public", webDir, { recursive: true });
+  writeFileSync(
+    join(webDir, "build.json"),
+    JSON.stringify({ version: manifest.version }),
+  );
+  return webDir;
+}
+
 /** Builds and runs the server, and again after each save. `port` rejects while the code does not build or start. */
 export function watchServer(): {
   port: () => Promise<number>;
   stop: () => void;
 } {
   const scratch = mkdtempSync(join(tmpdir(), "gym-dev-"));
-  const out = `${OUT}-${process.pid}`;
+  // Inside node_modules, so that the bundle finds the native modules.
+  const out = `node_modules/.cache/gym-dev-${process.pid}`;
+  const webDir = makeWebDir(scratch);
   const bundler = context({
     ...SERVER_BUNDLE,
     entryPoints: { server: "backend/src/demo/devServer.ts" },
@@ -41,7 +61,7 @@ export function watchServer(): {
     child?.kill("SIGKILL");
     const { metafile } = await (await bundler).rebuild();
     const DATA_DIR = join(scratch, sampleVersion(Object.keys(metafile.inputs)));
-    child = fork(join(out, "server.mjs"), {
+    child = fork(join(out, "server.mjs"), [webDir], {
       execArgv: [],
       env: { ...process.env, DATA_DIR, HOST: "127.0.0.1", PORT: "0" },
     });

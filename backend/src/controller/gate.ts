@@ -8,7 +8,7 @@ import {
 } from "@gym/contract";
 import type { FastifyInstance, FastifyRequest } from "fastify";
 import type { Scope, Store } from "../db/store";
-import { identify, temporaryHasExpired, type Caller } from "../security/tokens";
+import { identify, refuseUnsecured, type Caller } from "../security/tokens";
 import { createWriteLimit } from "../service/hosting/writeLimit";
 import { refuseOutdated } from "../service/releases/releases";
 import { noteClient, type Client } from "../service/accounts/signIns";
@@ -66,8 +66,7 @@ export function guardRoutes(app: FastifyInstance, store: Store): void {
 
     if (caller) {
       refuseWithoutPermission(caller.role, spec);
-      if (!spec?.whenPasswordExpired && temporaryHasExpired(caller, scope.now))
-        throw new Refusal("PASSWORD_CHANGE_REQUIRED");
+      refuseUnsecured(scope, caller, spec);
       if (spec?.method !== "GET") countWrite(caller);
       await noteClient(store, caller, client);
     }

@@ -4,6 +4,7 @@ import { markEndedMemberships } from "../../repository/memberships";
 import { expireStartedEntries } from "../../repository/waitlists";
 import { isoOf } from "../../utils/clock";
 import { momentAt } from "../../utils/zone";
+import { shortenOverlongAccess } from "../accounts/signIns";
 import { queueReminders } from "../notices/reminders";
 import { remindOfComingMinimums } from "../releases/releaseAlerts";
 import { remindOfEndingCredits } from "../requests/creditAlerts";
@@ -24,6 +25,7 @@ const PROMPT_WORK: TimedWork[] = [
   remindOfComingMinimums,
   keepWeeksAhead,
   queueReminders,
+  shortenOverlongAccess,
   sweepSignals,
 ];
 

@@ -10,12 +10,13 @@ import {
 import { findMemberByEmail, type MemberRow } from "../../repository/members";
 import { allAccounts, lastAccountEvents } from "../../repository/restores";
 import { updateRow } from "../../repository/rows";
-import { changeAccount, detailColumns } from "../accounts/accounts";
-import { deactivate, erase } from "../accounts/deactivation";
-import { endSignIns } from "../accounts/signIns";
+import { detailColumns } from "../accounts/accounts";
+import { NO_CREDENTIALS } from "../accounts/credentials";
+import { erase, takeAccessAway } from "../accounts/deactivation";
+import { setRole } from "../accounts/roles";
+import { endEverySignIn } from "../accounts/signIns";
 
-const PASSWORD = ["passwordHash", "temporaryUntil", "passwordUnused"] as const;
-const SECOND_FACTOR = ["factorSecret", "factorStep", "recoveryCodes"] as const;
+const CREDENTIALS = Object.keys(NO_CREDENTIALS) as (keyof MemberRow)[];
 
 export interface AccountChange {
   /** As it is after the restore, or as it was if it is gone. */
@@ -29,13 +30,6 @@ export interface CarriedOver {
   kept: AccountChange[];
   undone: AccountChange[];
 }
-
-/** An older format has no value for the newer columns, and those are left as they are. */
-const columnsOf = (
-  row: MemberRow,
-  columns: readonly (keyof MemberRow)[],
-): Partial<MemberRow> =>
-  Object.fromEntries(columns.map((column) => [column, row[column]]));
 
 /** The address is half of a credential: the old one may be what a former owner of the account knows. */
 async function carryEmail(
@@ -59,7 +53,7 @@ async function carryAccount(
     void list.push({ account: since, change });
 
   if (then.active && !since.active) {
-    await deactivate(tx, then.id);
+    await takeAccessAway(tx, then);
     if (!since.erasedAt) note(kept, "deactivated");
   }
   if (since.erasedAt) {
@@ -68,7 +62,7 @@ async function carryAccount(
   }
   if (!then.active && since.active) note(undone, "reactivated");
   if (then.role !== since.role) {
-    await changeAccount(tx, then.id, { role: since.role });
+    await setRole(tx, then, since.role);
     note(kept, `role changed to ${since.role}`);
   }
   if (then.email !== since.email)
@@ -77,11 +71,14 @@ async function carryAccount(
       "e-mail changed",
     );
 
-  const credentials = [...PASSWORD, ...SECOND_FACTOR];
+  // A database of an older format has no value for the newer columns.
   const differs = (column: keyof MemberRow): boolean =>
     since[column] !== undefined && since[column] !== then[column];
-  if (then.role !== since.role || credentials.some(differs))
-    await updateRow(tx, "member", then.id, columnsOf(since, credentials));
+  const changed = CREDENTIALS.filter(differs).map((column) => [
+    column,
+    since[column],
+  ]);
+  await updateRow(tx, "member", then.id, Object.fromEntries(changed));
   if (differs("passwordHash")) note(kept, "password changed");
   if (differs("factorSecret")) note(kept, "second factor changed");
 }
@@ -123,7 +120,7 @@ async function carryServerRecords(tx: Tx, replaced: Sql): Promise<void> {
 /** `tx` is a write on the backup's working copy. Whatever cannot be read of the replaced database is left out. */
 export async function carryOver(tx: Tx, replaced: Sql): Promise<CarriedOver> {
   const carried = await carryAccounts(tx, replaced);
-  for (const { id } of await allAccounts(tx)) await endSignIns(tx, id, "staff");
+  await endEverySignIn(tx, "restored");
   await carryServerRecords(tx, replaced);
   return carried;
 }
