@@ -23,7 +23,7 @@ const publicSettings = z.object({
   name: z.string(),
   timeZone: z.string(),
   language: openEnum(LANGUAGES, "en"),
-  clock,
+  clock: clock.catch(24),
   cancelCutoffMinutes: z.number(),
   waitlistCutoffMinutes: z.number().nullable(),
   maxUpcomingBookings: z.number().nullable(),
@@ -103,6 +103,7 @@ export const gymRoutes = defineRoutes({
     facts: settingsSchema
       .extend({
         language: z.string(),
+        clock: z.number(),
         rezoning: z.object({ moved: z.number(), kept: z.array(namedClass) }),
       })
       .partial(),
