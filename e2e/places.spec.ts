@@ -154,7 +154,7 @@ test("a swap takes three taps and no spare session, and says when it is late", a
   await app.isOn("Schedule");
   const taps = await tapCounter(app);
   await app.tap(/^10:00/);
-  await app.tap("Swap for another class");
+  await app.tap("Swap class");
   await app.sees("this is a late cancel");
   await app.tap(/^Swap for Yoga/);
   await app.seesToast("Swapped");

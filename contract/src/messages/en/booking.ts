@@ -110,6 +110,7 @@ export const booking = {
   "booking.wouldPay.credit": "A make-up would pay",
   "booking.wouldPay.plan": "Your plan would pay",
   "booking.wouldPay.nothing": "Nothing could pay for it now",
+  "booking.costsNoSession": "Costs no session",
   "booking.useBy": "use by {{day:dayMonth}}",
 
   "booking.myBookings": "My Bookings",
@@ -146,6 +147,7 @@ export const booking = {
   "booking.leave.keep": "Keep waiting",
   "booking.leave.done": "You left the waitlist",
 
+  "booking.swap.short": "Swap class",
   "booking.swap.action": "Swap for another class",
   "booking.swap.intro":
     "Choose a class in place of {{gymClass:class}}. You keep this one unless you get the other.",

@@ -107,6 +107,7 @@ export const booking: Translation<typeof english> = {
   "booking.wouldPay.credit": "Se pagaría con un vale",
   "booking.wouldPay.plan": "La cubriría tu plan",
   "booking.wouldPay.nothing": "Ahora no podrías pagarla",
+  "booking.costsNoSession": "No gasta sesión",
   "booking.useBy": "válido hasta el {{day:dayMonth}}",
   "booking.myBookings": "Mis reservas",
   "booking.yourClasses": "Tus clases",
@@ -140,6 +141,7 @@ export const booking: Translation<typeof english> = {
   "booking.leave.intro": "{{gymClass:class}}. Perderás tu turno.",
   "booking.leave.keep": "Seguir esperando",
   "booking.leave.done": "Has dejado la lista de espera",
+  "booking.swap.short": "Cambiar de clase",
   "booking.swap.action": "Cambiar por otra clase",
   "booking.swap.intro":
     "Elige una clase en lugar de {{gymClass:class}}. Si no consigues la otra, conservas esta.",

@@ -53,8 +53,9 @@ export function AttendanceMarks({ booking, started }: Props): ReactElement {
       role="radiogroup"
       aria-label={t("roster.markFor", { name: booking.fullName })}
     >
-      {button("here", t("roster.here"))}
+      {/* Here comes last, so that it stays under the finger when the class starts. */}
       {started && button("no_show", t("booking.tag.no_show"))}
+      {button("here", t("roster.here"))}
     </HStack>
   );
 }

@@ -132,5 +132,5 @@ export function BookedPeople({ roster, nowMs }: Props): ReactElement {
 const styles = StyleSheet.create({
   // The marks drop under the name where the two do not fit side by side.
   name: { flexGrow: 1, flexBasis: 170 },
-  marks: { paddingHorizontal: 8, paddingVertical: 4 },
+  marks: { marginLeft: "auto", paddingHorizontal: 8, paddingVertical: 4 },
 });

@@ -18,14 +18,14 @@ import { WaitingPeople } from "./WaitingPeople";
 
 function Running({ roster }: { roster: ClassRoster }): ReactElement {
   const { nowMs } = useGymClock();
-  const { session, published, bookings, waitlistEntries } = roster;
+  const { session, published, bookings, waitlistEntries, wereWaiting } = roster;
   return (
     <>
       <Figures
         figures={{
           [t("roster.booked")]: bookings.length,
           [t("roster.capacity")]: session.capacity,
-          [t("booking.waiting")]: waitlistEntries.length,
+          [t("booking.waiting")]: waitlistEntries.length + wereWaiting.length,
         }}
       />
       {published && (

@@ -90,7 +90,7 @@ function Content({ gymClass, creditId }: ContentProps): ReactElement {
         ))}
       {!!gymClass.description && <AppText>{gymClass.description}</AppText>}
       <ClassRows gymClass={gymClass} />
-      {open && <FurtherActions gymClass={gymClass} />}
+      {open && <FurtherActions gymClass={gymClass} chosenCreditId={creditId} />}
       <AskRecoveryButton gymClass={gymClass} />
     </>
   );

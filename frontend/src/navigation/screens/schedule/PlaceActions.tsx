@@ -11,9 +11,10 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { AppText } from "../../../components/AppText";
 import { Button } from "../../../components/Button";
-import { VStack } from "../../../components/Stacks";
+import { HStack, VStack } from "../../../components/Stacks";
 import { Loaded } from "../../../components/States";
 import { openSheet } from "../../../context/sheets";
+import { useBreakpoints } from "../../../hooks/useBreakpoints";
 import { useServer } from "../../../hooks/useServer";
 import { joined } from "../../../utils/phrases";
 import { useGiveUpPlace } from "../bookings/useGiveUpPlace";
@@ -26,6 +27,7 @@ import { useTakePlace } from "./useTakePlace";
 import { useWaitlistTerms } from "./useWaitlistTerms";
 
 type Props = { gymClass: MyClass };
+type ChoiceProps = Props & { chosenCreditId: string | undefined };
 
 function Hint({ text }: { text: string }): ReactElement {
   return (
@@ -56,6 +58,7 @@ function TakeButton({
       {credit && (
         <Hint
           text={joined(
+            t("booking.costsNoSession"),
             sayCreditOrigin(credit),
             t("booking.useBy", { day: credit.expiresOn }),
           )}
@@ -69,7 +72,7 @@ function TakeButton({
 export function TakeActions({
   gymClass,
   chosenCreditId,
-}: Props & { chosenCreditId: string | undefined }): ReactElement {
+}: ChoiceProps): ReactElement {
   const { waitlistEntry, freePlaces, localDate } = gymClass;
   const terms = useWaitlistTerms();
   const day = useBookingDays(localDate)(localDate);
@@ -105,7 +108,8 @@ export function TakeActions({
           </>
         ) : (
           <>
-            {!(waitlistEntry && obstacle) && button(usual, true)}
+            {!(waitlistEntry && obstacle) &&
+              button(chosenCreditId ? t("booking.useSession") : usual, true)}
             {credit && button(makeUp, false, credit)}
           </>
         ))}
@@ -139,10 +143,15 @@ function RepeatButton({ gymClass }: Props): ReactElement | false {
   );
 }
 
-/** Repeat the class, and swap or give up the place. */
-export function FurtherActions({ gymClass }: Props): ReactElement {
+/** Repeat the class, and swap or give up the place. A member who came to spend a make-up is not offered paid weeks. */
+export function FurtherActions({
+  gymClass,
+  chosenCreditId,
+}: ChoiceProps): ReactElement {
   const navigation = useNavigation();
   const { cancel, leave } = useGiveUpPlace();
+  const { cramped } = useBreakpoints();
+  const Pair = cramped ? VStack : HStack;
   const { booking, waitlistEntry } = gymClass;
   const swap = (bookingId: string): void =>
     openSheet(
@@ -154,22 +163,23 @@ export function FurtherActions({ gymClass }: Props): ReactElement {
     );
   return (
     <VStack>
-      <RepeatButton gymClass={gymClass} />
       {booking && (
-        <>
+        <Pair>
           <Button
+            grow={!cramped}
             needsServer
             look="outline"
-            label={t("booking.swap.action")}
+            label={t("booking.swap.short")}
             onPress={() => swap(booking.id)}
           />
           <Button
+            grow={!cramped}
             needsServer
             look="caution"
             label={t("booking.cancel.action")}
             onPress={() => cancel(booking.id)}
           />
-        </>
+        </Pair>
       )}
       {waitlistEntry && (
         <Button
@@ -179,6 +189,7 @@ export function FurtherActions({ gymClass }: Props): ReactElement {
           onPress={() => leave(waitlistEntry.id, gymClass)}
         />
       )}
+      {!chosenCreditId && <RepeatButton gymClass={gymClass} />}
     </VStack>
   );
 }
