@@ -9,6 +9,8 @@ import { insightRoutes } from "./api/insights";
 import { memberListRoutes } from "./api/memberLists";
 import { memberRoutes } from "./api/members";
 import { noticeRoutes } from "./api/notices";
+import { pauseRoutes } from "./api/pauses";
+import { planRoutes } from "./api/plans";
 import { releaseRoutes } from "./api/releases";
 import { requestRoutes } from "./api/requests";
 import { scheduleRoutes } from "./api/schedule";
@@ -27,6 +29,8 @@ export * from "./api/memberLists";
 export * from "./api/members";
 export * from "./api/memberships";
 export * from "./api/notices";
+export * from "./api/pauses";
+export * from "./api/plans";
 export * from "./api/releases";
 export * from "./api/requests";
 export * from "./api/schedule";
@@ -68,6 +72,8 @@ export const api = {
   ...memberListRoutes,
   ...memberRoutes,
   ...noticeRoutes,
+  ...pauseRoutes,
+  ...planRoutes,
   ...releaseRoutes,
   ...requestRoutes,
   ...scheduleRoutes,

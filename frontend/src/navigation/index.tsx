@@ -26,6 +26,7 @@ import { BookingsOnly } from "./screens/releases/BookingsOnly";
 import { ClassDetail } from "./screens/schedule/ClassDetail";
 import { FindClass } from "./screens/recovery/FindClass";
 import { MyBookings } from "./screens/bookings/MyBookings";
+import { MyLedger } from "./screens/membership/MyLedger";
 import { Profile } from "./screens/membership/Profile";
 import { Recovery } from "./screens/recovery/Recovery";
 import { Schedule } from "./screens/schedule/Schedule";
@@ -114,6 +115,7 @@ const RootStack = createNativeStackNavigator({
           ClassDetail: { screen: ClassDetail },
           FindClass: { screen: FindClass },
           Recovery: { screen: Recovery },
+          MyLedger: { screen: MyLedger },
         }),
         ...OWN_ACCOUNT,
       },

@@ -22,6 +22,7 @@ export const SCREENS = {
   ClassDetail: { path: "class/:id", needs: "holdPlaces" },
   FindClass: { path: "make-up/:creditId", needs: "holdPlaces" },
   Recovery: { path: "recovery/:id", needs: "holdPlaces" },
+  MyLedger: { path: "balance", needs: "holdPlaces" },
   Alerts: { path: "alerts", needs: "ownAccount" },
 
   Week: { path: "week", needs: "viewRosters" },

@@ -18,6 +18,7 @@ import { joined } from "../../../utils/phrases";
 import { AccessSettings, SecondFactorAdvice } from "../access/AccessSettings";
 import { useDeskLayout } from "../../useOwnPanes";
 import { OwnAccount } from "../access/OwnAccount";
+import { PlansSection, UpcomingLimitRow } from "../membership/PlanSettings";
 import { DeviceAlertsSection } from "../notices/DeviceAlerts";
 import { AutoPublishRow } from "../planning/AutoPublishRow";
 import { GymIdentitySheet } from "../planning/GymIdentitySheet";
@@ -71,8 +72,10 @@ function GymRows({ settings }: { settings: Settings }): ReactElement {
             onPress={() => openSheet(<CancelCutoffSheet settings={settings} />)}
           />
           <WaitlistCutoffRow settings={settings} />
+          <UpcomingLimitRow settings={settings} />
         </RowGroup>
       </Section>
+      <PlansSection />
       <AccessSettings settings={settings} />
     </>
   );
