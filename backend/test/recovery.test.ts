@@ -74,7 +74,7 @@ describe("asking", () => {
       pendingCount: 1,
       items: [{ memberName: member.fullName }],
     });
-    await expect.poll(() => stream.topics).toContain("data");
+    await expect.poll(() => stream.topics).toContain("requests");
   });
 
   it("expires after its last day, before the job has run, and then no longer counts", async () => {
@@ -292,7 +292,11 @@ describe("the credit", () => {
     await desk.gymClass({ inDays: 6, draft: true });
     const credit = await desk.grant(member, 1, 4);
     const classes = () => member.get(`/me/credits/${credit.id}/sessions`);
-    expect(await classes()).toEqual({ items: [], awaitsPublishing: true });
+    expect(await classes()).toEqual({
+      items: [],
+      awaitsPublishing: true,
+      obstacle: null,
+    });
     await desk.publish(gymClass);
     expect(await classes()).toMatchObject({
       items: [{ id: gymClass.id }],

@@ -1,4 +1,4 @@
-import { isOlderVersion } from "@gym/contract";
+import { fingerprintOf, isOlderVersion } from "@gym/contract";
 import { describe, expect, it } from "vitest";
 import manifest from "../../package.json";
 import { PASSWORD } from "../../testkit/desk";
@@ -48,7 +48,7 @@ describe("the version settings", () => {
         notes: ["Faster"],
       }),
     );
-    await expect.poll(() => stream.topics).toContain("app-version");
+    await expect.poll(() => stream.topics).toContain("releases");
     expect(
       await nobody.get("/app-version", { headers: running("1.0", "android") }),
     ).toMatchObject({ latest: "2.0", notes: ["Faster"] });
@@ -163,5 +163,135 @@ describe("an app below the minimum", () => {
     ]) {
       expect(await desk.outcome("PATCH", "/me", {}, { headers })).toBe("200");
     }
+  });
+});
+
+/** A member with one iPhone for each version, and the version alerts that they have had, newest first. */
+async function owning(desk, ...versions) {
+  const member = await desk.member();
+  for (const version of versions)
+    await member.onAnotherDevice({ headers: running(version) });
+  const alerts = async () =>
+    (await member.noticeTypes()).filter((type) => type.startsWith("update_"));
+  return Object.assign(member, { alerts });
+}
+
+describe("a minimum with a date", () => {
+  const DATED = release("2.0", "2.0", { requiredFrom: "2027-03-10" });
+
+  it("leaves the earlier one in force until the gym's midnight, with no timed job", async () => {
+    const { desk, nobody, setClock } = await openGym();
+    await desk.patch("/settings", { timeZone: "America/New_York" });
+    await desk.put("/app-version/ios", release("1.5", "1.0"));
+    await desk.put("/app-version/ios", DATED);
+    const member = await desk.member();
+    const write = () =>
+      member.outcome("PATCH", "/me", {}, { headers: running("1.5") });
+
+    setClock("2027-03-10T04:59:00Z");
+    expect(await nobody.get("/app-version")).toMatchObject({
+      minimum: "1.0",
+      upcoming: { minimum: "2.0", requiredFrom: "2027-03-10" },
+    });
+    await member.signIn();
+    expect(await write()).toBe("200");
+    setClock("2027-03-10T05:00:00Z");
+    expect(await nobody.get("/app-version")).toEqual(release("2.0", "2.0"));
+    expect(await write()).toBe("426 UPDATE_REQUIRED");
+  });
+
+  it("alerts those below it once when announced and once the day before", async () => {
+    const { desk, setClock, runJob } = await openGym();
+    const [old, current] = [
+      await owning(desk, "1.0", "1.5"),
+      await owning(desk, "2.0"),
+    ];
+    await desk.put("/app-version/ios", DATED);
+    for (const [instant, count] of [
+      ["2027-03-08T12:00:00Z", 1],
+      ["2027-03-09T00:30:00Z", 1],
+      ["2027-03-09T08:00:00Z", 2],
+      ["2027-03-09T20:00:00Z", 2],
+    ]) {
+      setClock(instant);
+      await desk.patch("/app-version/ios", { notes: [instant] });
+      await runJob();
+      expect(await old.alerts(), instant).toEqual(
+        Array(count).fill("update_required_soon"),
+      );
+    }
+    expect(await current.alerts()).toEqual([]);
+  });
+
+  it("cannot be in the past, and does not delay a lower minimum", async () => {
+    const { desk } = await openGym();
+    const past = { ...DATED, requiredFrom: "2027-02-28" };
+    const { body } = await desk.raw("PUT", "/app-version/ios", past);
+    expect(Object.keys(body.fields)).toEqual(["requiredFrom"]);
+    await desk.put("/app-version/ios", release("3.0", "3.0"));
+    expect(await desk.put("/app-version/ios", DATED)).toEqual(
+      release("2.0", "2.0"),
+    );
+  });
+});
+
+describe("changing the notice", () => {
+  it("alerts older apps of a new version or a block, and lists whose they are", async () => {
+    const { desk } = await openGym();
+    const [oldest, older] = [
+      await owning(desk, "1.0"),
+      await owning(desk, "1.5"),
+    ];
+    await desk.put("/app-version/ios", release("2.0", "1.5"));
+    await desk.patch("/app-version/ios", {
+      notes: ["A typing mistake mended"],
+    });
+    await desk.put("/app-version/android", release("9.0", "9.0"));
+    expect([await oldest.alerts(), await older.alerts()]).toEqual([
+      ["update_required"],
+      ["update_available"],
+    ]);
+    expect((await desk.get("/app-version/ios")).behind).toMatchObject([
+      { memberId: oldest.id, version: "1.0", lastUsedOn: "2027-03-01" },
+      { fullName: older.fullName, version: "1.5" },
+    ]);
+  });
+
+  it("can restore any earlier announcement, or withdraw the notice", async () => {
+    const { desk } = await openGym();
+    await desk.put("/app-version/ios", release("1.1", "1.0"));
+    await desk.put("/app-version/ios", release("9.0", "9.0"));
+    await desk.patch("/app-version/ios", { notes: ["Mended"] });
+    const { seq } = (await desk.get("/app-version/ios")).changes.at(-1);
+    expect(await desk.post("/app-version/ios/restore", { seq })).toEqual(
+      release("1.1", "1.0"),
+    );
+    expect(await desk.post("/app-version/ios/withdraw")).toEqual(
+      release("0.0.0", "0.0.0"),
+    );
+    expect([
+      await desk.outcome("POST", "/app-version/ios/withdraw"),
+      await desk.outcome("POST", "/app-version/ios/restore", { seq: 999 }),
+    ]).toEqual(["409 NOTHING_TO_WITHDRAW", "404 NOT_FOUND"]);
+  });
+
+  it("keeps what a colleague changed, and asks again if the preview no longer holds", async () => {
+    const { desk } = await openGym();
+    await owning(desk, "1.0");
+    await desk.put("/app-version/ios", release("2.0", "2.0"));
+    const edit = { notes: ["Faster"] };
+    const facts = await desk.patch("/app-version/ios/preview", edit);
+    expect(facts).toMatchObject({ devices: 1, blocked: 1, alerted: 0 });
+    await desk.patch("/app-version/ios", { minimum: "1.0" });
+    const headers = { "x-shown": fingerprintOf(facts) };
+    expect(
+      await desk.outcome("PATCH", "/app-version/ios", edit, { headers }),
+    ).toBe("409 FACTS_CHANGED");
+    expect(await desk.patch("/app-version/ios", edit)).toEqual(
+      release("2.0", "1.0", edit),
+    );
+    expect(
+      await desk.outcome("PATCH", "/app-version/ios", { latest: "0.5" }),
+    ).toBe("400 INVALID_INPUT");
   });
 });

@@ -91,7 +91,7 @@ export type RecoveryRequest = z.infer<typeof recoverySchema>;
 const renewalSchema = z.object({
   ...common,
   kind: z.literal("renewal"),
-  months: planMonths,
+  months: z.number(),
   /** The months that staff renewed for, which may not be those asked for. */
   grantedMonths: z.number().nullable(),
 });
@@ -256,7 +256,10 @@ export const requestRoutes = defineRoutes({
       status: z.enum([...REQUEST_STATUSES, "closed"]).optional(),
       kind: z.enum(["recovery", "renewal"]).optional(),
     }),
-    reply: listOf(requestSchema).extend({ pendingCount: z.number() }),
+    // An older app reads a kind of request that it does not know as null, and lists the rest.
+    reply: listOf(requestSchema.nullable().catch(null)).extend({
+      pendingCount: z.number(),
+    }),
   },
   request: {
     method: "GET",

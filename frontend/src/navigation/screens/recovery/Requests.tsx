@@ -61,14 +61,17 @@ export function Requests(): ReactElement {
               items.length === 0 ? (
                 <EmptyState text={empty} />
               ) : (
-                items.map((request) => (
-                  <RequestRow
-                    open={request.id === openId}
-                    key={request.id}
-                    request={request}
-                    today={today}
-                  />
-                ))
+                items.map(
+                  (request) =>
+                    request && (
+                      <RequestRow
+                        open={request.id === openId}
+                        key={request.id}
+                        request={request}
+                        today={today}
+                      />
+                    ),
+                )
               )
             }
           </Loaded>
