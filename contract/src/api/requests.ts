@@ -13,10 +13,10 @@ import {
 import { problem } from "../messages/message";
 import { defineRoutes } from "../route";
 import { MAX_NOTE_LENGTH, REQUEST_STATUSES } from "../rules/recovery";
-import { planMonths } from "./balance";
 import { myClassSchema } from "./bookings";
 import { creditSchema } from "./credits";
 import { memberSchema } from "./members";
+import { planMonths, renewalFactsSchema, renewalTerms } from "./memberships";
 import { classSchema } from "./schedule";
 
 const requestStatus = openEnum(REQUEST_STATUSES, "expired");
@@ -91,7 +91,7 @@ export type RecoveryRequest = z.infer<typeof recoverySchema>;
 const renewalSchema = z.object({
   ...common,
   kind: z.literal("renewal"),
-  months: z.number(),
+  months: planMonths,
   /** The months that staff renewed for, which may not be those asked for. */
   grantedMonths: z.number().nullable(),
 });
@@ -131,7 +131,7 @@ export type GrantFacts = z.infer<typeof grantFacts>;
 /** What a decision will do. Each part is null unless it approves a request of that kind. */
 const decisionFacts = z.object({
   recovery: grantFacts.nullable(),
-  renewal: z.object({ endDate: z.string() }).nullable(),
+  renewal: renewalFactsSchema.nullable(),
 });
 export type DecisionFacts = z.infer<typeof decisionFacts>;
 
@@ -279,6 +279,7 @@ export const requestRoutes = defineRoutes({
       "Approve or reject. An approval may change the dates and book a class",
     body: z.object({
       ...grantTerms,
+      ...renewalTerms.partial().shape,
       decision: z.enum(["approve", "reject"]),
       fromDate: day.optional(),
       toDate: day.optional(),

@@ -10,9 +10,8 @@ import {
 import type { Tx } from "../../db/store";
 import { isRecovery, type RequestRow } from "../../repository/requests";
 import { updateRow } from "../../repository/rows";
-import { found, ownedBy, Refusal } from "../../utils/refusal";
-import { readMembership } from "../membership/balance";
-import { renew } from "../membership/renewals";
+import { ownedBy, Refusal } from "../../utils/refusal";
+import { approveRenewal } from "../membership/renewals";
 import { notify } from "../notices/notices";
 import { approveRecovery } from "./grants";
 import { moveRequest, requestRow } from "./requestStates";
@@ -32,17 +31,6 @@ async function reject(
     body: msg("request.alert.seeAnswer"),
     requestId: request.id,
   });
-}
-
-async function approveRenewal(
-  tx: Tx,
-  request: RequestRow,
-  { reason }: Decision,
-): Promise<DecisionFacts["renewal"]> {
-  const months = found(request.months ?? undefined);
-  await moveRequest(tx, request, "approved", reason, { grantedMonths: months });
-  await renew(tx, request.memberId, months, request.id);
-  return readMembership(tx, request.memberId);
 }
 
 export async function decide(

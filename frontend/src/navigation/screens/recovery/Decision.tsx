@@ -20,7 +20,7 @@ import { openSheet } from "../../../context/sheets";
 import { useGymClock } from "../../../hooks/useGymClock";
 import { useServer } from "../../../hooks/useServer";
 import { PendingRenewal } from "../membership/PendingRenewal";
-import { RequestPage } from "./DecisionPage";
+import { RequestPage } from "./RequestPage";
 import { PendingPage, useApproval } from "./PendingPage";
 import { chooseRange } from "./RangeField";
 import { RevokeSheet } from "./RefusalSheets";

@@ -8,7 +8,7 @@ import { openSheet } from "../../../context/sheets";
 import { useFacts, type Facts } from "../../../hooks/useFacts";
 import { useWrite } from "../../../hooks/useWrite";
 import { useLeaveGuard } from "../../useLeaveGuard";
-import { RequestPage } from "./DecisionPage";
+import { RequestPage } from "./RequestPage";
 import { ReasonField } from "./ReasonField";
 import { RejectSheet } from "./RefusalSheets";
 
