@@ -4,6 +4,7 @@ import { markEndedMemberships } from "../../repository/memberships";
 import { expireStartedEntries } from "../../repository/waitlists";
 import { isoOf } from "../../utils/clock";
 import { momentAt } from "../../utils/zone";
+import { warnOfEndingMemberships } from "../membership/warnings";
 import { shortenOverlongAccess } from "../accounts/signIns";
 import { queueReminders } from "../notices/reminders";
 import { remindOfComingMinimums } from "../releases/releaseAlerts";
@@ -22,6 +23,7 @@ const PROMPT_WORK: TimedWork[] = [
   expireCredits,
   remindOfEndingCredits,
   remindOfEndingRequests,
+  warnOfEndingMemberships,
   remindOfComingMinimums,
   keepWeeksAhead,
   queueReminders,
