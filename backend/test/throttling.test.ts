@@ -2,13 +2,8 @@ import { describe, expect, it } from "vitest";
 import { PASSWORD } from "../../testkit/desk";
 import { Person } from "../../testkit/person";
 import { CROWD_PASSWORD, openGym, tally } from "./support/gym";
+import { login } from "./support/signingIn";
 
-const login = (email, password, options) => [
-  "POST",
-  "/auth/login",
-  { email, password },
-  options,
-];
 /** A network, as a proxy on this machine would report it. */
 const via = (address) => ({ headers: { "x-forwarded-for": address } });
 
@@ -61,22 +56,35 @@ describe("guessing", () => {
     },
   );
 
-  it("locks the member out of neither a signed-in device nor another network", async () => {
+  it("locks the member out of no other network", async () => {
     const { desk, nobody } = await openGym({ TRUST_PROXY: "true" });
-    const member = await desk.member();
-    await guess(nobody, member.email, 5);
-    for (let network = 1; network <= 30; network++)
-      await guess(nobody, member.email, 1, via(`198.51.100.${network}`));
+    await guess(nobody, desk.email, 5);
     expect(
-      await nobody.outcome(
-        ...login(member.email, "wrong", via("198.51.100.1")),
-      ),
-    ).toBe("429 TOO_MANY_ATTEMPTS");
-    expect(
-      await nobody.outcome(
-        ...login(member.email, PASSWORD, via("203.0.113.7")),
-      ),
+      await nobody.outcome(...login(desk.email, PASSWORD, via("203.0.113.7"))),
     ).toBe("200");
+  });
+
+  it("gets 50 tries at one account with forged addresses, then about one a minute, and stops no device of the member's", async () => {
+    const { desk, nobody, pass } = await openGym({ TRUST_PROXY: "true" });
+    const member = await desk.member();
+    const forge = (from, count) =>
+      Promise.all(
+        Array.from({ length: count }, (_, n) =>
+          nobody.outcome(
+            ...login(member.email, "wrong", via(`198.51.100.${from + n}`)),
+          ),
+        ),
+      );
+    expect(tally(await forge(0, 60))).toEqual({
+      "401 BAD_CREDENTIALS": 50,
+      "429 TOO_MANY_ATTEMPTS": 10,
+    });
+    pass(120_000);
+    expect(tally(await forge(60, 10))["401 BAD_CREDENTIALS"]).toBe(2);
+    const withKey = (deviceKey) =>
+      nobody.outcome(...login(member.email, PASSWORD, {}, { deviceKey }));
+    expect(await withKey(desk.deviceKey)).toBe("429 TOO_MANY_ATTEMPTS");
+    expect(await withKey(member.deviceKey)).toBe("200");
     expect(
       await nobody.outcome("POST", "/auth/refresh", {
         refreshToken: member.refreshToken,
@@ -108,8 +116,8 @@ describe("guessing", () => {
     ).toBe("429 TOO_MANY_ATTEMPTS");
   });
 
-  it("is slowed across many accounts from one network", async () => {
-    const { nobody } = await openGym();
+  it("is slowed across many accounts from one network, by a short wait that drains and spares a known device", async () => {
+    const { desk, nobody, pass } = await openGym();
     const outcomes = await Promise.all(
       Array.from({ length: 210 }, (_, n) =>
         nobody.outcome(...login(`n${n}@example.com`, "wrong")),
@@ -119,6 +127,15 @@ describe("guessing", () => {
       "401 BAD_CREDENTIALS": 200,
       "429 TOO_MANY_ATTEMPTS": 10,
     });
+    for (let n = 0; n < 8; n++) {
+      const { body } = await nobody.raw(...login(desk.email, PASSWORD));
+      expect(body.retryAfterSeconds).toBe(15);
+      await desk.signIn();
+      pass(15_000);
+      await guess(nobody, `late${n}@example.com`, 1);
+    }
+    pass(60_000);
+    await guess(nobody, "typo@example.com", 4);
   });
 
   it("is slowed at the current password of a signed-in device", async () => {

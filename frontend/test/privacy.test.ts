@@ -1,8 +1,10 @@
 import { readFileSync } from "node:fs";
 import { join } from "node:path";
-import { STORED_DATA } from "../src/constants/privacy";
+import { PRIVACY_TOPICS, t } from "@gym/contract";
+import { addAllCatalogues } from "@gym/contract/catalogues";
 
 it("docs/privacy.md says what the app says", () => {
+  addAllCatalogues();
   const rows = readFileSync(join(__dirname, "../../docs/privacy.md"), "utf8")
     .split("\n")
     .filter((line) => line.startsWith("|"));
@@ -13,6 +15,8 @@ it("docs/privacy.md says what the app says", () => {
       .map((cell) => cell.trim()),
   );
   expect(cells).toEqual(
-    STORED_DATA.map(({ what, detail, kept }) => [what, detail, kept]),
+    PRIVACY_TOPICS.map((topic) =>
+      ["what", "detail", "kept"].map((part) => t(`privacy.${topic}.${part}`)),
+    ),
   );
 });

@@ -1,4 +1,4 @@
-import type { Role, StorePlatform } from "@gym/contract";
+import type { Role } from "@gym/contract";
 import type { Flag } from "../db/columns";
 import type { Db, Sql } from "../db/engine";
 import { prepared, type Slots } from "../db/prepared";
@@ -163,24 +163,5 @@ export async function shortenAccess({ db }: Sql, until: string): Promise<void> {
     .updateTable("tokenPair")
     .set({ accessUntil: until })
     .where("accessUntil", ">", until)
-    .execute();
-}
-
-export function devicesByVersion(
-  { db }: Sql,
-  platform: StorePlatform,
-  since: string,
-): Promise<{ version: string; count: number }[]> {
-  return db
-    .selectFrom("signIn")
-    .select((eb) => [
-      eb.ref("appVersion").$notNull().as("version"),
-      eb.fn.countAll<number>().as("count"),
-    ])
-    .where("platform", "=", platform)
-    .where("appVersion", "is not", null)
-    .where("endedAs", "is", null)
-    .where("lastUsedAt", ">=", since)
-    .groupBy("appVersion")
     .execute();
 }

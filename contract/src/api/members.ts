@@ -65,7 +65,6 @@ export const memberSchema = z.object({
 export type Member = z.infer<typeof memberSchema>;
 
 export const MAX_SESSIONS = 100_000;
-export const ENDS_BEFORE_START = "The end cannot come before the start";
 export const fullName = requiredLine(100);
 
 export const phoneNumber = line(40);

@@ -1,9 +1,11 @@
 // A sign-in is one device's tokens. This file keeps it going, lists it and ends it.
 import {
+  can,
   msg,
   type api,
   type AppPlatform,
   type BodyOf,
+  type Role,
   type SignedInDevice,
   type TokenPair,
 } from "@gym/contract";
@@ -115,9 +117,13 @@ async function markUsed(
     await endSignIns(tx, memberId, "slip_used", signInId);
 }
 
-/** An app that is told it is signed out drops its tokens, which a clock that is later corrected could not undo. */
-async function lapsedRefusal(scope: Scope): Promise<Refusal> {
-  return (await readClockRecord(scope)).doubtedAt
+/**
+ * An app that is told it is signed out drops its tokens, which correcting the clock could not undo. Staff are
+ * told all the same, so that they can sign in again and see the warning about the clock.
+ */
+async function lapsedRefusal(scope: Scope, role: Role): Promise<Refusal> {
+  const { doubtedAt } = await readClockRecord(scope);
+  return doubtedAt && !can(role, "manageSettings")
     ? new Refusal({ code: "UNAVAILABLE", message: msg("access.clockInDoubt") })
     : signedOut("lapsed");
 }
@@ -129,7 +135,7 @@ async function rotateTokens(
   const hashes = hashesOf(refreshToken);
   const holder = stillSignedIn(await findByRefreshToken(tx, hashes));
   const { memberId, signInId } = holder;
-  if (hasLapsed(holder, tx.nowMs)) return lapsedRefusal(tx);
+  if (hasLapsed(holder, tx.nowMs)) return lapsedRefusal(tx, holder.role);
   // The token spent last, while its successor is unspent, means that the reply was lost.
   const replyWasLost = hashes.refreshHash === holder.lastSpentHash;
   if (!replyWasLost && holder.tokenGeneration !== holder.generation) {

@@ -469,7 +469,7 @@ export const access = {
   "privacy.backups.what": "Backups",
   "privacy.backups.detail": "Copies of all of the above.",
   "privacy.backups.kept":
-    "Daily ones for 7 days, and any others for as long as the gym keeps them.",
+    "Daily ones for 7 days, weekly ones for 4 weeks and monthly ones for 6 months, so an erased person is out of them all within 6 months. Copies made by hand, or before an upgrade or a restore, stay until the gym deletes them.",
   "privacy.device.what": "On your device",
   "privacy.device.detail":
     "Your sign-in, a copy of your schedule for offline use, reminders and calendar events.",

@@ -6,7 +6,7 @@ import { confirmFacts } from "../../../components/ConfirmFacts";
 import { Row, RowGroup, SwitchRow } from "../../../components/Rows";
 import { Section } from "../../../components/Section";
 import { useMe } from "../../../hooks/useMe";
-// BEFORE import { requireRecentPassword } from "./AskPasswordSheet";
+import { requireRecentPassword } from "./AskPasswordSheet";
 import { confirmSignEveryoneOut } from "./confirmations";
 import { setUpSecondFactor } from "./SecondFactorSheets";
 
@@ -21,7 +21,7 @@ function confirmRequirement(required: boolean, hasOwn: boolean): void {
         ? t("factor.requireIntroWithoutOwn")
         : t(`factor.${change}Intro`),
     action: t(`factor.${change}`),
-    // BEFORE before: requireRecentPassword,
+    before: requireRecentPassword,
     onDone: () => t("settings.saved"),
   });
 }

@@ -115,7 +115,7 @@ function MembershipFields({ form }: { form: Form<Values> }): ReactElement {
 }
 
 /** A name is all that must be typed. With an address too, the person gets a sign-in. */
-export function NewMemberSheet(_: { settings?: unknown }): ReactElement {
+export function NewMemberSheet(): ReactElement {
   const navigation = useNavigation();
   const close = useCloseSheet();
   const plans = usePlans();

@@ -3,7 +3,7 @@ import { api, t, worksAtGym, type Member } from "@gym/contract";
 import { confirm } from "../../../components/Confirmation";
 import { confirmFacts } from "../../../components/ConfirmFacts";
 import { openSheet } from "../../../context/sheets";
-// BEFORE import { requireRecentPassword } from "./AskPasswordSheet";
+import { requireRecentPassword } from "./AskPasswordSheet";
 import { CommitmentRows } from "./CommitmentRows";
 import { HandoverSheet } from "./HandoverSheet";
 
@@ -19,7 +19,7 @@ export function confirmReset(member: Member): void {
     children: ({ devices }) => <CommitmentRows devices={devices} />,
     action: t("reset.action"),
     // Otherwise anyone at an unattended desk could take a colleague's account.
-    // BEFORE before: worksAtGym(member.role) ? requireRecentPassword : undefined,
+    before: worksAtGym(member.role) ? requireRecentPassword : undefined,
     onDone: (credentials) => openSheet(<HandoverSheet {...credentials} />),
   });
 }
@@ -108,7 +108,7 @@ export function confirmSignEveryoneOut(): void {
     children: ({ devices }) => <CommitmentRows devices={devices} />,
     action: t("everyone.action"),
     look: "danger",
-    // BEFORE before: requireRecentPassword,
+    before: requireRecentPassword,
     onDone: ({ devices }) => t("commitments.devices", { count: devices }),
   });
 }

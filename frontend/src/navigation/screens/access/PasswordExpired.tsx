@@ -1,1 +1,0 @@
-export { SecureAccount as PasswordExpired } from "./SecureAccount";
