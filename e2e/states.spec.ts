@@ -55,7 +55,7 @@ for (const [state, { answer, sign }] of Object.entries(TROUBLES))
       };
       await visitAll(apps, await sampleIds(sample), async (app, name) => {
         // The live stream's first word makes the screen try once more.
-        if (state === "error") await app.page.waitForTimeout(500);
+        if (state === "error") await app.quiet(450);
         if (!SELF_CONTAINED.includes(name))
           await expect.soft(sign(app), name).toBeVisible();
         await lookingAt(`${state}/${label}`)(app, name);

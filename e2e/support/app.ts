@@ -3,7 +3,23 @@ import { expect } from "@playwright/test";
 /** One person's window, in the words that they would use. Screens under the top one are hidden, and never match. */
 export class App {
   constructor(page, url) {
-    Object.assign(this, { page, url });
+    Object.assign(this, { page, url, calls: new Set(), lastCallAt: 0 });
+    const note = (change) => (request) => {
+      if (request.url().endsWith("/me/stream")) return;
+      this.calls[change](request);
+      this.lastCallAt = Date.now();
+    };
+    page.on("request", note("add"));
+    page.on("requestfinished", note("delete")).on("requestfailed", note("delete"));
+    page.on("domcontentloaded", () => this.calls.clear());
+  }
+
+  /** Waits until the app has stopped calling the server, for a check that it did nothing more. */
+  async quiet(forMs = 600) {
+    const since = Date.now();
+    await expect
+      .poll(() => this.calls.size === 0 && Date.now() - Math.max(this.lastCallAt, since) > forMs, { intervals: [50] })
+      .toBe(true);
   }
 
   /** The open sheet, or else the page. */
@@ -44,8 +60,12 @@ export class App {
     await this.tap("Sign in");
   }
 
-  async signIn(person) {
-    await this.enter(person);
+  /** In any language. */
+  async signIn({ email, password }) {
+    const box = (kind) => this.part("SignIn").locator(`[autocomplete=${kind}]`);
+    await box("username").fill(email);
+    await box("current-password").fill(password);
+    await box("current-password").press("Enter");
     await expect(this.part("SignIn")).toHaveCount(0);
   }
 
@@ -67,7 +87,7 @@ export class App {
     await expect
       .poll(async () => (await this.storage())["personal:cache"])
       .toContain(`"weekId":"${weekId}"`);
-    await this.page.waitForTimeout(600);
+    await this.quiet();
   }
 
   /** Lets the server act on the next matching call, but loses its reply. */

@@ -36,7 +36,12 @@ export async function settled(app) {
     .first()
     .waitFor({ state: "detached" });
   await app.page.evaluate(() => document.fonts.ready);
-  await app.page.waitForTimeout(300);
+  await app.quiet(100);
+  await app.page.waitForFunction(() =>
+    [...document.querySelectorAll("[data-testid=sheet]")].every(
+      (sheet) => new DOMMatrix(getComputedStyle(sheet).transform).isIdentity,
+    ),
+  );
 }
 
 /** Each ordinary screen, with who can open it. Without `ids`, only those that need none. */

@@ -1,0 +1,76 @@
+// The desk at 1366×768: the rail, an item beside its list, the keyboard and addresses.
+import { expect, test } from "./support/fixtures";
+
+const WIDE = { viewport: { width: 1366, height: 768 } };
+const hasFocus = (part) => part.evaluate((screen) => screen.closest("[tabindex='-1']").contains(document.activeElement));
+
+test("a member opens beside the list, by keyboard alone, and every step has an address", async ({ demo, open }) => {
+  const ann = await demo.desk.newAccount({ fullName: "Ann Early" });
+  await demo.desk.newAccount({ fullName: "Bo Late" });
+  const app = await open(demo, demo.desk, WIDE);
+  const { keyboard } = app.page;
+  await app.isOn("Week");
+  await expect(app.page.getByRole("navigation").getByRole("tab")).toHaveCount(3);
+
+  await keyboard.press("/");
+  await expect(app.field("Search members")).toBeFocused();
+  await keyboard.type("ann");
+  await expect(app.text("Bo Late")).toHaveCount(0);
+  await keyboard.press("Enter");
+  await app.isOn("MemberPage");
+  await app.isOn("Members");
+  expect(await hasFocus(app.part("MemberPage"))).toBe(true);
+  await expect(app.page).toHaveURL(new RegExp(`/app/member/${ann.id}$`));
+
+  await keyboard.press("Escape");
+  await expect(app.part("MemberPage")).toHaveCount(0);
+  await expect(app.field("Search members")).toBeFocused();
+  await expect(app.page).toHaveURL(/\/app\/members/);
+});
+
+test("a link to an item opens it beside its list, another takes its place, and Back closes it", async ({ demo, open }) => {
+  const ann = await demo.desk.newAccount({ fullName: "Ann Early" });
+  await demo.desk.newAccount({ fullName: "Bo Late" });
+  const app = await open(demo, demo.desk, WIDE);
+  await app.goto(`member/${ann.id}`);
+  await app.isOn("Members");
+  await expect(app.part("MemberPage")).toContainText("Ann Early");
+  await app.part("Members").getByText("Bo Late").click();
+  await expect(app.part("MemberPage")).toContainText("Bo Late");
+  await app.page.goBack();
+  await expect(app.part("MemberPage")).toHaveCount(0);
+  await app.isOn("Members");
+});
+
+test("navigation comes before a page's rows, and Escape closes only the sheet", async ({ demo, open }) => {
+  const { id } = await demo.desk.newAccount();
+  const app = await open(demo, demo.desk, WIDE);
+  await app.goto("members");
+  await app.isOn("Members");
+  await app.page.getByRole("tab", { name: "Week" }).waitFor();
+  await app.page.keyboard.press("Tab");
+  await expect(app.page.getByRole("tab", { name: "Week" })).toBeFocused();
+
+  await app.goto(`member/${id}`);
+  await app.tap("Renew");
+  await app.page.getByRole("dialog").waitFor();
+  await app.page.keyboard.press("Escape");
+  await app.seesNoSheet();
+  await app.isOn("MemberPage");
+});
+
+test("a member's browser downloads no staff screen, calendar or other language", async ({ demo, open }) => {
+  const scripts = [];
+  const gymClass = await demo.desk.gymClass();
+  const app = await open(demo, await demo.desk.member(), {
+    ...WIDE,
+    before: (page) =>
+      page.context().on("response", (response) => response.url().endsWith(".js") && scripts.push(response)),
+  });
+  await expect(app.card(gymClass)).toBeVisible();
+  await app.keptForOffline(gymClass);
+  const code = (await Promise.all(scripts.map((script) => script.text()))).join();
+  expect(code).toContain("My Bookings");
+  for (const absent of ["Solo el personal", "Solo lo staff"]) expect(code).not.toContain(absent);
+  expect(scripts.map((script) => script.url()).join()).not.toMatch(/deskScreens|MonthCalendar/);
+});
