@@ -1,7 +1,10 @@
 import { expect, test } from "./support/fixtures";
 import { tour } from "./support/tour";
 
-test("the device's language comes before sign-in, then the gym's, then the person's own", async ({ demo, open }) => {
+test("the device's language comes before sign-in, then the gym's, then the person's own", async ({
+  demo,
+  open,
+}) => {
   const member = await demo.desk.member();
   const gymClass = await demo.desk.gymClass();
   const app = await open(demo, undefined, { locale: "it-CH" });
@@ -27,27 +30,46 @@ test("the device's language comes before sign-in, then the gym's, then the perso
 
 /** Swaps every letter of every message for a Cyrillic one, so that a Latin word on screen came from somewhere else. */
 function pseudoTranslated(script) {
-  const swap = (letter) => String.fromCharCode(0x430 + (letter.charCodeAt(0) % 32));
+  const swap = (letter) =>
+    String.fromCharCode(0x430 + (letter.charCodeAt(0) % 32));
   return script.replace(
     /((["'])\w+\.[\w.]+\2:)((["'`])(?:\\.|(?!\4).)*\4)/g,
     (_, key, _quote, text) =>
-      key + text.replace(/\{\{.*?\}\}|\\(?:u\w{4}|x\w\w|.)|[a-z]/gi, (part) => (part.length > 1 ? part : swap(part))),
+      key +
+      text.replace(/\{\{.*?\}\}|\\(?:u\w{4}|x\w\w|.)|[a-z]/gi, (part) =>
+        part.length > 1 ? part : swap(part),
+      ),
   );
 }
 
 function wordsOnScreen() {
   const spoken = [...document.querySelectorAll("[aria-label], [placeholder]")]
     .filter((element) => element.checkVisibility())
-    .map((element) => `${element.ariaLabel ?? ""} ${element.getAttribute("placeholder") ?? ""}`);
-  return [document.body.innerText, ...spoken].join(" ").toLowerCase().match(/[a-z]{3,}/g) ?? [];
+    .map(
+      (element) =>
+        `${element.ariaLabel ?? ""} ${element.getAttribute("placeholder") ?? ""}`,
+    );
+  return (
+    [document.body.innerText, ...spoken]
+      .join(" ")
+      .toLowerCase()
+      .match(/[a-z]{3,}/g) ?? []
+  );
 }
 
-const valuesIn = (data) => (data && typeof data === "object" ? Object.values(data).map(valuesIn).join(" ") : String(data));
+const valuesIn = (data) =>
+  data && typeof data === "object"
+    ? Object.values(data).map(valuesIn).join(" ")
+    : String(data);
 
 /** Names that are the same in every language, and what the test's own device is called. */
-const UNTRANSLATED = "english español italiano ios android https http apps apple com app localhost linux auckland pacific example";
+const UNTRANSLATED =
+  "english español italiano ios android https http apps apple com app localhost linux auckland pacific example";
 
-test("no text on any screen bypasses the catalogue", async ({ sample, open }) => {
+test("no text on any screen bypasses the catalogue", async ({
+  sample,
+  open,
+}) => {
   test.slow();
   await sample.desk.patch("/settings", { language: "es" });
   // What people typed, and what the server worded in Spanish.
@@ -56,17 +78,31 @@ test("no text on any screen bypasses the catalogue", async ({ sample, open }) =>
     await page.route(/\/index-\w+\.js$/, async (route) => {
       const response = await route.fetch();
       const script = await response.text();
-      await route.fulfill({ contentType: "text/javascript", body: script.includes("Solo el personal") ? pseudoTranslated(script) : script });
+      await route.fulfill({
+        contentType: "text/javascript",
+        body: script.includes("Solo el personal")
+          ? pseudoTranslated(script)
+          : script,
+      });
     });
     page.on("response", async (response) => {
       if (response.headers()["content-type"]?.includes("json"))
         fromServer += ` ${valuesIn(await response.json().catch(() => "")).toLowerCase()}`;
     });
   };
-  await tour(sample, open, { before, locale: "es-ES", serviceWorkers: "block" }, async ({ page }, name) => {
-    expect(await page.evaluate(() => document.body.innerText), name).toMatch(/[а-я]/i);
-    const known = new Set(fromServer.match(/[a-z]{3,}/g));
-    const bypassing = (await page.evaluate(wordsOnScreen)).filter((word) => !known.has(word));
-    expect.soft([...new Set(bypassing)], name).toEqual([]);
-  });
+  await tour(
+    sample,
+    open,
+    { before, locale: "es-ES", serviceWorkers: "block" },
+    async ({ page }, name) => {
+      expect(await page.evaluate(() => document.body.innerText), name).toMatch(
+        /[а-я]/i,
+      );
+      const known = new Set(fromServer.match(/[a-z]{3,}/g));
+      const bypassing = (await page.evaluate(wordsOnScreen)).filter(
+        (word) => !known.has(word),
+      );
+      expect.soft([...new Set(bypassing)], name).toEqual([]);
+    },
+  );
 });

@@ -3,7 +3,10 @@ import { mondayOf } from "@gym/contract";
 import { OpenApp } from "../testkit/openApp";
 import { expect, test } from "./support/fixtures";
 
-test("a second desk follows a member who is created, renamed and erased", async ({ demo, open }) => {
+test("a second desk follows a member who is created, renamed and erased", async ({
+  demo,
+  open,
+}) => {
   const { desk } = demo;
   const app = await open(demo, desk);
   await app.goto("members");
@@ -21,7 +24,10 @@ test("a second desk follows a member who is created, renamed and erased", async 
   await expect(app.text("Ann Late")).toHaveCount(0);
 });
 
-test("Schedule follows free places, a waitlist rank and one's other device", async ({ demo, open }) => {
+test("Schedule follows free places, a waitlist rank and one's other device", async ({
+  demo,
+  open,
+}) => {
   const { desk } = demo;
   const roomy = await desk.gymClass({ name: "Yoga", localTime: "07:00" });
   const { gymClass: full } = await desk.fullClass();
@@ -38,18 +44,27 @@ test("Schedule follows free places, a waitlist rank and one's other device", asy
   await expect(app.card(roomy)).toContainText("Booked");
 });
 
-test("an open sheet follows a colleague, and sends only what was changed in it", async ({ demo, open }) => {
+test("an open sheet follows a colleague, and sends only what was changed in it", async ({
+  demo,
+  open,
+}) => {
   const app = await open(demo, demo.desk);
   await app.goto("settings");
   await app.tap(/^Language and clock/);
   await demo.desk.patch("/settings", { cancelCutoffMinutes: 30, clock: 12 });
   await expect(app.top.getByRole("radio", { name: "12-hour" })).toBeChecked();
   await app.choose("Italiano");
-  const [request] = await Promise.all([app.page.waitForRequest(`${demo.url}/settings`), app.tap("Save")]);
+  const [request] = await Promise.all([
+    app.page.waitForRequest(`${demo.url}/settings`),
+    app.tap("Save"),
+  ]);
   expect(request.postDataJSON()).toEqual({ language: "it" });
 });
 
-test("an edit of a field that a colleague has just changed is asked again", async ({ demo, open }) => {
+test("an edit of a field that a colleague has just changed is asked again", async ({
+  demo,
+  open,
+}) => {
   const app = await open(demo, demo.desk);
   await app.goto("settings");
   await app.tap(/^Cancel cutoff/);
@@ -63,7 +78,10 @@ test("an edit of a field that a colleague has just changed is asked again", asyn
   expect((await demo.desk.get("/settings")).cancelCutoffMinutes).toBe(45);
 });
 
-test("the benchmark's app makes the real app's requests", async ({ demo, open }) => {
+test("the benchmark's app makes the real app's requests", async ({
+  demo,
+  open,
+}) => {
   const { desk, url } = demo;
   const gymClass = await desk.gymClass();
   const draft = await desk.gymClass({ inDays: 9, draft: true });
@@ -73,14 +91,19 @@ test("the benchmark's app makes the real app's requests", async ({ demo, open })
     before: (page) =>
       page.on("request", (request) => {
         const path = request.url().slice(url.length);
-        if (request.method() === "GET" && !path.startsWith("/app/")) real.push(path);
+        if (request.method() === "GET" && !path.startsWith("/app/"))
+          real.push(path);
       }),
   });
   await expect(app.card(gymClass)).toContainText("10 of 10 free");
   await expect.poll(() => real).toContain("/me/stream");
   await app.quiet();
   const week = { id: gymClass.weekId, startDate: mondayOf(gymClass.localDate) };
-  const standIn = await new OpenApp(url, member.accessToken, await desk.day()).open(week);
+  const standIn = await new OpenApp(
+    url,
+    member.accessToken,
+    await desk.day(),
+  ).open(week);
 
   const readsAfter = async (change, shown) => {
     real.length = standIn.requests.length = 0;
@@ -97,8 +120,14 @@ test("the benchmark's app makes the real app's requests", async ({ demo, open })
       () => desk.publish(draft),
       () => expect(app.button("Later week")).toBeEnabled(),
     ),
-    anotherBooks: await readsAfter(() => other.book(gymClass), shows("9 of 10 free")),
-    edited: await readsAfter(() => desk.patch(`/sessions/${gymClass.id}`, { instructor: "Nora" }), shows("Nora")),
+    anotherBooks: await readsAfter(
+      () => other.book(gymClass),
+      shows("9 of 10 free"),
+    ),
+    edited: await readsAfter(
+      () => desk.patch(`/sessions/${gymClass.id}`, { instructor: "Nora" }),
+      shows("Nora"),
+    ),
     books: await readsAfter(() => app.tap(/^Book /), shows("Booked")),
   }).toMatchObject({ anotherBooks: 0, edited: 1 });
   standIn.stream.close();

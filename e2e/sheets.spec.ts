@@ -9,7 +9,10 @@ async function dragGrabber(app, distance, steps) {
   await app.page.mouse.up();
 }
 
-test("a sheet closes on a drag, and asks first where that would lose something", async ({ demo, open }) => {
+test("a sheet closes on a drag, and asks first where that would lose something", async ({
+  demo,
+  open,
+}) => {
   const app = await open(demo, demo.desk);
   await app.goto("settings");
   await app.tap(/^Cancel cutoff/);
@@ -22,10 +25,17 @@ test("a sheet closes on a drag, and asks first where that would lose something",
   await app.sees("Discard what you entered?");
 });
 
-test("a sheet whose write is under way cannot be closed", async ({ demo, open }) => {
+test("a sheet whose write is under way cannot be closed", async ({
+  demo,
+  open,
+}) => {
   const app = await open(demo, demo.desk);
   await app.goto("settings");
-  const held = new Promise((hold) => app.page.route(`${demo.url}/me`, (route) => route.request().method() === "PATCH" ? hold(route) : route.continue()));
+  const held = new Promise((hold) =>
+    app.page.route(`${demo.url}/me`, (route) =>
+      route.request().method() === "PATCH" ? hold(route) : route.continue(),
+    ),
+  );
   await app.tap(/^Language(?! and)/);
   await app.tap("Español");
   const route = await held;

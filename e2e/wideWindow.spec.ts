@@ -2,15 +2,23 @@
 import { expect, test } from "./support/fixtures";
 
 const WIDE = { viewport: { width: 1366, height: 768 } };
-const hasFocus = (part) => part.evaluate((screen) => screen.closest("[tabindex='-1']").contains(document.activeElement));
+const hasFocus = (part) =>
+  part.evaluate((screen) =>
+    screen.closest("[tabindex='-1']").contains(document.activeElement),
+  );
 
-test("a member opens beside the list, by keyboard alone, and every step has an address", async ({ demo, open }) => {
+test("a member opens beside the list, by keyboard alone, and every step has an address", async ({
+  demo,
+  open,
+}) => {
   const ann = await demo.desk.newAccount({ fullName: "Ann Early" });
   await demo.desk.newAccount({ fullName: "Bo Late" });
   const app = await open(demo, demo.desk, WIDE);
   const { keyboard } = app.page;
   await app.isOn("Week");
-  await expect(app.page.getByRole("navigation").getByRole("tab")).toHaveCount(3);
+  await expect(app.page.getByRole("navigation").getByRole("tab")).toHaveCount(
+    3,
+  );
 
   await keyboard.press("/");
   await expect(app.field("Search members")).toBeFocused();
@@ -28,7 +36,10 @@ test("a member opens beside the list, by keyboard alone, and every step has an a
   await expect(app.page).toHaveURL(/\/app\/members/);
 });
 
-test("a link to an item opens it beside its list, another takes its place, and Back closes it", async ({ demo, open }) => {
+test("a link to an item opens it beside its list, another takes its place, and Back closes it", async ({
+  demo,
+  open,
+}) => {
   const ann = await demo.desk.newAccount({ fullName: "Ann Early" });
   await demo.desk.newAccount({ fullName: "Bo Late" });
   const app = await open(demo, demo.desk, WIDE);
@@ -42,7 +53,10 @@ test("a link to an item opens it beside its list, another takes its place, and B
   await app.isOn("Members");
 });
 
-test("navigation comes before a page's rows, and Escape closes only the sheet", async ({ demo, open }) => {
+test("navigation comes before a page's rows, and Escape closes only the sheet", async ({
+  demo,
+  open,
+}) => {
   const { id } = await demo.desk.newAccount();
   const app = await open(demo, demo.desk, WIDE);
   await app.goto("members");
@@ -59,18 +73,32 @@ test("navigation comes before a page's rows, and Escape closes only the sheet", 
   await app.isOn("MemberPage");
 });
 
-test("a member's browser downloads no staff screen, calendar or other language", async ({ demo, open }) => {
+test("a member's browser downloads no staff screen, calendar or other language", async ({
+  demo,
+  open,
+}) => {
   const scripts = [];
   const gymClass = await demo.desk.gymClass();
   const app = await open(demo, await demo.desk.member(), {
     ...WIDE,
     before: (page) =>
-      page.context().on("response", (response) => response.url().endsWith(".js") && scripts.push(response)),
+      page
+        .context()
+        .on(
+          "response",
+          (response) =>
+            response.url().endsWith(".js") && scripts.push(response),
+        ),
   });
   await expect(app.card(gymClass)).toBeVisible();
   await app.keptForOffline(gymClass);
-  const code = (await Promise.all(scripts.map((script) => script.text()))).join();
+  const code = (
+    await Promise.all(scripts.map((script) => script.text()))
+  ).join();
   expect(code).toContain("My Bookings");
-  for (const absent of ["Solo el personal", "Solo lo staff"]) expect(code).not.toContain(absent);
-  expect(scripts.map((script) => script.url()).join()).not.toMatch(/deskScreens|MonthCalendar/);
+  for (const absent of ["Solo el personal", "Solo lo staff"])
+    expect(code).not.toContain(absent);
+  expect(scripts.map((script) => script.url()).join()).not.toMatch(
+    /deskScreens|MonthCalendar/,
+  );
 });

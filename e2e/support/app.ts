@@ -10,7 +10,9 @@ export class App {
       this.lastCallAt = Date.now();
     };
     page.on("request", note("add"));
-    page.on("requestfinished", note("delete")).on("requestfailed", note("delete"));
+    page
+      .on("requestfinished", note("delete"))
+      .on("requestfailed", note("delete"));
     page.on("domcontentloaded", () => this.calls.clear());
   }
 
@@ -18,7 +20,12 @@ export class App {
   async quiet(forMs = 600) {
     const since = Date.now();
     await expect
-      .poll(() => this.calls.size === 0 && Date.now() - Math.max(this.lastCallAt, since) > forMs, { intervals: [50] })
+      .poll(
+        () =>
+          this.calls.size === 0 &&
+          Date.now() - Math.max(this.lastCallAt, since) > forMs,
+        { intervals: [50] },
+      )
       .toBe(true);
   }
 

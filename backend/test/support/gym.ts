@@ -6,6 +6,7 @@ import { DIST, startCommand } from "../../../testkit/process";
 import { readEnvironment } from "../../src/config/environment";
 import { openStore } from "../../src/db/open";
 import { DATA_TABLES } from "../../src/db/tables";
+import { updateRow } from "../../src/repository/rows";
 import { hashPassword } from "../../src/security/passwords";
 import { startSignIn } from "../../src/security/tokens";
 import { startServer } from "../../src/server";
@@ -93,6 +94,7 @@ export async function addCrowd(store, url, count, sessionsTotal = 10) {
     for (const [n, memberId] of (
       await insertAccounts(tx, accounts, null)
     ).entries()) {
+      await updateRow(tx, "member", memberId, { temporaryUntil: null });
       people.push(
         new Person(url, {
           id: memberId,
