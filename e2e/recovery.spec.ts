@@ -69,9 +69,8 @@ test("approve with a class, choosing again when the first has just filled", asyn
   const { app, staff } = await sideBySide(demo, open);
   await staff.choose(/Spin/);
   await (await demo.desk.member()).book(spin);
-  await staff.tap("Approve");
-  await staff.seesToast("This class is full");
-  await staff.sees("Choose another");
+  await staff.sees("Spin, Wed 3 Mar, 18:00 is full");
+  await expect(staff.button("Approve")).toBeDisabled();
   await expect(app.part("request")).toContainText("Pending");
 
   await staff.choose(/Yoga/);
@@ -94,11 +93,13 @@ test("approve for other dates, then revoke", async ({ demo, open }) => {
   await staff.sees("Grants one extra session, for 8 – 14 March");
   await staff.tap("Approve");
   await expect(app.part("request")).toContainText(
-    /8 – 14 March.*Book it by 14 March/,
+    /8 – 14 March.*Asked for 2 – 5 March.*Book it by 14 March/,
   );
 
   await staff.tap(new RegExp(`^${member.fullName}.*Recovery, 8`, "s"));
+  await expect(staff.part("request")).toContainText("Asked for 2 – 5 March");
   await staff.tap("Revoke approval");
+  await staff.sees("loses the extra session for 8 – 14 March");
   await staff.fill("Reason", "Granted by mistake");
   await staff.tap("Revoke");
   await expect(app.part("request")).toContainText(
@@ -173,6 +174,9 @@ test("the form shows each rule before sending", async ({ demo, open }) => {
   await app.sees("The membership has ended");
   await app.tap("Ask for a renewal");
   await app.sees("Payment happens at the gym");
+  await app.tap("Send request");
+  await app.sees("Your renewal request is waiting for the gym");
+  await expect(app.button("Ask for a renewal")).toHaveCount(0);
 });
 
 test("what was typed survives a failed send, and the retry makes one request", async ({
@@ -211,6 +215,5 @@ test("the queue flags a range about to end, and cards tell of time running out",
   await app.tab("Sessions");
   await demo.setClock("2027-03-03T09:00:00Z");
   await app.sees("Expired with no decision");
-  await app.tap("Show 1 earlier request");
   await app.sees("Not used by 2 March");
 });

@@ -51,5 +51,3 @@ export async function refuseOutdated(
   if (isOlderVersion(appVersion, releaseOn(scope.today, row).minimum))
     throw new Refusal("UPDATE_REQUIRED");
 }
-
-export { announceRelease } from "./announcing";
