@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { id, line, listOf, pageQuery, wholeNumber } from "../fields";
 import { defineRoutes } from "../route";
+import { LOW_SESSIONS } from "../rules/paying";
 import {
   importFactsSchema,
   importFile,
@@ -9,11 +10,12 @@ import {
 } from "./memberImport";
 import { accessStateSchema, memberSchema, roleSchema } from "./members";
 
-export * from "./insights";
-export * from "./memberImport";
-
 /** The limits of the month-end filters. */
-export const MONTH_END = { endingDays: 30, lowSessions: 2, absentDays: 21 };
+export const MONTH_END = {
+  endingDays: 30,
+  lowSessions: LOW_SESSIONS,
+  absentDays: 21,
+};
 
 export const MEMBERSHIP_FILTERS = [
   "current",

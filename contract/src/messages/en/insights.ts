@@ -1,5 +1,4 @@
 export const insights = {
-  "insights.title": "Insights",
   "insights.range": "Range",
   "insights.weeks": "{{weeks}} weeks",
   "insights.year": "A year",
@@ -22,7 +21,7 @@ export const insights = {
   "insights.visitsSummary":
     "Visits a week: from {{first}} in the first week to {{last}} in the last. The most was {{most}}, in the week of {{day:dayMonth}}.",
   "insights.howFull": "How full each class runs",
-  "insights.howFullPercent": "How full each class runs, in %",
+  "insights.howFullPercent": "How full each class runs, in\u00a0%",
   "insights.howFullSummary":
     "Places filled, by day and time. The list gives the figures of each class.",
   "insights.asList": "Show as a list",

@@ -12,7 +12,6 @@ export const members = {
   "members.importList": "Import a list",
   "members.unlimited": "Unlimited",
   "members.until": "Until {{day:full}}",
-  "members.endedOn": "Ended {{day:full}}",
   "members.shortDate": "{{date}} {{month}}",
   "members.shortDateYear": "{{date}} {{month}} {{year}}",
   "members.rowFailed": "Could not load. Try again",

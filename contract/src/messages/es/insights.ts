@@ -1,4 +1,84 @@
 import type { insights as english } from "../en/insights";
 import type { Translation } from "../types";
 
-export const insights: Translation<typeof english> = {};
+export const insights: Translation<typeof english> = {
+  "insights.range": "Periodo",
+  "insights.weeks": "{{weeks}} semanas",
+  "insights.year": "Un año",
+  "insights.otherDates": "Otras fechas",
+  "insights.from": "Desde",
+  "insights.to": "Hasta",
+  "insights.endsBeforeStart": "El final no puede ir antes del inicio",
+  "insights.rangeTooLong": "Elige un periodo de {{years}} años como máximo",
+  "insights.empty":
+    "No hubo clases en estas fechas. Las cifras aparecen cuando termina una clase.",
+  "insights.percent": "{{value}}\u00a0%",
+  "insights.visits": "Visitas",
+  "insights.filled": "Plazas ocupadas",
+  "insights.lateCancels": "Cancel. tardías",
+  "insights.noShows": "Ausencias",
+  "insights.leftWaiting": "Sin plaza tras esperar",
+  "insights.soFar": "Esta semana solo cuenta las clases que han terminado.",
+  "insights.visitsAWeek": "Visitas por semana",
+  "insights.weekOf": "Semana del {{day:dayMonth}}",
+  "insights.visitsSummary":
+    "Visitas por semana: de {{first}} en la primera a {{last}} en la última. El máximo fue {{most}}, en la semana del {{day:dayMonth}}.",
+  "insights.howFull": "Ocupación de cada clase",
+  "insights.howFullPercent": "Ocupación de cada clase, en\u00a0%",
+  "insights.howFullSummary":
+    "Plazas ocupadas, por día y hora. La lista da las cifras de cada clase.",
+  "insights.asList": "Ver como lista",
+  "insights.asChart": "Ver como gráfico",
+  "insights.listOf": "Ver como lista: {{chart}}",
+  "insights.chartOf": "Ver como gráfico: {{chart}}",
+  "insights.weeklyClass": "{{name}}, {{slot:slot}}",
+  "insights.placesTaken": "{{taken}} de {{places}} plazas ocupadas de media",
+  "insights.unmet": "Demanda sin cubrir",
+  "insights.unmetTotal": "{{people}} sin plaza",
+  "insights.noUnmet": "Todos los que esperaron tuvieron plaza",
+  "insights.timesFull":
+    "Veces llena: {{full}} de {{classes}}. Sin plaza en total: {{people}}",
+  "insights.quiet": "Con más sitio libre",
+  "insights.recoveries": "Sesiones de recuperación",
+  "insights.asked": "Pedidas",
+  "insights.granted": "Dadas",
+  "insights.used": "Usadas",
+  "insights.definitions": "Cómo se cuentan",
+  "insights.define.visits":
+    "Reservas de clases terminadas, menos las ausencias. Las clases canceladas no cuentan.",
+  "insights.define.filled":
+    "Plazas que seguían reservadas al terminar la clase, ausencias incluidas, sobre todas sus plazas: {{part}} de {{whole}}.",
+  "insights.define.lateCancels":
+    "Cancelaciones fuera de plazo, sobre la suma de visitas, ausencias y cancelaciones tardías: {{part}} de {{whole}}.",
+  "insights.define.noShows":
+    "Reservas marcadas como ausencia, sobre la suma de visitas, ausencias y cancelaciones tardías: {{part}} de {{whole}}.",
+  "insights.define.leftWaiting":
+    "Personas que seguían en la lista de espera al empezar la clase y no tuvieron plaza.",
+  "insights.define.recoveries":
+    "Solicitudes hechas en estas fechas, en la app o en recepción. De ellas, las que siguen aprobadas y aquellas cuyo vale ha reservado una clase.",
+  "insights.export": "Exportar reservas",
+  "insights.column.member": "Socio",
+  "insights.column.email": "Correo electrónico",
+  "insights.column.date": "Fecha",
+  "insights.column.time": "Hora",
+  "insights.column.class": "Clase",
+  "insights.column.instructor": "Monitor",
+  "insights.column.outcome": "Resultado",
+  "insights.column.paidWith": "Pagada con",
+  "insights.column.source": "Origen",
+  "insights.outcome.booked": "Reservada",
+  "insights.outcome.attended": "Asistió",
+  "insights.outcome.no_show": "Ausencia",
+  "insights.cancelled.early": "Cancelada",
+  "insights.cancelled.excused": "Cancelada",
+  "insights.cancelled.late": "Cancelación tardía",
+  "insights.cancelled.class": "Clase cancelada",
+  "insights.cancelled.staff": "Cancelada por el personal",
+  "insights.paidWith.session": "Sesión",
+  "insights.paidWith.credit": "Vale",
+  "insights.paidWith.plan": "Plan",
+  "insights.source.manual": "Reserva",
+  "insights.source.fixed": "Plaza fija",
+  "insights.source.waitlist": "Lista de espera",
+  "insights.source.makeup": "Vale",
+};

@@ -1,4 +1,84 @@
 import type { insights as english } from "../en/insights";
 import type { Translation } from "../types";
 
-export const insights: Translation<typeof english> = {};
+export const insights: Translation<typeof english> = {
+  "insights.range": "Periodo",
+  "insights.weeks": "{{weeks}} settimane",
+  "insights.year": "Un anno",
+  "insights.otherDates": "Altre date",
+  "insights.from": "Dal",
+  "insights.to": "Al",
+  "insights.endsBeforeStart": "La fine non può precedere l'inizio",
+  "insights.rangeTooLong": "Scegli un periodo di {{years}} anni al massimo",
+  "insights.empty":
+    "In queste date non si è tenuta nessuna lezione. I dati compaiono quando una lezione finisce.",
+  "insights.percent": "{{value}}%",
+  "insights.visits": "Presenze",
+  "insights.filled": "Posti occupati",
+  "insights.lateCancels": "Disdette tardive",
+  "insights.noShows": "Assenze",
+  "insights.leftWaiting": "Rimasti in attesa",
+  "insights.soFar": "Questa settimana conta solo le lezioni già finite.",
+  "insights.visitsAWeek": "Presenze a settimana",
+  "insights.weekOf": "Settimana del {{day:dayMonth}}",
+  "insights.visitsSummary":
+    "Presenze a settimana: da {{first}} nella prima a {{last}} nell'ultima. Il massimo è stato {{most}}, nella settimana del {{day:dayMonth}}.",
+  "insights.howFull": "Quanto si riempie ogni lezione",
+  "insights.howFullPercent": "Quanto si riempie ogni lezione, in\u00a0%",
+  "insights.howFullSummary":
+    "Posti occupati, per giorno e ora. L'elenco dà i dati di ogni lezione.",
+  "insights.asList": "Mostra come elenco",
+  "insights.asChart": "Mostra come grafico",
+  "insights.listOf": "Mostra come elenco: {{chart}}",
+  "insights.chartOf": "Mostra come grafico: {{chart}}",
+  "insights.weeklyClass": "{{name}}, {{slot:slot}}",
+  "insights.placesTaken": "In media {{taken}} posti occupati su {{places}}",
+  "insights.unmet": "Domanda non coperta",
+  "insights.unmetTotal": "{{people}} senza posto",
+  "insights.noUnmet": "Chi era in attesa ha sempre avuto un posto",
+  "insights.timesFull":
+    "Volte al completo: {{full}} su {{classes}}. Senza posto in tutto: {{people}}",
+  "insights.quiet": "Con più posti liberi",
+  "insights.recoveries": "Lezioni di recupero",
+  "insights.asked": "Chieste",
+  "insights.granted": "Concesse",
+  "insights.used": "Usate",
+  "insights.definitions": "Come si contano",
+  "insights.define.visits":
+    "Prenotazioni di lezioni finite, meno le assenze. Le lezioni annullate non contano.",
+  "insights.define.filled":
+    "Posti ancora prenotati a fine lezione, assenze comprese, su tutti i suoi posti: {{part}} su {{whole}}.",
+  "insights.define.lateCancels":
+    "Disdette oltre il termine, sulla somma di presenze, assenze e disdette tardive: {{part}} su {{whole}}.",
+  "insights.define.noShows":
+    "Prenotazioni segnate come assenza, sulla somma di presenze, assenze e disdette tardive: {{part}} su {{whole}}.",
+  "insights.define.leftWaiting":
+    "Persone ancora in lista d'attesa all'inizio della lezione, rimaste senza posto.",
+  "insights.define.recoveries":
+    "Richieste fatte in queste date, nell'app o in reception. Tra queste, quelle ancora approvate e quelle il cui buono ha prenotato una lezione.",
+  "insights.export": "Esporta le prenotazioni",
+  "insights.column.member": "Socio",
+  "insights.column.email": "E-mail",
+  "insights.column.date": "Data",
+  "insights.column.time": "Ora",
+  "insights.column.class": "Lezione",
+  "insights.column.instructor": "Istruttore",
+  "insights.column.outcome": "Esito",
+  "insights.column.paidWith": "Pagata con",
+  "insights.column.source": "Origine",
+  "insights.outcome.booked": "Prenotata",
+  "insights.outcome.attended": "Presente",
+  "insights.outcome.no_show": "Assenza",
+  "insights.cancelled.early": "Disdetta",
+  "insights.cancelled.excused": "Disdetta",
+  "insights.cancelled.late": "Disdetta tardiva",
+  "insights.cancelled.class": "Lezione annullata",
+  "insights.cancelled.staff": "Disdetta dallo staff",
+  "insights.paidWith.session": "Ingresso",
+  "insights.paidWith.credit": "Buono",
+  "insights.paidWith.plan": "Piano",
+  "insights.source.manual": "Prenotazione",
+  "insights.source.fixed": "Posto fisso",
+  "insights.source.waitlist": "Lista d'attesa",
+  "insights.source.makeup": "Buono",
+};

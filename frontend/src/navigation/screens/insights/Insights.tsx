@@ -1,5 +1,5 @@
 import {
-  insightRoutes as api,
+  api,
   day,
   DEFAULT_INSIGHT_WEEKS,
   earlierDay,
@@ -12,6 +12,7 @@ import {
 } from "@gym/contract";
 import {
   useNavigation,
+  type NavigationProp,
   type StaticScreenProps,
 } from "@react-navigation/native";
 import { keepPreviousData } from "@tanstack/react-query";
@@ -27,6 +28,7 @@ import { EmptyState, Loaded } from "../../../components/States";
 import { useBreakpoints } from "../../../hooks/useBreakpoints";
 import { useGymClock } from "../../../hooks/useGymClock";
 import { useServer } from "../../../hooks/useServer";
+import { useDeskLayout } from "../../useOwnPanes";
 import { useCsvExport } from "../members/useCsvExport";
 import {
   Definitions,
@@ -97,7 +99,8 @@ function Report({ figures }: { figures: InsightFigures }): ReactElement {
 export function Insights({
   route: { params = {} },
 }: StaticScreenProps<Params | undefined>): ReactElement {
-  const navigation = useNavigation();
+  const { setParams } =
+    useNavigation<NavigationProp<{ Insights: Params }, "Insights">>();
   const { wide } = useBreakpoints();
   const { today } = useGymClock();
   const [from, to] = [params.from, params.to].map((d) => day.safeParse(d).data);
@@ -116,12 +119,12 @@ export function Insights({
   });
 
   const show = (chosen: Params): void =>
-    navigation.setParams({
+    setParams({
       weeks: undefined,
       from: undefined,
       to: undefined,
       ...chosen,
-    } as never);
+    });
   const showDates = ({ fromDate, toDate }: DayRange): void =>
     show({ from: fromDate, to: toDate });
   const exportButton = (
@@ -137,9 +140,9 @@ export function Insights({
   return (
     <Page
       wide
-      tab={wide}
+      tab={useDeskLayout()}
       label={sayRange(range)}
-      title={t("insights.title")}
+      title={t("tab.insights")}
       actions={wide && exportButton}
     >
       <Pills

@@ -1,6 +1,6 @@
 import { t, type ImportRow } from "@gym/contract";
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { confirm } from "../../../components/Confirmation";
 import { ItemCard } from "../../../components/ItemCard";
 import { Page } from "../../../components/Page";
@@ -29,6 +29,8 @@ function needsChecking(row: ImportRow): number {
   return row.remark && !row.memberId ? 1 : 0;
 }
 
+const Gap = (): ReactElement => <View style={styles.gap} />;
+
 function PreviewList(state: MemberImport): ReactElement {
   const { answers, answer } = state;
   const rows = [...(state.report?.rows ?? [])].sort(
@@ -48,6 +50,7 @@ function PreviewList(state: MemberImport): ReactElement {
           }
         />
       )}
+      ItemSeparatorComponent={Gap}
       ListHeaderComponent={
         <VStack gap={18} style={styles.header}>
           <PreviewHeader {...state} />
@@ -81,6 +84,7 @@ export function ImportMembers(): ReactElement {
               detail={`${item.email}\n${item.temporaryPassword}`}
             />
           )}
+          ItemSeparatorComponent={Gap}
           ListHeaderComponent={
             <VStack style={styles.header}>
               {slips.length > 0 && <SlipActions slips={slips} />}
@@ -94,4 +98,7 @@ export function ImportMembers(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ header: { marginBottom: 12 } });
+const styles = StyleSheet.create({
+  gap: { height: 8 },
+  header: { marginBottom: 12 },
+});

@@ -48,7 +48,7 @@ export function Members({
   const navigation = useNavigation();
   const { setParams } =
     useNavigation<NavigationProp<{ Members: MembersParams }, "Members">>();
-  const { wide } = useBreakpoints();
+  const { wide, cramped } = useBreakpoints();
   const { view, ...sorting } = readParams(params);
   const open = ({ id }: Member): void =>
     navigation.navigate("MemberPage", { id });
@@ -62,11 +62,19 @@ export function Members({
       ? members.data.items[0]
       : undefined;
   const counts = useServer(api.memberCounts, {}).data;
+  const importButton = (
+    <IconButton
+      icon="document-text-outline"
+      label={t("members.import.title")}
+      onPress={() => navigation.navigate("ImportMembers")}
+    />
+  );
   const tools = (
     <HStack>
       <VStack grow={!wide} style={wide && styles.search}>
         {drawBox(onlyMatch && (() => open(onlyMatch)))}
       </VStack>
+      {cramped && importButton}
       <Button
         compact
         label={t("members.new")}
@@ -85,11 +93,7 @@ export function Members({
       actions={
         <>
           {wide && tools}
-          <IconButton
-            icon="document-text-outline"
-            label={t("members.import.title")}
-            onPress={() => navigation.navigate("ImportMembers")}
-          />
+          {!cramped && importButton}
           <SettingsButton />
         </>
       }

@@ -1,4 +1,11 @@
-import { can, pauseOn, t, type Member, type Role } from "@gym/contract";
+import {
+  can,
+  isUnlimited,
+  pauseOn,
+  t,
+  type Member,
+  type Role,
+} from "@gym/contract";
 import { joined } from "../../../utils/phrases";
 import { sayAccess } from "../access/phrases";
 import { sayLeft, sayMembership } from "../membership/phrases";
@@ -27,12 +34,12 @@ export function sayMemberLine(
 ): string {
   const { active, membership, role } = member;
   const books = active && can(role, "holdPlaces");
-  const [plan, left] = [membership?.plan.name, sayLeft(membership)];
+  const counted = membership?.status === "active" && !isUnlimited(membership);
   return joined(
     sayExceptions(member, today),
     active && withAccess && sayAccess(member),
-    books && plan,
-    books && membership?.status === "active" && left !== plan && left,
+    books && membership?.plan.name,
+    books && counted && sayLeft(membership),
     books && sayMembership(membership, today),
   );
 }

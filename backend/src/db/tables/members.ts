@@ -1,3 +1,0 @@
-export type MembersTables = Record<never, never>;
-
-export const membersTables = {};
