@@ -28,11 +28,14 @@ function useOfflineCopy(): void {
       void personalCache.prefetchQuery(
         routeQuery(api.weekClasses, { params: { id } }),
       );
+  }, [weekIds, online, foreground]);
+  useEffect(() => {
+    if (!online) return;
     void personalCache.prefetchQuery(routeQuery(api.balance, {}));
     void personalCache.prefetchInfiniteQuery(
       pagesQuery(api.myRecoveries, { query: {} }),
     );
-  }, [weekIds, online, foreground]);
+  }, [online, foreground]);
 }
 
 /** Runs while a member is signed in. */

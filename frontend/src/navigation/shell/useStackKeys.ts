@@ -24,20 +24,24 @@ export function useStackKeys(
 
   const list = split && listBeside(routes[0]?.name ?? "");
   useEffect(() => {
-    if (!list) return;
+    if (!list) return undefined;
     const tabs = { name: "StaffTabs", params: { screen: list } };
-    navigation.dispatch((state) =>
-      CommonActions.reset({
-        index: state.routes.length,
-        routes: [
-          tabs,
-          ...state.routes.map(({ key, name, params }) => ({
-            key,
-            name,
-            params,
-          })),
-        ],
-      }),
+    // The navigator takes no action until it has finished mounting.
+    const timer = setTimeout(() =>
+      navigation.dispatch((state) =>
+        CommonActions.reset({
+          index: state.routes.length,
+          routes: [
+            tabs,
+            ...state.routes.map(({ key, name, params }) => ({
+              key,
+              name,
+              params,
+            })),
+          ],
+        }),
+      ),
     );
+    return () => clearTimeout(timer);
   }, [list, navigation]);
 }
