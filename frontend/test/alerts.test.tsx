@@ -44,7 +44,7 @@ describe("reminders", () => {
   it("when denied, leave the app working, with a banner that leads to settings", async () => {
     Object.assign(phone, { pushToken: null }).notifications.answer = "denied";
     const { holder } = await gym.desk.fullClass();
-    await gym.desk.gymClass({ name: "Yoga" });
+    await gym.desk.gymClass({ name: "Yoga", localTime: "20:00" });
     openApp();
     await signIn(holder);
     await tap("Turn on");

@@ -143,10 +143,10 @@ it("a forced sign-out says why and leaves only the e-mail, so the next person se
     events(),
     reminders(),
     phone.calendar.calendars.size,
-    phone.keychain.size,
+    [...phone.keychain.keys()],
     phone.tasks.size,
     phone.notifications.registered,
-  ]).toEqual([[], [], 0, 0, 0, false]);
+  ]).toEqual([[], [], 0, ["device-key"], 0, false]);
   expect([...(await AsyncStorage.getAllKeys())].sort()).toEqual([
     "device",
     "locale",

@@ -5,6 +5,9 @@ import { TimeField } from "../src/components/TimeField";
 import "../src/device/catalogues";
 import { phone } from "./support/phone";
 
+// The real icon loads its font after the test has ended.
+jest.mock("../src/components/Icon", () => ({ Icon: () => null }));
+
 afterEach(() => {
   setLocale(DEFAULT_LOCALE);
   phone.reset();

@@ -1,5 +1,4 @@
-import { readFile } from "node:fs/promises";
-import { extname, join } from "node:path";
+import { extname } from "node:path";
 import helmet from "@fastify/helmet";
 import fastifyStatic from "@fastify/static";
 import type { FastifyInstance } from "fastify";
@@ -23,13 +22,6 @@ const POLICY = {
 };
 
 const HASHED_NAME = /[.-][\da-f]{32}\./;
-
-export async function servedWebVersion(webDir: string): Promise<string> {
-  const { version } = JSON.parse(
-    await readFile(join(webDir, "build.json"), "utf8"),
-  ) as { version: string };
-  return version;
-}
 
 /** Serves the web export under /app/. Only files with a hash in their name are cached, so a reload gets a new build. */
 export async function serveWebApp(

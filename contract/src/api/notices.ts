@@ -124,6 +124,7 @@ export const noticeRoutes = defineRoutes({
     url: "/me/test-alert",
     access: "ownAccount",
     summary: "Push a test to this device. `sent` is false if none can reach it",
+    body: nothing,
     reply: z.object({ sent: z.boolean() }),
   },
 });

@@ -8,13 +8,14 @@ import { personalValue } from "../device/storage";
 /** Whether the server can push to this device. Undefined until that is known. */
 export const usePushReaches = create<boolean | undefined>(() => undefined);
 
-const registered = personalValue<boolean>("pushRegistered");
+/** The server's last answer, or null if it holds no token of this device. */
+const registered = personalValue<boolean>("relayed");
 
 async function tellServer(gateway: PushGateway): Promise<boolean> {
   const token = await gateway.register();
   if (!token) {
     // Notifications were turned off since, and staff should know that this device hears nothing.
-    if (await registered.read()) await call(api.removePushToken);
+    if ((await registered.read()) !== null) await call(api.removePushToken);
     await registered.remove();
     return false;
   }
@@ -24,11 +25,17 @@ async function tellServer(gateway: PushGateway): Promise<boolean> {
         ? { platform: installedApp.platform, token }
         : { platform: "web", subscription: token },
   });
-  await registered.write(true);
+  await registered.write(relayed);
   return relayed;
 }
 
-/** Harmless to repeat. A failure is made good at the next launch or reconnection. */
-export async function registerForPush(gateway: PushGateway): Promise<void> {
-  usePushReaches.setState(await tellServer(gateway).catch(() => false));
+/** Harmless to repeat. Offline or after a failure, the last answer stands until the next launch or reconnection. */
+export async function registerForPush(
+  gateway: PushGateway,
+  online: boolean,
+): Promise<void> {
+  const answer = online
+    ? await tellServer(gateway).catch(() => undefined)
+    : undefined;
+  usePushReaches.setState(answer ?? (await registered.read()) ?? false);
 }

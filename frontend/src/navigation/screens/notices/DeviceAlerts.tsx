@@ -35,7 +35,7 @@ function statusOf(
 }
 
 async function sendTest(_: void, send: Send): Promise<Outcome> {
-  const { sent } = await send(api.sendTestAlert);
+  const { sent } = await send(api.sendTestAlert, { body: {} });
   usePushReaches.setState(sent);
   return sent
     ? t("notices.testSent")

@@ -68,7 +68,7 @@ export function useAlerts(): void {
   }, [gateway]);
 
   useEffect(() => {
-    if (online && permission) void registerForPush(gateway);
+    if (permission) void registerForPush(gateway, online);
   }, [gateway, online, permission]);
   useEffect(() => void setBackgroundCheck(true).catch(() => {}), []);
 }

@@ -1,11 +1,17 @@
-import { can, type PushedNotice, type Role } from "@gym/contract";
+import {
+  can,
+  type NoticeType,
+  type PushedNotice,
+  type Role,
+} from "@gym/contract";
 import { useNavigation } from "@react-navigation/native";
 import { closeAllSheets } from "../../../context/sheets";
 import { useMe } from "../../../hooks/useMe";
 import { SCREENS } from "../../paths";
 
 type MemberTab = "Schedule" | "MyBookings" | "Profile";
-type Place = MemberTab | "Week" | "GymSettings" | "Devices" | "Alerts";
+type Place =
+  MemberTab | "Week" | "Members" | "GymSettings" | "Devices" | "Alerts";
 
 /** Where an alert leads when it names no request, make-up or class. "Start" is the app's first screen. */
 const PLACES: Record<string, Place | "Start"> = {
@@ -25,12 +31,13 @@ const PLACES: Record<string, Place | "Start"> = {
   weeks_published: "Week",
   week_missing: "Week",
   backup_failed: "GymSettings",
-  new_sign_in: "Devices",
+  new_device: "Devices",
+  deletion_asked: "Members",
   update_available: "Start",
   update_required: "Start",
   update_required_soon: "Start",
   test: "Start",
-};
+} satisfies Partial<Record<NoticeType, Place | "Start">>;
 
 /** Someone's role may have changed since the alert was sent. */
 function placeFor(type: string, role: Role): Place {
@@ -45,7 +52,7 @@ export function useOpenNotice(): (notice: PushedNotice) => void {
   const { role } = useMe();
   const isMember = can(role, "holdPlaces");
   const goTo = (place: Place): void => {
-    if (place === "Week")
+    if (place === "Week" || place === "Members")
       navigate("StaffTabs", { screen: place }, { pop: true });
     else if (
       place === "Schedule" ||
