@@ -16,25 +16,18 @@ import type { Caller } from "../../security/tokens";
 import { found, Refusal } from "../../utils/refusal";
 import { bookingView } from "./places";
 
-const NO_PLACE: MyPlace = {
-  booking: null,
-  waitlistEntry: null,
-};
+export const NO_PLACE: MyPlace = { booking: null, waitlistEntry: null };
 
-type Span = [from: string, to: string];
-
-function spanOf(classes: GymClass[]): Span {
-  const ends = classes.map((gymClass) => gymClass.endsAt).sort();
-  return [ends[0] ?? "", ends.at(-1) ?? ""];
-}
-
-async function placesOf(
+/** A member's bookings in these classes, and their waitlist entries, by class. */
+export async function placesAmong(
   scope: Scope,
   memberId: string,
-  span: Span,
+  classes: GymClass[],
 ): Promise<Map<string, MyPlace>> {
+  const ends = classes.map(({ endsAt }) => endsAt).sort();
+  const [first = "", last = ""] = [ends[0], ends.at(-1)];
   const places = new Map<string, MyPlace>();
-  for (const row of await placesEnding(scope, memberId, ...span)) {
+  for (const row of await placesEnding(scope, memberId, first, last)) {
     places.set(row.sessionId, {
       booking: bookingView(scope, row),
       waitlistEntry: null,
@@ -51,7 +44,7 @@ export async function asSeenBy(
   memberId: string,
   classes: GymClass[],
 ): Promise<MyClass[]> {
-  const places = await placesOf(scope, memberId, spanOf(classes));
+  const places = await placesAmong(scope, memberId, classes);
   return classes.map((gymClass) => ({
     ...gymClass,
     ...(places.get(gymClass.id) ?? NO_PLACE),

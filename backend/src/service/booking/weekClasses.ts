@@ -1,5 +1,10 @@
-// The busiest read. Its two shared parts are cached apart, so a booking makes the server count places again and nothing more.
-import { classSchema, indexedBy, type MyClass } from "@gym/contract";
+// The busiest read. What is the same for everyone is cached in two steps, so a booking only makes the server count places again.
+import {
+  indexedBy,
+  myClassSchema,
+  type MyClass,
+  type Week,
+} from "@gym/contract";
 import { perTopic } from "../../db/perTopic";
 import type { Scope } from "../../db/store";
 import { countsOfWeek } from "../../repository/bookings";
@@ -7,25 +12,45 @@ import { classesOfWeek } from "../../repository/classes";
 import { findRow } from "../../repository/rows";
 import type { Caller } from "../../security/tokens";
 import { found } from "../../utils/refusal";
-import { asSeenBy, refuseDraft } from "./classViews";
+import { NO_PLACE, placesAmong, refuseDraft } from "./classViews";
 
-const weekIdIn = (key: string): string => key.slice(key.lastIndexOf(" ") + 1);
+/** A week as someone with no place in it sees it. */
+interface SharedWeek {
+  week: Week;
+  classes: MyClass[];
+}
 
-/** The key holds the language and clock, because a class's notes are worded in them. */
+/** A class's notes are worded for their reader, so each language and clock has its own copy. */
+const keyOf = ({ locale }: Scope, weekId: string): string =>
+  `${weekId} ${locale.language} ${locale.clock}`;
+const weekIdIn = (key: string): string => key.slice(0, key.indexOf(" "));
+
+const TIMETABLE_TOPICS = ["weeks", "classes", "planning"] as const;
+
 const timetable = perTopic(
-  ["weeks", "classes", "planning"],
-  async (scope, key: string) => ({
-    week: found(await findRow(scope, "week", weekIdIn(key))),
-    classes: classSchema
-      .array()
-      .parse(await classesOfWeek(scope, weekIdIn(key))),
-  }),
+  [...TIMETABLE_TOPICS],
+  async (scope, key: string): Promise<SharedWeek> => {
+    const week = found(await findRow(scope, "week", weekIdIn(key)));
+    const classes = (await classesOfWeek(scope, week.id)).map((gymClass) =>
+      myClassSchema.parse({ ...gymClass, ...NO_PLACE }),
+    );
+    return { week, classes };
+  },
 );
 
-const counts = perTopic(
-  ["classes", "bookings"],
-  async (scope, weekId: string) =>
-    indexedBy(await countsOfWeek(scope, weekId), ({ id }) => id),
+const withCounts = perTopic(
+  [...TIMETABLE_TOPICS, "bookings"],
+  async (scope, key: string): Promise<SharedWeek> => {
+    const { week, classes } = await timetable(scope, key);
+    const counts = indexedBy(
+      await countsOfWeek(scope, week.id),
+      ({ id }) => id,
+    );
+    return {
+      week,
+      classes: classes.map((each) => ({ ...each, ...counts.get(each.id) })),
+    };
+  },
 );
 
 export async function readWeekClasses(
@@ -33,15 +58,11 @@ export async function readWeekClasses(
   caller: Caller,
   weekId: string,
 ): Promise<MyClass[]> {
-  const { language, clock } = scope.locale;
-  const { week, classes } = await timetable(
-    scope,
-    `${language} ${clock} ${weekId}`,
-  );
+  const { week, classes } = await withCounts(scope, keyOf(scope, weekId));
   refuseDraft(week, caller);
-  const countsById = await counts(scope, weekId);
-  const seen = await asSeenBy(scope, caller.memberId, classes);
-  return seen.map((gymClass) =>
-    Object.assign(gymClass, countsById.get(gymClass.id)),
-  );
+  const places = await placesAmong(scope, caller.memberId, classes);
+  return classes.map((gymClass) => {
+    const place = places.get(gymClass.id);
+    return place ? { ...gymClass, ...place } : gymClass;
+  });
 }
