@@ -29,7 +29,7 @@ test("a sheet whose write is under way cannot be closed", async ({
   demo,
   open,
 }) => {
-  const app = await open(demo, demo.desk);
+  const app = await open(demo, demo.desk, { serviceWorkers: "block" });
   await app.goto("settings");
   const held = new Promise((hold) =>
     app.page.route(`${demo.url}/me`, (route) =>

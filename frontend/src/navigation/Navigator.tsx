@@ -23,7 +23,8 @@ const LINKING = {
 function startAfresh(): void {
   closeAllSheets();
   personalCache.clear();
-  if (Platform.OS === "web") history.replaceState(null, "", `${WEB_ROOT}/`);
+  // A browser loads the page again, since the cause may be a part of an earlier build that the server no longer has.
+  if (Platform.OS === "web") location.replace(`${WEB_ROOT}/`);
 }
 
 export function Navigator(): ReactElement {
