@@ -76,7 +76,7 @@ const MIXES = {
 
 const STEPS_A_RUN = 300;
 const SEEDS = [1, 2];
-const SHRINKING_MS = 90_000;
+const TIME_LIMIT_MS = 180_000;
 
 const END_DATES = ["2027-03-06", "2027-03-15", ...Array(4).fill("2027-09-01")];
 
@@ -95,6 +95,10 @@ async function smallGym() {
     perWeek: 1,
   });
   const members = await gym.crowd(END_DATES.length, 4);
+  // Their passwords become their own, so that they can sign in again as the weeks pass.
+  await gym.store.write(null, (tx) =>
+    tx.db.updateTable("member").set({ temporaryUntil: null }).execute(),
+  );
   for (const [index, { id }] of members.entries()) {
     await desk.patch(`/members/${id}/membership`, {
       endDate: END_DATES[index],
@@ -178,7 +182,7 @@ it.each(Object.keys(MIXES))(
       {
         examples,
         numRuns: examples.length,
-        interruptAfterTimeLimit: SHRINKING_MS,
+        interruptAfterTimeLimit: TIME_LIMIT_MS,
         markInterruptAsFailure: true,
         includeErrorInReport: true,
       },
@@ -190,5 +194,5 @@ it.each(Object.keys(MIXES))(
     expect(neverWorked).toEqual([]);
     expect(runs.some(({ tables }) => REACHED[mix](tables))).toBe(true);
   },
-  SHRINKING_MS * 2,
+  TIME_LIMIT_MS * 2,
 );

@@ -1,4 +1,4 @@
-import { balanceRoutes } from "@gym/contract";
+import { balanceRoutes, pauseRoutes, planRoutes } from "@gym/contract";
 import { allPlans } from "../repository/plans";
 import {
   listLedger,
@@ -21,7 +21,7 @@ import { addPlan, deletePlan } from "../service/membership/plans";
 import { renewAtDesk } from "../service/membership/renewals";
 import { endpoints } from "./routing";
 
-export const balanceEndpoints = endpoints(balanceRoutes, {
+const membershipEndpoints = endpoints(balanceRoutes, {
   balance: ({ scope, caller }) => readBalance(scope, caller.memberId),
   myLedger: ({ scope, caller, query }) =>
     listOwnLedger(scope, caller.memberId, query),
@@ -33,14 +33,18 @@ export const balanceEndpoints = endpoints(balanceRoutes, {
     confirmed((tx) => adjustSessions(tx, params.id, body)),
   changeMembership: ({ confirmed, params, body }) =>
     confirmed((tx) => changeMembership(tx, params.id, body)),
+});
 
+const planEndpoints = endpoints(planRoutes, {
   plans: async ({ scope }) => ({ items: await allPlans(scope) }),
   addPlan: ({ write, body }) => write((tx) => addPlan(tx, body)),
   changePlan: ({ confirmed, params, body }) =>
     confirmed((tx) => changePlan(tx, params.id, body)),
   deletePlan: ({ perform, params }) =>
     perform((tx) => deletePlan(tx, params.id)),
+});
 
+const pauseEndpoints = endpoints(pauseRoutes, {
   pauses: async ({ scope, params }) => ({
     items: await listPauses(scope, params.id),
   }),
@@ -54,3 +58,9 @@ export const balanceEndpoints = endpoints(balanceRoutes, {
       answer: {},
     })),
 });
+
+export const balanceEndpoints = [
+  ...membershipEndpoints,
+  ...planEndpoints,
+  ...pauseEndpoints,
+];

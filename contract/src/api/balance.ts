@@ -17,15 +17,9 @@ import { memberAction } from "./members";
 import {
   lostPlacesSchema,
   membershipSchema,
-  planMonths,
   renewalFactsSchema,
   renewalTerms,
 } from "./memberships";
-import { pauseRoutes } from "./pauses";
-import { planRoutes } from "./plans";
-
-export { planMonths };
-export type { PauseFacts } from "./pauses";
 
 const balanceSchema = z.object({
   /** On an unlimited plan, the sessions kept from an earlier one. */
@@ -37,7 +31,7 @@ const balanceSchema = z.object({
   usedByWeek: z.record(z.string(), z.number()),
   membership: membershipSchema.nullable(),
   credits: z.array(creditSchema),
-  pendingRenewal: z.object({ id: z.string(), months: planMonths }).nullable(),
+  pendingRenewal: z.object({ id: z.string(), months: z.number() }).nullable(),
 });
 export type Balance = z.infer<typeof balanceSchema>;
 
@@ -75,8 +69,6 @@ const membershipChange = z
   .partial();
 
 export const balanceRoutes = defineRoutes({
-  ...planRoutes,
-  ...pauseRoutes,
   balance: {
     method: "GET",
     url: "/me/sessions",

@@ -176,12 +176,3 @@ export async function judgeClaim(
     ? paymentFor(payer, classDate, { credit })
     : refused(dayObjection(payer, classDate) ?? { code: "NOT_FOUND" });
 }
-
-/** Why a claim cannot be paid for, if it cannot. */
-export async function payingObjection(
-  scope: Scope,
-  claim: Claim,
-  classDate: string,
-): Promise<Objection | null> {
-  return (await judgeClaim(scope, claim, classDate)).objection;
-}

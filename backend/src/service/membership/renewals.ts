@@ -19,11 +19,7 @@ import { unerasedMember } from "../accounts/lookup";
 import { readMember } from "../accounts/memberViews";
 import { offerPlacesTo } from "../booking/promotion";
 import { notify } from "../notices/notices";
-import {
-  moveRequest,
-  openRequest,
-  requestRow,
-} from "../requests/requestStates";
+import { moveRequest, openRequest } from "../requests/requestStates";
 import { readRequest } from "../requests/requestViews";
 import { pendingRenewal } from "./balance";
 import { moveSessions, openMemberships } from "./ledger";
@@ -78,7 +74,7 @@ async function extend(
   };
 }
 
-async function renewAndTell(
+async function renew(
   tx: Tx,
   memberId: string,
   terms: RenewalTerms,
@@ -118,7 +114,7 @@ export async function approveRenewal(
   const months = terms.months ?? request.months;
   if (!months) throw new Refusal("NOT_FOUND");
   await moveRequest(tx, request, "approved", reason, { grantedMonths: months });
-  return renewAndTell(tx, request.memberId, { ...terms, months }, request);
+  return renew(tx, request.memberId, { ...terms, months }, request);
 }
 
 /** Closes the member's own request, so that it cannot be approved on top. */
@@ -131,15 +127,6 @@ export async function renewAtDesk(
   const reason = msg("renewal.atDesk", { months: terms.months });
   const facts = request
     ? await approveRenewal(tx, request, { ...terms, reason })
-    : await renewAndTell(tx, memberId, terms, undefined);
+    : await renew(tx, memberId, terms, undefined);
   return { facts, answer: await readMember(tx, memberId) };
-}
-
-export async function renew(
-  tx: Tx,
-  memberId: string,
-  months: PlanMonths,
-  requestId: string,
-): Promise<void> {
-  await renewAndTell(tx, memberId, { months }, await requestRow(tx, requestId));
 }

@@ -17,7 +17,7 @@ type Props = { request: RenewalRequest };
 export function PendingRenewal({ request }: Props): ReactElement {
   const member = useServer(api.member, { params: { id: request.memberId } });
   const choice = useRenewalChoice(request.months);
-  const approval = useApproval(request.id, choice.terms as never, {
+  const approval = useApproval(request.id, choice.terms, {
     enabled: !choice.error,
   });
   return (
@@ -36,9 +36,7 @@ export function PendingRenewal({ request }: Props): ReactElement {
       </Loaded>
       {!choice.error && (
         <Loaded query={approval}>
-          {({ renewal }) =>
-            renewal && <RenewalResult facts={renewal as never} />
-          }
+          {({ renewal }) => renewal && <RenewalResult facts={renewal} />}
         </Loaded>
       )}
     </PendingPage>

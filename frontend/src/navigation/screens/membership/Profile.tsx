@@ -11,6 +11,7 @@ import { OwnAccount } from "../access/OwnAccount";
 import { CalendarSection } from "../notices/CalendarControls";
 import { ReminderSection } from "../notices/ReminderRows";
 import { RequestCard } from "../recovery/RequestCard";
+import { useFreshAnswers } from "../recovery/useFreshAnswers";
 import { WithdrawButton } from "../recovery/WithdrawButton";
 import { sayMembership } from "./phrases";
 import { AskForRenewalButton, LATEST_RENEWAL } from "./RenewalSheet";
@@ -20,6 +21,7 @@ export function Profile(): ReactElement {
   const { membership } = me;
   const { today } = useGymClock();
   const renewal = useServer(api.myRenewals, LATEST_RENEWAL).data?.items[0];
+  useFreshAnswers(renewal ? [renewal] : []);
   return (
     <Page tab label={me.fullName} title={t("profile.title")}>
       <Section

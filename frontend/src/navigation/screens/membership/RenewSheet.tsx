@@ -1,4 +1,4 @@
-import { api, t, type Member, type PlanMonths } from "@gym/contract";
+import { api, t, type Member } from "@gym/contract";
 import type { ReactElement } from "react";
 import { FormSheet } from "../../../components/FormSheet";
 import { Loaded } from "../../../components/States";
@@ -14,13 +14,13 @@ import {
 type Props = {
   member: Member;
   /** What the member's pending request asks for. The sheet opens on it. */
-  askedMonths?: PlanMonths;
+  askedMonths?: number;
 };
 
 /** A renewal at the desk. */
 export function RenewSheet({ member, askedMonths }: Props): ReactElement {
   const close = useCloseSheet();
-  const choice = useRenewalChoice(askedMonths ?? 3);
+  const choice = useRenewalChoice(askedMonths);
   const facts = useFacts(
     api.renew,
     { params: { id: member.id }, body: choice.terms },

@@ -1,5 +1,6 @@
 import {
   FIRST_PLAN_ID,
+  PLAN_MONTHS,
   renewalTerms,
   sayDay,
   t,
@@ -31,7 +32,8 @@ export interface RenewalChoice {
   error: string | undefined;
 }
 
-export function useRenewalChoice(months: PlanMonths): RenewalChoice {
+export function useRenewalChoice(askedMonths?: number): RenewalChoice {
+  const months = PLAN_MONTHS.find((each) => each === askedMonths) ?? 3;
   const [typed, set] = useState<Typed>({ months });
   const sessions =
     typed.sessions === undefined

@@ -69,7 +69,7 @@ export function Sessions(): ReactElement {
               <Row
                 label={t("ledger.history")}
                 detail={t("ledger.ownHint")}
-                onPress={() => navigation.navigate("MyLedger" as never)}
+                onPress={() => navigation.navigate("MyLedger")}
               />
             </RowGroup>
           </>
