@@ -139,7 +139,7 @@ test("Find a class says what is in the way, and its make-up pays on the class's 
   await change({ endDate: "2027-06-01" });
   await app.tap(/^18:00/, app.card(gymClass));
   await app.isOn("ClassDetail");
-  await app.tap(/^(Book|Use make-up)/);
+  await app.tap("Book");
   await app.seesToast("Booked with a make-up");
   expect(await member.remaining()).toBe(10);
 });

@@ -84,7 +84,7 @@ test("what is new shows once after an update, and not after a first install", as
     before: (page) => page.clock.install(),
   });
   const staysQuiet = async () => {
-    await app.sees("10 sessions left");
+    await app.isOn("Schedule");
     await app.page.clock.runFor(5000);
     await app.seesNoSheet();
   };
@@ -102,7 +102,7 @@ test("a block waits for a slip that is on screen", async ({ demo, open }) => {
   const member = await demo.desk.member();
   const staff = await open(demo, demo.desk, { phone: "1.0.0" });
   await staff.openMember(member.fullName);
-  await staff.tap("Reset password");
+  await staff.tap("Reset credentials");
   await staff.tap("Reset password");
   await staff.sees(/^[a-z]+(-[a-z\d]+){2,}$/);
   await announce(demo, "2.0", "2.0");

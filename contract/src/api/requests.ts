@@ -91,7 +91,7 @@ export type RecoveryRequest = z.infer<typeof recoverySchema>;
 const renewalSchema = z.object({
   ...common,
   kind: z.literal("renewal"),
-  months: planMonths,
+  months: z.number(),
   /** The months that staff renewed for, which may not be those asked for. */
   grantedMonths: z.number().nullable(),
 });

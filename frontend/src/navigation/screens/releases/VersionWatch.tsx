@@ -19,7 +19,7 @@ function useMetUnreadableReply(): boolean {
   useEffect(
     () =>
       refused.add((failure) => {
-        if (failure.refusal.code === "UNREADABLE_REPLY") setMet(true);
+        if (failure.is("UNREADABLE_REPLY")) setMet(true);
       }),
     [],
   );
