@@ -70,6 +70,11 @@ export function WeekTools({ monday, week, buttons }: Props): ReactElement {
       run: () => openSheet(<ClosureSheet day={day} />),
     },
   ];
+  // In a wide window the side rail leads there.
+  const insights: Tool = {
+    label: t("tab.insights"),
+    run: () => navigation.navigate("Insights"),
+  };
   const more = (tools: Tool[]): Tool => ({
     label: t("planning.week.more"),
     run: () => openSheet(<MoreSheet tools={tools} />),
@@ -77,7 +82,7 @@ export function WeekTools({ monday, week, buttons }: Props): ReactElement {
   const mainFirst = [...everyday].reverse();
   const shown = {
     all: [...rare, ...everyday],
-    everyday: [...mainFirst, more(rare)],
+    everyday: [...mainFirst, more([...rare, insights])],
     none: [more([...mainFirst, ...rare])],
   }[buttons];
   return (
