@@ -211,6 +211,13 @@ describe("a workbook", () => {
     ]);
   });
 
+  it("names a cell that holds an error", async () => {
+    const file = await edited((xml) =>
+      xml.replace(/<c r="D4".*?<\/c>/, '<c r="D4" t="e"><v>#REF!</v></c>'),
+    );
+    await expect(read(file)).rejects.toThrow('line 4: "#REF!" is not');
+  });
+
   it.each([
     ["unpacks to too much", (xml) => xml + " ".repeat(21 * 1024 * 1024)],
     [

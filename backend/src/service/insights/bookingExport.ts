@@ -3,8 +3,9 @@ import {
   inLocale,
   laterDay,
   plusDays,
-  t,
+  say,
   type DayRange,
+  type MessageKey,
 } from "@gym/contract";
 import { csvFile, csvLines, type CsvCell } from "@gym/contract/csv";
 import { setImmediate as nextTurn } from "node:timers/promises";
@@ -27,15 +28,19 @@ const COLUMNS = [
   "source",
 ] as const;
 
-function outcomeOf(booking: ExportedBooking, now: string): string {
+function outcomeOf(booking: ExportedBooking, now: string): MessageKey {
   const { status, cancelledAs, endsAt } = booking;
   if (status === "cancelled")
-    return t(`insights.cancelled.${cancelledAs ?? "early"}`);
+    return `insights.cancelled.${cancelledAs ?? "early"}`;
   const attended = status === "booked" && endsAt <= now;
-  return t(`insights.outcome.${attended ? "attended" : status}`);
+  return `insights.outcome.${attended ? "attended" : status}`;
 }
 
-function cellsOf(booking: ExportedBooking, now: string): CsvCell[] {
+function cellsOf(
+  booking: ExportedBooking,
+  now: string,
+  word: (key: MessageKey) => string,
+): CsvCell[] {
   return [
     booking.fullName,
     booking.email,
@@ -43,9 +48,9 @@ function cellsOf(booking: ExportedBooking, now: string): CsvCell[] {
     booking.localTime,
     booking.name,
     booking.instructor,
-    outcomeOf(booking, now),
-    t(`insights.paidWith.${booking.paidWith}`),
-    t(`insights.source.${booking.source}`),
+    word(outcomeOf(booking, now)),
+    word(`insights.paidWith.${booking.paidWith}`),
+    word(`insights.source.${booking.source}`),
   ];
 }
 
@@ -54,19 +59,24 @@ export async function* bookingsAsCsv(
   scope: Scope,
   range: DayRange,
 ): AsyncGenerator<string> {
-  yield inLocale(scope.locale, () =>
-    csvFile(
-      COLUMNS.map((column) => t(`insights.column.${column}`)),
-      [],
-    ),
+  // The same few words fill every row, and looking one up costs more than the rest of a row.
+  const words = new Map<MessageKey, string>();
+  const word = (key: MessageKey): string => {
+    const text = words.get(key) ?? inLocale(scope.locale, () => say({ key }));
+    words.set(key, text);
+    return text;
+  };
+  yield csvFile(
+    COLUMNS.map((column) => word(`insights.column.${column}`)),
+    [],
   );
   for (const monday of mondaysOf(range)) {
     const bookings = await bookingsBetween(scope, {
       fromDate: laterDay(monday, range.fromDate),
       toDate: earlierDay(plusDays(monday, 6), range.toDate),
     });
-    yield inLocale(scope.locale, () =>
-      csvLines(bookings.map((booking) => cellsOf(booking, scope.now))),
+    yield csvLines(
+      bookings.map((booking) => cellsOf(booking, scope.now, word)),
     );
     await nextTurn();
   }

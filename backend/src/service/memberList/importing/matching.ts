@@ -20,18 +20,29 @@ export interface Match<M extends Known> {
   namesake?: ListedPerson;
 }
 
-/** "Lee, Sam" and "sam lee" are one name. */
-const nameKey = ({ fullName }: Known): string =>
-  searchTextOf({ fullName: fullName.replace(/[,-]/g, " ") })
-    .split(/\s+/)
-    .sort()
-    .join(" ") || fullName;
+/** What people are compared by. */
+interface Traits<T> {
+  of: T;
+  /** The same for "Lee, Sam" and "sam lee". */
+  name: string;
+  email: string | null;
+  digits: string;
+}
 
-const digitsOf = ({ phone }: Known): string => phone?.replace(/\D/g, "") ?? "";
+function traitsOf<T extends Known>(known: T): Traits<T> {
+  const { fullName, email, phone } = known;
+  const words = searchTextOf({ fullName: fullName.replace(/[,-]/g, " ") });
+  return {
+    of: known,
+    name: words.split(/\s+/).sort().join(" ") || fullName,
+    email,
+    digits: phone?.replace(/\D/g, "") ?? "",
+  };
+}
 
-function areToldApart(a: Known, b: Known): boolean {
+function areToldApart(a: Traits<Known>, b: Traits<Known>): boolean {
   if (a.email && b.email) return a.email !== b.email;
-  return !!digitsOf(a) && !!digitsOf(b) && digitsOf(a) !== digitsOf(b);
+  return !!a.digits && !!b.digits && a.digits !== b.digits;
 }
 
 /** Each member is given to one row at most, and the surest evidence is used first, whatever the order of the rows. */
@@ -40,74 +51,71 @@ export function matchPeople<M extends Known>(
   members: M[],
   answers: ImportChoices["people"] = {},
 ): Map<ListedPerson, Match<M>> {
-  const names = new Map(
-    [...people, ...members].map((known) => [known as Known, nameKey(known)]),
-  );
-  const byEmail = indexedBy(members, (member) => member.email);
-  const byName = groupedBy(members, (member) => names.get(member));
-  const rowsByName = groupedBy(people, (person) => names.get(person));
+  type Row = Traits<ListedPerson>;
+  const [rows, known] = [people.map(traitsOf), members.map(traitsOf)];
+  const byEmail = groupedBy(known, ({ email }) => email);
+  const byName = groupedBy(known, ({ name }) => name);
+  const firstRowWith = indexedBy(rows.toReversed(), ({ email }) => email);
   const matches = new Map<ListedPerson, Match<M>>();
-  const claimed = new Set<M>();
+  const claimed = new Set<Traits<M>>();
+  const unmatched = (): Row[] => rows.filter((row) => !matches.has(row.of));
 
-  const holderOf = ({ email }: ListedPerson): M | undefined =>
-    email ? byEmail.get(email) : undefined;
-  const namedLike = (person: ListedPerson): M[] =>
-    byName.get(names.get(person)) ?? [];
-  const claim = (
-    candidates: (person: ListedPerson) => (M | undefined)[],
-    { sure }: { sure: boolean },
-  ): void => {
-    for (const person of people.filter((row) => !matches.has(row))) {
-      const member = candidates(person).find((m) => m && !claimed.has(m));
-      if (!member) continue;
-      claimed.add(member);
-      const answer = answers[person.line];
-      matches.set(
-        person,
-        sure
-          ? { member }
-          : {
-              resembles: member,
-              answer,
-              member: answer === "same" ? member : undefined,
-            },
-      );
-    }
-  };
-
-  const firstRowWith = indexedBy(people.toReversed(), (row) => row.email);
+  const holding = ({ email }: Row): Traits<M>[] =>
+    email ? (byEmail.get(email) ?? []) : [];
+  const namedLike = ({ name }: Row): Traits<M>[] => byName.get(name) ?? [];
   // A member with no address is known by name alone, but only in a row that brings them no address of their own.
-  const withoutAddress = (person: ListedPerson): M[] =>
-    !person.email ||
-    holderOf(person) ||
-    firstRowWith.get(person.email) !== person
-      ? namedLike(person).filter(({ email }) => !email)
-      : [];
+  const namedLikeIfNoAddress = (row: Row): Traits<M>[] =>
+    row.email && !byEmail.has(row.email) && firstRowWith.get(row.email) === row
+      ? []
+      : namedLike(row);
 
-  const sure = { sure: true };
-  claim((row) => namedLike(row).filter((m) => m === holderOf(row)), sure);
+  /** With no test of sureness, the match is only a resemblance. */
+  function claim(
+    candidates: (row: Row) => Traits<M>[],
+    isSurely?: (member: Traits<M>, row: Row) => boolean,
+  ): void {
+    for (const row of unmatched()) {
+      const found = candidates(row).find(
+        (one) => (isSurely?.(one, row) ?? true) && !claimed.has(one),
+      );
+      if (!found) continue;
+      claimed.add(found);
+      const answer = isSurely ? "same" : answers[row.of.line];
+      matches.set(row.of, {
+        answer,
+        member: answer === "same" ? found.of : undefined,
+        resembles: isSurely ? undefined : found.of,
+      });
+    }
+  }
+
+  claim(holding, (member, row) => member.name === row.name);
   claim(
-    (row) => withoutAddress(row).filter((m) => digitsOf(m) === digitsOf(row)),
-    sure,
+    namedLikeIfNoAddress,
+    (member, row) => !member.email && member.digits === row.digits,
   );
   claim(
-    (row) => withoutAddress(row).filter((m) => !areToldApart(m, row)),
-    sure,
+    namedLikeIfNoAddress,
+    (member, row) => !member.email && !areToldApart(member, row),
   );
-  claim(namedLike, { sure: false });
-  claim((row) => [holderOf(row)], { sure: false });
+  claim(namedLike);
+  claim(holding);
 
-  for (const person of people.filter((row) => !matches.has(row))) {
-    const others = (rowsByName.get(names.get(person)) ?? []).filter(
-      (other) => other !== person && matches.has(other),
-    );
-    const twin = others.find((other) => !areToldApart(other, person));
+  const placed = groupedBy(
+    rows.filter((row) => matches.has(row.of)),
+    ({ name }) => name,
+  );
+  for (const row of unmatched()) {
+    const others = placed.get(row.name) ?? [];
+    const twin = others.find((other) => !areToldApart(other, row));
     matches.set(
-      person,
+      row.of,
       twin
-        ? { resembles: twin, answer: answers[person.line] }
-        : { namesake: others[0] },
+        ? { resembles: twin.of, answer: answers[row.of.line] }
+        : { namesake: others[0]?.of },
     );
+    others.push(row);
+    placed.set(row.name, others);
   }
   return matches;
 }

@@ -82,7 +82,7 @@ export function readEntries(
   for (const [index, cells] of rows.entries()) {
     const whole = cells.join("").trim();
     if (index <= headingIndex || whole === heading) continue;
-    if (/^[\s\-=_*]*$/.test(whole)) continue;
+    if (!/[\p{L}\p{N}]/u.test(whole)) continue;
     const entry = entryOf(cells, uses, index + 1);
     const filled = cells.filter((cell) => cell.trim());
     if (isFooter(entry, filled))

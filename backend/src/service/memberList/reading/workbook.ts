@@ -40,7 +40,10 @@ function unpack(bytes: Uint8Array): Record<string, Buffer> {
     if (unpacked > MAX_UNPACKED_MB * 1024 * 1024) throw tooLarge();
   }
   return Object.fromEntries(
-    [...parts].map(([name, chunks]) => [name, Buffer.concat(chunks)]),
+    [...parts].map(([name, chunks]) => [
+      name,
+      withErrorsAsText(Buffer.concat(chunks)),
+    ]),
   );
 }
 
@@ -62,6 +65,13 @@ function cellsSpanned(xml: Buffer): number {
   }
   return rows > MAX_LINES ? Infinity : rows * columns;
 }
+
+/** The library reads an error such as #REF! as an empty cell, which would pass for a balance of nothing. */
+const withErrorsAsText = (xml: Buffer): Buffer =>
+  Buffer.from(
+    xml.toString("latin1").replaceAll(' t="e"', ' t="str"'),
+    "latin1",
+  );
 
 function textOf(cell: unknown): string {
   if (!(cell instanceof Date)) return String(cell ?? "");
