@@ -104,6 +104,18 @@ describe("restore", () => {
     expect(await dump(db)).toEqual(before);
   });
 
+  it("refuses a backup whose pages are sound but whose rows and indexes disagree", async () => {
+    const { db, run, file, member } = await backedUp();
+    const [bytes, before] = [readFileSync(file), await dump(db)];
+    bytes.write(
+      "q",
+      bytes.indexOf(member.id + member.email) + member.id.length,
+    );
+    writeFileSync(file, bytes);
+    expect((await run("restore", file, "--force")).stderr).toContain("damaged");
+    expect(await dump(db)).toEqual(before);
+  });
+
   it("loses no booking that was acknowledged while it ran", async () => {
     const gym = await hostGym();
     const store = await storeAt(gym.place);

@@ -72,7 +72,7 @@ program
   .description("check a backup, load it, and sign everyone out")
   .option("--force", "replace a gym that is already there", false)
   .action((file: string, options: { force: boolean }) =>
-    restore(file, options.force),
+    restore(file, options.force, backupScript),
   );
 
 program

@@ -136,13 +136,17 @@ async function load(
   print(...report);
 }
 
-export async function restore(file: string, force: boolean): Promise<void> {
+export async function restore(
+  file: string,
+  force: boolean,
+  script: string,
+): Promise<void> {
   const place = readEnvironment(process.env);
   print(`Checking ${file}`);
-  await withWorkingCopy(place, file, (copy) => load(place, copy, force)).catch(
-    (error: Error) => {
-      throw new Error(`Cannot restore ${file}: ${error.message}`);
-    },
-  );
+  await withWorkingCopy(place, { backup: file, script }, (copy) =>
+    load(place, copy, force),
+  ).catch((error: Error) => {
+    throw new Error(`Cannot restore ${file}: ${error.message}`);
+  });
   print(`Restored ${file}`);
 }

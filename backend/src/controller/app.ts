@@ -14,6 +14,7 @@ import { ALL_ENDPOINTS } from "./endpoints";
 import { crashEndpoints, watchHealth } from "./health";
 import { acceptJson } from "./json";
 import { loggerOptions, type LogStream } from "./log";
+import { servePrivacyPage } from "./privacyPage";
 import { addEndpoints, type Resources } from "./routing";
 import { serveWebApp } from "./webApp";
 
@@ -89,5 +90,6 @@ export async function addRoutes(
         .type("application/json")
         .send((document ??= JSON.stringify(app.swagger()))),
   );
+  servePrivacyPage(app, resources.store);
   await app.register(serveWebApp, resources);
 }

@@ -1,4 +1,4 @@
-import { existsSync } from "node:fs";
+import { constants, existsSync } from "node:fs";
 import { chmod, copyFile, mkdir, mkdtemp, rename, rm } from "node:fs/promises";
 import { join } from "node:path";
 import { sql } from "kysely";
@@ -13,40 +13,47 @@ import { checkFile } from "./checking";
 import { SQLITE_SUFFIXES } from "./files";
 import { copyPagesOver } from "./pages";
 import { copyRowsOver } from "./rows";
+import { runInThread } from "./thread";
 
-/** A backup's private copy, checked and in the current format. Changing it leaves the backup as it is. */
+/** A backup's private copy, in the current format. Changing it leaves the backup as it is. */
 export interface WorkingCopy {
   engine: Engine;
   file: string;
+  /** The backup's full check, which goes on in another thread meanwhile. */
+  checked: Promise<void>;
 }
 
-async function makeWorkingCopy(
-  backup: string,
-  file: string,
-): Promise<WorkingCopy> {
-  await copyFile(backup, file);
-  await chmod(file, 0o600);
-  // A gym.db that was moved away keeps its latest commits in this file.
-  if (existsSync(`${backup}-wal`))
-    await copyFile(`${backup}-wal`, `${file}-wal`);
-  checkFile(file);
-  const engine = openSqlite(file, { scratch: true });
-  await upgrade(engine);
-  return { engine, file };
+async function copyInto(file: string, backup: string): Promise<string> {
+  // A gym.db that was moved away keeps its latest commits in the second file.
+  const suffixes = existsSync(`${backup}-wal`) ? ["", "-wal"] : [""];
+  for (const suffix of suffixes) {
+    await copyFile(backup + suffix, file + suffix, constants.COPYFILE_FICLONE);
+    await chmod(file + suffix, 0o600);
+  }
+  return file;
 }
 
 export async function withWorkingCopy(
   place: Place,
-  backup: string,
+  { backup, script }: { backup: string; script: string },
   work: (copy: WorkingCopy) => Promise<void>,
 ): Promise<void> {
   // Not in the system's temporary folder, which is often held in memory.
   await mkdir(place.DATA_DIR, { recursive: true, mode: 0o700 });
   const folder = await mkdtemp(join(place.DATA_DIR, "restoring-"));
+  let checkEnded: Promise<unknown> | undefined;
+  let engine: Engine | undefined;
   try {
-    const copy = await makeWorkingCopy(backup, join(folder, "copy.db"));
-    await work(copy).finally(() => copy.engine.db.destroy());
+    const check = await copyInto(join(folder, "check.db"), backup);
+    const checked = runInThread(script, { check });
+    checkEnded = Promise.allSettled([checked]);
+    const file = await copyInto(join(folder, "copy.db"), backup);
+    checkFile(file, { quick: true });
+    engine = openSqlite(file, { scratch: true });
+    await upgrade(engine);
+    await work({ engine, file, checked });
   } finally {
+    await Promise.all([engine?.db.destroy(), checkEnded]);
     await rm(folder, { recursive: true });
   }
 }
@@ -116,12 +123,14 @@ export async function replaceDatabase(
       await migrate(tx);
       await copyRowsOver(copy.engine, tx, onProgress);
       await announceEverything(tx);
+      await copy.checked;
     });
   }
   const prepare = async (): Promise<void> => {
     await whileLocked();
     await continueSignals(live, copy.engine);
     await announceEverything(copy.engine);
+    await copy.checked;
   };
   await copyPagesOver(copy.file, sqliteFile(place), prepare, onProgress);
   // The pages were written without waiting for the disk, which this does.

@@ -2,18 +2,16 @@ import { once } from "node:events";
 import { Worker } from "node:worker_threads";
 import type { Place } from "../connect";
 
-export interface BackupTask {
-  place: Place;
-  file: string;
-}
+/** Write a checked backup of a place to a file, or only check a file. */
+export type BackupTask = { backUp: Place; file: string } | { check: string };
 
 export interface BackupFault {
   message: string;
   code?: string;
 }
 
-/** Runs `writeBackup` in another thread. `script` is the built worker.ts. */
-export async function writeBackupInThread(
+/** `script` is the built worker.ts. */
+export async function runInThread(
   script: string,
   task: BackupTask,
 ): Promise<void> {

@@ -2,10 +2,11 @@ import { connect, sqliteFile, type Place } from "../connect";
 import { checkFile } from "./checking";
 import { writeWholeFile } from "./files";
 import { copyPagesOut } from "./pages";
-import { copyRowsOut } from "./rows";
 
 async function copyDatabase(place: Place, file: string): Promise<void> {
   if (!place.DATABASE_URL) return copyPagesOut(sqliteFile(place), file);
+  // Loaded only now, since it brings in the migrations, which the backup thread otherwise does without.
+  const { copyRowsOut } = await import("./rows");
   const engine = await connect(place);
   await copyRowsOut(engine, file).finally(() => engine.db.destroy());
 }

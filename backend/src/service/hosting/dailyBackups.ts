@@ -5,7 +5,7 @@ import {
   fillSeries,
   pruneBackups,
 } from "../../db/backups/folder";
-import { writeBackupInThread } from "../../db/backups/thread";
+import { runInThread } from "../../db/backups/thread";
 import type { Place } from "../../db/connect";
 import { outageOf } from "../../db/outages";
 import type { Store, Tx } from "../../db/store";
@@ -46,7 +46,7 @@ export function createDailyBackups(
     if (Math.abs(nowMs - failedAtMs) < HOUR_MS) return;
     try {
       const file = await dailyBackupFile(place, today);
-      if (!existsSync(file)) await writeBackupInThread(script, { place, file });
+      if (!existsSync(file)) await runInThread(script, { backUp: place, file });
       await fillSeries(place, today);
       if (prune) await pruneBackups(place, today);
     } catch (error) {
