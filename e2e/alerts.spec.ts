@@ -1,8 +1,16 @@
-import { readFileSync } from "node:fs";
+import {
+  cpSync,
+  readFileSync,
+  renameSync,
+  rmSync,
+  symlinkSync,
+  writeFileSync,
+} from "node:fs";
+import { join } from "node:path";
 import { mockPushService } from "../backend/test/support/pushServices";
 import { Desk } from "../testkit/desk";
 import { DEMO_PASSWORD } from "../testkit/gyms";
-import { startCommand } from "../testkit/process";
+import { DIST, ROOT, scratchFolder, startCommand } from "../testkit/process";
 import { expect, MONDAY, test as base } from "./support/fixtures";
 
 const IPHONE =
@@ -59,6 +67,13 @@ const shownBy = (context) => () =>
         .map(({ title }) => title)
         .sort(),
     );
+
+const keptBy = (page) =>
+  page.evaluate(async () =>
+    (await (await caches.open("app-files")).keys()).map(
+      ({ url }) => new URL(url).pathname,
+    ),
+  );
 
 /** The system's own tap cannot be made, so the worker gets its event, and this returns the window that it would open. */
 const tapNotification = (context) =>
@@ -203,10 +218,12 @@ test("the web app has a manifest with the gym's name, and keeps only the files t
       (await page.request.get(demo.url + src)).headers()["content-type"],
     ).toBe("image/png");
 
-  const [kept, used] = await page.evaluate(async () => [
-    (await (await caches.open("app-files")).keys()).map(({ url }) => url),
-    performance.getEntriesByType("resource").map(({ name }) => name),
-  ]);
+  const kept = await keptBy(page);
+  const used = await page.evaluate(() =>
+    performance
+      .getEntriesByType("resource")
+      .map(({ name }) => new URL(name).pathname),
+  );
   const scripts = (urls) =>
     urls.filter((url) => /-[\da-f]{32}\.js$/.test(url)).sort();
   const languages = await (
@@ -215,10 +232,78 @@ test("the web app has a manifest with the gym's name, and keeps only the files t
   expect(used).toEqual(expect.arrayContaining(scripts(kept)));
   expect(Object.keys(languages)).toEqual(["en", "es", "it"]);
   expect(
-    Object.keys(languages).filter((name) =>
-      kept.includes(demo.url + languages[name]),
-    ),
+    Object.keys(languages).filter((name) => kept.includes(languages[name])),
   ).toEqual(["en"]);
+});
+
+test("a new build's worker fetches the language in use, and no other, before it takes over", async ({
+  open,
+}) => {
+  const folder = scratchFolder();
+  cpSync(DIST, join(folder, "dist"), {
+    recursive: true,
+    filter: (file) => !/\.(gz|br)$/.test(file),
+  });
+  symlinkSync(join(ROOT, "node_modules"), join(folder, "node_modules"));
+  const web = (address) =>
+    join(folder, "dist/web", address.replace("/app/", ""));
+  const server = await startCommand(
+    ["demo", "--empty"],
+    {},
+    join(folder, "dist/cli.mjs"),
+  );
+  try {
+    const { page } = await open(server, undefined, { locale: "es-ES" });
+    await page.evaluate(() => navigator.serviceWorker.ready);
+    const earlier = JSON.parse(readFileSync(web("languages.json"), "utf8"));
+    const rehashed = (address) => address.replace(/[\da-f]{4}\.js$/, "0000.js");
+    for (const address of Object.values(earlier)) {
+      renameSync(web(address), web(rehashed(address)));
+      for (const file of [web("languages.json"), web("sw.js")])
+        writeFileSync(
+          file,
+          readFileSync(file, "utf8").replace(address, rehashed(address)),
+        );
+    }
+    await page.evaluate(
+      async () => void (await (await navigator.serviceWorker.ready).update()),
+    );
+    const everyLanguage = Object.values(earlier).flatMap((address) => [
+      address,
+      rehashed(address),
+    ]);
+    await expect
+      .poll(async () =>
+        (await keptBy(page)).filter((address) =>
+          everyLanguage.includes(address),
+        ),
+      )
+      .toEqual([rehashed(earlier.es)]);
+  } finally {
+    await server.stop();
+    rmSync(folder, { recursive: true });
+  }
+});
+
+test("signing out offline ends the browser's subscription", async ({
+  pushing,
+  open,
+}) => {
+  const app = await open(pushing, await pushing.desk.member(), {
+    before: pushing.before,
+  });
+  await app.tab("Profile");
+  await app.sees("They arrive even while the app is closed");
+  await app.page.evaluate(() => {
+    PushManager.prototype.getSubscription = async () => ({
+      unsubscribe: async () => (window.unsubscribed = true),
+    });
+  });
+  await app.page.context().setOffline(true);
+  await app.signOut();
+  await expect
+    .poll(() => app.page.evaluate(() => window.unsubscribed))
+    .toBe(true);
 });
 
 test("Alerts marks what is new, shows a class's reason, and clears the mark on every device", async ({
