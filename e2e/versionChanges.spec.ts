@@ -104,10 +104,10 @@ test("a block waits for a slip that is on screen", async ({ demo, open }) => {
   await staff.openMember(member.fullName);
   await staff.tap("Reset credentials");
   await staff.tap("Reset password");
-  await staff.sees(/^[a-z]+(-[a-z\d]+){2,}$/);
+  await staff.sees("The password is shown only now");
   await announce(demo, "2.0", "2.0");
   await expect(staff.part("update-banner")).toContainText("Finish this");
-  await staff.sees(/^[a-z]+(-[a-z\d]+){2,}$/);
+  await staff.sees("The password is shown only now");
   await staff.tap("Done");
   await staff.isOn("UpdateRequired");
 });

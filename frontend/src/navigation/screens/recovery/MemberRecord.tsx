@@ -41,13 +41,15 @@ export function MemberRecord({
           label={t("record.membership")}
           value={sayMembership(membership, today)}
         />
-        <Row
-          label={t("record.lastDays", { days })}
-          detail={joined(
-            t("record.lateCancels", { count: lateCancels }),
-            t("record.noShows", { count: noShows }),
-          )}
-        />
+        {lateCancels + noShows > 0 && (
+          <Row
+            label={t("record.lastDays", { days })}
+            detail={joined(
+              t("record.lateCancels", { count: lateCancels }),
+              t("record.noShows", { count: noShows }),
+            )}
+          />
+        )}
         <Row
           label={t("record.unused")}
           detail={sayList(

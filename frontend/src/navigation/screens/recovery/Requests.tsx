@@ -33,6 +33,7 @@ export function Requests(): ReactElement {
   return (
     <Page
       tab
+      wide
       label={
         pending.data
           ? t("requests.waiting", { count: pending.data.pendingCount })

@@ -1,6 +1,6 @@
 // The banner and the cards. The staff screen previews the same components.
 import { t } from "@gym/contract";
-import type { ReactElement, ReactNode } from "react";
+import { useState, type ReactElement, type ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { AppText } from "../../../components/AppText";
 import { Banner } from "../../../components/Banner";
@@ -68,10 +68,15 @@ export function NewsCard({
   children,
 }: NewsProps): ReactElement {
   const colors = useColors();
+  const [height, setHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
   return (
     <>
       <ScrollView
-        tabIndex={0}
+        // The keyboard stops here only if there is something to scroll. Otherwise the card would open inside a focus ring.
+        tabIndex={contentHeight > height + 1 ? 0 : undefined}
+        onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+        onContentSizeChange={(_width, full) => setContentHeight(full)}
         style={styles.scroll}
         contentContainerStyle={styles.card}
       >
