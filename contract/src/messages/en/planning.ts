@@ -385,6 +385,8 @@ export const planning = {
     "{{count}} coming class keeps its clock time, now in the new zone, and its reminders follow. Past classes do not change.",
   "planning.gym.zoneMoves_other":
     "{{count}} coming classes keep their clock times, now in the new zone, and their reminders follow. Past classes do not change.",
-  "planning.gym.zoneKeeps":
+  "planning.gym.zoneKeeps_other":
+    "{{count}} classes, from {{gymClass:class}} on, cannot be at their times in the new zone, so they start when they would have.",
+  "planning.gym.zoneKeeps_one":
     "{{gymClass:class}} cannot be at that time in the new zone, so it starts when it would have.",
 } as const;

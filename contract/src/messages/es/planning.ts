@@ -374,6 +374,8 @@ export const planning: Translation<typeof english> = {
     "{{count}} próxima clase mantiene su hora, ahora en la zona nueva, y sus recordatorios la siguen. Las clases pasadas no cambian.",
   "planning.gym.zoneMoves_other":
     "{{count}} próximas clases mantienen su hora, ahora en la zona nueva, y sus recordatorios las siguen. Las clases pasadas no cambian.",
-  "planning.gym.zoneKeeps":
+  "planning.gym.zoneKeeps_other":
+    "{{count}} clases, desde {{gymClass:class}}, no pueden ser a su hora en la zona nueva, así que empiezan cuando estaba previsto.",
+  "planning.gym.zoneKeeps_one":
     "{{gymClass:class}} no puede ser a esa hora en la zona nueva, así que empieza cuando estaba previsto.",
 };

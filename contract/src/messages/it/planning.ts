@@ -378,6 +378,8 @@ export const planning: Translation<typeof english> = {
     "{{count}} prossima lezione mantiene il suo orario, ora nel nuovo fuso, e i promemoria la seguono. Le lezioni passate non cambiano.",
   "planning.gym.zoneMoves_other":
     "{{count}} prossime lezioni mantengono il loro orario, ora nel nuovo fuso, e i promemoria le seguono. Le lezioni passate non cambiano.",
-  "planning.gym.zoneKeeps":
+  "planning.gym.zoneKeeps_other":
+    "{{count}} lezioni, da {{gymClass:class}} in poi, non possono essere alla loro ora nel nuovo fuso, quindi iniziano quando era previsto.",
+  "planning.gym.zoneKeeps_one":
     "{{gymClass:class}} non può essere a quell'ora nel nuovo fuso, quindi inizia quando era previsto.",
 };

@@ -11,7 +11,7 @@ import { useCloseSheet } from "../../../context/sheets";
 import { useFacts } from "../../../hooks/useFacts";
 import { useForm } from "../../../hooks/useForm";
 import { useGymClock } from "../../../hooks/useGymClock";
-import { Consequences } from "./Consequences";
+import { sayConsequences } from "./consequences";
 
 const USUAL_DAYS = 7;
 
@@ -68,7 +68,9 @@ export function AnnounceSheet(): ReactElement {
       title={t("planning.announce.title")}
       action={t("planning.announce.action")}
       blocked={!facts.ready}
-      warning={facts.warning}
+      warning={sayConsequences(facts, ({ alerted }) => [
+        t("planning.alerted", { count: alerted }),
+      ])}
     >
       <Field
         label={t("planning.announce.text")}
@@ -80,10 +82,6 @@ export function AnnounceSheet(): ReactElement {
         label={t("planning.announce.until")}
         earliest={today}
         {...form.field("until")}
-      />
-      <Consequences
-        facts={facts}
-        say={({ alerted }) => [t("planning.alerted", { count: alerted })]}
       />
     </FormSheet>
   );

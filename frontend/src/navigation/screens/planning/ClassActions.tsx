@@ -13,7 +13,7 @@ import { useGoBack } from "../../../hooks/useGoBack";
 import { useGymClock } from "../../../hooks/useGymClock";
 import { joined } from "../../../utils/phrases";
 import { EditClassSheet, sayAudience } from "./ClassSheet";
-import { sentences } from "./Consequences";
+import { sentences } from "./consequences";
 
 function CancelClassSheet({ id }: { id: string }): ReactElement {
   const close = useCloseSheet();

@@ -33,7 +33,7 @@ import {
   newClassInput,
   useClassTypes,
 } from "./ClassFields";
-import { sentences } from "./Consequences";
+import { sentences } from "./consequences";
 
 export function sayAudience(gymClass: ClassAudience): string {
   const { booked, waiting } = gymClass;

@@ -38,7 +38,7 @@ const styles = StyleSheet.create({
     borderRadius: 12,
     borderWidth: 1,
     borderStyle: "dashed",
-    paddingHorizontal: 10,
+    paddingHorizontal: 4,
     paddingVertical: 18,
   },
 });

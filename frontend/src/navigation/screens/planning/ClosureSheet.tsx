@@ -12,7 +12,7 @@ import { useFacts } from "../../../hooks/useFacts";
 import { useForm } from "../../../hooks/useForm";
 import { useGymClock } from "../../../hooks/useGymClock";
 import { useServer } from "../../../hooks/useServer";
-import { Consequences, sentences } from "./Consequences";
+import { sayConsequences, sentences } from "./consequences";
 import { DaysPicker } from "./DaysPicker";
 
 function confirmReopening(closure: Closure): void {
@@ -82,28 +82,20 @@ export function ClosureSheet({ day }: { day: string }): ReactElement {
       action={t("planning.closure.action", { range: values })}
       look="danger"
       blocked={!facts.ready}
-      warning={facts.warning}
-      extra={
-        <Consequences
-          facts={facts}
-          say={({ classes, refunds, extended, alerted }) => [
-            t("planning.closure.classes", { count: classes }),
-            refunds > 0 && t("planning.closure.refunds", { count: refunds }),
-            extended > 0 && t("planning.closure.extended", { count: extended }),
-            t("planning.alerted", { count: alerted }),
-          ]}
-        />
-      }
+      warning={sayConsequences(
+        facts,
+        ({ classes, refunds, extended, alerted }) => [
+          t("planning.closure.classes", { count: classes }),
+          refunds > 0 && t("planning.closure.refunds", { count: refunds }),
+          extended > 0 && t("planning.closure.extended", { count: extended }),
+          t("planning.alerted", { count: alerted }),
+        ],
+      )}
     >
       <Field
         label={t("planning.closure.reason")}
         hint={t("planning.membersSeeThis")}
         {...form.field("reason")}
-      />
-      <DaysPicker
-        value={values}
-        error={form.field("toDate").error}
-        onChange={form.set}
       />
       <RowGroup>
         <SwitchRow
@@ -113,6 +105,11 @@ export function ClosureSheet({ day }: { day: string }): ReactElement {
           onChange={(extendMemberships) => form.set({ extendMemberships })}
         />
       </RowGroup>
+      <DaysPicker
+        value={values}
+        error={form.field("toDate").error}
+        onChange={form.set}
+      />
       {coming.length > 0 && (
         <Section label={t("planning.closure.coming")}>
           <RowGroup>

@@ -1,4 +1,10 @@
-import { api, settingsChange, t, type GymSettings } from "@gym/contract";
+import {
+  api,
+  settingsChange,
+  t,
+  type FactsOf,
+  type GymSettings,
+} from "@gym/contract";
 import { getCalendars } from "expo-localization";
 import type { ReactElement } from "react";
 import { Button } from "../../../components/Button";
@@ -8,8 +14,21 @@ import { useCloseSheet } from "../../../context/sheets";
 import { useFacts } from "../../../hooks/useFacts";
 import { useForm } from "../../../hooks/useForm";
 import { useSettings } from "../settings/useSaveSettings";
-import { Consequences } from "./Consequences";
+import { sayConsequences } from "./consequences";
 import { TimeZoneField } from "./TimeZoneField";
+
+function sayRezoning({
+  rezoning,
+}: FactsOf<typeof api.changeSettings>): string[] {
+  const { moved = 0, kept = [] } = rezoning ?? {};
+  const [gymClass] = kept;
+  return [
+    moved > 0 ? t("planning.gym.zoneMoves", { count: moved }) : "",
+    gymClass
+      ? t("planning.gym.zoneKeeps", { count: kept.length, gymClass })
+      : "",
+  ];
+}
 
 /** The gym's name and zone. A new gym starts from this device's zone, and confirms it. */
 export function GymIdentitySheet(props: {
@@ -51,7 +70,12 @@ export function GymIdentitySheet(props: {
         cancel: t("common.later"),
       };
   return (
-    <FormSheet form={form} {...words} blocked={setsZone && !facts.ready}>
+    <FormSheet
+      form={form}
+      {...words}
+      blocked={setsZone && !facts.ready}
+      warning={setsZone ? sayConsequences(facts, sayRezoning) : undefined}
+    >
       <Field
         label={t("planning.gym.name")}
         selectTextOnFocus={!confirmed}
@@ -64,17 +88,6 @@ export function GymIdentitySheet(props: {
           look="outline"
           label={t("planning.gym.useZone", { zone: deviceZone })}
           onPress={() => form.set({ timeZone: deviceZone })}
-        />
-      )}
-      {setsZone && (
-        <Consequences
-          facts={facts}
-          say={({ rezoning: { moved = 0, kept = [] } = {} }) => [
-            moved > 0 && t("planning.gym.zoneMoves", { count: moved }),
-            ...kept.map((gymClass) =>
-              t("planning.gym.zoneKeeps", { gymClass }),
-            ),
-          ]}
         />
       )}
     </FormSheet>

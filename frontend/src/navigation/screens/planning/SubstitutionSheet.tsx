@@ -18,7 +18,7 @@ import { useFacts } from "../../../hooks/useFacts";
 import { useForm } from "../../../hooks/useForm";
 import { useServer } from "../../../hooks/useServer";
 import { distinctNames, NameField } from "./ClassFields";
-import { Consequences } from "./Consequences";
+import { sayConsequences } from "./consequences";
 import { DaysPicker } from "./DaysPicker";
 
 function confirmEnding(substitution: Substitution): void {
@@ -106,19 +106,15 @@ export function SubstitutionSheet({ day, weekId }: Props): ReactElement {
       }
       action={t("planning.substitute.action")}
       blocked={complete && !facts.ready}
-      warning={facts.warning}
-      extra={
-        complete && (
-          <Consequences
-            facts={facts}
-            say={({ alerted }) => [
+      warning={
+        complete
+          ? sayConsequences(facts, ({ alerted }) => [
               t("planning.substitute.classes", { count: classes.length }),
               classes.some(({ clashes }) => clashes) &&
                 t("planning.substitute.someClash", { substitute }),
               alerted > 0 && t("planning.alerted", { count: alerted }),
-            ]}
-          />
-        )
+            ])
+          : undefined
       }
     >
       <Pills
@@ -128,7 +124,9 @@ export function SubstitutionSheet({ day, weekId }: Props): ReactElement {
       />
       <NameField
         label={t("planning.substitute.substitute")}
-        known={known.filter((name) => !sameName(name, values.instructor))}
+        known={known.filter(
+          (name) => values.instructor && !sameName(name, values.instructor),
+        )}
         {...form.field("substitute")}
       />
       <DaysPicker

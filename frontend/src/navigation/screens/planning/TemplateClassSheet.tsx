@@ -2,13 +2,14 @@ import {
   api,
   previewOf,
   t,
+  type BodyOf,
   type FactsOf,
   type TemplateClass,
 } from "@gym/contract";
 import { useState, type ReactElement } from "react";
 import { call } from "../../../api/call";
 import { Callout } from "../../../components/Callout";
-import { confirmFacts } from "../../../components/ConfirmFacts";
+import { ConfirmFacts, confirmFacts } from "../../../components/ConfirmFacts";
 import { DayField } from "../../../components/DayPickers";
 import { FormSheet } from "../../../components/FormSheet";
 import { Pills } from "../../../components/Pills";
@@ -27,7 +28,7 @@ import {
   editedClassInput,
   weekdayOptions,
 } from "./ClassFields";
-import { sentences } from "./Consequences";
+import { sayLeftOut, sentences } from "./consequences";
 import { Regulars } from "./Regulars";
 
 type ChangeFacts = FactsOf<typeof api.changeTemplateClass>;
@@ -43,6 +44,54 @@ function sayChange({ regulars, classes, alerted }: ChangeFacts): string {
       ? t("planning.template.builtChange", { count: classes })
       : t("planning.template.builtStay"),
     alerted > 0 && t("planning.alerted", { count: alerted }),
+  );
+}
+
+type ChangeProps = {
+  planned: TemplateClass;
+  changes: BodyOf<typeof api.changeTemplateClass>;
+  onDone: () => string;
+};
+
+/** Says whom a change touches, and asks how far into the weeks already built it reaches. */
+function ConfirmChange({
+  planned,
+  changes,
+  onDone,
+}: ChangeProps): ReactElement {
+  const { today } = useGymClock();
+  const [applyFrom, setApplyFrom] = useState<string | undefined>(today);
+  return (
+    <ConfirmFacts
+      route={api.changeTemplateClass}
+      input={{ params: { id: planned.id }, body: { ...changes, applyFrom } }}
+      title={t("planning.template.changeTitle", planned)}
+      intro={sayChange}
+      action={t("planning.template.change")}
+      keep={t("planning.keepEditing")}
+      onDone={onDone}
+    >
+      {({ leftOut }) => (
+        <>
+          <RowGroup>
+            <SwitchRow
+              label={t("planning.template.applyToBuilt")}
+              value={applyFrom !== undefined}
+              onChange={(on) => setApplyFrom(on ? today : undefined)}
+            />
+          </RowGroup>
+          {applyFrom !== undefined && (
+            <DayField
+              label={t("planning.template.applyFrom")}
+              earliest={today}
+              value={applyFrom}
+              onChange={setApplyFrom}
+            />
+          )}
+          <Callout text={sayLeftOut(leftOut)} />
+        </>
+      )}
+    </ConfirmFacts>
   );
 }
 
@@ -69,7 +118,7 @@ function confirmDrop(planned: TemplateClass, close: () => void): void {
   });
 }
 
-/** One class of the template: its details, its regulars, and whether a change reaches the weeks already built. */
+/** One class of the template: its details and its regulars. */
 export function TemplateClassSheet({
   opened,
 }: {
@@ -80,7 +129,6 @@ export function TemplateClassSheet({
   const template = useServer(api.template, {}).data?.items ?? [];
   const planned = template.find(({ id }) => id === opened.id) ?? opened;
   const { id, classTypeId, weekday, time, name } = planned;
-  const [applyFrom, setApplyFrom] = useState<string | undefined>(today);
   const done = (): string => {
     close();
     return t("planning.template.saved");
@@ -90,29 +138,16 @@ export function TemplateClassSheet({
     schema: api.changeTemplateClass.body,
     toInput: editedClassInput,
     submit: async (_input, send, { changes, shown }) => {
-      const input = { params: { id }, body: { ...changes, applyFrom } };
+      const input = { params: { id }, body: { ...changes, applyFrom: today } };
       const facts = await call(previewOf(api.changeTemplateClass), input);
       if (facts.regulars.length + facts.classes + facts.leftOut.length === 0)
         return send(api.changeTemplateClass, {
           ...input,
           shown: { ...facts, before: shown },
         }).then(done);
-      return confirmFacts({
-        route: api.changeTemplateClass,
-        input,
-        title: t("planning.template.changeTitle", { name }),
-        intro: sayChange,
-        children: ({ leftOut }) => (
-          <Callout
-            text={leftOut
-              .map((why) => t("planning.week.leftOut", { why }))
-              .join("\n")}
-          />
-        ),
-        action: t("planning.template.change"),
-        keep: t("planning.keepEditing"),
-        onDone: done,
-      });
+      return openSheet(
+        <ConfirmChange planned={planned} changes={changes} onDone={done} />,
+      );
     },
   });
   const copy = (): void => {
@@ -144,21 +179,6 @@ export function TemplateClassSheet({
         field={form.field}
       />
       <ClassTypePills {...form.field("classTypeId")} />
-      <RowGroup>
-        <SwitchRow
-          label={t("planning.template.applyToBuilt")}
-          value={applyFrom !== undefined}
-          onChange={(on) => setApplyFrom(on ? today : undefined)}
-        />
-      </RowGroup>
-      {applyFrom !== undefined && (
-        <DayField
-          label={t("planning.template.applyFrom")}
-          earliest={today}
-          value={applyFrom}
-          onChange={setApplyFrom}
-        />
-      )}
       <RowGroup>
         {!form.dirty && (
           <Row label={t("planning.template.copy")} onPress={copy} />

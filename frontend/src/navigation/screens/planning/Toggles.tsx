@@ -27,7 +27,7 @@ export function Toggles<T>(props: Props<T>): ReactElement {
     onChange(toggled(chosen, value));
   };
   return (
-    <HStack wrap role="group" aria-label={label}>
+    <HStack gap={5} wrap role="group" aria-label={label}>
       {options.map(([value, text]) => {
         const on = chosen.includes(value);
         const backgroundColor = on ? colors.text : colors.field;
@@ -50,5 +50,5 @@ export function Toggles<T>(props: Props<T>): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  toggle: { borderRadius: 12, paddingHorizontal: 11, maxWidth: "100%" },
+  toggle: { borderRadius: 12, paddingHorizontal: 7, maxWidth: "100%" },
 });

@@ -29,6 +29,7 @@ import { joined } from "../../../utils/phrases";
 import { SettingsButton } from "../settings/SettingsButton";
 import { Announcements } from "./Announcements";
 import { Withdrawal } from "./AnnounceSheet";
+import { sayLeftOut } from "./consequences";
 import { PlannedWeek } from "./PlannedWeek";
 import { UnplannedWeek } from "./UnplannedWeek";
 import { MissingWeek, PublishedUntil, SetUpList } from "./WeekOutlook";
@@ -112,11 +113,7 @@ export function Week({
       {outlook && !wide && (
         <MissingWeek {...outlook} monday={monday} onShow={show} />
       )}
-      <Callout
-        text={leftOut
-          .map((why) => t("planning.week.leftOut", { why }))
-          .join("\n")}
-      />
+      <Callout text={sayLeftOut(leftOut)} />
       <Loaded query={weeks}>
         {() => {
           if (week) return <PlannedWeek key={week.id} week={week} />;

@@ -9,6 +9,7 @@ import {
 } from "@gym/contract";
 import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactElement } from "react";
+import { useWindowDimensions } from "react-native";
 import { Button } from "../../../components/Button";
 import { ClassCard } from "../../../components/ClassCard";
 import { Section } from "../../../components/Section";
@@ -20,6 +21,9 @@ import { joined } from "../../../utils/phrases";
 import { ClosedDay, useClosureOn } from "./ClosedDay";
 import { ReopenButton } from "./ClosureSheet";
 import { Tile, WeekGrid } from "./WeekGrid";
+
+/** In less, a roster leaves the grid's columns too narrow to read. */
+const WIDTH_FOR_GRID_AND_ROSTER = 1280;
 
 function classTag({ status, waiting }: GymClass): ReactElement | false {
   if (status === "cancelled")
@@ -58,8 +62,10 @@ type Props = { monday: string; classes: GymClass[] };
 
 export function WeekClasses({ monday, classes }: Props): ReactElement {
   const navigation = useNavigation();
-  const { wide } = useBreakpoints();
   const openId = useOpenItemId();
+  const { width } = useWindowDimensions();
+  const wide =
+    useBreakpoints().wide && (!openId || width >= WIDTH_FOR_GRID_AND_ROSTER);
   const { today } = useGymClock();
   const closureOn = useClosureOn();
   const [showsEarlier, setShowsEarlier] = useState(false);

@@ -12,7 +12,7 @@ import { HStack } from "../../../components/Stacks";
 import { openSheet } from "../../../context/sheets";
 import { useServer } from "../../../hooks/useServer";
 import { AutoPublishSheet } from "./AutoPublishRow";
-import { sentences } from "./Consequences";
+import { sentences } from "./consequences";
 import { GymIdentitySheet } from "./GymIdentitySheet";
 
 const STEPS = ["gym", "template", "members", "week"] as const;

@@ -10,7 +10,7 @@ import type { ReactElement } from "react";
 import { confirm } from "../../../components/Confirmation";
 import { IconButton } from "../../../components/IconButton";
 import { RowGroup, SwitchRow } from "../../../components/Rows";
-import { sentences } from "./Consequences";
+import { sentences } from "./consequences";
 
 type RemoveProps = { slot: FixedSlot; label: string };
 
