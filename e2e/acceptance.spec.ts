@@ -7,7 +7,10 @@ test("Acceptance check 1: new member sign-in", async ({ gym, open }) => {
   const app = await open(gym, member);
   await app.tap("Later");
   await app.sees("No schedule published yet");
-  await app.signOut();
+  await app.tab("Profile");
+  await app.tap("Sign out");
+  await app.tap("Sign out anyway");
+  await app.isOn("SignIn");
   await app.page.reload();
   await expect(app.field("E-mail")).toHaveValue(member.email);
   await expect(app.field("Password")).toHaveValue("");
@@ -19,10 +22,10 @@ test("Acceptance check 2: no sign-up path", async ({ gym, open }) => {
     await app.goto(path);
     await app.sees("Northside Gym");
     await app.sees("Ask the gym for access");
-    await expect(app.page.getByRole("button")).toHaveCount(2);
-    await expect(
-      app.button("Show password").or(app.button("Sign in")),
-    ).toHaveCount(2);
+    await expect(app.page.getByRole("button")).toHaveCount(3);
+    await expect(app.button(/^(Show password|Sign in|Privacy)$/)).toHaveCount(
+      3,
+    );
     await expect(app.page.getByRole("link")).toHaveCount(0);
   }
 });
