@@ -27,7 +27,7 @@ test("create, hand over, first sign-in, own password, reset, deactivate", async 
   expect(await staff.page.evaluate(() => navigator.clipboard.readText())).toBe(
     temporary,
   );
-  await staff.sees("Never signed in · 24 sessions");
+  await staff.sees("24 sessions left");
   expect(JSON.stringify(await staff.storage())).not.toMatch(
     new RegExp(`${temporary}|maya`, "i"),
   );
@@ -56,12 +56,13 @@ test("create, hand over, first sign-in, own password, reset, deactivate", async 
   await staff.tap("Deactivate");
   await staff.sees("1 device signed out");
   await staff.tap("Deactivate");
-  await app.isOn("SignIn");
+  await app.sees("Your access has ended");
   await app.seesNoSheet();
   await app.enter({ email, password: second });
   await expect(app.page.getByRole("alert")).toHaveText(
-    "Ask the gym for access",
+    "Your access has ended. Ask the gym for access",
   );
+  await expect(app.page.getByText("Ask the gym for access")).toHaveCount(1);
   await staff.tap(/^History/);
   await staff.sees("Credentials reset");
 });
@@ -77,7 +78,7 @@ test("the owner's first sign-in asks for a password, then the gym's name and zon
     });
     await app.fill("New password", PASSWORD);
     await app.tap("Save password");
-    await expect(app.field("Time zone")).toHaveValue("Pacific/Auckland");
+    await expect(app.button("Time zone: Pacific/Auckland")).toBeVisible();
     await app.fill("Gym name", "Harbour Fitness");
     await app.tap("Confirm");
     await app.tap("Settings");
@@ -145,7 +146,7 @@ test("a device on an expired temporary password must choose its own, and then go
   const app = await open(demo, await demo.desk.newAccount());
   await app.tap("Later");
   await demo.setClock(minutesOn(15 * 1440));
-  await app.isOn("PasswordExpired");
+  await app.isOn("SecureAccount");
   await app.page.reload();
   await app.fill("New password", PASSWORD);
   await app.tap("Save password");
@@ -209,7 +210,6 @@ for (const [fault, spoil] of Object.entries({
       serviceWorkers: "block",
     });
     await app.sees("10 sessions left");
-    await app.page.waitForTimeout(500);
     const { tokens } = await app.storage();
     await spoil(app);
     await demo.setClock(minutesOn(20));
@@ -253,9 +253,10 @@ test("signing out leaves only the e-mail, and the next person sees nothing of th
   const app = await open(gym, holder);
   await app.keptForOffline(gymClass);
   await app.signOut();
-  await app.page.waitForTimeout(1000);
+  await expect
+    .poll(async () => Object.keys(await app.storage()).sort())
+    .toEqual(["device", "device-key", "locale", "public-cache"]);
   const stored = await app.storage();
-  expect(Object.keys(stored).sort()).toEqual(["device", "public-cache"]);
   expect(JSON.stringify(stored)).not.toMatch(
     new RegExp(`${holder.id}|${holder.fullName}|${gymClass.id}`),
   );
