@@ -42,7 +42,8 @@ test("a sheet whose write is under way cannot be closed", async ({
   await expect(app.button("Cancel")).toBeDisabled();
   await app.page.keyboard.press("Escape");
   await app.page.mouse.click(10, 10);
-  await app.quiet();
+  // Held for longer than a closed sheet takes to slide away.
+  await app.page.mouse.click(10, 10, { delay: 400 });
   await expect(app.page.getByRole("dialog")).toHaveCount(1);
   await route.continue();
   await app.seesNoSheet();

@@ -46,7 +46,9 @@ test("a link to an item opens it beside its list, another takes its place, and B
   await app.goto(`member/${ann.id}`);
   await app.isOn("Members");
   await expect(app.part("MemberPage")).toContainText("Ann Early");
-  await app.part("Members").getByText("Bo Late").click();
+  await app.goto("members");
+  for (const name of ["Ann Early", "Bo Late"])
+    await app.part("Members").getByText(name).click();
   await expect(app.part("MemberPage")).toContainText("Bo Late");
   await app.page.goBack();
   await expect(app.part("MemberPage")).toHaveCount(0);
