@@ -216,7 +216,7 @@ test("a screen that crashes is reported anonymously, and has a way back", async 
     () =>
       (localStorage["personal:cache"] = localStorage[
         "personal:cache"
-      ].replaceAll(/"localDate":"[^"]+"/g, '"localDate":"9"')),
+      ].replaceAll(/"name":"Spin"/g, '"name":{}')),
   );
   const [report] = await Promise.all([
     app.page.waitForRequest("**/diagnostics"),

@@ -92,7 +92,7 @@ async function promoteEntry(
   });
 }
 
-/** What has just made places free, if anything has. */
+/** How many places have just come free, if any, and whether by a cancel. */
 interface Opening {
   places: number;
   byCancel?: true;

@@ -78,16 +78,15 @@ export function TakeActions({
   const day = useBookingDays(localDate)(localDate);
   const balance = useServer(api.balance, {});
   const credits = balance.data?.credits ?? [];
-  // Until it is known whether the chosen make-up fits, a tap on Book could spend a session against the member's wish.
-  if (chosenCreditId && !(day && balance.data))
-    return (
-      <Loaded query={{ ...balance, data: undefined }}>{() => null}</Loaded>
-    );
+  // Until the make-up is known, a tap on Book would spend a session against the member's wish.
+  if (chosenCreditId && !balance.data)
+    return <Loaded query={balance}>{() => null}</Loaded>;
 
   const obstacle = day?.obstacle;
-  const credit = day?.creditId
-    ? bestCredit(credits, localDate, chosenCreditId)
-    : undefined;
+  const credit =
+    day?.creditId === null
+      ? undefined
+      : bestCredit(credits, localDate, chosenCreditId);
   const creditFirst = !!credit && (!!chosenCreditId || !!obstacle);
   const full = freePlaces <= 0;
   const usual = t(full ? "booking.joinWaitlist" : "booking.book");

@@ -14,7 +14,6 @@ import { useRef, useState, type ReactElement } from "react";
 import type { ScrollView } from "react-native";
 import { Button } from "../../../components/Button";
 import { Callout } from "../../../components/Callout";
-import { IconButton } from "../../../components/IconButton";
 import { Page } from "../../../components/Page";
 import { EmptyState, Loaded } from "../../../components/States";
 import { useGymClock } from "../../../hooks/useGymClock";
@@ -28,6 +27,7 @@ import { DayStrip } from "./DayStrip";
 import { obstacleOn, ScheduleDays } from "./ScheduleDays";
 import { useBookingDays } from "./useBookingDays";
 import { useWeekChoice } from "./useWeekChoice";
+import { WeekArrows } from "./WeekArrows";
 
 /** A weekday that the member chose stays chosen from week to week. Otherwise a week starts at today, or at Monday. */
 function firstDayShown(
@@ -119,20 +119,7 @@ export function Schedule(): ReactElement {
       label={sayRange(weekRange(monday))}
       title={t("booking.schedule")}
       scrollRef={scroller}
-      actions={
-        <>
-          <IconButton
-            icon="chevron-back"
-            label={t("booking.earlierWeek")}
-            onPress={earlier}
-          />
-          <IconButton
-            icon="chevron-forward"
-            label={t("booking.laterWeek")}
-            onPress={later}
-          />
-        </>
-      }
+      actions={<WeekArrows earlier={earlier} later={later} />}
       pinned={
         week && (
           <DayStrip

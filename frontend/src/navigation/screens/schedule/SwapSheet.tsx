@@ -16,7 +16,6 @@ import { Button } from "../../../components/Button";
 import { Callout } from "../../../components/Callout";
 import { ClassCard } from "../../../components/ClassCard";
 import { ClassesByDay } from "../../../components/ClassesByDay";
-import { IconButton } from "../../../components/IconButton";
 import { Sheet } from "../../../components/Sheet";
 import { HStack, VStack } from "../../../components/Stacks";
 import { EmptyState, Loaded } from "../../../components/States";
@@ -28,6 +27,7 @@ import { useSheetWrite } from "../../../hooks/useSheetWrite";
 import { hasStarted } from "../../../utils/classTimes";
 import { useUpcoming } from "../bookings/useUpcoming";
 import { useWeekChoice } from "./useWeekChoice";
+import { WeekArrows } from "./WeekArrows";
 
 /** A swap costs nothing more unless it is late, so only that needs saying. */
 function sayLateSwap({
@@ -151,16 +151,7 @@ export function SwapSheet({ bookingId, held, onSwapped }: Props): ReactElement {
               {sayRange(weekRange(week.startDate))}
             </AppText>
           </VStack>
-          <IconButton
-            icon="chevron-back"
-            label={t("booking.earlierWeek")}
-            onPress={earlier}
-          />
-          <IconButton
-            icon="chevron-forward"
-            label={t("booking.laterWeek")}
-            onPress={later}
-          />
+          <WeekArrows earlier={earlier} later={later} />
         </HStack>
       )}
       <Loaded query={facts}>
