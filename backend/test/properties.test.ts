@@ -12,7 +12,7 @@ const MIXES = {
   bookings: {
     book: 14,
     cancel: 6,
-    leave: 1,
+    leave: 2,
     swap: 2,
     addClass: 3,
     publish: 2,

@@ -16,7 +16,6 @@ const REQUEST_PATHS = [
 export async function readTables(db) {
   const names = [
     "gym",
-    "member",
     "plan",
     "pause",
     "extension",
@@ -37,6 +36,12 @@ export async function readTables(db) {
     const rows = await db.selectFrom(name).selectAll().execute();
     tables[name] = rows.sort((a, b) => (keyOf(a) < keyOf(b) ? -1 : 1));
   }
+  // A sign-in between two steps changes the rest of a member's row.
+  tables.member = await db
+    .selectFrom("member")
+    .select(["id", "email", "active"])
+    .orderBy("id")
+    .execute();
   return tables;
 }
 

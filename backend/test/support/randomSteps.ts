@@ -33,7 +33,7 @@ export const STEPS = {
     return booking && owner(booking).call("DELETE", `/bookings/${booking.id}`);
   },
   leave: ({ tables, owner }, [a]) => {
-    const entry = pick(tables.waitlistEntry, a);
+    const entry = pick(tables.waitlistEntry.slice(-4), a);
     return entry && owner(entry).call("DELETE", `/waitlist/${entry.id}`);
   },
   addClass: async ({ desk, today }, [a, b, c]) => {
