@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { GUTTER } from "../constants/layout";
 import { FormScrollView } from "./FormScrollView";
 import { VStack } from "./Stacks";
@@ -16,6 +16,8 @@ type Props = {
 export function Sheet({ title, intro, footer, children }: Props): ReactElement {
   return (
     <>
+      {/* Takes the dialog's first focus, which would otherwise draw a ring around the whole sheet. */}
+      <View tabIndex={-1} style={styles.start} />
       <FormScrollView
         style={styles.scroll}
         contentContainerStyle={styles.content}
@@ -34,6 +36,7 @@ export function Sheet({ title, intro, footer, children }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  start: { outlineWidth: 0, outlineStyle: "solid" },
   scroll: { flexGrow: 0, flexShrink: 1, borderRadius: 12 },
   content: { gap: 16, paddingHorizontal: GUTTER, paddingBottom: 12 },
   footer: { paddingHorizontal: GUTTER, paddingTop: 8 },
