@@ -43,6 +43,9 @@ export const releases = {
   "update.blocked.label": "Update the app to book",
   "update.blocked.bookingsTitle": "My Bookings",
 
+  "browser.on": "Browser on {{system}}",
+  "browser.unknown": "Browser",
+
   "whatsNew.title": "What is new in {{version}}",
   // One to a line. They show after an update for which the gym wrote no notes, so rewrite them for each release.
   "whatsNew.builtIn":

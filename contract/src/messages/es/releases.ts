@@ -45,6 +45,8 @@ export const releases: Translation<typeof english> = {
   "update.blocked.signOut": "Salir",
   "update.blocked.label": "Actualiza la app para reservar",
   "update.blocked.bookingsTitle": "Mis reservas",
+  "browser.on": "Navegador en {{system}}",
+  "browser.unknown": "Navegador",
   "whatsNew.title": "Novedades de la {{version}}",
   "whatsNew.builtIn":
     "Indica qué clase prefieres al pedir una sesión de recuperación\nCambia de clase, o resérvala para las próximas cuatro semanas, en tres toques\nUsa la app en español, inglés o italiano",

@@ -44,6 +44,8 @@ export const releases: Translation<typeof english> = {
   "update.blocked.signOut": "Esci",
   "update.blocked.label": "Aggiorna l'app per prenotare",
   "update.blocked.bookingsTitle": "Prenotazioni",
+  "browser.on": "Browser su {{system}}",
+  "browser.unknown": "Browser",
   "whatsNew.title": "Le novità della {{version}}",
   "whatsNew.builtIn":
     "Indica la lezione che preferisci quando chiedi un recupero\nCambia lezione, o prenotala per le prossime quattro settimane, in tre tocchi\nUsa l'app in italiano, inglese o spagnolo",
