@@ -9,7 +9,7 @@ const project = (platform) => ({
   // The tests talk to a real server, so axios needs its build for Node.
   moduleNameMapper: { "^axios$": require.resolve("axios") },
   transformIgnorePatterns: [
-    "/node_modules/(?!(.*react-native|expo|@expo|@react-navigation|standard-navigation|p-limit|yocto-queue|uqr|@shopify|@formatjs))",
+    "/node_modules/(?!(.*react-native|expo|@expo|@react-navigation|standard-navigation|p-limit|yocto-queue|uqr|otpauth|@shopify|@formatjs))",
     "/node_modules/react-native-reanimated/plugin/",
     "/node_modules/@react-native/babel-preset/",
   ],
