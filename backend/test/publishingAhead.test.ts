@@ -72,6 +72,17 @@ describe("publishing by itself", () => {
     ]);
   });
 
+  it("publishes a closed week too, whose classes appear if it is reopened", async () => {
+    const gym = await openPublisher({ weeksAhead: 1 });
+    const member = await gym.regular();
+    const closed = { ...wholeWeeks(NEXT_MONDAY), reason: "Holidays" };
+    const { id } = await gym.desk.post("/closures", closed);
+    expect(await gym.runAt("2027-03-01T10:00Z")).toContain(NEXT_MONDAY);
+    expect(await member.remaining()).toBe(9);
+    await gym.desk.delete(`/closures/${id}`);
+    expect(await member.remaining()).toBe(8);
+  });
+
   it("publishes an edited draft as it stands, but not an empty one", async () => {
     const gym = await openPublisher({ weeksAhead: 2 });
     const draft = await gym.build();

@@ -44,7 +44,7 @@ import { fitCreditsToClosures, type MovedCredit } from "../requests/closedDays";
 import { notifyMany } from "../notices/notices";
 import { activeMemberIds, digestOf } from "./alerts";
 import { callOffClass, type Turnout } from "./classes";
-import { enrolSlots, type SlotOutcome } from "./enrolment";
+import { enrolInPublishedWeeks, type SlotOutcome } from "./enrolment";
 import { countOf } from "./publishing";
 import { slotNewsOf } from "./slotAlerts";
 import { refusePastDay } from "./timing";
@@ -173,7 +173,7 @@ async function restoreClasses(
 /** Regulars get their places back, unless they had given them up. Anyone else chooses whether to book again. */
 async function enrolAgain(
   tx: Tx,
-  { fromDate, toDate }: Row<"closure">,
+  closure: Row<"closure">,
   classes: ClassRow[],
 ): Promise<SlotOutcome[]> {
   const classIds = classes.map(({ id }) => id);
@@ -183,22 +183,13 @@ async function enrolAgain(
       .map(({ sessionId, memberId }) => sessionId + memberId),
   );
   for (const id of classIds) await forgetCancellation(tx, id);
-  const slots = await findRegulars(tx);
-  const outcomes: SlotOutcome[] = [];
-  for (const week of await weeksStarting(tx, mondayOf(fromDate), toDate))
-    if (week.status === "published")
-      outcomes.push(
-        ...(await enrolSlots(
-          tx,
-          week,
-          slots,
-          ({ memberId }, gymClass) =>
-            !!gymClass &&
-            classIds.includes(gymClass.id) &&
-            !gaveUp.has(gymClass.id + memberId),
-        )),
-      );
-  return outcomes;
+  return enrolInPublishedWeeks(
+    tx,
+    closure,
+    await findRegulars(tx),
+    ({ memberId }, { id }) =>
+      classIds.includes(id) && !gaveUp.has(id + memberId),
+  );
 }
 
 export async function reopenDates(

@@ -3,6 +3,7 @@ import {
   groupedBy,
   indexedBy,
   inLocale,
+  mondayOf,
   msg,
   objectionWording,
   plusDays,
@@ -20,7 +21,11 @@ import type { Scope, Tx } from "../../db/store";
 import { holdsPlace } from "../../repository/bookings";
 import { classRowsOfWeek, type ClassRow } from "../../repository/classes";
 import type { SlotPlace } from "../../repository/fixedSlots";
-import { closuresWithin, templateClasses } from "../../repository/planning";
+import {
+  closuresWithin,
+  templateClasses,
+  weeksStarting,
+} from "../../repository/planning";
 import { findWaiting } from "../../repository/waitlists";
 import { joinQueue, takePlace } from "../booking/places";
 import { judgeClaim, type Claim } from "../membership/paying";
@@ -186,5 +191,21 @@ export async function enrolSlots(
         ? await enrol(tx, slot, [first, ...twins])
         : await withoutClass(tx, slot, week, closures),
     );
+  return outcomes;
+}
+
+/** Enrols slots in some of the classes that are already out, from the week of `fromDate` on. */
+export async function enrolInPublishedWeeks(
+  tx: Tx,
+  { fromDate, toDate }: { fromDate: string; toDate?: string },
+  slots: Regular[],
+  wanted: (slot: Regular, gymClass: ClassRow) => boolean,
+): Promise<SlotOutcome[]> {
+  const hasClass = (slot: Regular, gymClass?: ClassRow): boolean =>
+    !!gymClass && wanted(slot, gymClass);
+  const outcomes: SlotOutcome[] = [];
+  for (const week of await weeksStarting(tx, mondayOf(fromDate), toDate))
+    if (week.status === "published")
+      outcomes.push(...(await enrolSlots(tx, week, slots, hasClass)));
   return outcomes;
 }

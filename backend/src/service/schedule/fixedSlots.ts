@@ -1,5 +1,4 @@
 import {
-  mondayOf,
   msg,
   type api,
   type BodyOf,
@@ -14,17 +13,11 @@ import {
   slotsOfMember,
   type SlotPlace,
 } from "../../repository/fixedSlots";
-import { weeksStarting } from "../../repository/planning";
 import { findRow, insertRow, newId, updateRow } from "../../repository/rows";
 import { found, Refusal } from "../../utils/refusal";
 import { unerasedMember } from "../accounts/lookup";
 import { offeredClassType } from "./classTypes";
-import {
-  enrolmentOf,
-  enrolSlots,
-  slotKey,
-  type SlotOutcome,
-} from "./enrolment";
+import { enrolmentOf, enrolInPublishedWeeks, slotKey } from "./enrolment";
 import { tellRegulars } from "./slotAlerts";
 
 export async function listFixedSlots(
@@ -70,17 +63,12 @@ async function bookPublishedWeeks(
   const slots = (await findRegulars(tx)).filter(({ id }) =>
     slotIds.includes(id),
   );
-  const outcomes: SlotOutcome[] = [];
-  for (const week of await weeksStarting(tx, mondayOf(tx.today)))
-    if (week.status === "published")
-      outcomes.push(
-        ...(await enrolSlots(
-          tx,
-          week,
-          slots,
-          (_slot, gymClass) => !!gymClass && gymClass.startsAt > tx.now,
-        )),
-      );
+  const outcomes = await enrolInPublishedWeeks(
+    tx,
+    { fromDate: tx.today },
+    slots,
+    (_slot, { startsAt }) => startsAt > tx.now,
+  );
   await tellRegulars(tx, outcomes, (count) =>
     msg("planning.alert.bookedAhead", { count }),
   );

@@ -42,18 +42,27 @@ const mondaysAhead = ({ today }: Scope, weeks: number): string[] =>
     plusDays(mondayOf(today), 7 * ahead),
   );
 
-/** The weeks, from this one to `weeks` ahead, that members cannot book and that have a day open. */
-async function unpublished(scope: Scope, weeks: number): Promise<string[]> {
+/** The weeks, from this one to `weeks` ahead, that are not published, and whether each has a day still to open. */
+async function unpublished(
+  scope: Scope,
+  weeks: number,
+): Promise<{ monday: string; opens: boolean }[]> {
   const { today } = scope;
   const published = (await weeksStarting(scope, mondayOf(today)))
     .filter(({ status }) => status === "published")
     .map(({ startDate }) => startDate);
   const closures = await closuresWithin(scope, { fromDate: today });
-  return mondaysAhead(scope, weeks).filter(
-    (monday) =>
-      !published.includes(monday) &&
-      daysOfWeek(monday).some((day) => day >= today && !rangeOn(closures, day)),
-  );
+  const isOpen = (day: string): boolean =>
+    day >= today && !rangeOn(closures, day);
+  return mondaysAhead(scope, weeks)
+    .filter((monday) => !published.includes(monday))
+    .map((monday) => ({ monday, opens: daysOfWeek(monday).some(isOpen) }));
+}
+
+async function missingWeeks(scope: Scope, weeks: number): Promise<string[]> {
+  return (await unpublished(scope, weeks))
+    .filter(({ opens }) => opens)
+    .map(({ monday }) => monday);
 }
 
 /** A draft goes out as it stands, but not if staff have left it empty. Any other week needs a template. */
@@ -68,11 +77,13 @@ async function hasClassesToPublish(
   );
 }
 
+/** A week that is wholly closed goes out too, so that members see why it has no classes. */
 async function dueWeeks(scope: Scope): Promise<string[]> {
   const { weeksAhead } = scope.gym;
+  if (!weeksAhead) return [];
   const due: string[] = [];
-  for (const monday of weeksAhead ? await unpublished(scope, weeksAhead) : [])
-    if (await hasClassesToPublish(scope, monday)) due.push(monday);
+  for (const { monday, opens } of await unpublished(scope, weeksAhead))
+    if (!opens || (await hasClassesToPublish(scope, monday))) due.push(monday);
   return due;
 }
 
@@ -98,7 +109,7 @@ async function publishByItself(tx: Tx, monday: string): Promise<Wording> {
 
 async function warnOfMissingWeek(tx: Tx): Promise<void> {
   const ahead = weekdayOf(tx.today) >= WARNING_DAY ? 1 : 0;
-  const missing = await unpublished(tx, ahead);
+  const missing = await missingWeeks(tx, ahead);
   // A gym that has never published is still being set up, and its first screen says so.
   if (missing.length === 0 || (await recentWeeks(tx, false)).length === 0)
     return;
@@ -158,7 +169,7 @@ export async function readOutlook(scope: Scope): Promise<Outlook> {
     (monday) => !published.includes(monday),
   );
   const due = await dueWeeks(scope);
-  const missing = await unpublished(scope, 1);
+  const missing = await missingWeeks(scope, 1);
   const hasPublished = published.length > 0;
   return {
     publishedUntil:

@@ -125,7 +125,7 @@ export function AddToTemplateSheet({ like }: { like?: Like }): ReactElement {
     },
   });
   const { values } = form;
-  const save = (another: boolean) => (): void => {
+  const save = (another: boolean): void => {
     addsAnother.current = another;
     form.submit();
   };
@@ -148,7 +148,7 @@ export function AddToTemplateSheet({ like }: { like?: Like }): ReactElement {
   }));
   return (
     <FormSheet
-      form={{ ...form, submit: save(false) }}
+      form={{ ...form, submit: () => save(false) }}
       title={t("planning.template.add")}
       action={t("common.save")}
       warning={form.submitting ? undefined : sayClashes(wanted, template)}
@@ -158,7 +158,7 @@ export function AddToTemplateSheet({ like }: { like?: Like }): ReactElement {
           look="outline"
           label={t("planning.template.saveAndAdd")}
           disabled={form.submitting}
-          onPress={save(true)}
+          onPress={() => save(true)}
         />
       }
     >

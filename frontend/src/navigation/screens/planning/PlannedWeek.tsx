@@ -1,4 +1,11 @@
-import { api, sameName, t, type GymClass, type Week } from "@gym/contract";
+import {
+  api,
+  daysOfWeek,
+  sameName,
+  t,
+  type GymClass,
+  type Week,
+} from "@gym/contract";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { AppText } from "../../../components/AppText";
@@ -9,6 +16,7 @@ import { EmptyState, Loaded } from "../../../components/States";
 import { useCan } from "../../../hooks/useCan";
 import { useMe } from "../../../hooks/useMe";
 import { useServer } from "../../../hooks/useServer";
+import { useClosureOn } from "./ClosedDay";
 import { WeekClasses } from "./WeekClasses";
 
 function DraftActions({
@@ -80,13 +88,17 @@ function CoachClasses({ monday, classes }: ClassesProps): ReactElement {
 export function PlannedWeek({ week }: { week: Week }): ReactElement {
   const query = useServer(api.weekClasses, { params: { id: week.id } });
   const Classes = useCan("planClasses") ? WeekClasses : CoachClasses;
+  // A week that is wholly closed has no classes, and is published so that members see why.
+  const closed = daysOfWeek(week.startDate).every(useClosureOn());
   const draft = week.status === "draft";
   return (
     <Loaded query={query}>
       {({ items }) => (
         <>
-          {draft && <DraftActions id={week.id} empty={items.length === 0} />}
-          {items.length === 0 && (
+          {draft && (
+            <DraftActions id={week.id} empty={items.length === 0 && !closed} />
+          )}
+          {items.length === 0 && !closed && (
             <EmptyState
               text={t(draft ? "planning.draft.empty" : "planning.week.empty")}
             />

@@ -78,9 +78,10 @@ export function Publish({
   const published = week?.status === "published";
   return (
     <Page
-      label={
-        week ? sayRange(weekRange(week.startDate)) : t("planning.week.title")
-      }
+      label={joined(
+        week ? sayRange(weekRange(week.startDate)) : t("planning.week.title"),
+        facts.data && t("common.classes", { count: facts.data.classes }),
+      )}
       title={t("planning.publish.title")}
       footer={
         !published && (

@@ -1,6 +1,7 @@
 import {
   api,
   day,
+  daysOfWeek,
   mondayOf,
   plusDays,
   sayRange,
@@ -29,9 +30,11 @@ import { joined } from "../../../utils/phrases";
 import { SettingsButton } from "../settings/SettingsButton";
 import { Announcements } from "./Announcements";
 import { Withdrawal } from "./AnnounceSheet";
+import { useClosureOn } from "./ClosedDay";
 import { sayLeftOut } from "./consequences";
 import { PlannedWeek } from "./PlannedWeek";
 import { UnplannedWeek } from "./UnplannedWeek";
+import { WeekClasses } from "./WeekClasses";
 import { MissingWeek, PublishedUntil, SetUpList } from "./WeekOutlook";
 import { WeekTools } from "./WeekTools";
 
@@ -53,6 +56,7 @@ export function Week({
   // In the address, so that a reload keeps it.
   const monday = mondayOf(day.safeParse(route.params?.from).data ?? today);
   const week = weeks.data?.items.find(({ startDate }) => startDate === monday);
+  const closed = daysOfWeek(monday).some(useClosureOn());
   const show = (from: string): void => {
     navigation.dispatch(CommonActions.setParams({ from }));
     setLeftOut([]);
@@ -120,11 +124,14 @@ export function Week({
           if (monday < mondayOf(today))
             return <EmptyState text={t("planning.week.neverPlanned")} />;
           return plans ? (
-            <UnplannedWeek
-              key={monday}
-              monday={monday}
-              onLeftOut={setLeftOut}
-            />
+            <>
+              <UnplannedWeek
+                key={monday}
+                monday={monday}
+                onLeftOut={setLeftOut}
+              />
+              {closed && <WeekClasses monday={monday} classes={[]} />}
+            </>
           ) : (
             <EmptyState text={t("refusal.WEEK_NOT_PUBLISHED")} />
           );

@@ -1,3 +1,0 @@
-export { createClassType } from "./classTypes";
-export { addTemplateClass as saveTemplateClass } from "./template";
-export { createWeek } from "./weeks";
