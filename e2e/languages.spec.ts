@@ -75,14 +75,12 @@ test("no text on any screen bypasses the catalogue", async ({
   // What people typed, and what the server worded in Spanish.
   let fromServer = UNTRANSLATED;
   const before = async (page) => {
-    await page.route(/\/index-\w+\.js$/, async (route) => {
+    await page.route(/\/(everyone|desk)-\w+\.js$/, async (route) => {
       const response = await route.fetch();
       const script = await response.text();
       await route.fulfill({
         contentType: "text/javascript",
-        body: script.includes("Solo el personal")
-          ? pseudoTranslated(script)
-          : script,
+        body: pseudoTranslated(script),
       });
     });
     page.on("response", async (response) => {

@@ -101,6 +101,6 @@ test("a member's browser downloads no staff screen, calendar or other language",
   for (const absent of ["Solo el personal", "Solo lo staff"])
     expect(code).not.toContain(absent);
   expect(scripts.map((script) => script.url()).join()).not.toMatch(
-    /deskScreens|MonthCalendar/,
+    /desk|MonthCalendar/,
   );
 });

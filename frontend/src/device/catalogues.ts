@@ -12,3 +12,5 @@ addAllCatalogues();
 export const loadCatalogue: (
   language: Language,
 ) => Promise<void> = async () => {};
+
+export async function loadDeskCatalogue(): Promise<void> {}

@@ -1,4 +1,5 @@
 import { use, type ComponentType, type ReactElement } from "react";
+import { loadDeskCatalogue } from "../device/catalogues";
 
 type Components<M> = { [K in keyof M]: ComponentType<never> };
 
@@ -16,4 +17,7 @@ function onDemand<M extends Components<M>>(
     } as unknown as M[typeof name];
 }
 
-export const fromDesk = onDemand(() => import("./deskScreens"));
+export const fromDesk = onDemand(
+  async () =>
+    (await Promise.all([import("./deskScreens"), loadDeskCatalogue()]))[0],
+);

@@ -88,6 +88,7 @@ export const common = {
   "settings.language": "Language",
   "settings.gymsLanguage": "The gym's language ({{language}})",
   "common.idleSignOut": "You were signed out after {{hours}} hours without use",
+  "common.closed": "Closed",
   "common.offline": "Offline",
   "settings.gym": "The gym",
   "settings.name": "Name",

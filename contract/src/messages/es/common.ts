@@ -92,6 +92,7 @@ export const common: Translation<typeof english> = {
   "settings.language": "Idioma",
   "settings.gymsLanguage": "El idioma del gimnasio ({{language}})",
   "common.idleSignOut": "Has salido tras {{hours}} horas sin uso",
+  "common.closed": "Cerrado",
   "common.offline": "Sin conexión",
   "settings.gym": "El gimnasio",
   "settings.name": "Nombre",

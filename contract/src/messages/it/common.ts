@@ -92,6 +92,7 @@ export const common: Translation<typeof english> = {
   "settings.gymsLanguage": "La lingua della palestra ({{language}})",
   "common.idleSignOut":
     "L'accesso è terminato dopo {{hours}} ore di inattività",
+  "common.closed": "Chiuso",
   "common.offline": "Offline",
   "settings.gym": "La palestra",
   "settings.name": "Nome",

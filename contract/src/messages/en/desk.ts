@@ -1,0 +1,14 @@
+// A browser downloads these with the desk's screens, so no member's screen may use one.
+import { insights } from "./insights";
+import { members } from "./members";
+import { planning } from "./planning";
+import { roster } from "./roster";
+import { server } from "./server";
+
+export const desk = {
+  ...insights,
+  ...members,
+  ...planning,
+  ...roster,
+  ...server,
+};
