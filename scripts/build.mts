@@ -106,7 +106,9 @@ await whenChanged(
     "scripts/service-worker.mts",
     "frontend/index.tsx",
     "frontend/app.config.ts",
+    "frontend/babel.config.js",
     "frontend/metro.config.js",
+    "frontend/metro.slimming.js",
   ],
   buildWeb,
 );

@@ -1,5 +1,9 @@
+import { copyFileSync } from "node:fs";
+import { join } from "node:path";
+import Database from "better-sqlite3";
 import { expect, it, onTestFinished } from "vitest";
-import { dump, MINUTE, openGym } from "./support/gym";
+import { sqlitePlace } from "./support/database";
+import { dump, MINUTE, openGym, storeAt } from "./support/gym";
 import { mockRelay } from "./support/pushServices";
 
 const APP_ID = "org.example.gym";
@@ -155,3 +159,33 @@ it.each(["ios", "web"])(
     expect((await dump(db)).pushJob).toEqual([]);
   },
 );
+
+it("a push that was waiting in a format 4 database is still waiting, with its notice's words", async () => {
+  const place = sqlitePlace();
+  const file = join(place.DATA_DIR, "gym.db");
+  copyFileSync(join(__dirname, "fixtures/format-4.db"), file);
+  const old = new Database(file);
+  old.exec(`
+    delete from "deviceToken";
+    insert into "deviceToken" select 'phone', "memberId", id, 'token', 'ios', "createdAt" from "signIn" limit 1;
+    insert into "pushJob" select 'job', id, 'phone', 2, at from notice order by seq limit 1`);
+  old.close();
+  const { db } = (await storeAt(place)).engine;
+  const { id, type, title, body, at } = await db
+    .selectFrom("notice")
+    .selectAll()
+    .orderBy("seq")
+    .executeTakeFirstOrThrow();
+  expect(await db.selectFrom("pushJob").selectAll().execute()).toMatchObject([
+    {
+      id: "job",
+      noticeId: id,
+      deviceTokenId: "phone",
+      type,
+      title,
+      body,
+      attempts: 2,
+      dueAt: at,
+    },
+  ]);
+});
