@@ -45,6 +45,19 @@ describe("issuing access", () => {
     ).toBe("200");
   });
 
+  it("answers a repeat with no password once a colleague has issued another", async () => {
+    const { desk, nobody } = await openGym();
+    const maya = { fullName: "Maya", email: "maya@example.com" };
+    const create = () => desk.post("/members", maya, keyed("new"));
+    const reset = await desk.post(
+      `/members/${(await create()).member.id}/reset-password`,
+    );
+    expect((await create()).temporaryPassword).toBeNull();
+    expect(
+      await nobody.outcome(...login(maya.email, reset.temporaryPassword)),
+    ).toBe("200");
+  });
+
   it("shows and filters each state of access", async () => {
     const { desk } = await openGym();
     const people = {

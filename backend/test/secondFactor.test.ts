@@ -96,8 +96,9 @@ describe("signing in with it", () => {
     expect(await withCode(recoveryCodes[0])).toBe("401 SECOND_FACTOR_REQUIRED");
   });
 
-  it("slows guesses at the code, but not for the owner's own device", async () => {
-    const { member, withCode, codeAt, pass } = await gymWithFactor();
+  it("slows guesses at the code, but not for the owner's own device or a recovery code", async () => {
+    const { member, withCode, codeAt, recoveryCodes, pass } =
+      await gymWithFactor();
     const code = codeAt(pass(MINUTE));
     const outcomes = [];
     for (let n = 0; n < 7; n++) {
@@ -111,6 +112,7 @@ describe("signing in with it", () => {
     });
     expect(await withCode(code)).toBe("429 TOO_MANY_ATTEMPTS");
     expect(await withCode(code, { deviceKey: member.deviceKey })).toBe("200");
+    expect(await withCode(recoveryCodes[0])).toBe("200");
   });
 });
 
@@ -124,6 +126,14 @@ describe("ending it", () => {
       "200",
     ]);
     expect(await withCode(undefined)).toBe("200");
+  });
+
+  it("cannot be done by resetting oneself at an unattended desk", async () => {
+    const { member, pass } = await gymWithFactor({ role: "staff" });
+    pass(10 * MINUTE);
+    expect(
+      await member.outcome("POST", `/members/${member.id}/reset-password`),
+    ).toBe("403 PASSWORD_NEEDED");
   });
 
   it("comes with a reset at the desk, which says so first", async () => {

@@ -109,6 +109,8 @@ describe("choosing a password", () => {
     ["staff", "fourteen chars", "at least 15"],
     ["member", "x".repeat(257), "at most 256"],
     ["staff", "zzzzzzzzzzzzzzzzz", "over and over"],
+    ["member", "contraseña123", "easy to guess"],
+    ["staff", "everydayimrusselin", "leaked"],
     ["member", "Password123", "most common"],
     ["staff", "123456789012345", "easy to guess"],
     ["member", "1q2w3e4r5t6y7u8i", "easy to guess"],
@@ -250,6 +252,18 @@ describe("tokens", () => {
       );
     },
   );
+
+  it("end on all other devices at once, after a recent password", async () => {
+    const { desk, pass } = await openGym();
+    const other = await desk.onAnotherDevice();
+    pass(10 * MINUTE);
+    expect(await desk.outcome("DELETE", "/me/devices")).toBe(
+      "403 PASSWORD_NEEDED",
+    );
+    await desk.post("/me/password/confirm", { password: PASSWORD });
+    await desk.delete("/me/devices");
+    expect([await me(desk), await me(other)]).toEqual([200, 401]);
+  });
 
   it("end on sign-out, or from another of the member's devices", async () => {
     const { desk, nobody } = await openGym();

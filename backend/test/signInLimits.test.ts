@@ -91,13 +91,17 @@ describe("under a wrong clock", () => {
     expect(await nobody.outcome(...refreshing(refreshToken))).toBe("200");
   });
 
-  it("an access token from a year ahead lasts 15 minutes", async () => {
+  it("an access token from a year ahead lasts 15 minutes, and its password is recent for ten", async () => {
     const { desk, pass, runJob } = await openGym();
     pass(YEAR);
     await desk.signIn();
     pass(-YEAR);
     await runJob();
-    pass(15 * MINUTE);
+    pass(10 * MINUTE);
+    expect(await desk.outcome("POST", "/me/password/confirm")).toBe(
+      "403 PASSWORD_NEEDED",
+    );
+    pass(5 * MINUTE);
     expect((await desk.raw("GET", "/me")).body.code).toBe("TOKEN_INVALID");
   });
 });

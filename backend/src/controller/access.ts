@@ -22,6 +22,7 @@ import {
 } from "../service/accounts/secondFactor";
 import { signIn } from "../service/accounts/signingIn";
 import {
+  endSignIns,
   listDevices,
   refresh,
   signOut,
@@ -110,6 +111,11 @@ export const accessEndpoints = endpoints(accessRoutes, {
   devices: async ({ scope, caller }) => ({
     items: await listDevices(scope, caller.memberId, caller.signInId),
   }),
+  signOutOtherDevices: ({ perform, caller }) =>
+    perform(async (tx) => {
+      await refuseWithoutRecentPassword(tx, caller);
+      await endSignIns(tx, caller.memberId, "other_device", caller.signInId);
+    }),
   signOutDevice: ({ perform, caller, params }) =>
     perform((tx) => signOutDevice(tx, caller, params.id)),
   askForDeletion: ({ perform, caller }) =>

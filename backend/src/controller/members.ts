@@ -1,15 +1,7 @@
-import {
-  memberRoutes,
-  valuesBefore,
-  type Credentials,
-  type Member,
-} from "@gym/contract";
+import { memberRoutes, valuesBefore } from "@gym/contract";
 import type { FastifyRequest } from "fastify";
 import type { Tx } from "../db/store";
-import {
-  issueGeneratedPassword,
-  type IssuedPassword,
-} from "../security/passwords";
+import { issueGeneratedPassword } from "../security/passwords";
 import type { Caller } from "../security/tokens";
 import {
   changeAccount,
@@ -18,10 +10,7 @@ import {
   passwordForNewMember,
 } from "../service/accounts/accounts";
 import { countCommitments } from "../service/accounts/commitments";
-import {
-  replaceUnusedPassword,
-  resetPassword,
-} from "../service/accounts/credentials";
+import { resetPassword } from "../service/accounts/credentials";
 import {
   deactivate,
   erase,
@@ -33,34 +22,12 @@ import {
   dropDeletionRequest,
   listDeletionRequests,
 } from "../service/accounts/deletionRequests";
+import { handOver, issueTo } from "../service/accounts/handover";
 import { listAccountHistory } from "../service/accounts/history";
 import { readMember } from "../service/accounts/memberViews";
 import { refuseWithoutRecentPassword } from "../service/accounts/proof";
 import { standingSignIns } from "../service/accounts/signIns";
 import { endpoints } from "./routing";
-
-/** What is stored of a call that issues a password. The password itself joins the answer afterwards. */
-interface Issue {
-  member: Member;
-  issued: boolean;
-}
-
-const issueTo = (member: Member): Issue => ({
-  member,
-  issued: member.access !== "no_sign_in",
-});
-
-/** A repeat hands over a fresh password, if the first is unused. */
-async function handOver(
-  { password, passwordHash }: IssuedPassword,
-  write: (onRepeat: (tx: Tx, first: Issue) => Promise<Issue>) => Promise<Issue>,
-): Promise<Credentials> {
-  const { member, issued } = await write(async (tx, first) => ({
-    ...first,
-    issued: await replaceUnusedPassword(tx, first.member.id, passwordHash),
-  }));
-  return { member, temporaryPassword: issued ? password : null };
-}
 
 /** A preview changes nothing, so the password is asked for only once the person confirms. */
 async function requirePassword(
@@ -80,7 +47,7 @@ export const memberEndpoints = endpoints(memberRoutes, {
     const issued = await passwordForNewMember(scope, body);
     const account = { ...body, passwordHash: issued.passwordHash };
     return handOver(issued, (onRepeat) =>
-      write((tx) => createAccount(tx, account).then(issueTo), onRepeat),
+      write((tx) => issueTo(tx, createAccount(tx, account)), onRepeat),
     );
   },
   member: ({ scope, params }) => readMember(scope, params.id),
@@ -96,17 +63,20 @@ export const memberEndpoints = endpoints(memberRoutes, {
   giveAccess: ({ write, params, body }) => {
     const issued = issueGeneratedPassword();
     const give = (tx: Tx) =>
-      giveAccess(tx, params.id, body.email, issued.passwordHash).then(issueTo);
+      issueTo(tx, giveAccess(tx, params.id, body.email, issued.passwordHash));
     return handOver(issued, (onRepeat) => write(give, onRepeat));
   },
-  resetPassword: ({ confirmed, params: { id } }) => {
+  resetPassword: async ({ confirmed, scope, caller, params: { id } }) => {
+    // Resetting oneself would otherwise be a way to get a password, and drop a second factor, without either.
+    if (id === caller.memberId)
+      await refuseWithoutRecentPassword(scope, caller);
     const issued = issueGeneratedPassword();
     const reset = async (tx: Tx) => ({
       facts: {
         secondFactor: (await readMember(tx, id)).secondFactor,
         devices: await countDevices(tx, id),
       },
-      answer: issueTo(await resetPassword(tx, id, issued.passwordHash)),
+      answer: await issueTo(tx, resetPassword(tx, id, issued.passwordHash)),
     });
     return handOver(issued, (onRepeat) => confirmed(reset, onRepeat));
   },

@@ -82,3 +82,16 @@ export function membersAskingForDeletion({
     .orderBy("deletionAskedAt")
     .execute();
 }
+
+export async function countResets(
+  { db }: Sql,
+  memberId: string,
+): Promise<number> {
+  const { count } = await db
+    .selectFrom("accountEvent")
+    .select((eb) => eb.fn.countAll<number>().as("count"))
+    .where("memberId", "=", memberId)
+    .where("action", "in", ["reset", "access_given"])
+    .executeTakeFirstOrThrow();
+  return count;
+}

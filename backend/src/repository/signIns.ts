@@ -158,7 +158,16 @@ export async function trimTokenPairs(
     .execute();
 }
 
-export async function shortenAccess({ db }: Sql, until: string): Promise<void> {
+export async function shortenAccess(
+  { db }: Sql,
+  now: string,
+  until: string,
+): Promise<void> {
+  await db
+    .updateTable("signIn")
+    .set({ passwordEnteredAt: now })
+    .where("passwordEnteredAt", ">", now)
+    .execute();
   await db
     .updateTable("tokenPair")
     .set({ accessUntil: until })

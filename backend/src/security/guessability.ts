@@ -6,9 +6,16 @@ import { adjacencyGraphs, dictionary } from "@zxcvbn-ts/language-common";
 /** On zxcvbn's scale of 0 to 4: at least a hundred million guesses. */
 const MIN_SCORE = 3;
 
+/** What speakers of the app's other languages think of first. The library's common words are mostly English. */
+const LOCAL_WORDS =
+  `contraseña contrasena clave gimnasio entrenador deporte teamo tequiero hola españa futbol realmadrid
+  parola palestra allenamento ciao amore tiamo italia calcio juventus napoli fitness`.split(
+    /\s+/,
+  );
+
 // The estimate runs on the serving thread and slows with length, so only the start of a long password is judged.
 const estimator = new ZxcvbnFactory({
-  dictionary,
+  dictionary: { ...dictionary, local: LOCAL_WORDS },
   graphs: adjacencyGraphs,
   maxLength: 48,
 });

@@ -7,6 +7,7 @@ import {
 } from "@gym/contract";
 import { foldText } from "../utils/folding";
 import { invalidField } from "../utils/refusal";
+import { isBreached } from "./breachedPasswords";
 
 const MIN_OWN_LETTERS = 4;
 
@@ -38,7 +39,10 @@ async function weaknessOf(
   if (isMadeOf(password, [gymName, "gym", ...personal]))
     return msg("password.gymName");
   const { guessableBecause } = await import("./guessability");
-  return guessableBecause(password, [gymName, ...personal]);
+  return (
+    guessableBecause(password, [gymName, ...personal]) ??
+    ((await isBreached(password)) ? msg("password.breached") : undefined)
+  );
 }
 
 export async function refuseWeakPassword(

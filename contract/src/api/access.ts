@@ -184,6 +184,15 @@ export const accessRoutes = defineRoutes({
     summary: "Where the caller is signed in",
     reply: listOf(deviceSchema),
   },
+  signOutOtherDevices: {
+    method: "DELETE",
+    url: "/me/devices",
+    access: "ownAccount",
+    whenOutdated: true,
+    summary:
+      "End all the caller's other sign-ins. Needs a recently entered password",
+    reply: nothing,
+  },
   signOutDevice: {
     method: "DELETE",
     url: "/me/devices/:id",

@@ -64,10 +64,9 @@ export async function refuseWithoutRecentPassword(
   caller: Caller,
 ): Promise<void> {
   const { passwordEnteredAt } = await standingSignIn(scope, caller);
-  // The distance is taken both ways, so that a time stored under a wrong clock is not recent for ever.
   const recent =
     passwordEnteredAt !== null &&
-    Math.abs(scope.nowMs - Date.parse(passwordEnteredAt)) <
+    scope.nowMs - Date.parse(passwordEnteredAt) <
       PASSWORD_FRESH_MINUTES * MINUTE_MS;
   if (!recent) throw new Refusal("PASSWORD_NEEDED");
 }

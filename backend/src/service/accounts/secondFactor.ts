@@ -35,10 +35,12 @@ export async function acceptCode(
   limits: Limit[],
 ): Promise<boolean> {
   const spent = spendCode(member, code, tx.nowMs);
-  await recordGuess(tx, limits, spent !== undefined);
+  // A recovery code cannot be guessed, so it works even while someone else's wrong codes have caused a wait.
+  const byRecoveryCode = spent?.recoveryCodes !== undefined;
+  if (!byRecoveryCode) await recordGuess(tx, limits, spent !== undefined);
   if (!spent) return false;
   await updateRow(tx, "member", member.id, spent);
-  if (spent.recoveryCodes !== undefined)
+  if (byRecoveryCode)
     await recordAccountEvent(
       { ...tx, actorId: member.id },
       member.id,

@@ -240,7 +240,7 @@ export async function noteClient(
   );
 }
 
-/** Timed work. An access token issued while the clock was ahead would otherwise last until that time comes. */
+/** Timed work. An access token, or a recently entered password, from while the clock was ahead would otherwise count until that time comes. */
 export function shortenOverlongAccess(tx: Tx): Promise<void> {
-  return shortenAccess(tx, accessDeadline(tx));
+  return shortenAccess(tx, tx.now, accessDeadline(tx));
 }

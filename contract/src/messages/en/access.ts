@@ -79,6 +79,8 @@ export const access = {
   "password.enterCurrent": "Enter your current password",
   "password.tooShort": "Use at least {{min}} characters",
   "password.common": "That is one of the most common passwords. Choose another",
+  "password.breached":
+    "That password has been leaked from other sites. Choose another",
   "password.repeats": "A few characters over and over are easy to guess",
   "password.guessable":
     "That is easy to guess, like the most common passwords. A few unrelated words work well",
@@ -312,6 +314,10 @@ export const access = {
   "devices.signOutNamed": "Sign out {{name}}",
   "devices.signedOut": "Signed out",
   "devices.isSignedOut": "{{name}} is signed out",
+  "devices.others": "Sign out all the others",
+  "devices.othersTitle": "Sign out your other devices?",
+  "devices.othersIntro":
+    "Only this one stays signed in. Your password still works.",
   "devices.advice":
     "If you do not know one of these, change your password. That signs out every other device.",
 
@@ -333,13 +339,15 @@ export const access = {
   "handover.title": "Access for {{name}}",
   "handover.intro":
     "The password is shown only now. It works on one device, until {{day:dayMonth}}.",
+  "handover.notShown":
+    "Your earlier try went through, and its password has since been used or replaced. Reset their credentials if they still need one.",
   "handover.qr": "QR code that signs them in",
   "handover.scan": "Their phone's camera opens the app, signed in.",
   "handover.localAddress":
     "This code leads to {{address}}, which only this computer can open. Open the app at the gym's own address to get one for a phone.",
   "handover.print": "Print slip",
   "handover.share": "Share",
-  "handover.copy": "Copy as a message",
+  "handover.copy": "Copy message",
   "handover.copied": "Copied",
   "handover.signedIn": "{{name}} has signed in.",
   "handover.closeTitle": "Close for good?",

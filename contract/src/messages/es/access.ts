@@ -86,6 +86,8 @@ export const access: Translation<typeof english> = {
   "password.enterCurrent": "Escribe tu contraseña actual",
   "password.tooShort": "Usa al menos {{min}} caracteres",
   "password.common": "Es una de las contraseñas más comunes. Elige otra",
+  "password.breached":
+    "Esa contraseña se ha filtrado en otros sitios. Elige otra",
   "password.repeats": "Unos pocos caracteres repetidos son fáciles de adivinar",
   "password.guessable":
     "Es fácil de adivinar, como las contraseñas más comunes. Prueba con varias palabras sin relación",
@@ -312,6 +314,10 @@ export const access: Translation<typeof english> = {
   "devices.signOutNamed": "Salir de {{name}}",
   "devices.signedOut": "Fuera",
   "devices.isSignedOut": "{{name}}: acceso cerrado",
+  "devices.others": "Desconectar los demás",
+  "devices.othersTitle": "¿Desconectar tus otros dispositivos?",
+  "devices.othersIntro":
+    "Solo este sigue conectado. Tu contraseña sigue valiendo.",
   "devices.advice":
     "Si no reconoces alguno, cambia tu contraseña. Así se desconectan todos los demás.",
   "newMember.title.member": "Nuevo socio",
@@ -330,6 +336,8 @@ export const access: Translation<typeof english> = {
   "handover.title": "Acceso de {{name}}",
   "handover.intro":
     "La contraseña solo se muestra ahora. Vale en un dispositivo, hasta el {{day:dayMonth}}.",
+  "handover.notShown":
+    "Tu intento anterior funcionó, y su contraseña ya se ha usado o sustituido. Restablece su acceso si aún necesita una.",
   "handover.qr": "Código QR para entrar",
   "handover.scan": "Con la cámara de su móvil abre la app y ya está dentro.",
   "handover.localAddress":

@@ -86,6 +86,8 @@ export const access: Translation<typeof english> = {
   "password.enterCurrent": "Inserisci la password attuale",
   "password.tooShort": "Usa almeno {{min}} caratteri",
   "password.common": "È una delle password più comuni. Scegline un'altra",
+  "password.breached":
+    "Questa password è trapelata da altri siti. Scegline un'altra",
   "password.repeats": "Pochi caratteri ripetuti sono facili da indovinare",
   "password.guessable":
     "È facile da indovinare, come le password più comuni. Prova con alcune parole senza legame tra loro",
@@ -314,6 +316,10 @@ export const access: Translation<typeof english> = {
   "devices.signOutNamed": "Esci da {{name}}",
   "devices.signedOut": "Uscito",
   "devices.isSignedOut": "{{name}}: accesso chiuso",
+  "devices.others": "Disconnetti gli altri",
+  "devices.othersTitle": "Disconnettere gli altri tuoi dispositivi?",
+  "devices.othersIntro":
+    "Resta connesso solo questo. La tua password funziona ancora.",
   "devices.advice":
     "Se non ne riconosci uno, cambia la password. Così tutti gli altri vengono disconnessi.",
   "newMember.title.member": "Nuovo socio",
@@ -332,6 +338,8 @@ export const access: Translation<typeof english> = {
   "handover.title": "Accesso per {{name}}",
   "handover.intro":
     "La password viene mostrata solo ora. Vale su un dispositivo e scade il giorno {{day:dayMonth}}.",
+  "handover.notShown":
+    "Il tentativo precedente è riuscito, e la sua password è già stata usata o sostituita. Reimposta l'accesso se ne serve ancora una.",
   "handover.qr": "Codice QR per accedere",
   "handover.scan":
     "La fotocamera del suo telefono apre l'app, con l'accesso già fatto.",

@@ -1,12 +1,13 @@
 import { api, t, type SignedInDevice } from "@gym/contract";
 import { useState, type ReactElement } from "react";
+import { AppText } from "../../../components/AppText";
 import { Button } from "../../../components/Button";
+import { confirm } from "../../../components/Confirmation";
 import { ItemCard } from "../../../components/ItemCard";
 import { Page } from "../../../components/Page";
 import { VStack } from "../../../components/Stacks";
 import { Loaded } from "../../../components/States";
 import { Tag } from "../../../components/Tag";
-import { AppText } from "../../../components/AppText";
 import { useServer } from "../../../hooks/useServer";
 import { useWrite } from "../../../hooks/useWrite";
 import { requireRecentPassword } from "./AskPasswordSheet";
@@ -52,6 +53,22 @@ function DeviceCard({ device, signedOut }: CardProps): ReactElement {
   );
 }
 
+function confirmSignOutOthers(): void {
+  confirm({
+    title: t("devices.othersTitle"),
+    intro: t("devices.othersIntro"),
+    choices: [
+      {
+        label: t("devices.others"),
+        run: async (send) => {
+          await requireRecentPassword();
+          await send(api.signOutOtherDevices);
+        },
+      },
+    ],
+  });
+}
+
 /** A device keeps its row until the screen is left, so that no other row slides under a second tap. */
 function DeviceList({ devices }: { devices: SignedInDevice[] }): ReactElement {
   const [rows, setRows] = useState(() =>
@@ -72,6 +89,14 @@ function DeviceList({ devices }: { devices: SignedInDevice[] }): ReactElement {
         );
       })}
       <AppText kind="small">{t("devices.advice")}</AppText>
+      {devices.length > 2 && (
+        <Button
+          needsServer
+          look="outline"
+          label={t("devices.others")}
+          onPress={confirmSignOutOthers}
+        />
+      )}
     </VStack>
   );
 }

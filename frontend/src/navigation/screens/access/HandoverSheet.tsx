@@ -10,6 +10,7 @@ import { HStack, VStack } from "../../../components/Stacks";
 import { useCloseSheet } from "../../../context/sheets";
 import { files } from "../../../device/files";
 import { useServer } from "../../../hooks/useServer";
+import { useWrite } from "../../../hooks/useWrite";
 import { QrCode } from "./QrCode";
 import {
   printSlips,
@@ -28,6 +29,7 @@ type SlipProps = { issuer: Issuer; slip: Slip };
 function SendButtons({ issuer, slip }: SlipProps): ReactElement {
   const [copied, setCopied] = useState(false);
   const text = slipText(issuer, slip);
+  const print = useWrite(() => printSlips(issuer, [slip]));
   const { shareText } = files;
   return (
     <HStack>
@@ -36,7 +38,7 @@ function SendButtons({ issuer, slip }: SlipProps): ReactElement {
         compact
         look="outline"
         label={t("handover.print")}
-        onPress={() => printSlips(issuer, [slip])}
+        onPress={() => print.run()}
       />
       {shareText ? (
         <Button
@@ -90,9 +92,9 @@ export function HandoverSheet({
   const issuer = useSlipIssuer();
   const now = useServer(api.member, { params: { id: member.id } }).data;
   const lastSignIn = now?.lastSignIn?.at ?? "";
-  const signedIn =
-    !temporaryPassword || lastSignIn > (member.lastSignIn?.at ?? "");
-  useShownOnce(!signedIn, t("handover.closeIntro"), close);
+  const signedIn = lastSignIn > (member.lastSignIn?.at ?? "");
+  const handing = !!temporaryPassword && !signedIn;
+  useShownOnce(handing, t("handover.closeIntro"), close);
 
   const name = member.fullName;
   const slip = { ...member, temporaryPassword };
@@ -102,7 +104,7 @@ export function HandoverSheet({
       intro={
         temporaryPassword && member.temporaryUntil
           ? t("handover.intro", { day: member.temporaryUntil.localDate })
-          : undefined
+          : t("handover.notShown")
       }
       footer={
         <>
@@ -110,7 +112,7 @@ export function HandoverSheet({
             tone="good"
             text={signedIn && t("handover.signedIn", { name })}
           />
-          {!signedIn && <SendButtons issuer={issuer} slip={slip} />}
+          {handing && <SendButtons issuer={issuer} slip={slip} />}
           <Button label={t("common.done")} onPress={close} />
         </>
       }

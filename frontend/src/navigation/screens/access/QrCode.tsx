@@ -1,31 +1,36 @@
-import type { ReactElement } from "react";
+import { useEffect, useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import Svg, { Path } from "react-native-svg";
 import { useColors } from "../../../theme/colors";
-import { qrDrawing } from "./qrDrawing";
+import type { QrDrawing } from "./qrDrawing";
+import { QrPicture } from "./QrPicture";
 
-const SIDE = 196;
+const SIDE = 208;
 
 type Props = { text: string; label: string };
 
 /** Black on white in dark mode too, since not every camera reads an inverted code. */
 export function QrCode({ text, label }: Props): ReactElement {
   const colors = useColors();
-  const { size, path } = qrDrawing(text);
+  const [drawing, setDrawing] = useState<QrDrawing>();
+  useEffect(() => {
+    // The encoder is loaded only when it is needed. If that fails, the same secret is beside the code as text.
+    import("./qrDrawing").then(
+      ({ qrDrawing }) => setDrawing(qrDrawing(text)),
+      () => {},
+    );
+  }, [text]);
   return (
     <View
-      accessible
-      role="img"
-      aria-label={label}
-      testID="QrCode"
       style={[
         styles.frame,
         { backgroundColor: colors.onFill, borderColor: colors.edge },
       ]}
     >
-      <Svg width={SIDE} height={SIDE} viewBox={`0 0 ${size} ${size}`}>
-        <Path d={path} />
-      </Svg>
+      {drawing && (
+        <View accessible role="img" aria-label={label} testID="QrCode">
+          <QrPicture {...drawing} side={SIDE} />
+        </View>
+      )}
     </View>
   );
 }
@@ -33,6 +38,9 @@ export function QrCode({ text, label }: Props): ReactElement {
 const styles = StyleSheet.create({
   frame: {
     alignSelf: "center",
+    boxSizing: "content-box",
+    width: SIDE,
+    height: SIDE,
     borderRadius: 16,
     borderWidth: 1,
     overflow: "hidden",

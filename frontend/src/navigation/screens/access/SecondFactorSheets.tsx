@@ -1,11 +1,10 @@
 import { api, t } from "@gym/contract";
 import { openURL } from "expo-linking";
-import { lazy, Suspense, type ReactElement } from "react";
+import { type ReactElement } from "react";
 import { Button } from "../../../components/Button";
 import { confirm } from "../../../components/Confirmation";
 import { CopyBox } from "../../../components/CopyBox";
 import { FormSheet } from "../../../components/FormSheet";
-import { Loading } from "../../../components/States";
 import { updateMember } from "../../../context/account";
 import { openSheet, useCloseSheet } from "../../../context/sheets";
 import { showToast } from "../../../context/toasts";
@@ -13,12 +12,8 @@ import { useBreakpoints } from "../../../hooks/useBreakpoints";
 import { useForm } from "../../../hooks/useForm";
 import { AskPasswordSheet } from "./AskPasswordSheet";
 import { CodeField } from "./CodeField";
+import { QrCode } from "./QrCode";
 import { showRecoveryCodes } from "./RecoveryCodesSheet";
-
-// Loaded when it is needed, so that a member's first screen does not wait for it.
-const QrCode = lazy(async () => ({
-  default: (await import("./QrCode")).QrCode,
-}));
 
 /** The key in groups of four, for typing into an authenticator that cannot scan. */
 const keyOf = (uri: string): string =>
@@ -47,9 +42,8 @@ function LinkAuthenticatorSheet({ uri }: { uri: string }): ReactElement {
       intro={t("factor.linkIntro")}
       action={t("factor.turnOn")}
     >
-      <Suspense fallback={<Loading />}>
-        <QrCode text={uri} label={t("factor.qr")} />
-      </Suspense>
+      <QrCode text={uri} label={t("factor.qr")} />
+
       {/* A phone cannot scan its own screen. */}
       {!wide && (
         <Button

@@ -47,12 +47,14 @@ export function SlipActions({ slips }: Props): ReactElement | null {
   const saveCsv = useWrite(() =>
     files.save("slips.csv", "text/csv", slipsCsv(issuer, issued)),
   );
+  const print = useWrite(() => printSlips(issuer, issued));
   if (issued.length === 0) return null;
   return (
     <VStack>
       <Button
         label={t("slip.printAll")}
-        onPress={() => printSlips(issuer, issued)}
+        pending={print.pending}
+        onPress={() => print.run()}
       />
       <Button
         look="outline"

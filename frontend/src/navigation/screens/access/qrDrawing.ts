@@ -4,7 +4,13 @@ import { encode } from "uqr";
 const QUIET_ZONE = 4;
 
 /** A QR code as one SVG path, on a square grid of `size` units. */
-export function qrDrawing(text: string): { size: number; path: string } {
+export interface QrDrawing {
+  size: number;
+  path: string;
+}
+
+/** Reach this only through `import()`, or the encoder joins the code that a first visit waits for. */
+export function qrDrawing(text: string): QrDrawing {
   const { size, data } = encode(text, { ecc: "M", border: QUIET_ZONE });
   const strips = data.flatMap((row, y) =>
     [...row.map(Number).join("").matchAll(/1+/g)].map(

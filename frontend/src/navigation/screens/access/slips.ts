@@ -2,7 +2,7 @@
 import { t, TEMPORARY_PASSWORD_DAYS } from "@gym/contract";
 import { escape } from "html-escaper";
 import { files } from "../../../device/files";
-import { qrDrawing } from "./qrDrawing";
+import type { QrDrawing } from "./qrDrawing";
 import { signInLink } from "./signInLink";
 
 export interface Slip {
@@ -46,8 +46,11 @@ const PAPER_STYLE = `<style>
 .slip .typed { font: 12pt/1.6 monospace; white-space: pre-wrap }
 </style>`;
 
-function slipHtml(issuer: Issuer, slip: Slip): string {
-  const { size, path } = qrDrawing(slipLink(issuer, slip));
+function slipHtml(
+  issuer: Issuer,
+  slip: Slip,
+  { size, path }: QrDrawing,
+): string {
   const [heading, where, email, password, deadline] = slipLines(
     issuer,
     slip,
@@ -58,11 +61,16 @@ function slipHtml(issuer: Issuer, slip: Slip): string {
 </div>`;
 }
 
-export function slipsHtml(issuer: Issuer, slips: Slip[]): string {
-  return PAPER_STYLE + slips.map((slip) => slipHtml(issuer, slip)).join("");
+async function slipsHtml(issuer: Issuer, slips: Slip[]): Promise<string> {
+  const { qrDrawing } = await import("./qrDrawing");
+  const drawn = slips.map((slip) =>
+    slipHtml(issuer, slip, qrDrawing(slipLink(issuer, slip))),
+  );
+  return PAPER_STYLE + drawn.join("");
 }
 
-export function printSlips(issuer: Issuer, slips: Slip[]): void {
+export async function printSlips(issuer: Issuer, slips: Slip[]): Promise<void> {
+  const html = await slipsHtml(issuer, slips);
   // Backing out of the system's print dialog rejects, and is no failure.
-  files.print(slipsHtml(issuer, slips)).catch(() => {});
+  await files.print(html).catch(() => {});
 }
