@@ -69,6 +69,9 @@ describe("a CSV file", () => {
         "Muñoz;Inés;ines@example.com;2027-05-01;25 gennaio 2028;7",
         "O’Hara;Björn;bjorn@example.com;2027-05-01;2 giu 2028;0",
       ].join("\n"),
+      "brackets and qualifiers": headed(
+        "Name (required),Primary email,Paid until (dd/mm/yyyy),Sessions (left)",
+      ),
       "scientific numbers": CLEAN.replace(",7", ",7.0E+00"),
       "the day first": dated("25.01.2028", "2.6.28"),
       "the month first": dated("1/25/2028", "6/2/2028 12:00 AM"),
@@ -154,6 +157,31 @@ describe("a CSV file", () => {
     });
     const choices = { columns: { 1: "sessionsLeft" } };
     expect(await read(file, { choices })).toEqual([["Ann", null, null, 5]]);
+  });
+
+  it.each([
+    ["Sessions (used)", "15"],
+    ["Sessions (per week)", "2"],
+    ["Remaining (months)", "5"],
+    ["Balance (EUR)", "45"],
+    ["Balance", "45.00"],
+    ["Trainer email", "leo@example.com"],
+    ["Email del padre", "papa@example.com"],
+    ["Door fob expires", "2028-01-25"],
+  ])("does not guess at %j holding %j", async (heading, value) =>
+    expect(
+      (await open(`Name,${heading}\nAnn,${value}`)).layout.columns.ignored,
+    ).toEqual([heading]),
+  );
+
+  it("reads yes and no under Active, and remarks on a row that has slipped", async () => {
+    const { people } = await open(
+      "Name,Active,Notes\nAnn,FALSE,\nBo,Sí,knee, left",
+    );
+    expect(people).toMatchObject([
+      { statuses: ["not active"], remarks: [] },
+      { statuses: ["active"], remarks: [{ key: "members.row.overflows" }] },
+    ]);
   });
 
   it("gives its columns with a refusal, so that unknown headings can be mapped", async () => {

@@ -207,6 +207,8 @@ export const members = {
   "members.row.badCount": '"{{text}}" is not a whole number of sessions',
   "members.row.overspent": "{{used}} sessions are used of only {{total}}",
   "members.row.leftOut": '"{{text}}" could not be read, and is left out.',
+  "members.row.overflows":
+    "It has more cells than there are headings, so check that none has slipped.",
   "members.row.noAddress": "No sign-in: there is no e-mail address.",
   "members.row.sharedAddress": "No sign-in: {{name}} has that address.",
   "members.row.noEndDate":

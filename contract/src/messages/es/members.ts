@@ -206,6 +206,8 @@ export const members: Translation<typeof english> = {
   "members.row.badCount": "«{{text}}» no es un número entero de sesiones",
   "members.row.overspent": "hay {{used}} sesiones usadas de solo {{total}}",
   "members.row.leftOut": "No se pudo leer «{{text}}», y queda fuera.",
+  "members.row.overflows":
+    "Tiene más celdas que encabezados: comprueba que ninguna se haya desplazado.",
   "members.row.noAddress": "Sin acceso: no tiene correo.",
   "members.row.sharedAddress": "Sin acceso: ese correo es de {{name}}.",
   "members.row.noEndDate":

@@ -206,6 +206,8 @@ export const members: Translation<typeof english> = {
   "members.row.overspent":
     "risultano usati {{used}} ingressi su soli {{total}}",
   "members.row.leftOut": "«{{text}}» non è leggibile e viene tralasciato.",
+  "members.row.overflows":
+    "Ha più celle che intestazioni: controlla che nessuna sia slittata.",
   "members.row.noAddress": "Senza accesso: manca l'e-mail.",
   "members.row.sharedAddress": "Senza accesso: quell'indirizzo è di {{name}}.",
   "members.row.noEndDate": "Manca la scadenza, quindi dura {{months}} mesi.",

@@ -7,7 +7,14 @@ import {
   type Message,
 } from "@gym/contract";
 import { wordsOf } from "../../../utils/folding";
-import { BARE_UNIT, HEADINGS, SMALL_WORDS, UNRELATED } from "./headings";
+import {
+  BARE_BALANCE,
+  BARE_UNIT,
+  FORMAT_HINT,
+  HEADINGS,
+  SMALL_WORDS,
+  UNRELATED,
+} from "./headings";
 import { MAX_COLUMNS } from "./tables";
 
 export const LINES_ABOVE_HEADINGS = 30;
@@ -26,11 +33,11 @@ const ESSENTIAL: ImportField[] = [
   "sessionsLeft",
 ];
 
-function plainHeading(cell: string): string {
+export function plainHeading(cell: string): string {
   const spaced = cell
     .slice(0, MAX_HEADING_LENGTH)
     .replace(/([a-z])([A-Z])/g, "$1 $2")
-    .replace(/\([^)]*\)|\[[^\]]*\]/g, "");
+    .replace(FORMAT_HINT, "");
   const plain = wordsOf(spaced)
     .filter((word) => !SMALL_WORDS.has(word))
     .join(" ")
@@ -91,12 +98,24 @@ function settleSessions(uses: ColumnUse[], headings: string[]): ColumnUse[] {
     : replaced(settled, halves, "ignored");
 }
 
-/** What each column is used for: staff's choice where they made one, and otherwise what its heading says. */
+const holdsMoney = (rows: string[][], position: number): boolean =>
+  rows.some((row) => /\p{Sc}|[.,]\d\d\s*$/u.test(row[position] ?? ""));
+
+/** What each column is used for: staff's choice where they made one, and otherwise what its heading says. The first row is the headings. */
 export function columnUses(
-  cells: string[],
+  [cells = [], ...rows]: string[][],
   chosen: ImportChoices["columns"] = {},
 ): ColumnUse[] {
-  const headings = cells.map(plainHeading);
+  const width = rows.reduce(
+    (most, row) => Math.max(most, row.length),
+    cells.length,
+  );
+  const headings = Array.from({ length: width }, (_, position) => {
+    const heading = plainHeading(cells[position] ?? "");
+    return BARE_BALANCE.test(heading) && holdsMoney(rows, position)
+      ? ""
+      : heading;
+  });
   const taken = Object.values(chosen).filter((use) => !SHARED.includes(use));
   const guessed = guessUses(headings).map(
     (use, position) => chosen[position] ?? use,

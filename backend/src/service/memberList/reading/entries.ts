@@ -8,6 +8,8 @@ import {
 } from "@gym/contract";
 import { withoutFormulaGuards } from "@gym/contract/csv";
 import { foldText } from "../../../utils/folding";
+import { plainHeading } from "./columns";
+import { ACTIVE_HEADING } from "./headings";
 import { tooManyRows } from "./tables";
 
 const MAX_CELL_LENGTH = 2500;
@@ -27,7 +29,11 @@ const FOOTER = new RegExp(
 );
 
 /** For each field, the cells that hold it and are not empty. */
-export type Entry = Record<ImportField, string[]> & { line: number };
+export type Entry = Record<ImportField, string[]> & {
+  line: number;
+  /** It has an ignored value past the last heading, as when a comma has pushed its cells along. */
+  overflows: boolean;
+};
 
 /** Without stray or invisible spacing, and without what keeps a formula or a number as text. */
 export function tidy(cell: string, keepsLines = false): string {
@@ -46,15 +52,37 @@ export function tidy(cell: string, keepsLines = false): string {
 export const nameOf = ({ fullName, firstName, lastName }: Entry): string =>
   fullName[0] ?? [...firstName, ...lastName].join(" ");
 
-function entryOf(cells: string[], uses: ColumnUse[], line: number): Entry {
-  const entry = { line } as Entry;
+/** Under a heading such as "Active", yes and no stand for status words. */
+function statusWord(text: string, heading = ""): string {
+  const answer = foldText(text);
+  const isYes = /^(yes|y|true|si|verdadero|vero|1|x)$/.test(answer);
+  const isNo = /^(no|n|false|falso|0)$/.test(answer);
+  if (!(isYes || isNo) || !ACTIVE_HEADING.test(plainHeading(heading)))
+    return text;
+  return isYes ? "active" : "not active";
+}
+
+function entryOf(
+  cells: string[],
+  headings: string[],
+  uses: ColumnUse[],
+  line: number,
+): Entry {
+  const width = headings.findLastIndex((heading) => heading.trim()) + 1;
+  const overflows = cells.some(
+    (cell, position) =>
+      position >= width && uses[position] === "ignored" && cell.trim(),
+  );
+  const entry = { line, overflows } as Entry;
   for (const field of IMPORT_FIELDS) entry[field] = [];
   for (const [position, use] of uses.entries()) {
     if (use === "ignored") continue;
     const text = tidy(cells[position] ?? "", use === "note");
+    if (!text) continue;
     // "Na" and "Null" are real names, and "None" may be a status.
-    const isLiteral = use.endsWith("Name") || use === "status";
-    if (text && (isLiteral || !NOTHING.test(text))) entry[use].push(text);
+    if (use === "status")
+      entry.status.push(statusWord(text, headings[position]));
+    else if (use.endsWith("Name") || !NOTHING.test(text)) entry[use].push(text);
   }
   return entry;
 }
@@ -76,14 +104,15 @@ export function readEntries(
   headingIndex: number,
   uses: ColumnUse[],
 ): { entries: Entry[]; passedOver: ImportReport["passedOver"] } {
-  const heading = rows[headingIndex]?.join("").trim();
+  const headings = rows[headingIndex] ?? [];
+  const heading = headings.join("").trim();
   const entries: Entry[] = [];
   const passedOver: ImportReport["passedOver"] = [];
   for (const [index, cells] of rows.entries()) {
     const whole = cells.join("").trim();
     if (index <= headingIndex || whole === heading) continue;
     if (!/[\p{L}\p{N}]/u.test(whole)) continue;
-    const entry = entryOf(cells, uses, index + 1);
+    const entry = entryOf(cells, headings, uses, index + 1);
     const filled = cells.filter((cell) => cell.trim());
     if (isFooter(entry, filled))
       passedOver.push({

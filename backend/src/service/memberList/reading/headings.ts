@@ -11,6 +11,8 @@ const USED =
 const TOTAL =
   "(total|purchased|bought|paid|totales|contratad[ao]s|comprad[ao]s|total[ei]|acquistat[ie])";
 const MEMBERSHIP = "(membership|plan|pass|contract|abono|abbonamento)";
+const OWN =
+  "(primary|main|personal|private|home|work|contact|login|account|member|client|customer|user|your|principal|principale|personale|contacto|socio|cliente|1)";
 const COUNT_OF = "((no|number|num|n|numero) )?";
 
 /** Both orders, as in "sessions left" and "remaining sessions". */
@@ -27,7 +29,7 @@ export const BARE_UNIT = new RegExp(`^${COUNT_OF}${UNIT}$`);
 const PATTERNS: Record<ImportField, string[]> = {
   email: [
     "(direccion |indirizzo )?(e ?mail|mail|correo|courriel|posta)( address| adresse| electronico| elettronica)?",
-    ".*\\be ?mail\\b.*",
+    `(${OWN} )*e ?mail( address)?( ${OWN})?`,
   ],
   fullName: [
     "(full|member|client|customer|display) ?name|nombre (completo|apellidos?|socio|cliente)|apellidos? nombre|nome (completo|cognome|socio|cliente)|cognome nome|nominativo|name surname|first last name",
@@ -41,12 +43,12 @@ const PATTERNS: Record<ImportField, string[]> = {
     `${WHOSE}(last ?name|sur ?name|family ?name|last|nachname|cognome)|(primer |segundo )?apellidos?( ?[12])?`,
   ],
   phone: [
-    `${WHOSE}(mobile|cell)( ?phone)?( number| no)?|(numero |telefono )?(movil|celular|cellulare)`,
+    `${WHOSE}(phone )?(mobile|cell)( ?phone)?( number| no)?|(numero |telefono )?(movil|celular|cellulare)`,
     `${WHOSE}((tele)?phone|tel|contact (number|phone))( ?number| no)?|(numero )?(telefono|tlf|tfno)`,
     "(home|primary|main) phone|whatsapp",
   ],
   status: [
-    "((account|member|membership|client|customer) )?status|(estado|situacion|stato)( socio| cliente| abono| abbonamento)?",
+    "((account|member|membership|client|customer) )?status|(estado|situacion|stato)( socio| cliente| abono| abbonamento)?|(is )?active|activ[oa]|attiv[oa]",
   ],
   plan: [
     "(membership |current )?plan( name)?|(tipo |nombre )?(plan|tarifa)|piano",
@@ -57,7 +59,7 @@ const PATTERNS: Record<ImportField, string[]> = {
   ],
   endDate: [
     `(${MEMBERSHIP} )?(end ?date|ends?|expiry ?date|expiration ?date|expiry|expiration|expires)( on| at)?|(fecha |data )?(fin|final|finalizacion|vencimiento|caducidad|fine|scadenza|termine)( ${MEMBERSHIP})?`,
-    ".*\\b(expir\\w*|exp|ends?|ending|until|valid (to|through|thru))\\b.*|vence|caduca|scade|(valid[oa] )?(hasta|fino)",
+    `((${MEMBERSHIP}|${UNIT}|current|member|package|subscription|pricing|option|access|account|paid|active|valid|good|date) )*(expir\\w*|exp|ends?|ending|until|through|thru|valid to)( date| on| at)?|vence|caduca|scade|(valid[oa] )?(hasta|fino)`,
     "(next )?renewal( date| due)?|renews( on)?|(fecha |proxima )?renovacion|(data |prossimo )?rinnovo",
   ],
   sessionsLeft: [unitsThatAre(LEFT), `.*\\b${unitsThatAre(LEFT)}\\b.*`, LEFT],
@@ -85,3 +87,13 @@ export const SMALL_WORDS = new Set(
 /** Words that make a heading mean something else, such as "Emergency email" or "Medical certificate expires". */
 export const UNRELATED =
   /\b(emergency|guardian|parent|card|opt|consent|subscribed?|verified|marketing|(days|weeks|months) (left|remaining|until|to)|make ?ups?|waiver|medical|certificate|insurance|trial|pause|freeze|frozen|hold|password)\b/;
+
+/** A heading whose column says yes or no. */
+export const ACTIVE_HEADING = /^((is )?active|activ[oa]|attiv[oa])$/;
+
+/** A heading that may be about sessions or about money. */
+export const BARE_BALANCE = /^(balance|saldo)$/;
+
+/** Brackets that say only how to fill a column in. Any others are part of its meaning, as in "Sessions (used)". */
+export const FORMAT_HINT =
+  /[([]\s*([dmyag]{2,4}([^a-z][dmyag]{2,4})+|optional|required|opcional|obligatorio|facoltativo|obbligatorio|date|utc|text|count|number|first.*last|\W*)\s*[)\]]/gi;

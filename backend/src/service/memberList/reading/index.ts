@@ -88,11 +88,7 @@ export async function readMemberList(
     tables,
     options.choices.sheet,
   );
-  const width = rows.reduce((most, row) => Math.max(most, row.length), 0);
-  const uses = columnUses(
-    Array.from({ length: width }, (_, at) => rows[headingIndex]?.[at] ?? ""),
-    options.choices.columns,
-  );
+  const uses = columnUses(rows.slice(headingIndex), options.choices.columns);
   const { entries, passedOver } = readEntries(rows, headingIndex, uses);
   const isUnicode = !encoding || encoding.startsWith("utf");
   const layout = {

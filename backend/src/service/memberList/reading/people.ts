@@ -112,7 +112,7 @@ function readPerson(
   order: DateOrder,
   complain: Complain,
 ): ListedPerson {
-  const remarks: Message[] = [];
+  const remarks = entry.overflows ? [msg("members.row.overflows")] : [];
   const leaveOut = (value: { text: string }): null => {
     remarks.push(msg("members.row.leftOut", value));
     return null;

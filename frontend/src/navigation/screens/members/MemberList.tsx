@@ -1,5 +1,5 @@
 import { t, type MemberEntry } from "@gym/contract";
-import { useMemo, type ReactElement } from "react";
+import { type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Button } from "../../../components/Button";
 import { ItemCard } from "../../../components/ItemCard";
@@ -74,8 +74,7 @@ export function MemberList({
 }: Props & { footer: ReactElement | null }): ReactElement {
   const { wide } = useBreakpoints();
   const { today } = useGymClock();
-  const { total } = props.firstPage;
-  const positions = useMemo(() => [...Array(total).keys()], [total]);
+  const positions = [...Array(props.firstPage.total).keys()];
   return (
     <WindowedList
       wide

@@ -1,6 +1,7 @@
 // The views of the member list, under the names that they have in the address.
 import {
   MEMBER_SORTS,
+  MEMBERSHIP_FILTERS,
   type api,
   type MemberSort,
   type RouteInput,
@@ -8,15 +9,9 @@ import {
 
 export type MemberFilter = RouteInput<typeof api.members>["query"];
 
-export const MEMBERSHIP_VIEWS = [
-  "current",
-  "ending",
-  "low",
-  "absent",
-  "paused",
-  "ended",
-  "suspended",
-] as const;
+export const MEMBERSHIP_VIEWS = MEMBERSHIP_FILTERS.filter(
+  (filter) => filter !== "lapsed",
+);
 
 export const ACCESS_VIEWS = {
   never: { access: "never_signed_in" },
