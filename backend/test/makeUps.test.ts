@@ -1,5 +1,5 @@
 // A make-up's dates, through moved classes, closures and a wrong clock.
-import { holdsDay, lastDayPastClosures, plusDays } from "@gym/contract";
+import { rangeOn, lastDayPastClosures, plusDays } from "@gym/contract";
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 import { DAY, openGym } from "./support/gym";
@@ -53,7 +53,7 @@ describe("a closure", () => {
       fc.property(range, fc.array(range, { maxLength: 4 }), (own, closures) => {
         const open = Array.from({ length: 200 }, (_, offset) =>
           plusDays(own.fromDate, offset),
-        ).filter((day) => !closures.some((closed) => holdsDay(closed, day)));
+        ).filter((day) => !rangeOn(closures, day));
         expect(lastDayPastClosures(own, closures)).toBe(open[own.length - 1]);
       }),
     );
@@ -87,6 +87,16 @@ describe("a closure", () => {
       status: "available",
       expiresOn: "2027-04-04",
     });
+  });
+
+  it("does not invite a make-up's holder to book in a week that it has emptied", async () => {
+    const { desk } = await openGym();
+    const gymClass = await desk.gymClass({ inDays: 8, draft: true });
+    const member = await desk.member();
+    await desk.grant(member);
+    await close(desk, 8, 14);
+    await desk.publish(gymClass);
+    expect(await member.noticeTypes()).not.toContain("credit_week_published");
   });
 
   it.each([

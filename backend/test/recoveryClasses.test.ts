@@ -49,7 +49,7 @@ describe("a class that the member names", () => {
 
   it.each([
     ["queue them", { queue: true }, "waiting", /on the waitlist for Spin/],
-    ["leave the choice to them", {}, undefined, /one extra session for 2 – 10/],
+    ["leave the choice to them", {}, undefined, /2 – 10 March.*not booked/],
   ])("once full, lets staff %s", async (_, terms, status, alert) => {
     const { desk } = await openGym();
     const { gymClass, freeThePlace } = await desk.fullClass();
@@ -105,7 +105,7 @@ describe("a decision is a promise", () => {
     const { desk } = await openGym();
     const [{ gymClass }, member] = [
       await desk.fullClass(),
-      await desk.member(),
+      await desk.member({ sessions: 0 }),
     ];
     const credit = await desk.grant(member);
     const url = `/requests/${credit.requestId}/revoke`;
@@ -117,6 +117,37 @@ describe("a decision is a promise", () => {
       facts: { queuedFor: [{ name: "Spin" }] },
     });
   });
+});
+
+it("a revocation keeps a wait that something else can pay for, and says so", async () => {
+  const { desk } = await openGym();
+  const { gymClass, freeThePlace } = await desk.fullClass();
+  const member = await desk.member({ sessions: 0 });
+  const [revoked, other] = [await desk.grant(member), await desk.grant(member)];
+  await member.queue(gymClass, revoked.id);
+  const url = `/requests/${revoked.requestId}/revoke`;
+  expect((await desk.post(url, { reason: "Granted twice" })).place).toBeNull();
+  expect((await member.notices())[0].body).toMatch("still on the waitlist");
+  await freeThePlace();
+  expect((await desk.get(`/requests/${other.requestId}`)).place.status).toBe(
+    "booked",
+  );
+});
+
+it("no recovery is given that nobody could use: in a pause, or to staff", async () => {
+  const { desk } = await openGym();
+  const [paused, promoted] = await desk.members(2);
+  await desk.post(`/members/${paused.id}/pauses`, { ...DATES, extend: false });
+  await desk.patch(`/members/${promoted.id}`, { role: "staff" });
+  expect([
+    await paused.outcome("POST", "/recovery-requests", DATES),
+    await desk.outcome("POST", `/members/${paused.id}/recoveries`, DATES),
+    await desk.outcome("POST", `/members/${promoted.id}/recoveries`, DATES),
+  ]).toEqual([
+    "409 MEMBERSHIP_PAUSED",
+    "409 MEMBERSHIP_PAUSED",
+    "409 NO_MEMBERSHIP",
+  ]);
 });
 
 describe("a missed class", () => {

@@ -1,7 +1,7 @@
 // When the alerts that the calendar causes are sent.
 import { momentAt } from "./zone";
 
-const DAY_STARTS = "08:00";
+export const DAY_STARTS = "08:00";
 
 /** Alerts that the calendar causes wait for the gym's morning, so that none wakes anyone at midnight. */
 export function isDaytime(at: {

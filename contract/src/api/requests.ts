@@ -298,7 +298,7 @@ export const requestRoutes = defineRoutes({
     facts: z.object({
       validFrom: z.string(),
       expiresOn: z.string(),
-      /** The classes that the member is waiting for with this make-up. */
+      /** The classes whose waitlist the member leaves, because nothing else of theirs can pay. */
       queuedFor: z.array(namedClass),
     }),
     follows: ["requests", "balance", "bookings"],

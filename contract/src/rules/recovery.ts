@@ -39,9 +39,6 @@ export const REQUEST_MOVES: Record<RequestStatus, readonly RequestStatus[]> = {
   revoked: [],
 };
 
-export const holdsDay = (range: DayRange, day: string): boolean =>
-  range.fromDate <= day && day <= range.toDate;
-
 /**
  * The days that approving a request grants, unless staff choose others: as many as it has open days left.
  * Closures then extend them, like any make-up's, to the day on which the request would have expired.
@@ -76,7 +73,15 @@ export function grantObjection(
       msg("recovery.tooManyDays", { max: MAX_RECOVERY_DAYS }),
     );
   }
-  return coverObjection(membership, range, today);
+  const pause = membership?.pauses.find(
+    ({ fromDate, toDate }) =>
+      fromDate <= range.fromDate && range.toDate <= toDate,
+  );
+  if (!pause) return coverObjection(membership, range, today);
+  return {
+    code: "MEMBERSHIP_PAUSED",
+    message: msg("membership.pausedFor", { range: pause }),
+  };
 }
 
 /** Why a member cannot ask for these days, if they cannot. */

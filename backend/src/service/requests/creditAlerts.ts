@@ -1,4 +1,5 @@
 import {
+  creditFits,
   DAY_MS,
   laterDay,
   msg,
@@ -9,6 +10,7 @@ import {
   type Week,
 } from "@gym/contract";
 import type { Scope, Tx } from "../../db/store";
+import { bookableClasses } from "../../repository/classes";
 import { unspentCredits, type CreditRow } from "../../repository/credits";
 import { recentWeeks } from "../../repository/planning";
 import { updateRow } from "../../repository/rows";
@@ -22,7 +24,7 @@ async function creditsOfActiveMembers(scope: Scope): Promise<CreditRow[]> {
 }
 
 /**
- * Tells the holder of a recovery about each week that is published in its dates. A late cancel's make-up lasts up to
+ * Tells the holder of a recovery about each week that is published with a class in its dates. A late cancel's make-up lasts up to
  * two months, so its holder is told only if there was no published week to use it in before.
  */
 export async function tellCreditHolders(tx: Tx, week: Week): Promise<void> {
@@ -30,17 +32,20 @@ export async function tellCreditHolders(tx: Tx, week: Week): Promise<void> {
   const earlier = (await recentWeeks(tx, false))
     .filter((other) => other.id !== week.id)
     .map((other) => weekRange(other.startDate));
+  const classes = await bookableClasses(tx, days, tx.now);
   const told = new Set<string>();
   for (const credit of await creditsOfActiveMembers(tx)) {
     const usable = {
       fromDate: laterDay(credit.validFrom, tx.today),
       toDate: credit.expiresOn,
     };
+    const hasAClass = classes.some(({ localDate }) =>
+      creditFits(credit, localDate),
+    );
     const hadAWeek =
       !credit.requestId &&
       earlier.some((other) => rangesOverlap(other, usable));
-    if (!rangesOverlap(days, usable) || hadAWeek || told.has(credit.memberId))
-      continue;
+    if (!hasAClass || hadAWeek || told.has(credit.memberId)) continue;
     told.add(credit.memberId);
     await notify(tx, credit.memberId, {
       type: "credit_week_published",

@@ -1,7 +1,7 @@
 import {
   creditStatusOn,
   daysApart,
-  holdsDay,
+  rangeOn,
   inLocale,
   laterDay,
   mondayOf,
@@ -37,9 +37,7 @@ async function someUnpublished(
     .filter(({ status }) => status === "published")
     .map(({ startDate }) => startDate);
   return days.some(
-    (day) =>
-      !published.includes(mondayOf(day)) &&
-      !closures.some((closure) => holdsDay(closure, day)),
+    (day) => !published.includes(mondayOf(day)) && !rangeOn(closures, day),
   );
 }
 

@@ -1,5 +1,6 @@
 // Staff's side of a recovery: granting one, and taking one back.
 import {
+  can,
   creditRange,
   creditStatusOn,
   daysStillOwed,
@@ -12,16 +13,17 @@ import {
   type FactsOf,
   type GrantFacts,
   type MemberRequest,
+  type Wording,
 } from "@gym/contract";
 import type { Tx } from "../../db/store";
-import { findClassToBook } from "../../repository/classes";
+import { findClassToBook, type ClassToBook } from "../../repository/classes";
 import { creditsOfRequests } from "../../repository/credits";
 import { isRecovery, type RecoveryRow } from "../../repository/requests";
-import { entriesOnCredits } from "../../repository/waitlists";
+import { entriesOfMember } from "../../repository/waitlists";
 import { found, ownedBy, Refusal, refuseIf } from "../../utils/refusal";
 import { unerasedMember } from "../accounts/lookup";
 import { book, bookableClass, bookOrQueue } from "../booking/bookings";
-import { expireEntry } from "../booking/promotion";
+import { expireEntry, judgeEntry } from "../booking/promotion";
 import { readMembership } from "../membership/balance";
 import { moveCredit } from "../membership/ledger";
 import { judgeClaim, type Claim } from "../membership/paying";
@@ -71,6 +73,19 @@ async function spendOn(
   return { name, localDate, localTime, queued: "waitlistEntry" in taken };
 }
 
+function wordGrant(
+  { sessionId: wanted }: RecoveryRow,
+  range: DayRange,
+  place: GrantFacts["place"],
+): Wording {
+  if (place)
+    return msg(`request.alert.${place.queued ? "queued" : "booked"}`, {
+      gymClass: place,
+    });
+  const granted = msg("request.alert.granted", { range });
+  return wanted ? [granted, msg("request.alert.notBooked")] : granted;
+}
+
 /** Grants exactly one make-up and, given a class, spends it there. If that class cannot be booked, nothing happens at all. */
 export async function approveRecovery(
   tx: Tx,
@@ -79,6 +94,8 @@ export async function approveRecovery(
 ): Promise<GrantFacts> {
   await moveRequest(tx, request, "approved", terms.reason);
   const { memberId } = request;
+  if (!can((await unerasedMember(tx, memberId)).role, "holdPlaces"))
+    throw new Refusal("NO_MEMBERSHIP");
   const owed = daysStillOwed(request, await closedRanges(tx), tx.today);
   const range = {
     fromDate: terms.fromDate ?? owed.fromDate,
@@ -101,11 +118,7 @@ export async function approveRecovery(
     : null;
   await notify(tx, memberId, {
     type: "recovery_decided",
-    body: place
-      ? msg(`request.alert.${place.queued ? "queued" : "booked"}`, {
-          gymClass: place,
-        })
-      : msg("request.alert.granted", { range: days }),
+    body: wordGrant(request, days, place),
     requestId: request.id,
   });
   return { validFrom: credit.validFrom, expiresOn: credit.expiresOn, place };
@@ -177,15 +190,19 @@ export async function revokeRecovery(
 
   await moveRequest(tx, request, "revoked", reason);
   await moveCredit(tx, credit, "revoked", { reason: "recovery_revoked" });
-  const queuedFor = [];
-  for (const entry of await entriesOnCredits(tx, [credit.id], tx.now)) {
+  // A wait goes on if another make-up or a session can pay for it, as it does when its make-up is spent elsewhere.
+  const [queuedFor, stillWaiting]: [ClassToBook[], Wording[]] = [[], []];
+  for (const entry of await entriesOfMember(tx, request.memberId, tx.now)) {
+    if (entry.creditId !== credit.id) continue;
     const gymClass = found(await findClassToBook(tx, entry.sessionId));
-    await expireEntry(tx, entry, gymClass, msg("makeUp.takenBack"));
-    queuedFor.push(gymClass);
+    if ((await judgeEntry(tx, entry, gymClass.localDate)).objection) {
+      await expireEntry(tx, entry, gymClass, msg("makeUp.takenBack"));
+      queuedFor.push(gymClass);
+    } else stillWaiting.push(msg("request.alert.stillWaiting", { gymClass }));
   }
   await notify(tx, request.memberId, {
     type: "recovery_revoked",
-    body: msg("request.alert.seeWhy"),
+    body: [msg("request.alert.seeWhy"), ...stillWaiting],
     requestId: id,
   });
   const { validFrom, expiresOn } = credit;

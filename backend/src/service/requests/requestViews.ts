@@ -76,7 +76,7 @@ async function recoveryDetails(
   );
   const places = await placesByCredit(
     scope,
-    creditRows.map(({ id }) => id),
+    creditRows.filter(({ status }) => status !== "revoked").map(({ id }) => id),
   );
   const classes = await classesById(
     scope,

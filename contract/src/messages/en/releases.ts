@@ -119,6 +119,8 @@ export const releases = {
     "{{count}} device will be blocked from {{day:dayMonth}}, unless it is updated first.",
   "versions.confirm.blockedLater_other":
     "{{count}} devices will be blocked from {{day:dayMonth}}, unless they update first.",
+  "versions.confirm.dateDropped":
+    "The minimum of {{minimum}} was announced for {{day:dayMonth}}. That date no longer applies.",
   "versions.saved": "Versions saved",
   "versions.restored": "Announcement restored",
   "versions.withdrawn": "Notice withdrawn",

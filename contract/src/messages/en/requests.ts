@@ -29,6 +29,10 @@ export const requests = {
   "request.alert.expired":
     "The gym did not answer in time for {{range:range}}. You can ask again.",
   "request.alert.granted": "You have one extra session for {{range:range}}.",
+  "request.alert.notBooked":
+    "You are not booked in the class that you named. Choose one in the app.",
+  "request.alert.stillWaiting":
+    "You are still on the waitlist for {{gymClass:class}}, where a place would use another make-up or a session.",
   "request.alert.booked": "You are booked in {{gymClass:class}}.",
   "request.alert.queued":
     "You are on the waitlist for {{gymClass:class}}, with one extra session.",

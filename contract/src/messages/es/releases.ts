@@ -116,6 +116,8 @@ export const releases: Translation<typeof english> = {
     "{{count}} dispositivo quedará bloqueado el {{day:dayMonth}} si no se actualiza antes.",
   "versions.confirm.blockedLater_other":
     "{{count}} dispositivos quedarán bloqueados el {{day:dayMonth}} si no se actualizan antes.",
+  "versions.confirm.dateDropped":
+    "La mínima {{minimum}} ya no empezará el {{day:dayMonth}}, como se había anunciado.",
   "versions.saved": "Versiones guardadas",
   "versions.restored": "Anuncio restaurado",
   "versions.withdrawn": "Anuncio retirado",

@@ -33,6 +33,10 @@ export const requests: Translation<typeof english> = {
     "El gimnasio no respondió a tiempo ({{range:range}}). Puedes volver a pedirla.",
   "request.alert.granted":
     "Tienes un vale para una clase extra: {{range:range}}.",
+  "request.alert.notBooked":
+    "No tienes plaza en la clase que indicaste. Elige una en la app.",
+  "request.alert.stillWaiting":
+    "Sigues en la lista de espera de {{gymClass:class}}, donde una plaza gastaría otro vale o una sesión.",
   "request.alert.booked": "Tienes plaza en {{gymClass:class}}.",
   "request.alert.queued":
     "Estás en la lista de espera de {{gymClass:class}}, con un vale.",

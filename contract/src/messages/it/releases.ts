@@ -115,6 +115,8 @@ export const releases: Translation<typeof english> = {
     "{{count}} dispositivo verrà bloccato se non viene aggiornato in tempo ({{day:dayMonth}}).",
   "versions.confirm.blockedLater_other":
     "{{count}} dispositivi verranno bloccati se non vengono aggiornati in tempo ({{day:dayMonth}}).",
+  "versions.confirm.dateDropped":
+    "La minima {{minimum}} non partirà più nella data annunciata ({{day:dayMonth}}).",
   "versions.saved": "Versioni salvate",
   "versions.restored": "Annuncio ripristinato",
   "versions.withdrawn": "Annuncio ritirato",

@@ -35,6 +35,10 @@ export const requests: Translation<typeof english> = {
     "La palestra non ha risposto in tempo ({{range:range}}). Puoi chiedere di nuovo.",
   "request.alert.granted":
     "Hai un buono per una lezione in più: {{range:range}}.",
+  "request.alert.notBooked":
+    "Non hai un posto nella lezione che avevi indicato. Scegline una nell'app.",
+  "request.alert.stillWaiting":
+    "Sei ancora in lista d'attesa per {{gymClass:class}}, dove un posto userebbe un altro buono o un ingresso.",
   "request.alert.booked": "Hai un posto in {{gymClass:class}}.",
   "request.alert.queued":
     "Sei in lista d'attesa per {{gymClass:class}}, con un buono.",

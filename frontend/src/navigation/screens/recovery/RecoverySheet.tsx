@@ -2,7 +2,7 @@ import {
   api,
   askObjection,
   characterCount,
-  holdsDay,
+  rangeOn,
   MAX_NOTE_LENGTH,
   objectionText,
   recoveryInput,
@@ -66,7 +66,7 @@ export function RecoverySheet(given: Props): ReactElement {
   });
   const { values } = form;
   const changeDates = (range: DayRange): void => {
-    const stillIn = values.wanted && holdsDay(range, values.wanted.localDate);
+    const stillIn = values.wanted && rangeOn([range], values.wanted.localDate);
     form.set({ ...range, wanted: stillIn ? values.wanted : null });
   };
 

@@ -1,6 +1,6 @@
 import {
   earlierDay,
-  holdsDay,
+  rangeOn,
   laterDay,
   mondayOf,
   plusDays,
@@ -54,7 +54,7 @@ export function startingRanges(
     const weekFrom = laterDay(mondayOf(day), today);
     const week = presetRange("thisWeek", membership, weekFrom);
     const alone = { fromDate: day, toDate: day };
-    return holdsDay(week, day) ? [week, alone] : [alone];
+    return rangeOn([week], day) ? [week, alone] : [alone];
   }
   const thisWeek = presetRange("thisWeek", membership, today);
   const later = presetRange("nextTwoWeeks", membership, today);

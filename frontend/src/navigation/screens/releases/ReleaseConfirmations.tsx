@@ -19,6 +19,7 @@ import { sayRelease } from "./phrases";
 function Effects({ facts }: { facts: ReleaseFacts }): ReactElement {
   const { before, after, devices, blocked, blockedLater, alerted } = facts;
   const day = after.upcoming?.requiredFrom;
+  const dropped = before.upcoming?.requiredFrom !== day && before.upcoming;
   return (
     <>
       <RowGroup>
@@ -26,6 +27,15 @@ function Effects({ facts }: { facts: ReleaseFacts }): ReactElement {
         <Row label={t("versions.confirm.after")} detail={sayRelease(after)} />
         <Row label={t("versions.confirm.alerted")} value={String(alerted)} />
       </RowGroup>
+      {dropped && (
+        <Callout
+          tone="neutral"
+          text={t("versions.confirm.dateDropped", {
+            minimum: dropped.minimum,
+            day: dropped.requiredFrom,
+          })}
+        />
+      )}
       {blocked > 0 && (
         <Callout
           text={t("versions.confirm.blocked", { blocked, count: devices })}

@@ -6,12 +6,14 @@ import {
   type StorePlatform,
 } from "@gym/contract";
 import { useState, type ReactElement } from "react";
+import { AppText } from "../../../components/AppText";
 import { Button } from "../../../components/Button";
+import { Card } from "../../../components/Card";
 import { confirmDiscard } from "../../../components/Confirmation";
-import { ItemCard } from "../../../components/ItemCard";
 import { Page } from "../../../components/Page";
 import { Pills } from "../../../components/Pills";
 import { Section } from "../../../components/Section";
+import { HStack, VStack } from "../../../components/Stacks";
 import { Loaded } from "../../../components/States";
 import { Tag } from "../../../components/Tag";
 import { installedApp } from "../../../device/installedApp";
@@ -32,12 +34,15 @@ function Announcements({ platform, report }: Props): ReactElement | null {
       {report.changes.map((change, index) => {
         const release = sayRelease(change);
         return (
-          <ItemCard
-            key={change.seq}
-            title={release}
-            detail={[...change.notes, sayStamp(change)].join("\n")}
-            trailing={
-              index === 0 ? (
+          <Card key={change.seq}>
+            <VStack gap={2}>
+              <AppText kind="strong">{release}</AppText>
+              <AppText kind="small">
+                {[...change.notes, sayStamp(change)].join("\n")}
+              </AppText>
+            </VStack>
+            <HStack>
+              {index === 0 ? (
                 <Tag tone="good" label={t("versions.inForce")} />
               ) : (
                 <Button
@@ -48,9 +53,9 @@ function Announcements({ platform, report }: Props): ReactElement | null {
                   spoken={t("versions.restoreThis", { release })}
                   onPress={() => confirmRestore(platform, change.seq)}
                 />
-              )
-            }
-          />
+              )}
+            </HStack>
+          </Card>
         );
       })}
       {report.current.latest !== NO_VERSION && (
