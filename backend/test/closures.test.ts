@@ -143,6 +143,50 @@ describe("a closure", () => {
     );
   });
 
+  it("that ends early gives back its last days, and keeps the extension for the others", async () => {
+    const gym = await openTimetable();
+    const member = await gym.regular({ endDate: "2027-06-30" });
+    const weeks = [await gym.published(), await gym.published("2027-03-15")];
+    const { id } = await gym.desk.post("/closures", REPAIRS);
+    gym.setClock("2027-03-12T09:00:00Z");
+    const end = (reopensOn) =>
+      gym.desk.outcome("POST", `/closures/${id}/end`, { reopensOn });
+    expect([await end("2027-03-11"), await end("2027-03-22")]).toEqual(
+      Array(2).fill("400 INVALID_INPUT"),
+    );
+    expect(await alertsDuring([member], () => end("2027-03-13"))).toMatchObject(
+      [[{ body: expect.stringContaining("5 July") }]],
+    );
+    expect(await endDateOf(member)).toBe("2027-07-05");
+    expect(
+      (await Promise.all(weeks.map((w) => gym.classesOf(w, member)))).flat(),
+    ).toMatchObject([
+      { status: "cancelled" },
+      { booking: { source: "fixed" } },
+    ]);
+  });
+
+  it("brings its classes back with the changes that were made meanwhile", async () => {
+    const gym = await openTimetable();
+    const { desk, spin } = gym;
+    const week = await gym.published();
+    const { id } = await desk.post("/closures", REPAIRS);
+    await desk.patch(`/template/${spin.id}`, {
+      time: "19:00",
+      applyFrom: NEXT_MONDAY,
+    });
+    await desk.post("/substitutions", {
+      ...wholeWeeks(NEXT_MONDAY),
+      instructor: "Leo",
+      substitute: "Mia",
+    });
+    expect(await gym.classesOf(week)).toMatchObject([{ status: "cancelled" }]);
+    await desk.delete(`/closures/${id}`);
+    expect(await gym.classesOf(week)).toMatchObject([
+      { status: "changed", localTime: "19:00", instructor: "Mia" },
+    ]);
+  });
+
   it("that overlaps another extends no day twice, and its removal leaves the other's days closed", async () => {
     const gym = await openTimetable();
     const { desk } = gym;
@@ -183,6 +227,7 @@ describe("a closure", () => {
     [{ toDate: "2027-03-07" }, "toDate"],
     [{ toDate: "2029-01-01" }, "toDate"],
     [{ fromDate: "2027-02-01", toDate: "2027-02-02" }, "toDate"],
+    [{ fromDate: "2027-02-01" }, "fromDate"],
     [{ fromDate: "soon" }, "fromDate"],
     [{ reason: " " }, "reason"],
   ])("refuses %o", async (wrong, field) => {

@@ -18,7 +18,14 @@ describe("changing a template class", () => {
         capacity: 1,
       }),
     );
-    expect(alerts).toMatchObject([[{ type: "fixed_slot_changed" }]]);
+    expect(alerts).toMatchObject([
+      [
+        {
+          type: "fixed_slot_changed",
+          body: "Your fixed slot in Spin (Wednesdays, 18:00) is now in Spin (Thursdays, 19:00). Classes already on the schedule stay as they are.",
+        },
+      ],
+    ]);
     expect(await slotsOf(second)).toMatchObject([
       { weekday: 4, time: "19:00" },
     ]);
@@ -123,6 +130,20 @@ describe("changing a template class", () => {
     });
     await gym.desk.patch(`/template/${gym.spin.id}`, { weekday: 4 });
     expect(await slotsOf(member)).toMatchObject([{ id: older.id, weekday: 4 }]);
+  });
+
+  it("keeps each class's regulars when two of one type swap times", async () => {
+    const gym = await openTimetable();
+    const later = await gym.weekly({ time: "19:00" });
+    const members = [await gym.regular(), await gym.regular({}, later)];
+    await gym.desk.patch(`/template/${gym.spin.id}`, { time: "19:00" });
+    const twins = await gym.classesOf(await gym.published());
+    expect(twins.map(({ freePlaces }) => freePlaces)).toEqual([9, 9]);
+    await gym.desk.patch(`/template/${later.id}`, { time: "18:00" });
+    expect((await Promise.all(members.map(slotsOf))).flat()).toMatchObject([
+      { time: "19:00" },
+      { time: "18:00" },
+    ]);
   });
 
   it("can end its slots when it is dropped", async () => {

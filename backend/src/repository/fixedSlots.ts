@@ -1,9 +1,12 @@
 import { can, type FixedSlot, type Regular } from "@gym/contract";
 import { sql } from "kysely";
 import type { Db, Sql } from "../db/engine";
+import type { Row } from "../db/tables";
 
 /** A slot belongs to whichever class has this type, weekday and time. */
 export type SlotPlace = Pick<FixedSlot, "classTypeId" | "weekday" | "time">;
+
+export type SlotRow = Regular & Pick<Row<"fixedSlot">, "templateId">;
 
 const activeSlots = (db: Db) =>
   db
@@ -29,7 +32,7 @@ export async function slotsOfMember(
 export async function findRegulars(
   { db }: Sql,
   place?: SlotPlace,
-): Promise<Regular[]> {
+): Promise<SlotRow[]> {
   let query = activeSlots(db)
     .innerJoin("member", "member.id", "fixedSlot.memberId")
     .select(["fullName", "role", "member.active as hasAccess"])

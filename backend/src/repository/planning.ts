@@ -56,7 +56,8 @@ const regulars = sql<number>`(
   select count(*) from "fixedSlot" as slot join member on member.id = slot."memberId"
   where slot.active = 1 and member.active = 1 and member.role in (${sql.join(rolesThatCan("holdPlaces"))})
     and slot."classTypeId" = "templateClass"."classTypeId"
-    and slot.weekday = "templateClass".weekday and slot.time = "templateClass".time)`;
+    and slot.weekday = "templateClass".weekday and slot.time = "templateClass".time
+    and coalesce(slot."templateId", "templateClass".id) = "templateClass".id)`;
 
 export function templateClasses({ db }: Sql): Promise<TemplateClass[]> {
   return db

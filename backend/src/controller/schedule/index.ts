@@ -15,11 +15,8 @@ import {
   changeClass,
   dropClass,
 } from "../../service/schedule/classes";
-import {
-  closeDates,
-  listClosures,
-  reopenDates,
-} from "../../service/schedule/closures";
+import { closeDates, listClosures } from "../../service/schedule/closures";
+import { endClosure, reopenDates } from "../../service/schedule/reopening";
 import {
   endSubstitution,
   listSubstitutions,
@@ -46,6 +43,11 @@ export const scheduleEndpoints = [
     closures: ({ scope }) => listClosures(scope),
     closeDates: ({ confirmed, body }) =>
       confirmed((tx) => closeDates(tx, body)),
+    endClosure: ({ confirmed, params, body }) =>
+      confirmed(async (tx) => ({
+        facts: await endClosure(tx, params.id, body.reopensOn),
+        answer: {},
+      })),
     reopenDates: ({ confirmed, params }) =>
       confirmed(async (tx) => ({
         facts: await reopenDates(tx, params.id),

@@ -36,6 +36,8 @@ export interface PlanningTables {
     classTypeId: string;
     weekday: number;
     time: string;
+    /** Tells twin classes apart, where the template has two of one type at one time. */
+    templateId: string | null;
     active: Flag;
     createdAt: string;
   };

@@ -49,6 +49,10 @@ const readClass = async (scope: Scope, id: string): Promise<GymClass> =>
 const bookedIn = ({ capacity, freePlaces }: ClassRow): number =>
   capacity - freePlaces;
 
+/** A class that is still to come. One that a closure has put off counts, so that it is up to date if the days reopen. */
+export const mayYetRun = (scope: Scope, row: ClassRow): boolean =>
+  row.startsAt > scope.now && (row.status !== "cancelled" || !!row.closureId);
+
 const audienceOf = (row: ClassRow): ClassAudience => ({
   ...row,
   booked: bookedIn(row),
@@ -127,6 +131,10 @@ export async function editedClass(
     return after;
   if (published && before.startsAt <= tx.now)
     throw new Refusal("CLASS_STARTED");
+  // A class that a closure has put off may change its time, but it stays on its closed day.
+  if (before.closureId && after.localDate === before.localDate)
+    return { ...after, ...instantsOf(after, tx.gym.timeZone) };
+  if (before.closureId) throw new Refusal("GYM_CLOSED");
   const week = { startDate: mondayOf(before.localDate), published };
   return { ...after, ...(await checkedInstants(tx, after, week)) };
 }
@@ -170,7 +178,8 @@ export async function saveClass(
     movedFromDate: after.movedFromDate,
     movedFromTime: after.movedFromTime,
     sequence: before.sequence + 1,
-    ...(marked && { status: "changed", changeNote: storeWording(notes) }),
+    ...(marked && { changeNote: storeWording(notes) }),
+    ...(marked && before.status === "scheduled" && { status: "changed" }),
   });
   if (!published) return { says, news: [] };
 

@@ -1,12 +1,10 @@
-// Closing the gym for some days, and opening them again.
+// Closing the gym for some days.
 import {
-  daysOfWeek,
   groupedBy,
   indexedBy,
-  mondayOf,
   msg,
+  plusDays,
   plusMonths,
-  rangeOn,
   type api,
   type BodyOf,
   type Closure,
@@ -17,40 +15,20 @@ import {
 import { flagOf } from "../../db/columns";
 import type { Scope, Tx } from "../../db/store";
 import type { Row } from "../../db/tables";
-import {
-  cancelledBookingsOf,
-  classRowsWithin,
-  forgetCancellation,
-  waitingMemberIds,
-  type ClassRow,
-} from "../../repository/classes";
-import { findRegulars } from "../../repository/fixedSlots";
-import { closuresWithin, weeksStarting } from "../../repository/planning";
-import {
-  deleteRow,
-  findRow,
-  insertRow,
-  newId,
-  updateRow,
-} from "../../repository/rows";
-import { found, Refusal } from "../../utils/refusal";
+import { classRowsWithin, waitingMemberIds } from "../../repository/classes";
+import { closuresWithin } from "../../repository/planning";
+import { insertRow, newId } from "../../repository/rows";
 import { offerPlacesTo } from "../booking/promotion";
-import {
-  extendForClosure,
-  takeBackClosureExtension,
-  type EndDateChange,
-} from "../membership/extensions";
-import { fitCreditsToClosures, type MovedCredit } from "../requests/closedDays";
+import { extendForClosure, type EndDateChange } from "../membership/extensions";
 import { notifyMany } from "../notices/notices";
-import { activeMemberIds, digestOf } from "./alerts";
+import { fitCreditsToClosures, type MovedCredit } from "../requests/closedDays";
+import { activeMemberIds } from "./alerts";
 import { callOffClass, type Turnout } from "./classes";
-import { enrolInPublishedWeeks, type SlotOutcome } from "./enrolment";
-import { countOf } from "./publishing";
-import { slotNewsOf } from "./slotAlerts";
 import { refusePastDay } from "./timing";
-import { buildDays } from "./weeks";
 
 const MONTHS_LISTED = 24;
+/** A sudden closure may be entered some days late. Any earlier start is taken for a slip. */
+const MOST_DAYS_LATE = 7;
 
 const closureOf = (row: Row<"closure">): Closure => ({
   ...row,
@@ -72,7 +50,7 @@ function sayTurnout(theirs: Turnout[] = []): Wording[] {
 }
 
 /** What to tell each member of the last days that have moved. Of several make-ups, the one that ends first is named. */
-function newDatesOf(
+export function newDatesOf(
   endDates: EndDateChange[],
   credits: MovedCredit[],
 ): (memberId: string) => Wording[] {
@@ -93,6 +71,7 @@ export async function closeDates(
   input: BodyOf<typeof api.closeDates>,
 ): Promise<{ facts: FactsOf<typeof api.closeDates>; answer: Closure }> {
   refusePastDay(tx, "toDate", input.toDate);
+  refusePastDay(tx, "fromDate", plusDays(input.fromDate, MOST_DAYS_LATE));
   const closure = await insertRow(tx, "closure", {
     id: newId(),
     ...input,
@@ -137,92 +116,5 @@ export async function closeDates(
       alerted: memberIds.length,
     },
     answer: closureOf(closure),
-  };
-}
-
-/** Puts back the classes that a removed closure cancelled, and builds those that it kept out. Returns them all. */
-async function restoreClasses(
-  tx: Tx,
-  closure: Row<"closure">,
-): Promise<ClassRow[]> {
-  const others = await closuresWithin(tx, closure);
-  const before = await classRowsWithin(tx, closure);
-  for (const row of before.filter((each) => each.closureId === closure.id)) {
-    const other = rangeOn(others, row.localDate);
-    await updateRow(tx, "classSession", row.id, {
-      cancelReason: other?.reason ?? null,
-      closureId: other?.id ?? null,
-      sequence: row.sequence + 1,
-      ...(!other && { status: row.changeNote ? "changed" : "scheduled" }),
-    });
-  }
-  const { fromDate, toDate } = closure;
-  for (const week of await weeksStarting(tx, mondayOf(fromDate), toDate)) {
-    const empty = daysOfWeek(week.startDate).filter(
-      (day) =>
-        rangeOn([closure], day) &&
-        !before.some(({ localDate }) => localDate === day),
-    );
-    if (week.fromTemplate) await buildDays(tx, week, empty);
-  }
-  const running = (rows: ClassRow[]): ClassRow[] =>
-    rows.filter(({ status }) => status !== "cancelled");
-  return running(await classRowsWithin(tx, closure));
-}
-
-/** Regulars get their places back, unless they had given them up. Anyone else chooses whether to book again. */
-async function enrolAgain(
-  tx: Tx,
-  closure: Row<"closure">,
-  classes: ClassRow[],
-): Promise<SlotOutcome[]> {
-  const classIds = classes.map(({ id }) => id);
-  const gaveUp = new Set(
-    (await cancelledBookingsOf(tx, classIds))
-      .filter(({ cancelledAs }) => cancelledAs !== "class")
-      .map(({ sessionId, memberId }) => sessionId + memberId),
-  );
-  for (const id of classIds) await forgetCancellation(tx, id);
-  return enrolInPublishedWeeks(
-    tx,
-    closure,
-    await findRegulars(tx),
-    ({ memberId }, { id }) =>
-      classIds.includes(id) && !gaveUp.has(id + memberId),
-  );
-}
-
-export async function reopenDates(
-  tx: Tx,
-  id: string,
-): Promise<FactsOf<typeof api.reopenDates>> {
-  const closure = found(await findRow(tx, "closure", id));
-  if (closure.fromDate <= tx.today) throw new Refusal("CLOSURE_BEGUN");
-  const shortened = await takeBackClosureExtension(tx, id);
-  await deleteRow(tx, "closure", id);
-  const sayNewDates = newDatesOf(shortened, await fitCreditsToClosures(tx));
-  const classes = await restoreClasses(tx, closure);
-  const outcomes = await enrolAgain(tx, closure, classes);
-
-  const news = groupedBy(slotNewsOf(outcomes), ({ memberId }) => memberId);
-  const memberIds = await activeMemberIds(tx);
-  const reopened = msg("planning.alert.reopened", { range: closure });
-  await notifyMany(
-    tx,
-    memberIds.map((memberId) => {
-      const { body, detail } = digestOf(news.get(memberId) ?? []);
-      return {
-        memberId,
-        type: "gym_reopened",
-        body: [reopened, ...sayNewDates(memberId), body],
-        detail,
-      };
-    }),
-  );
-  return {
-    classes: classes.length,
-    enrolled: countOf(outcomes, "enrolled"),
-    shortened: shortened.length,
-    alerted: memberIds.length,
   };
 }

@@ -20,7 +20,7 @@ import {
 import type { Scope, Tx } from "../../db/store";
 import { holdsPlace } from "../../repository/bookings";
 import { classRowsOfWeek, type ClassRow } from "../../repository/classes";
-import type { SlotPlace } from "../../repository/fixedSlots";
+import type { SlotPlace, SlotRow } from "../../repository/fixedSlots";
 import {
   closuresWithin,
   templateClasses,
@@ -160,7 +160,7 @@ async function withoutClass(
 export async function enrolSlots(
   tx: Tx,
   week: Week,
-  slots: Regular[],
+  slots: SlotRow[],
   /** Leaves a slot out altogether. It is given the slot's first class, if the week has one. */
   wanted: (slot: Regular, gymClass?: ClassRow) => boolean = () => true,
 ): Promise<SlotOutcome[]> {
@@ -176,8 +176,12 @@ export async function enrolSlots(
   const turns = slots
     .filter(({ resting }) => !resting)
     .map((slot) => {
-      const [first, ...twins] =
+      const matches =
         usual.get(slotKey(slot)) ?? present.get(slotKey(slot)) ?? [];
+      const own = matches.filter(
+        ({ templateId }) => templateId && templateId === slot.templateId,
+      );
+      const [first, ...twins] = new Set([...own, ...matches]);
       const order = first ? classes.indexOf(first) : classes.length;
       return { slot, first, twins, order };
     })
@@ -198,7 +202,7 @@ export async function enrolSlots(
 export async function enrolInPublishedWeeks(
   tx: Tx,
   { fromDate, toDate }: { fromDate: string; toDate?: string },
-  slots: Regular[],
+  slots: SlotRow[],
   wanted: (slot: Regular, gymClass: ClassRow) => boolean,
 ): Promise<SlotOutcome[]> {
   const hasClass = (slot: Regular, gymClass?: ClassRow): boolean =>

@@ -33,7 +33,12 @@ export async function listRegulars(
   templateId: string,
 ): Promise<Listing<Regular>> {
   const place = found(await findRow(scope, "templateClass", templateId));
-  return { items: await findRegulars(scope, place) };
+  const slots = await findRegulars(scope, place);
+  return {
+    items: slots.filter(
+      (slot) => (slot.templateId ?? templateId) === templateId,
+    ),
+  };
 }
 
 /** Returns the new slot's id, or nothing if the member has that slot already. Nobody is booked or alerted. */
@@ -41,6 +46,7 @@ export async function giveFixedSlot(
   tx: Tx,
   memberId: string,
   { classTypeId, weekday, time }: SlotPlace,
+  templateId: string | null = null,
 ): Promise<string | undefined> {
   const place = { classTypeId, weekday, time };
   const held = await slotsOfMember(tx, memberId);
@@ -49,6 +55,7 @@ export async function giveFixedSlot(
     id: newId(),
     memberId,
     ...place,
+    templateId,
     active: 1,
     createdAt: tx.now,
   });
@@ -103,7 +110,7 @@ export async function addRegulars(
     await unerasedMember(tx, memberId);
     for (const templateId of templateIds) {
       const place = found(await findRow(tx, "templateClass", templateId));
-      const id = await giveFixedSlot(tx, memberId, place);
+      const id = await giveFixedSlot(tx, memberId, place, templateId);
       if (id) slotIds.push(id);
     }
   }
@@ -120,7 +127,7 @@ export async function removeFixedSlot(tx: Tx, id: string): Promise<void> {
 export async function moveSlots(
   tx: Tx,
   slots: Regular[],
-  { classTypeId, weekday, time }: SlotPlace,
+  { id: templateId, classTypeId, weekday, time }: SlotPlace & { id: string },
 ): Promise<void> {
   const place = { classTypeId, weekday, time };
   const there = await findRegulars(tx, place);
@@ -130,7 +137,7 @@ export async function moveSlots(
     if (double && double.id < slot.id) await removeFixedSlot(tx, slot.id);
     else {
       if (double) await removeFixedSlot(tx, double.id);
-      await updateRow(tx, "fixedSlot", slot.id, place);
+      await updateRow(tx, "fixedSlot", slot.id, { ...place, templateId });
     }
   }
 }

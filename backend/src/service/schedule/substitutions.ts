@@ -14,7 +14,7 @@ import { substitutionsFrom } from "../../repository/planning";
 import { deleteRow, findRow, insertRow, newId } from "../../repository/rows";
 import { found, invalidField } from "../../utils/refusal";
 import { alertEachOnce, type News } from "./alerts";
-import { saveClass } from "./classes";
+import { mayYetRun, saveClass } from "./classes";
 import { refusePastDay } from "./timing";
 
 export async function listSubstitutions(
@@ -37,8 +37,8 @@ export async function replaceInstructor(
     throw invalidField("substitute", msg("planning.substitute.same"));
   const row = await insertRow(tx, "substitution", { id: newId(), ...input });
 
-  const coming = (await classRowsWithin(tx, input)).filter(
-    ({ status, startsAt }) => status !== "cancelled" && startsAt > tx.now,
+  const coming = (await classRowsWithin(tx, input)).filter((row) =>
+    mayYetRun(tx, row),
   );
   const taughtBy = (name: string) =>
     coming.filter((gymClass) => sameName(gymClass.instructor, name));
@@ -51,13 +51,15 @@ export async function replaceInstructor(
   const alerted = await alertEachOnce(tx, news, () => ({
     type: "class_changed",
   }));
-  const classes = handedOver.map((gymClass) => ({
-    ...gymClass,
-    clashes: own.some(
-      ({ startsAt, endsAt }) =>
-        startsAt < gymClass.endsAt && gymClass.startsAt < endsAt,
-    ),
-  }));
+  const classes = handedOver
+    .filter(({ closureId }) => !closureId)
+    .map((gymClass) => ({
+      ...gymClass,
+      clashes: own.some(
+        ({ startsAt, endsAt }) =>
+          startsAt < gymClass.endsAt && gymClass.startsAt < endsAt,
+      ),
+    }));
   return {
     facts: { classes, alerted },
     answer: { ...row, classes: classes.length },

@@ -17,7 +17,11 @@ import {
 } from "@gym/contract";
 import type { Scope, Tx } from "../../db/store";
 import { classRowsWithin, type ClassRow } from "../../repository/classes";
-import { findRegulars } from "../../repository/fixedSlots";
+import {
+  findRegulars,
+  type SlotPlace,
+  type SlotRow,
+} from "../../repository/fixedSlots";
 import { templateClasses } from "../../repository/planning";
 import {
   deleteRow,
@@ -29,7 +33,7 @@ import {
 import { found } from "../../utils/refusal";
 import { followClassChange } from "../booking/promotion";
 import { alertEachOnce, type News } from "./alerts";
-import { editedClass, saveClass, type ClassEdits } from "./classes";
+import { editedClass, mayYetRun, saveClass, type ClassEdits } from "./classes";
 import { offeredClassType } from "./classTypes";
 import { plannedKey, slotKey } from "./enrolment";
 import { moveSlots, removeFixedSlot } from "./fixedSlots";
@@ -71,15 +75,39 @@ export async function addTemplateDays(
   return { items };
 }
 
-/** The slots that depend on this class. Where it has a twin at the same time, they stay with the twin. */
+/** The slots that depend on this class. One that could equally be a twin's, at the same time, stays with the twin. */
 async function ownRegulars(
   scope: Scope,
   usual: TemplateClass,
-): Promise<Regular[]> {
+): Promise<SlotRow[]> {
   const hasTwin = (await templateClasses(scope)).some(
     (other) => other.id !== usual.id && slotKey(other) === slotKey(usual),
   );
-  return hasTwin ? [] : findRegulars(scope, usual);
+  return (await findRegulars(scope, usual)).filter(({ templateId }) =>
+    templateId ? templateId === usual.id : !hasTwin,
+  );
+}
+
+/** Before a class moves in beside another of its type, that one's regulars are marked as its own, so the two can part again. */
+async function markRegularsAt(tx: Tx, place: SlotPlace): Promise<void> {
+  for (const other of await templateClasses(tx))
+    if (slotKey(other) === slotKey(place))
+      for (const { id } of await ownRegulars(tx, other))
+        await updateRow(tx, "fixedSlot", id, { templateId: other.id });
+}
+
+/** When a moved slot starts to mean another time, for the classes that members can already see. */
+function sayFromWhen(tx: Tx, built: ClassRow[], applyFrom?: string): Wording {
+  const someStay = built.some(
+    (row) =>
+      row.weekStatus === "published" &&
+      row.startsAt > tx.now &&
+      (!applyFrom || row.localDate < applyFrom),
+  );
+  if (!someStay) return "";
+  return applyFrom
+    ? msg("planning.alert.publishedChangeFrom", { day: applyFrom })
+    : msg("planning.alert.publishedStay");
 }
 
 const namesOf = (slots: Regular[]): string[] =>
@@ -142,7 +170,7 @@ async function applyToClasses(
     );
     if (!edited) continue;
     const { says, news } = await saveClass(tx, row, edited);
-    if (says.length > 0) applied.changed.push([row, edited]);
+    if (says.length > 0 && !row.closureId) applied.changed.push([row, edited]);
     applied.news.push(...news);
   }
   return applied;
@@ -164,6 +192,7 @@ export async function changeTemplateClass(
   const moves = slotKey(place) !== slotKey(before);
   const slots = moves ? await ownRegulars(tx, before) : [];
   const built = await builtClasses(tx, before);
+  if (moves) await markRegularsAt(tx, place);
   await updateRow(tx, "templateClass", id, changes);
   await moveSlots(tx, slots, place);
   const after = await readTemplateClass(tx, id);
@@ -171,20 +200,19 @@ export async function changeTemplateClass(
   const { changed, news, leftOut } = await applyToClasses(
     tx,
     built.filter(
-      ({ localDate, startsAt, status }) =>
-        applyFrom &&
-        localDate >= applyFrom &&
-        startsAt > tx.now &&
-        status !== "cancelled",
+      (row) => applyFrom && row.localDate >= applyFrom && mayYetRun(tx, row),
     ),
     (row) => editsFor(row, before, after),
   );
-  const says = msg("planning.alert.slotMoved", {
-    name: before.name,
-    from: before,
-    newName: after.name,
-    to: after,
-  });
+  const says = [
+    msg("planning.alert.slotMoved", {
+      name: before.name,
+      from: before,
+      newName: after.name,
+      to: after,
+    }),
+    sayFromWhen(tx, built, applyFrom),
+  ];
   const slotNews = slots
     .filter(({ resting }) => !resting)
     .map(({ memberId }): News => ({ memberId, says }));
@@ -237,6 +265,9 @@ export async function dropTemplateClass(
       .filter(({ resting }) => !resting)
       .map(({ memberId }) => ({ memberId, says }));
     await alertEachOnce(tx, news, () => ({ type: "fixed_slot_changed" }));
+  } else {
+    for (const slot of slots)
+      await updateRow(tx, "fixedSlot", slot.id, { templateId: null });
   }
   return { ...usual, regulars: namesOf(slots) };
 }

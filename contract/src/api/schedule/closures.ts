@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { byId, listOf, nothing, requiredLine } from "../../fields";
+import { byId, day, listOf, nothing, requiredLine } from "../../fields";
 import { defineRoutes } from "../../route";
 import { dayRange, planner, SOUND_RANGE } from "./fields";
 
@@ -13,6 +13,19 @@ const closureSchema = z.object({
 export type Closure = z.infer<typeof closureSchema>;
 
 const CLOSING = ["weeks", "classes", "bookings", "balance", "account"] as const;
+
+const reopening = {
+  ...planner,
+  follows: CLOSING,
+  params: byId,
+  facts: z.object({
+    classes: z.number(),
+    enrolled: z.number(),
+    shortened: z.number(),
+    alerted: z.number(),
+  }),
+  reply: nothing,
+} as const;
 
 export const closureRoutes = defineRoutes({
   closures: {
@@ -45,19 +58,18 @@ export const closureRoutes = defineRoutes({
     reply: closureSchema,
   },
   reopenDates: {
-    ...planner,
+    ...reopening,
     method: "DELETE",
     url: "/closures/:id",
-    follows: CLOSING,
-    params: byId,
     summary:
       "Remove a closure that has not begun: put its classes back on and take its extension back",
-    facts: z.object({
-      classes: z.number(),
-      enrolled: z.number(),
-      shortened: z.number(),
-      alerted: z.number(),
-    }),
-    reply: nothing,
+  },
+  endClosure: {
+    ...reopening,
+    method: "POST",
+    url: "/closures/:id/end",
+    summary:
+      "End a closure early: do the same for its days from `reopensOn` on",
+    body: z.object({ reopensOn: day }),
   },
 });

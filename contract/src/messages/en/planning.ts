@@ -56,6 +56,10 @@ export const planning = {
     "You are booked in {{count}} coming classes.",
   "planning.alert.slotMoved":
     "Your fixed slot in {{name}} ({{from:slot}}) is now in {{newName}} ({{to:slot}}).",
+  "planning.alert.publishedStay":
+    "Classes already on the schedule stay as they are.",
+  "planning.alert.publishedChangeFrom":
+    "Classes already on the schedule change from {{day:dayMonth}} on.",
   "planning.alert.slotEnded":
     "{{name}} ({{slot:slot}}) is leaving the timetable, so your fixed slot has ended. Bookings already made stay.",
   "planning.alert.closed": "Closed: {{range:range}}.",
@@ -100,7 +104,6 @@ export const planning = {
 
   "planning.alerted_one": "{{count}} member is alerted.",
   "planning.alerted_other": "{{count}} members are alerted, once each.",
-  "planning.closed": "Closed",
   "planning.day.short": "{{day:weekday}} {{date}}",
   "planning.days.tapFirst": "Tap the first day.",
   "planning.days.tapLast": "For more than one day, now tap the last.",
@@ -187,6 +190,8 @@ export const planning = {
   "planning.template.builtChange_other":
     "{{count}} classes change in the weeks already built.",
   "planning.template.builtStay": "The weeks already built stay as they are.",
+  "planning.template.laterFollow":
+    "Every week built from now on has the change.",
   "planning.template.copy": "Copy to other days",
   "planning.template.drop": "Drop from the template",
   "planning.template.dropTitle": "Drop {{name}} from the template?",
@@ -318,9 +323,12 @@ export const planning = {
     "Fixed slots get {{count}} place back by themselves.",
   "planning.reopen.enrolled_other":
     "Fixed slots get {{count}} places back by themselves.",
-  "planning.reopen.shortened_one": "{{count}} membership loses its extension.",
+  "planning.reopen.shortened_one":
+    "{{count}} membership loses its extension for those days.",
   "planning.reopen.shortened_other":
-    "{{count}} memberships lose their extension.",
+    "{{count}} memberships lose their extension for those days.",
+  "planning.reopen.dayOutside": "Choose one of the closure's days",
+  "planning.reopen.firstDay": "Open again from",
   "planning.reopen.done": "Those days are open again",
 
   "planning.substitute.title": "Replace instructor",

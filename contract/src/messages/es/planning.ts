@@ -55,6 +55,10 @@ export const planning: Translation<typeof english> = {
     "Tienes plaza en {{count}} próximas clases.",
   "planning.alert.slotMoved":
     "Tu plaza fija en {{name}} ({{from:slot}}) pasa a {{newName}} ({{to:slot}}).",
+  "planning.alert.publishedStay":
+    "Las clases que ya están en el horario se quedan como están.",
+  "planning.alert.publishedChangeFrom":
+    "Las clases que ya están en el horario cambian a partir del {{day:dayMonth}}.",
   "planning.alert.slotEnded":
     "{{name}} ({{slot:slot}}) sale del horario, así que tu plaza fija termina. Las reservas ya hechas se mantienen.",
   "planning.alert.closed": "Cerrado: {{range:range}}.",
@@ -99,7 +103,6 @@ export const planning: Translation<typeof english> = {
     "Los socios aún no pueden reservar la semana del {{range:range}}.",
   "planning.alerted_one": "Se avisa a {{count}} socio.",
   "planning.alerted_other": "Se avisa a {{count}} socios, una vez a cada uno.",
-  "planning.closed": "Cerrado",
   "planning.day.short": "{{day:weekday}} {{date}}",
   "planning.days.tapFirst": "Toca el primer día.",
   "planning.days.tapLast": "Si es más de un día, toca ahora el último.",
@@ -183,6 +186,8 @@ export const planning: Translation<typeof english> = {
   "planning.template.builtChange_other":
     "Cambian {{count}} clases de las semanas ya creadas.",
   "planning.template.builtStay": "Las semanas ya creadas se quedan como están.",
+  "planning.template.laterFollow":
+    "Todas las semanas que se creen desde ahora llevan el cambio.",
   "planning.template.copy": "Copiar a otros días",
   "planning.template.drop": "Quitar de la plantilla",
   "planning.template.dropTitle": "¿Quitar {{name}} de la plantilla?",
@@ -310,8 +315,12 @@ export const planning: Translation<typeof english> = {
     "Los socios fijos recuperan {{count}} plaza sin hacer nada.",
   "planning.reopen.enrolled_other":
     "Los socios fijos recuperan {{count}} plazas sin hacer nada.",
-  "planning.reopen.shortened_one": "{{count}} abono pierde su prórroga.",
-  "planning.reopen.shortened_other": "{{count}} abonos pierden su prórroga.",
+  "planning.reopen.shortened_one":
+    "{{count}} abono pierde la prórroga de esos días.",
+  "planning.reopen.shortened_other":
+    "{{count}} abonos pierden la prórroga de esos días.",
+  "planning.reopen.dayOutside": "Elige uno de los días del cierre",
+  "planning.reopen.firstDay": "Abrir de nuevo desde el",
   "planning.reopen.done": "Esos días vuelven a estar abiertos",
   "planning.substitute.title": "Sustituir monitor",
   "planning.substitute.noInstructors":

@@ -57,6 +57,9 @@ export const planning: Translation<typeof english> = {
     "Hai il posto in {{count}} prossime lezioni.",
   "planning.alert.slotMoved":
     "Il tuo posto fisso per {{name}} ({{from:slot}}) passa a {{newName}} ({{to:slot}}).",
+  "planning.alert.publishedStay": "Le lezioni già in orario restano come sono.",
+  "planning.alert.publishedChangeFrom":
+    "Le lezioni già in orario cambiano dal {{day:dayMonth}}.",
   "planning.alert.slotEnded":
     "{{name}} ({{slot:slot}}) esce dall'orario, quindi il tuo posto fisso termina. Le prenotazioni già fatte restano.",
   "planning.alert.closed": "Chiusura: {{range:range}}.",
@@ -101,7 +104,6 @@ export const planning: Translation<typeof english> = {
   "planning.alerted_one": "Viene avvisato {{count}} socio.",
   "planning.alerted_other":
     "Vengono avvisati {{count}} soci, una volta ciascuno.",
-  "planning.closed": "Chiuso",
   "planning.day.short": "{{day:weekday}} {{date}}",
   "planning.days.tapFirst": "Tocca il primo giorno.",
   "planning.days.tapLast": "Per più di un giorno, ora tocca l'ultimo.",
@@ -185,6 +187,8 @@ export const planning: Translation<typeof english> = {
   "planning.template.builtChange_other":
     "Cambiano {{count}} lezioni nelle settimane già create.",
   "planning.template.builtStay": "Le settimane già create restano come sono.",
+  "planning.template.laterFollow":
+    "Ogni settimana creata da ora in poi avrà la modifica.",
   "planning.template.copy": "Copia in altri giorni",
   "planning.template.drop": "Togli dal modello",
   "planning.template.dropTitle": "Togliere {{name}} dal modello?",
@@ -313,9 +317,12 @@ export const planning: Translation<typeof english> = {
     "I soci fissi riavranno {{count}} posto senza fare nulla.",
   "planning.reopen.enrolled_other":
     "I soci fissi riavranno {{count}} posti senza fare nulla.",
-  "planning.reopen.shortened_one": "{{count}} abbonamento perde la proroga.",
+  "planning.reopen.shortened_one":
+    "{{count}} abbonamento perde la proroga di quei giorni.",
   "planning.reopen.shortened_other":
-    "{{count}} abbonamenti perdono la proroga.",
+    "{{count}} abbonamenti perdono la proroga di quei giorni.",
+  "planning.reopen.dayOutside": "Scegli uno dei giorni di chiusura",
+  "planning.reopen.firstDay": "Riapri dal",
   "planning.reopen.done": "Quei giorni sono di nuovo aperti",
   "planning.substitute.title": "Sostituzione",
   "planning.substitute.noInstructors":

@@ -2,6 +2,7 @@ import { textToWording, type Migration } from "../steps";
 
 export const planning: Migration = () => [
   `alter table "classType" add column retired integer not null default 0`,
+  `alter table "fixedSlot" add column "templateId" text`,
   `alter table week add column "fromTemplate" integer not null default 0`,
 
   `alter table "classSession" add column sequence integer not null default 0`,

@@ -22,7 +22,7 @@ export function ClosedDay({ closure, grow, children }: Props): ReactElement {
       style={[styles.box, { borderColor: useColors().rule }]}
     >
       <AppText kind="strong" centered>
-        {t("planning.closed")}
+        {t("common.closed")}
       </AppText>
       <AppText kind="small" centered>
         {closure.reason}

@@ -1,12 +1,20 @@
-import { api, sayRange, t, type Closure } from "@gym/contract";
-import type { ReactElement } from "react";
+import {
+  api,
+  earlierDay,
+  laterDay,
+  sayRange,
+  t,
+  type Closure,
+} from "@gym/contract";
+import { useState, type ReactElement } from "react";
 import { Button } from "../../../components/Button";
-import { confirmFacts } from "../../../components/ConfirmFacts";
+import { ConfirmFacts } from "../../../components/ConfirmFacts";
+import { DayField } from "../../../components/DayPickers";
 import { Field } from "../../../components/Field";
 import { FormSheet } from "../../../components/FormSheet";
 import { Row, RowGroup, SwitchRow } from "../../../components/Rows";
 import { Section } from "../../../components/Section";
-import { useCloseSheet } from "../../../context/sheets";
+import { openSheet, useCloseSheet } from "../../../context/sheets";
 import { useCan } from "../../../hooks/useCan";
 import { useFacts } from "../../../hooks/useFacts";
 import { useForm } from "../../../hooks/useForm";
@@ -15,31 +23,52 @@ import { useServer } from "../../../hooks/useServer";
 import { sayConsequences, sentences } from "./consequences";
 import { DaysPicker } from "./DaysPicker";
 
-function confirmReopening(closure: Closure): void {
-  confirmFacts({
-    route: api.reopenDates,
-    input: { params: { id: closure.id } },
-    title: t("planning.reopen.title", { range: closure }),
-    intro: ({ classes, enrolled, shortened, alerted }) =>
-      sentences(
-        classes > 0 && t("planning.reopen.classes", { count: classes }),
-        enrolled > 0 && t("planning.reopen.enrolled", { count: enrolled }),
-        shortened > 0 && t("planning.reopen.shortened", { count: shortened }),
-        t("planning.alerted", { count: alerted }),
-      ),
-    action: t("planning.reopen.action"),
-    onDone: () => t("planning.reopen.done"),
-  });
+/** All of a closure that has not begun, or the rest of one that has, unless staff choose a later day. */
+function ReopenSheet({ closure }: { closure: Closure }): ReactElement {
+  const earliest = laterDay(closure.fromDate, useGymClock().today);
+  const [reopensOn, setReopensOn] = useState(earliest);
+  const { id, toDate } = closure;
+  const choose = (day: string): void => setReopensOn(earlierDay(day, toDate));
+  return (
+    <ConfirmFacts
+      route={api.endClosure}
+      input={{ params: { id }, body: { reopensOn } }}
+      title={t("planning.reopen.title", {
+        range: { fromDate: reopensOn, toDate },
+      })}
+      intro={({ classes, enrolled, shortened, alerted }) =>
+        sentences(
+          classes > 0 && t("planning.reopen.classes", { count: classes }),
+          enrolled > 0 && t("planning.reopen.enrolled", { count: enrolled }),
+          shortened > 0 && t("planning.reopen.shortened", { count: shortened }),
+          t("planning.alerted", { count: alerted }),
+        )
+      }
+      action={t("planning.reopen.action")}
+      onDone={() => t("planning.reopen.done")}
+    >
+      {() =>
+        earliest < toDate && (
+          <DayField
+            label={t("planning.reopen.firstDay")}
+            earliest={earliest}
+            value={reopensOn}
+            onChange={choose}
+          />
+        )
+      }
+    </ConfirmFacts>
+  );
 }
 
-/** Nothing, once the closure has begun. */
+/** Nothing, once the closure is over. */
 export function ReopenButton({
   closure,
 }: {
   closure: Closure;
 }): ReactElement | null {
   const { today } = useGymClock();
-  if (!useCan("planClasses") || closure.fromDate <= today) return null;
+  if (!useCan("planClasses") || closure.toDate < today) return null;
   return (
     <Button
       compact
@@ -47,7 +76,7 @@ export function ReopenButton({
       look="quiet"
       label={t("planning.reopen.action")}
       spoken={t("planning.reopen.named", { range: closure })}
-      onPress={() => confirmReopening(closure)}
+      onPress={() => openSheet(<ReopenSheet closure={closure} />)}
     />
   );
 }

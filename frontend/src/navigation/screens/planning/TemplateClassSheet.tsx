@@ -43,6 +43,7 @@ function sayChange({ regulars, classes, alerted }: ChangeFacts): string {
     classes > 0
       ? t("planning.template.builtChange", { count: classes })
       : t("planning.template.builtStay"),
+    t("planning.template.laterFollow"),
     alerted > 0 && t("planning.alerted", { count: alerted }),
   );
 }

@@ -1,6 +1,13 @@
 // Seven days side by side, for a week and for the template.
 import { groupedBy, sayTime } from "@gym/contract";
-import { Fragment, type ReactElement, type ReactNode } from "react";
+import {
+  createContext,
+  Fragment,
+  useContext,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "../../../components/AppText";
 import { HStack, VStack } from "../../../components/Stacks";
@@ -8,7 +15,12 @@ import { Tappable } from "../../../components/Tappable";
 import { useColors, type ColorName } from "../../../theme/colors";
 
 const TILE_HEIGHT = 60;
+const NARROW_TILE_HEIGHT = 76;
+/** In a grid of less, a tile puts its time, name and figures on a line each, and leaves out the instructor. */
+const NARROW_BELOW = 900;
 const GAP = 6;
+
+const NarrowContext = createContext(false);
 
 /** Mornings, afternoons and evenings each start on one line across the week. */
 const partOfDay = (time: string): number =>
@@ -34,6 +46,8 @@ export function WeekGrid<T extends { id: string }>({
   children,
 }: Props<T>): ReactElement {
   const colors = useColors();
+  const [narrow, setNarrow] = useState(false);
+  const rowHeight = (narrow ? NARROW_TILE_HEIGHT : TILE_HEIGHT) + GAP;
   const columns = days.map((day) => ({
     ...day,
     parts: groupedBy(day.items, (item) => partOfDay(timeOf(item))),
@@ -42,36 +56,46 @@ export function WeekGrid<T extends { id: string }>({
     Math.max(...columns.map(({ parts }) => parts.get(part)?.length ?? 0)),
   );
   return (
-    <HStack gap={GAP} style={styles.grid}>
-      {columns.map(({ heading, today, parts, rest }) => (
-        <VStack key={heading} grow gap={GAP + 2}>
-          <View style={[styles.day, today && { backgroundColor: colors.text }]}>
-            <AppText
-              kind="detail"
-              level={2}
-              color={today ? "inverse" : "secondary"}
+    <NarrowContext value={narrow}>
+      <HStack
+        gap={GAP}
+        style={styles.grid}
+        onLayout={({ nativeEvent: { layout } }) =>
+          layout.width > 0 && setNarrow(layout.width < NARROW_BELOW)
+        }
+      >
+        {columns.map(({ heading, today, parts, rest }) => (
+          <VStack key={heading} grow gap={GAP + 2}>
+            <View
+              style={[styles.day, today && { backgroundColor: colors.text }]}
             >
-              {heading}
-            </AppText>
-          </View>
-          {rows.map(
-            (count, part) =>
-              (rest ? parts.has(part) : count > 0) && (
-                <VStack
-                  key={part}
-                  gap={GAP}
-                  style={{ minHeight: count * (TILE_HEIGHT + GAP) - GAP }}
-                >
-                  {parts.get(part)?.map((item) => (
-                    <Fragment key={item.id}>{children(item)}</Fragment>
-                  ))}
-                </VStack>
-              ),
-          )}
-          {rest}
-        </VStack>
-      ))}
-    </HStack>
+              <AppText
+                kind="detail"
+                level={2}
+                color={today ? "inverse" : "secondary"}
+              >
+                {heading}
+              </AppText>
+            </View>
+            {rows.map(
+              (count, part) =>
+                (rest ? parts.has(part) : count > 0) && (
+                  <VStack
+                    key={part}
+                    gap={GAP}
+                    style={{ minHeight: count * rowHeight - GAP }}
+                  >
+                    {parts.get(part)?.map((item) => (
+                      <Fragment key={item.id}>{children(item)}</Fragment>
+                    ))}
+                  </VStack>
+                ),
+            )}
+            {rest}
+          </VStack>
+        ))}
+      </HStack>
+    </NarrowContext>
   );
 }
 
@@ -94,6 +118,7 @@ type TileProps = {
 export function Tile(props: TileProps): ReactElement {
   const { taken, capacity, note, cancelled } = props;
   const colors = useColors();
+  const narrow = useContext(NarrowContext);
   const ink = cancelled ? "secondary" : "text";
   const width = `${Math.min(100, (100 * taken) / capacity)}%` as const;
   return (
@@ -104,6 +129,7 @@ export function Tile(props: TileProps): ReactElement {
       onPress={props.onPress}
       style={[
         styles.tile,
+        narrow && styles.narrow,
         {
           backgroundColor: colors.card,
           borderColor: props.selected ? colors.text : colors.edge,
@@ -118,13 +144,20 @@ export function Tile(props: TileProps): ReactElement {
       >
         <AppText kind="small" color={ink} style={styles.time}>
           {sayTime(props.time)}
-        </AppText>{" "}
-        {props.name}
-      </AppText>
-      <HStack gap={3}>
-        <AppText kind="small" numberOfLines={1} style={styles.instructor}>
-          {props.instructor}
         </AppText>
+        {!narrow && ` ${props.name}`}
+      </AppText>
+      {narrow && (
+        <AppText kind="small" color={ink} numberOfLines={1}>
+          {props.name}
+        </AppText>
+      )}
+      <HStack gap={3}>
+        {!narrow && (
+          <AppText kind="small" numberOfLines={1} style={styles.instructor}>
+            {props.instructor}
+          </AppText>
+        )}
         {!cancelled && <AppText kind="small">{`${taken}/${capacity}`}</AppText>}
         {note && (
           <AppText kind="tag" color={note.color}>
@@ -148,6 +181,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     paddingHorizontal: 9,
   },
+  narrow: { minHeight: NARROW_TILE_HEIGHT, paddingHorizontal: 7 },
   time: { fontWeight: "700", fontVariant: ["tabular-nums"] },
   struck: { textDecorationLine: "line-through" },
   instructor: { flex: 1 },
