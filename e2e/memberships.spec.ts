@@ -98,7 +98,7 @@ test("a new plan is sold on a renewal request, and its member sees the week's us
   await staff.seesToast(member.fullName);
 
   await member.book(await demo.desk.gymClass());
-  await app.sees("Unlimited · 1 of 2 this week · 1 class booked ahead");
+  await app.sees("1 of 2 this week · 1 class booked ahead");
   await app.tap(/^History/);
   await app.sees("Renewed · 3 months");
 });

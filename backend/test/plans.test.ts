@@ -200,6 +200,26 @@ it("the limit on upcoming bookings leaves out fixed slots, make-ups and classes 
   expect(await tryBooking(member, friday)).toBe("200");
 });
 
+it("a fixed slot's place does not count as upcoming after a wait for it", async () => {
+  const { desk } = await openGym();
+  await desk.patch("/settings", { maxUpcomingBookings: 1 });
+  const member = await desk.member({ sessions: 0 });
+  const regular = await desk.gymClass({ draft: true });
+  await desk.post(`/members/${member.id}/fixed-slots`, {
+    classTypeId: regular.classTypeId,
+    weekday: 3,
+    time: "18:00",
+  });
+  await desk.publish(regular);
+  await desk.post(`/members/${member.id}/renew`, { months: 3 });
+  const [thursday, friday] = await classesIn(desk, 3, 4);
+  expect([
+    (await member.sees(regular)).booking.source,
+    await tryBooking(member, thursday),
+    await tryBooking(member, friday),
+  ]).toEqual(["waitlist", "200", "409 UPCOMING_LIMIT"]);
+});
+
 describe("a member is warned once", () => {
   const count = async (member, type) =>
     (await member.noticeTypes()).filter((each) => each === type).length;

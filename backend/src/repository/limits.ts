@@ -44,13 +44,22 @@ const upcomingQuery = prepared(
       .selectFrom("booking")
       .innerJoin("classSession", "classSession.id", "booking.sessionId")
       .select(["source", "creditId", "localDate"])
+      .select((eb) =>
+        eb
+          .selectFrom("waitlistEntry as entry")
+          .select(({ fn }) => fn.max("pastUpcomingLimit").as("flag"))
+          .whereRef("entry.sessionId", "=", "booking.sessionId")
+          .whereRef("entry.memberId", "=", "booking.memberId")
+          .where("entry.status", "=", "promoted")
+          .as("waitedForSlot"),
+      )
       .where("memberId", "=", p.memberId)
       .where("booking.endsAt", ">", p.now)
       .where("startsAt", ">", p.now)
       .where("cancelledAt", "is", null),
 );
 
-/** A member's places in classes that have not started. */
+/** A member's places in classes that have not started. `waitedForSlot` marks a fixed slot's place that came from the waitlist. */
 export function upcomingPlaces(
   on: Sql,
   memberId: string,

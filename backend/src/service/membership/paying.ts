@@ -67,7 +67,10 @@ async function readUpcoming(
   if (limit === null) return null;
   const places = await upcomingPlaces(scope, memberId, scope.now);
   const counted = places.filter(
-    ({ source, creditId }) => source !== "fixed" && !creditId,
+    ({ source, creditId, waitedForSlot }) =>
+      source !== "fixed" &&
+      !(source === "waitlist" && waitedForSlot) &&
+      !creditId,
   );
   return { held: counted.length, limit };
 }

@@ -19,8 +19,7 @@ export function BalanceFigures({ balance, middle }: Props): ReactElement {
   const unlimited = isUnlimited(membership);
   const other = middle === "attended" ? "booked" : "attended";
   const more = joined(
-    unlimited && t("membership.unlimited"),
-    sayWeekUse(balance, today),
+    sayWeekUse(balance, today) ?? (unlimited && t("membership.unlimited")),
     balance[other] > 0 && t(`balance.${other}Count`, { count: balance[other] }),
     unlimited && remaining > 0 && t("membership.kept", { count: remaining }),
   );

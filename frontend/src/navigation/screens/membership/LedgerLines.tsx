@@ -20,6 +20,11 @@ function sayChange({ sessions, credits }: LedgerLine): string {
   return `${amount < 0 ? "−" : "+"}${t(unit, { count: Math.abs(amount) })}`;
 }
 
+function sayDetail(line: LedgerLine, forStaff = false): string {
+  const stamp = forStaff ? sayStamp(line) : sayDay(line.localDate, "full");
+  return line.session ? `${sayClass(line.session)}\n${stamp}` : stamp;
+}
+
 type Props = {
   ledger: Pages<Listing<LedgerLine>>;
   /** Staff also see who made each change, and at what time. */
@@ -38,14 +43,8 @@ export function LedgerLines({ ledger, forStaff }: Props): ReactElement {
               {items.map((line) => (
                 <Row
                   key={line.seq}
-                  label={joined(
-                    t(`ledger.${line.reason}`),
-                    line.session && sayClass(line.session),
-                    line.note,
-                  )}
-                  detail={
-                    forStaff ? sayStamp(line) : sayDay(line.localDate, "full")
-                  }
+                  label={joined(t(`ledger.${line.reason}`), line.note)}
+                  detail={sayDetail(line, forStaff)}
                   value={sayChange(line)}
                 />
               ))}
