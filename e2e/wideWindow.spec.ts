@@ -46,6 +46,9 @@ test("a link to an item opens it beside its list, another takes its place, and B
   await app.goto(`member/${ann.id}`);
   await app.isOn("Members");
   await expect(app.part("MemberPage")).toContainText("Ann Early");
+  await expect(app.page.getByRole("tab", { selected: true })).toHaveText(
+    /Members/,
+  );
   await app.goto("members");
   for (const name of ["Ann Early", "Bo Late"])
     await app.part("Members").getByText(name).click();

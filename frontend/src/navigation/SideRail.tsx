@@ -75,10 +75,11 @@ export function SideRail({ state }: { state: NavigationState }): ReactElement {
 
   const main = state.routes.findLast(({ name }) => !listBeside(name));
   const tabState = state.routes[0]?.state;
-  const shown =
-    main?.name === "StaffTabs"
-      ? (tabState?.routes[tabState.index ?? 0]?.name ?? "Week")
-      : main?.name;
+  // Tabs that have not been changed yet have no state, only the tab that they were opened on.
+  const openedOn = (state.routes[0]?.params as { screen?: string } | undefined)
+    ?.screen;
+  const tab = tabState?.routes[tabState.index ?? 0]?.name ?? openedOn ?? "Week";
+  const shown = main?.name === "StaffTabs" ? tab : main?.name;
   const tabs = DESK_TABS.filter(allowed);
 
   return (

@@ -1,0 +1,37 @@
+// The sheets that the screen checks open: where each is, and the messages on what is tapped to reach it.
+import { CATALOGUES } from "@gym/contract/catalogues";
+
+export const SHEETS = {
+  member: [
+    ["sessions", "recovery.ask"],
+    ["sessions", "recovery.ask", "recovery.dates"],
+    ["bookings", "booking.cancel.short"],
+    ["profile", "renewal.ask"],
+    ["profile", "password.change"],
+    ["profile", "factor.setUp"],
+    ["profile", "settings.language"],
+  ],
+  staff: [
+    ["members", "members.newSpoken"],
+    ["week", "planning.class.add"],
+    ["week", "planning.closure.title"],
+    ["week", "planning.substitute.title"],
+    ["week", "planning.announce.title"],
+    ["template", "planning.template.add"],
+    ["roster/:Roster", "planning.class.cancelThis"],
+    ["settings", "settings.timeZone"],
+    ["settings", "planning.auto.title"],
+    ["settings", "plan.add"],
+    ["member/:MemberPage", "renewal.renew"],
+    ["member/:MemberPage", "pause.label"],
+    ["member/:MemberPage", "planning.slot.add"],
+    ["member/:MemberPage", "deactivate.action"],
+    ["member/:MemberPage", "reset.row", "reset.action"],
+  ],
+};
+
+/** Matches a control whose name begins with a message. */
+export function startingWith(key, language = "en") {
+  const [fixed] = CATALOGUES[language][key].split("{{");
+  return new RegExp(`^${fixed.replace(/[^\p{L}\d ]/gu, ".")}(?!\\p{L})`, "u");
+}
