@@ -48,6 +48,23 @@ it("an account that writes in a loop is refused on all its devices, holds up nob
   await expect.poll(async () => (await change(looper, 0)).status).toBe(200);
 });
 
+it("a loop on a stolen token does not stop the owner from changing their password", async () => {
+  const owner = await (await hostGym()).desk.member();
+  const thief = await owner.onAnotherDevice();
+  const loopUntil = async (status) => {
+    while (
+      !(await burst(thief, 20, 0)).some((reply) => reply.status === status)
+    );
+  };
+  await loopUntil(429);
+  const shutOut = loopUntil(401);
+  await owner.put("/me/password", {
+    currentPassword: owner.password,
+    newPassword: "copper-lantern-meadow",
+  });
+  await shutOut;
+});
+
 it("the desk can make thousands of changes without a pause", async () => {
   const { desk } = await hostGym();
   for (let made = 0; made < 3000; made += 50)

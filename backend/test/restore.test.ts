@@ -107,10 +107,7 @@ describe("restore", () => {
   it("refuses a backup whose pages are sound but whose rows and indexes disagree", async () => {
     const { db, run, file, member } = await backedUp();
     const [bytes, before] = [readFileSync(file), await dump(db)];
-    bytes.write(
-      "q",
-      bytes.indexOf(member.id + member.email) + member.id.length,
-    );
+    bytes.write("q", bytes.indexOf(`${member.id}renew`) + member.id.length);
     writeFileSync(file, bytes);
     expect((await run("restore", file, "--force")).stderr).toContain("damaged");
     expect(await dump(db)).toEqual(before);
@@ -245,6 +242,49 @@ describe("access that was taken away after the backup", () => {
       "No staff account is active",
     );
     expect(await signingIn(gym.desk)).toBe("403 ACCOUNT_INACTIVE");
+  });
+
+  it("stays away when the wrong backup is restored before the right one", async () => {
+    const gym = await hostGym();
+    const member = await gym.desk.member();
+    const choose = async (newPassword) => {
+      await member.put("/me/password", {
+        currentPassword: member.password,
+        newPassword,
+      });
+      member.password = newPassword;
+    };
+    const wrong = await backUp(gym);
+    await choose("amber-harbour-thistle");
+    const hired = await gym.desk.member({ role: "staff" });
+    const right = await backUp(gym);
+    await choose(NEW_PASSWORD);
+    await gym.desk.post(`/members/${hired.id}/deactivate`);
+
+    for (const file of [wrong, right])
+      await gym.run("restore", file, "--force");
+    expect([await signingIn(member), await signingIn(hired)]).toEqual([
+      "200",
+      "403 ACCOUNT_INACTIVE",
+    ]);
+  });
+
+  it("stays with an address that passed from one account to another", async () => {
+    const gym = await hostGym();
+    const [first, second] = [await gym.desk.member(), await gym.desk.member()];
+    const file = await backUp(gym);
+    for (const [person, email] of [
+      [second, "new@example.com"],
+      [first, second.email],
+    ]) {
+      await gym.desk.patch(`/members/${person.id}`, { email });
+      person.email = email;
+    }
+    await gym.run("restore", file, "--force");
+    const ids = [first.id, second.id];
+    expect([(await first.signIn()).id, (await second.signIn()).id]).toEqual(
+      ids,
+    );
   });
 
   it("is not given back by a database that is older than the backup", async () => {

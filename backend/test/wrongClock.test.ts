@@ -64,11 +64,11 @@ describe("a clock that was wrong, once corrected,", () => {
     ["a year ahead for a weekend", ["2028-03-01", "2028-03-03"]],
   ])("has destroyed nothing after being %s", async (_, days) => {
     const { gym, member, holdings } = await gymWithThingsThatEnd();
-    await gym.restartAt("2027-03-01T09:01Z");
+    await gym.restartAt("2027-03-01T09:03Z");
     const [before, alerts] = [await holdings(), await member.notices()];
     for (const day of days) await gym.runOn(day);
     await gym.runOn("2027-03-01");
-    await gym.restartAt("2027-03-01T09:02Z");
+    await gym.restartAt("2027-03-01T09:04Z");
     expect((await member.raw("GET", "/me")).status).toBe(200);
     expect(await holdings()).toEqual(before);
     expect(await member.notices()).toEqual(expect.arrayContaining(alerts));

@@ -1,6 +1,6 @@
-import { can } from "@gym/contract";
+import { can, worksAtGym } from "@gym/contract";
 import { readEnvironment } from "../config/environment";
-import { newBackupFile } from "../db/backups/folder";
+import { backupsMade, newBackupFile } from "../db/backups/folder";
 import {
   connectIfReadable,
   moveAside,
@@ -12,17 +12,21 @@ import { writeUncheckedCopy } from "../db/backups/writing";
 import { connect, type Place } from "../db/connect";
 import type { Engine, Sql } from "../db/engine";
 import { schemaVersion } from "../db/migration";
+import { openSqlite } from "../db/sqlite";
 import { Store } from "../db/store";
 import { hasAnyAccount, type MemberRow } from "../repository/members";
 import { allAccounts, totals, type Totals } from "../repository/restores";
 import {
   carryOver,
+  readAccounts,
+  type Accounts,
   type AccountChange,
   type CarriedOver,
 } from "../service/hosting/carryOver";
 import { isoOf } from "../utils/clock";
 import { print } from "./shell";
 
+const KEPT_AS = "before-restore";
 const NEEDS_FORCE =
   "the database already holds a gym. Add --force to replace it";
 
@@ -56,24 +60,29 @@ async function countUndone(backup: Sql, replaced: Sql): Promise<string[]> {
 }
 
 function reportOf(
-  { known, kept, undone }: CarriedOver,
+  { known, kept, undone, unknown }: CarriedOver,
   counts: string[],
   accounts: MemberRow[],
 ): string[] {
-  const active = accounts.filter((account) => account.active);
-  const staff = active.filter(({ role }) => can(role, "viewRosters"));
-  const lines = known
-    ? [
-        ...section("Kept, from after the backup:", linesOf(kept)),
-        ...section("Undone:", [...linesOf(undone), ...counts]),
-      ]
-    : section(
-        "What changed after the backup cannot be known. Deactivate or erase again anyone who has left since, and reset passwords that were changed. Check these accounts first:",
-        staff.map((account) => `${nameOf(account)}: ${account.role}`),
-      );
-  if (!active.some(({ role }) => can(role, "manageMembers")))
-    lines.push('No staff account is active. Make one with "staff add".');
-  return [...lines, "Everyone must sign in again."];
+  // With no database to compare, that would be every member, so only those who can see others are named.
+  const toCheck = unknown.filter(
+    ({ active, role }) => active && (known || worksAtGym(role)),
+  );
+  const hasStaff = accounts.some(
+    ({ active, role }) => active && can(role, "manageMembers"),
+  );
+  return [
+    ...section("Kept, from after the backup:", linesOf(kept)),
+    ...section("Undone:", known ? [...linesOf(undone), ...counts] : []),
+    ...section(
+      "What happened to some accounts after the backup cannot be known. Deactivate or erase again anyone who has left since, and reset passwords that were changed. Check these accounts first:",
+      toCheck.map((account) => `${nameOf(account)}: ${account.role}`),
+    ),
+    ...(hasStaff
+      ? []
+      : ['No staff account is active. Make one with "staff add".']),
+    "Everyone must sign in again.",
+  ];
 }
 
 /** Prints each tenth once. */
@@ -108,9 +117,25 @@ async function keepWhatIsThere(
     (await hasAnyAccount(live).catch(() => true));
   if (!holdsGym) return;
   if (!force) throw new Error(NEEDS_FORCE);
-  const file = await newBackupFile(place, "before-restore", isoOf(Date.now()));
+  const file = await newBackupFile(place, KEPT_AS, isoOf(Date.now()));
   await writeUncheckedCopy(place, file);
   print(`What was there is kept in ${file}`);
+}
+
+async function accountsIn(file: string): Promise<Accounts> {
+  const engine = openSqlite(file, { scratch: true });
+  return readAccounts(engine).finally(() => engine.db.destroy());
+}
+
+/** Passes over a copy that is too damaged to open. */
+async function accountsBeforeEarlierRestores(
+  place: Place,
+): Promise<Accounts[]> {
+  const files = await backupsMade(place, KEPT_AS).catch(() => []);
+  const results = await Promise.allSettled(files.map(accountsIn));
+  return results.flatMap((result) =>
+    result.status === "fulfilled" ? [result.value] : [],
+  );
 }
 
 async function load(
@@ -118,6 +143,7 @@ async function load(
   copy: WorkingCopy,
   force: boolean,
 ): Promise<void> {
+  const earlier = await accountsBeforeEarlierRestores(place);
   const live = await openTarget(place, force);
   let report: string[] = [];
   // With the lock held, every write that was acknowledged is in the kept copy, and none can follow it.
@@ -125,7 +151,11 @@ async function load(
     await keepWhatIsThere(place, live, force);
     const counts = await countUndone(copy.engine, live);
     report = await new Store(copy.engine, Date.now).write(null, async (tx) =>
-      reportOf(await carryOver(tx, live), counts, await allAccounts(tx)),
+      reportOf(
+        await carryOver(tx, live, earlier),
+        counts,
+        await allAccounts(tx),
+      ),
     );
   };
   await replaceDatabase(place, live, {

@@ -67,7 +67,7 @@ export function guardRoutes(app: FastifyInstance, store: Store): void {
     if (caller) {
       refuseWithoutPermission(caller.role, spec);
       refuseUnsecured(scope, caller, spec);
-      if (spec?.method !== "GET") countWrite(caller);
+      if (spec && spec.method !== "GET") countWrite(caller, spec);
       await noteClient(store, caller, client);
     }
     if (spec?.method !== "GET" && !spec?.whenOutdated)

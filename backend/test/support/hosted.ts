@@ -37,7 +37,7 @@ export async function hostGym(givenPlace) {
 
     /** Runs it on a day for as long as its timed job takes: stopping waits for that job. */
     async runOn(day) {
-      await gym.restartAt(`${day}T09:00Z`);
+      await gym.restartAt(`${day}T09:03Z`);
       await gym.server.stop();
     },
   };

@@ -37,6 +37,16 @@ async function namesIn(folder: string): Promise<string[]> {
   return existsSync(folder) ? (await readdir(folder)).sort() : [];
 }
 
+/** The files that `newBackupFile` has named for one reason. */
+export async function backupsMade(
+  place: Place,
+  why: string,
+): Promise<string[]> {
+  return (await namesIn(backupFolder(place)))
+    .filter((name) => name.startsWith(`${why}-`) && name.endsWith(".db"))
+    .map((name) => join(backupFolder(place), name));
+}
+
 /** Also looks in DATA_DIR, where the backups were before BACKUP_DIR was set. */
 export async function newestBackup(place: Place): Promise<string | undefined> {
   for (const folder of [backupFolder(place), join(place.DATA_DIR, "backups")]) {

@@ -18,8 +18,13 @@ import { endEverySignIn } from "../accounts/signIns";
 
 const CREDENTIALS = Object.keys(NO_CREDENTIALS) as (keyof MemberRow)[];
 
+/** A database's accounts by id, each with the time of its last change. That is null where its history cannot be read. */
+export type Accounts = Map<
+  string,
+  { row: MemberRow; changedAt: string | null }
+>;
+
 export interface AccountChange {
-  /** As it is after the restore, or as it was if it is gone. */
   account: MemberRow;
   change: string;
 }
@@ -29,24 +34,42 @@ export interface CarriedOver {
   known: boolean;
   kept: AccountChange[];
   undone: AccountChange[];
+  /** The backup's accounts of which nothing later is known. */
+  unknown: MemberRow[];
 }
 
-/** The address is half of a credential: the old one may be what a former owner of the account knows. */
-async function carryEmail(
-  tx: Tx,
-  then: MemberRow,
-  email: string | null,
-): Promise<boolean> {
-  if (email && (await findMemberByEmail(tx, email))) return false;
-  await updateRow(tx, "member", then.id, detailColumns({ ...then, email }));
-  return true;
+/** One account as it is in the backup, and as it was last known. */
+interface Pair {
+  then: MemberRow;
+  since: MemberRow;
 }
 
-/** Brings one account of the backup (`then`) up to the access that it has in the replaced database (`since`). */
-async function carryAccount(
+/** None where they cannot be read. */
+export async function readAccounts(on: Sql): Promise<Accounts> {
+  const rows = await allAccounts(on).catch(() => []);
+  const events = await lastAccountEvents(on).catch(() => null);
+  return new Map(
+    rows.map((row) => [
+      row.id,
+      { row, changedAt: events && (events.get(row.id) ?? "") },
+    ]),
+  );
+}
+
+/** An erasure is final. Otherwise the last change wins, and of two at one time, the first given. */
+function latestOf(id: string, databases: Accounts[]): MemberRow {
+  const states = databases.flatMap((accounts) => accounts.get(id) ?? []);
+  const latest = states.reduce((best, state) =>
+    best.changedAt !== null && (state.changedAt ?? "") > best.changedAt
+      ? state
+      : best,
+  );
+  return (states.find(({ row }) => row.erasedAt) ?? latest).row;
+}
+
+async function carryAccess(
   tx: Tx,
-  then: MemberRow,
-  since: MemberRow,
+  { then, since }: Pair,
   { kept, undone }: CarriedOver,
 ): Promise<void> {
   const note = (list: AccountChange[], change: string): void =>
@@ -65,47 +88,60 @@ async function carryAccount(
     await setRole(tx, then, since.role);
     note(kept, `role changed to ${since.role}`);
   }
-  if (then.email !== since.email)
-    note(
-      (await carryEmail(tx, then, since.email)) ? kept : undone,
-      "e-mail changed",
-    );
-
   // A database of an older format has no value for the newer columns.
-  const differs = (column: keyof MemberRow): boolean =>
-    since[column] !== undefined && since[column] !== then[column];
-  const changed = CREDENTIALS.filter(differs).map((column) => [
-    column,
-    since[column],
-  ]);
-  await updateRow(tx, "member", then.id, Object.fromEntries(changed));
-  if (differs("passwordHash")) note(kept, "password changed");
-  if (differs("factorSecret")) note(kept, "second factor changed");
+  const changed = CREDENTIALS.filter(
+    (column) => since[column] !== undefined && since[column] !== then[column],
+  );
+  const values = changed.map((column) => [column, since[column]]);
+  await updateRow(tx, "member", then.id, Object.fromEntries(values));
+  if (changed.includes("passwordHash")) note(kept, "password changed");
+  if (changed.includes("factorSecret")) note(kept, "second factor changed");
 }
 
-async function carryAccounts(tx: Tx, replaced: Sql): Promise<CarriedOver> {
-  const current = await allAccounts(replaced).catch(() => []);
-  const changedSince = await lastAccountEvents(replaced).catch(() => undefined);
-  const changedThen = await lastAccountEvents(tx);
-  const backedUp = new Map((await allAccounts(tx)).map((row) => [row.id, row]));
-  const known = current.some(({ id }) => backedUp.has(id));
-  const result: CarriedOver = { known, kept: [], undone: [] };
-  if (!known) return result;
-
-  // Erasures go first, since they free addresses that other accounts may have taken.
-  current.sort((a, b) => Number(!a.erasedAt) - Number(!b.erasedAt));
-  for (const since of current) {
-    const then = backedUp.get(since.id);
-    // Restoring a backup that is newer than the database must not bring the database's older access back.
-    const backupIsNewer =
-      changedSince &&
-      (changedThen.get(since.id) ?? "") > (changedSince.get(since.id) ?? "");
-    if (!then) {
-      if (!since.erasedAt)
-        result.undone.push({ account: since, change: "account made" });
-    } else if (!then.erasedAt && (since.erasedAt || !backupIsNewer))
-      await carryAccount(tx, then, since, result);
+/** All the old addresses are cleared first, since one account may have taken over another's. */
+async function carryEmails(
+  tx: Tx,
+  pairs: Pair[],
+  { kept, undone }: CarriedOver,
+): Promise<void> {
+  const setEmail = (then: MemberRow, email: string | null): Promise<void> =>
+    updateRow(tx, "member", then.id, detailColumns({ ...then, email }));
+  const changed = pairs.filter(
+    ({ then, since }) => !since.erasedAt && then.email !== since.email,
+  );
+  for (const { then } of changed) await setEmail(then, null);
+  for (const { then, since } of changed) {
+    if (since.email && (await findMemberByEmail(tx, since.email))) {
+      const change = "e-mail now another account's, so this one has none";
+      undone.push({ account: since, change });
+    } else {
+      await setEmail(then, since.email);
+      kept.push({ account: since, change: "e-mail changed" });
+    }
   }
+}
+
+async function carryAccounts(
+  tx: Tx,
+  replaced: Accounts,
+  earlier: Accounts[],
+): Promise<CarriedOver> {
+  const backup = await readAccounts(tx);
+  const known = [...replaced.keys()].some((id) => backup.has(id));
+  const result: CarriedOver = { known, kept: [], undone: [], unknown: [] };
+  const pairs: Pair[] = [];
+  for (const [id, { row: then }] of backup) {
+    if (then.erasedAt) continue;
+    // The backup competes too: one that is newer than the database must not get that database's older access.
+    const since = latestOf(id, [replaced, backup, ...earlier]);
+    if (since !== then) pairs.push({ then, since });
+    else if (!replaced.has(id)) result.unknown.push(then);
+  }
+  for (const pair of pairs) await carryAccess(tx, pair, result);
+  await carryEmails(tx, pairs, result);
+  for (const [id, { row }] of replaced)
+    if (!backup.has(id) && !row.erasedAt)
+      result.undone.push({ account: row, change: "account made" });
   return result;
 }
 
@@ -117,9 +153,20 @@ async function carryServerRecords(tx: Tx, replaced: Sql): Promise<void> {
   if (clock?.seenAt) await saveClockRecord(tx, clock);
 }
 
-/** `tx` is a write on the backup's working copy. Whatever cannot be read of the replaced database is left out. */
-export async function carryOver(tx: Tx, replaced: Sql): Promise<CarriedOver> {
-  const carried = await carryAccounts(tx, replaced);
+/**
+ * `tx` is a write on the backup's working copy. Whatever cannot be read of the replaced database is left out.
+ * `earlier` holds the accounts that earlier restores replaced, which matter when one of those chose the wrong backup.
+ */
+export async function carryOver(
+  tx: Tx,
+  replaced: Sql,
+  earlier: Accounts[],
+): Promise<CarriedOver> {
+  const carried = await carryAccounts(
+    tx,
+    await readAccounts(replaced),
+    earlier,
+  );
   await endEverySignIn(tx, "restored");
   await carryServerRecords(tx, replaced);
   return carried;
