@@ -224,6 +224,18 @@ describe("a member with no e-mail address", () => {
   });
 });
 
+it("a new member on an unlimited plan needs no number of sessions", async () => {
+  const { desk } = await openGym();
+  const plan = await desk.post("/plans", { name: "Unlimited", sessions: null });
+  const dates = { startDate: "2027-03-01", endDate: "2027-06-01" };
+  const create = (membership) =>
+    desk.outcome("POST", "/members", { fullName: "Ana", membership });
+  expect([
+    await create({ ...dates, planId: plan.id }),
+    await create(dates),
+  ]).toEqual(["200", "400 INVALID_INPUT"]);
+});
+
 it("the desk's note is in no reply to its member", async () => {
   const { desk, nobody } = await openGym();
   const member = await desk.member({ note: "Owes for a towel" });

@@ -38,7 +38,7 @@ const BARE_CODE = new RegExp(`^[${READABLE}]{${CODE_LENGTH}}$`);
 const inGroups = (code: string): string => code.replace(/(.{4})(?=.)/g, "$1-");
 
 /** Four groups of four characters that are easy to read aloud. */
-export function generatePassword(): string {
+function generatePassword(): string {
   return inGroups(
     Array.from(
       { length: CODE_LENGTH },

@@ -18,7 +18,10 @@ import { LANGUAGES } from "../messages/locale";
 import { problem } from "../messages/message";
 import { ROLES } from "../permissions";
 import { defineRoutes } from "../route";
+import { accountEventSchema } from "./accountEvents";
 import { membershipSchema } from "./memberships";
+
+export type { AccountAction, AccountEvent } from "./accountEvents";
 
 export const roleSchema = z.enum(ROLES);
 
@@ -82,64 +85,20 @@ export const newMember = z.object({
     .object({
       startDate: day,
       endDate: day,
-      sessionsTotal: wholeNumber(0, MAX_SESSIONS),
+      /** Left out for an unlimited plan. */
+      sessionsTotal: wholeNumber(0, MAX_SESSIONS).optional(),
       planId: id.optional(),
     })
     .refine((term) => term.startDate <= term.endDate, {
       path: ["endDate"],
       ...problem("access.endsBeforeStart"),
     })
+    .refine((term) => term.planId || term.sessionsTotal !== undefined, {
+      path: ["sessionsTotal"],
+      ...problem("field.required"),
+    })
     .optional(),
 });
-
-const ACCOUNT_ACTIONS = [
-  "created",
-  "imported",
-  "reset",
-  "signed_out_everywhere",
-  "name_changed",
-  "email_changed",
-  "made_staff",
-  "made_member",
-  "deactivated",
-  "reactivated",
-  "erased",
-  "password_chosen",
-  "suspended",
-  "resumed",
-  "end_date_changed",
-  "start_date_changed",
-  "plan_changed",
-  "renewed",
-  "extended",
-  "extension_taken_back",
-  "paused",
-  "pause_changed",
-  "pause_removed",
-  "phone_changed",
-  "note_changed",
-  "instructor_changed",
-  "made_coach",
-  "access_given",
-  "second_factor_on",
-  "second_factor_off",
-  "recovery_codes_renewed",
-  "recovery_code_used",
-  "deletion_asked",
-  "deletion_dropped",
-  "other",
-] as const;
-export type AccountAction = (typeof ACCOUNT_ACTIONS)[number];
-
-const accountEventSchema = momentSchema.extend({
-  seq: z.number(),
-  action: openEnum(ACCOUNT_ACTIONS, "other"),
-  /** What the value was and became: text, a role, a date, or two dates with a slash between them. */
-  from: z.string().nullable(),
-  to: z.string().nullable(),
-  by: z.string().nullable(),
-});
-export type AccountEvent = z.infer<typeof accountEventSchema>;
 
 const credentialsSchema = z.object({
   member: memberSchema,

@@ -344,7 +344,7 @@ export const access: Translation<typeof english> = {
     "Este código lleva a {{address}}, que solo se abre en este ordenador. Abre la app en la dirección del gimnasio para obtener uno que sirva en un móvil.",
   "handover.print": "Imprimir",
   "handover.share": "Compartir",
-  "handover.copy": "Copiar mensaje",
+  "handover.copy": "Copiar",
   "handover.copied": "Copiado",
   "handover.signedIn": "{{name}} ya ha entrado.",
   "handover.closeTitle": "¿Cerrar del todo?",

@@ -347,7 +347,7 @@ export const access: Translation<typeof english> = {
     "Questo codice porta a {{address}}, che si apre solo su questo computer. Apri l'app all'indirizzo della palestra per averne uno che funzioni su un telefono.",
   "handover.print": "Stampa",
   "handover.share": "Condividi",
-  "handover.copy": "Copia messaggio",
+  "handover.copy": "Copia",
   "handover.copied": "Copiato",
   "handover.signedIn": "{{name}} ha fatto l'accesso.",
   "handover.closeTitle": "Chiudere davvero?",

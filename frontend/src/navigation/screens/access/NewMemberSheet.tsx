@@ -72,7 +72,8 @@ function toNewMember(values: Values, plans: Plan[]): unknown {
         planId: plan?.id,
         startDate: values.startDate,
         endDate,
-        sessionsTotal: typedNumber(sessionsTotal),
+        // An emptied field is an error here, though the server would take it as none.
+        sessionsTotal: typedNumber(sessionsTotal) ?? NaN,
       },
     }),
   };
