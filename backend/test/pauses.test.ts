@@ -115,6 +115,47 @@ describe("a pause", () => {
     expect((await desk.get(path)).items).toMatchObject([march(3, 5)]);
   });
 
+  it("gives a regular her classes back when it is deleted, but not one that she had cancelled", async () => {
+    const { desk, member, pause } = await withMember();
+    const classes = [];
+    for (const weekday of [3, 4]) {
+      classes.push(await desk.gymClass({ inDays: weekday - 1, draft: true }));
+      await desk.post(`/members/${member.id}/fixed-slots`, {
+        classTypeId: classes[0].classTypeId,
+        weekday,
+        time: "18:00",
+      });
+    }
+    await desk.publish(classes[0]);
+    const bookings = () =>
+      Promise.all(
+        classes.map(async (each) => (await member.sees(each)).booking),
+      );
+    await member.delete(`/bookings/${(await bookings())[1].id}`);
+    const { id } = await pause(march(2, 6));
+    expect(await bookings()).toEqual([null, null]);
+    await desk.delete(`/pauses/${id}`);
+    expect(await bookings()).toMatchObject([{ source: "fixed" }, null]);
+    expect((await member.notices())[0].body).toContain("Spin, Wed 3 Mar");
+  });
+
+  it("previews the make-ups that end in it, and the bookings that deleting it leaves past the end", async () => {
+    const { desk, member, path, pause } = await withMember();
+    await desk.patch(`/members/${member.id}/membership`, {
+      endDate: "2027-03-10",
+    });
+    await desk.grant(member, 1, 3);
+    expect(await desk.post(`${path}/preview`, march(2, 6))).toMatchObject({
+      creditsEnding: 1,
+    });
+    const { id } = await pause(march(2, 6));
+    await member.book(await desk.gymClass({ inDays: 12 }));
+    expect(await desk.delete(`/pauses/${id}/preview`)).toMatchObject({
+      endDate: "2027-03-10",
+      bookedPastEnd: 1,
+    });
+  });
+
   it("is refused over another, in the past, backwards, too long or outside the membership", async () => {
     const { desk, db, path, pause } = await withMember();
     const { id } = await pause(march(3, 5));

@@ -240,6 +240,16 @@ describe("a member is warned once", () => {
     expect(await count(member, "sessions_low")).toBe(2);
   });
 
+  it("at their first booking, if they start with two sessions", async () => {
+    const { desk } = await openGym();
+    const member = await desk.member({ sessions: 2 });
+    for (const gymClass of await classesIn(desk, 2, 3))
+      await member.book(gymClass);
+    expect(await member.notices()).toMatchObject([
+      { body: "You have 1 session left." },
+    ]);
+  });
+
   it("14 days before the end, not at night, and again before the next end", async () => {
     const { desk, setClock, runJob } = await openGym();
     const member = await desk.member({ endDate: "2027-03-20" });

@@ -10,6 +10,12 @@ const pauseFacts = z.object({
   endDateBefore: z.string(),
   endDate: z.string(),
   lost: lostPlacesSchema,
+  /** Make-ups whose last day falls in the pause. */
+  creditsEnding: z.number(),
+  /** Classes that fixed slots get again, in days that are no longer paused. */
+  slotsBooked: z.number(),
+  /** Bookings for days after an end date that has moved back. They stay booked. */
+  bookedPastEnd: z.number(),
 });
 export type PauseFacts = z.infer<typeof pauseFacts>;
 

@@ -51,16 +51,8 @@ export function isUnlimited(
   return membership?.plan.sessions === null;
 }
 
-/** The pause that covers a day, if one does. */
-export function pauseOn<T extends DayRange>(
-  pauses: T[],
-  day: string,
-): T | undefined {
-  return pauses.find(
-    ({ fromDate, toDate }) => fromDate <= day && day <= toDate,
-  );
-}
-
 /** A member is warned when this many sessions are left, and when this many days are. */
 export const LOW_SESSIONS = 2;
 export const ENDING_WARNING_DAYS = 14;
+
+export { rangeOn as pauseOn } from "./classChanges";

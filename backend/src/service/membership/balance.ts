@@ -10,7 +10,7 @@ import { sayStored } from "../../db/columns";
 import { type Scope } from "../../db/store";
 import { countAttended } from "../../repository/bookings";
 import { ledgerLines } from "../../repository/ledger";
-import { upcomingPlaces } from "../../repository/limits";
+import { upcomingPlaces } from "../../repository/placeCounts";
 import { findMembership } from "../../repository/memberships";
 import { mapPage } from "../../repository/paging";
 import { pendingRequestsOf, type RequestRow } from "../../repository/requests";

@@ -13,7 +13,7 @@ import {
   type Wording,
 } from "@gym/contract";
 import type { Tx } from "../../db/store";
-import { upcomingPlaces } from "../../repository/limits";
+import { upcomingPlaces } from "../../repository/placeCounts";
 import { findMembership, setEndDates } from "../../repository/memberships";
 import { updateRow } from "../../repository/rows";
 import { invalidField, Refusal } from "../../utils/refusal";
@@ -167,6 +167,15 @@ export async function correctMembership(
   return lost;
 }
 
+export async function countBookedAfter(
+  tx: Tx,
+  memberId: string,
+  day: string,
+): Promise<number> {
+  const places = await upcomingPlaces(tx, memberId, tx.now);
+  return places.filter(({ localDate }) => localDate > day).length;
+}
+
 export async function changeMembership(
   tx: Tx,
   memberId: string,
@@ -176,11 +185,11 @@ export async function changeMembership(
   const suspended = status === "suspended";
   const before = valuesBefore({ endDate, planId, suspended }, change);
   const lost = await correctMembership(tx, memberId, change);
-  const pastEnd = (await upcomingPlaces(tx, memberId, tx.now)).filter(
-    ({ localDate }) => change.endDate && localDate > change.endDate,
-  );
+  const bookedPastEnd = change.endDate
+    ? await countBookedAfter(tx, memberId, change.endDate)
+    : 0;
   return {
-    facts: { before, lost, bookedPastEnd: pastEnd.length },
+    facts: { before, lost, bookedPastEnd },
     answer: await readMember(tx, memberId),
   };
 }

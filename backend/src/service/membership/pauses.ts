@@ -2,7 +2,9 @@ import {
   daysApart,
   msg,
   plusDays,
+  rangeOn,
   rangesOverlap,
+  stillUsable,
   type api,
   type BodyOf,
   type DayRange,
@@ -25,9 +27,14 @@ import { found, invalidField, Refusal } from "../../utils/refusal";
 import { recordAccountEvent } from "../accounts/history";
 import { offerPlacesTo } from "../booking/promotion";
 import { notify } from "../notices/notices";
+import { listCredits } from "../requests/credits";
+import { digestOf } from "../schedule/alerts";
+import type { SlotOutcome } from "../schedule/enrolment";
+import { slotNewsOf } from "../schedule/slotAlerts";
 import { extendTerms, takeBackExtensions } from "./extensions";
+import { enrolInFreedDays } from "./freedDays";
 import { lostSentences, NOTHING_LOST, takePlacesAway } from "./lostPlaces";
-import { existingMembership } from "./memberships";
+import { countBookedAfter, existingMembership } from "./memberships";
 
 const MAX_PAUSE_DAYS = 366;
 
@@ -70,6 +77,7 @@ async function recordAndTell(
   memberId: string,
   [before, after]: [Pause | null, Pause | null],
   { endDateBefore, endDate, lost }: PauseFacts,
+  slots: SlotOutcome[],
 ): Promise<void> {
   const edit = after ? "pause_changed" : "pause_removed";
   await recordAccountEvent(tx, memberId, before ? edit : "paused", {
@@ -84,7 +92,9 @@ async function recordAndTell(
       endDate > endDateBefore ? "extended" : "extension_taken_back",
       { from: endDateBefore, to: endDate },
     );
+  const news = digestOf(slotNewsOf(slots));
   await notify(tx, memberId, {
+    detail: news.detail,
     type: "membership_changed",
     title: msg(before ? "pause.alert.changed" : "pause.alert.added"),
     body: [
@@ -93,6 +103,7 @@ async function recordAndTell(
         : msg("pause.alert.removed"),
       ...lostSentences(lost),
       ...(moved ? [msg("membership.endDateNow", { day: endDate })] : []),
+      news.body,
     ],
   });
 }
@@ -107,15 +118,27 @@ async function followPause(
   if (before) await takeBackExtensions(tx, before.id);
   if (after?.extend)
     await extendTerms(tx, [await existingMembership(tx, memberId)], after);
+  const { endDate } = await existingMembership(tx, memberId);
+  const lost = after ? await takePlacesAway(tx, memberId, after) : NOTHING_LOST;
+  const slots = before ? await enrolInFreedDays(tx, before, after) : [];
+  const credits = stillUsable(await listCredits(tx, memberId), tx.today);
   const facts = {
     daysBefore: daysOf(before),
     days: daysOf(after),
     endDateBefore,
-    endDate: (await existingMembership(tx, memberId)).endDate,
-    lost: after ? await takePlacesAway(tx, memberId, after) : NOTHING_LOST,
+    endDate,
+    lost,
+    creditsEnding: credits.filter(
+      ({ expiresOn }) => after && rangeOn([after], expiresOn),
+    ).length,
+    slotsBooked: slots.filter(({ outcome }) => outcome === "enrolled").length,
+    bookedPastEnd:
+      endDate < endDateBefore
+        ? await countBookedAfter(tx, memberId, endDate)
+        : 0,
   };
   if (before?.toDate !== after?.toDate)
-    await recordAndTell(tx, memberId, [before, after], facts);
+    await recordAndTell(tx, memberId, [before, after], facts, slots);
   await offerPlacesTo(tx, memberId);
   return facts;
 }

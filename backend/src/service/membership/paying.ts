@@ -7,13 +7,16 @@ import {
   isUnlimited,
   mondayOf,
   msg,
-  pauseOn,
+  rangeOn,
   sessionsLeft,
   type Credit,
   type Objection,
 } from "@gym/contract";
 import type { Scope } from "../../db/store";
-import { datesCountedWeekly, upcomingPlaces } from "../../repository/limits";
+import {
+  datesCountedWeekly,
+  upcomingPlaces,
+} from "../../repository/placeCounts";
 import {
   findHolder,
   type MembershipHolder,
@@ -98,7 +101,7 @@ function dayObjection({ holder, today }: Payer, day: string): Objection | null {
     return { code: "NO_MEMBERSHIP" };
   if (!holder.active) return { code: "MEMBER_INACTIVE" };
   const { membership } = holder;
-  const pause = pauseOn(membership.pauses, day);
+  const pause = rangeOn(membership.pauses, day);
   if (pause && membership.status !== "suspended")
     return {
       code: "MEMBERSHIP_PAUSED",

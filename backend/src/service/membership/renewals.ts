@@ -10,7 +10,7 @@ import {
   type Wording,
 } from "@gym/contract";
 import type { Tx } from "../../db/store";
-import { upcomingPlaces } from "../../repository/limits";
+import { upcomingPlaces } from "../../repository/placeCounts";
 import { findMembership, setEndDates } from "../../repository/memberships";
 import type { RequestRow } from "../../repository/requests";
 import { Refusal } from "../../utils/refusal";

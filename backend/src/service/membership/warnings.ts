@@ -27,8 +27,8 @@ export async function warnIfLow(
       await updateRow(tx, "membership", id, { warnedOfLow: 0 });
     return;
   }
-  const leftBefore = left - change.total + change.used;
-  if (left > LOW_SESSIONS || leftBefore <= LOW_SESSIONS) return;
+  const fell = change.used > change.total;
+  if (!fell || left > LOW_SESSIONS) return;
   if (!(await readPlan(tx, planId)).sessions) return;
   await updateRow(tx, "membership", id, { warnedOfLow: 1 });
   await notify(tx, memberId, {

@@ -251,6 +251,14 @@ export const membership = {
   "pause.intro":
     "They cannot book these days, and fixed slots skip them. The pause ends by itself.",
   "pause.extend": "Move the end date by its length",
+  "pause.slotsBooked_one":
+    "Their fixed slot is booked again in {{count}} class.",
+  "pause.slotsBooked_other":
+    "Their fixed slots are booked again in {{count}} classes.",
+  "pause.creditsEnding_one":
+    "{{count}} make-up of theirs ends during the pause, and is not extended.",
+  "pause.creditsEnding_other":
+    "{{count}} make-ups of theirs end during the pause, and are not extended.",
   "pause.endStays": "It does not move",
   "pause.action": "Pause {{range:range}}",
   "pause.added": "Pause added",
@@ -262,7 +270,7 @@ export const membership = {
   "pause.endTitle": "End this pause now?",
   "pause.endDone": "Pause ended",
   "pause.endIntro":
-    "They can book its remaining days again. Bookings that it cancelled do not come back.",
+    "They can book its remaining days again. Fixed slots are booked again, but other bookings that it cancelled do not come back.",
 
   "plan.plans": "Plans",
   "plan.footnote":

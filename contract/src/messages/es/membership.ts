@@ -251,6 +251,14 @@ export const membership: Translation<typeof english> = {
   "pause.intro":
     "No podrá reservar estos días, y las plazas fijas los omiten. La pausa termina sola.",
   "pause.extend": "Retrasar la fecha de fin los mismos días",
+  "pause.slotsBooked_one":
+    "Su plaza fija se reserva de nuevo en {{count}} clase.",
+  "pause.slotsBooked_other":
+    "Sus plazas fijas se reservan de nuevo en {{count}} clases.",
+  "pause.creditsEnding_one":
+    "{{count}} vale suyo caduca durante la pausa y no se prorroga.",
+  "pause.creditsEnding_other":
+    "{{count}} vales suyos caducan durante la pausa y no se prorrogan.",
   "pause.endStays": "No cambia",
   "pause.action": "Pausar: {{range:range}}",
   "pause.added": "Pausa añadida",
@@ -262,7 +270,7 @@ export const membership: Translation<typeof english> = {
   "pause.endTitle": "¿Terminar ya esta pausa?",
   "pause.endDone": "Pausa terminada",
   "pause.endIntro":
-    "Podrá volver a reservar los días que quedan. Las reservas que canceló la pausa no se recuperan.",
+    "Podrá volver a reservar los días que quedan. Las plazas fijas se reservan de nuevo, pero las demás reservas canceladas no se recuperan.",
 
   "plan.plans": "Planes",
   "plan.footnote":

@@ -263,6 +263,14 @@ export const membership: Translation<typeof english> = {
   "pause.intro":
     "Non potrà prenotare in questi giorni, e i posti fissi li saltano. La pausa finisce da sola.",
   "pause.extend": "Sposta la scadenza degli stessi giorni",
+  "pause.slotsBooked_one":
+    "Il suo posto fisso viene riprenotato in {{count}} lezione.",
+  "pause.slotsBooked_other":
+    "I suoi posti fissi vengono riprenotati in {{count}} lezioni.",
+  "pause.creditsEnding_one":
+    "{{count}} suo buono scade durante la pausa e non viene prorogato.",
+  "pause.creditsEnding_other":
+    "{{count}} suoi buoni scadono durante la pausa e non vengono prorogati.",
   "pause.endStays": "Non cambia",
   "pause.action": "Pausa: {{range:range}}",
   "pause.added": "Pausa aggiunta",
@@ -274,7 +282,7 @@ export const membership: Translation<typeof english> = {
   "pause.endTitle": "Terminare ora questa pausa?",
   "pause.endDone": "Pausa terminata",
   "pause.endIntro":
-    "Potrà di nuovo prenotare nei giorni che restano. Le prenotazioni annullate dalla pausa non tornano.",
+    "Potrà di nuovo prenotare nei giorni che restano. I posti fissi vengono riprenotati, ma le altre prenotazioni annullate non tornano.",
 
   "plan.plans": "Piani",
   "plan.footnote":

@@ -2,6 +2,7 @@ import {
   api,
   laterDay,
   plusDays,
+  say,
   sayDay,
   sayRange,
   t,
@@ -11,6 +12,7 @@ import {
 } from "@gym/contract";
 import type { ReactElement } from "react";
 import { Button } from "../../../components/Button";
+import { Callout } from "../../../components/Callout";
 import { confirmFacts } from "../../../components/ConfirmFacts";
 import { DayField } from "../../../components/DayPickers";
 import { FormSheet } from "../../../components/FormSheet";
@@ -22,20 +24,33 @@ import { useGymClock } from "../../../hooks/useGymClock";
 import { awaitingFacts } from "./awaitingFacts";
 import { LostPlacesList } from "./LostPlacesList";
 
-function EndDateResult({ endDate, endDateBefore }: PauseFacts): ReactElement {
+function sayConsequences(facts: PauseFacts): string {
+  const counts = [
+    ["pause.slotsBooked", facts.slotsBooked],
+    ["endDate.bookedPast", facts.bookedPastEnd],
+    ["pause.creditsEnding", facts.creditsEnding],
+  ] as const;
+  return say(counts.map(([key, count]) => (count ? t(key, { count }) : "")));
+}
+
+function EndDateResult(facts: PauseFacts): ReactElement {
+  const { endDate, endDateBefore } = facts;
   const moves = endDate !== endDateBefore;
   return (
-    <RowGroup>
-      <Row
-        label={t(moves ? "renewal.newEndDate" : "membership.endDate")}
-        detail={
-          moves
-            ? t("membership.endsNow", { day: endDateBefore })
-            : t("pause.endStays")
-        }
-        value={sayDay(endDate, "full")}
-      />
-    </RowGroup>
+    <>
+      <RowGroup>
+        <Row
+          label={t(moves ? "renewal.newEndDate" : "membership.endDate")}
+          detail={
+            moves
+              ? t("membership.endsNow", { day: endDateBefore })
+              : t("pause.endStays")
+          }
+          value={sayDay(endDate, "full")}
+        />
+      </RowGroup>
+      <Callout tone="news" text={sayConsequences(facts)} />
+    </>
   );
 }
 

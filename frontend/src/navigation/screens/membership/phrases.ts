@@ -1,7 +1,7 @@
 import {
   isUnlimited,
   mondayOf,
-  pauseOn,
+  rangeOn,
   PLAN_MONTHS,
   sayDay,
   sessionsLeft,
@@ -68,7 +68,7 @@ export function sayMembership(
   if (membership.status === "suspended")
     return t("membership.suspendedUntil", { end });
   if (membership.endDate < today) return t("membership.endedOn", { end });
-  const pause = pauseOn(membership.pauses, today);
+  const pause = rangeOn(membership.pauses, today);
   if (pause)
     return t("membership.pausedUntil", { end: sayDate(pause.toDate, today) });
   const start = sayDate(membership.startDate, today);

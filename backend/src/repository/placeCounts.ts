@@ -1,4 +1,4 @@
-// The bookings that count against a plan's weekly limit, and against the gym's limit on upcoming bookings.
+// A member's bookings, as limits and pauses count them.
 import { plusDays } from "@gym/contract";
 import { sql } from "kysely";
 import type { Sql } from "../db/engine";
@@ -66,4 +66,20 @@ export function upcomingPlaces(
   now: string,
 ): ReturnType<typeof upcomingQuery.all> {
   return upcomingQuery.all(on, { memberId, now });
+}
+
+/** The ids of the coming classes in which a member cancelled their own booking. */
+export async function classesGivenUp(
+  { db }: Sql,
+  memberId: string,
+  now: string,
+): Promise<string[]> {
+  const rows = await db
+    .selectFrom("booking")
+    .select("sessionId")
+    .where("memberId", "=", memberId)
+    .where("endsAt", ">", now)
+    .where("cancelledAs", "in", ["early", "late", "excused"])
+    .execute();
+  return rows.map(({ sessionId }) => sessionId);
 }
