@@ -68,16 +68,14 @@ describe("a push to a browser", () => {
       await withSubscriber();
     await cancelClass();
     const [{ id }] = await holder.notices();
-    await expect
-      .poll(browser.received)
-      .toMatchObject([
-        {
-          id,
-          type: "class_cancelled",
-          title: "Class cancelled",
-          sessionId: gymClass.id,
-        },
-      ]);
+    await expect.poll(browser.received).toMatchObject([
+      {
+        id,
+        type: "class_cancelled",
+        title: "Class cancelled",
+        sessionId: gymClass.id,
+      },
+    ]);
     const [{ headers }] = browser.requests;
     expect(headers).toMatchObject({
       "content-encoding": "aes128gcm",
@@ -117,19 +115,43 @@ describe("a push to a browser", () => {
   });
 
   it.each(["600", "Mon, 01 Mar 2027 09:10:00 GMT"])(
-    "waits for a Retry-After of %s",
+    "waits for a Retry-After of %s, as do later ones",
     async (wait) => {
-      const { browser, cancelClass, jobs, pass } = await withSubscriber();
+      const { browser, cancelClass, pass, db, desk, holder, service } =
+        await withSubscriber();
       Object.assign(browser, { status: 429, headers: { "retry-after": wait } });
       await cancelClass();
       await expect
-        .poll(jobs)
-        .toMatchObject([{ dueAt: "2027-03-01T09:10:00.000Z" }]);
+        .poll(() =>
+          db.selectFrom("deviceToken").select("pausedUntil").execute(),
+        )
+        .toEqual([{ pausedUntil: "2027-03-01T09:10:00.000Z" }]);
       browser.status = 201;
-      pass(10 * MINUTE);
-      await expect.poll(browser.received, SLOW).toHaveLength(1);
+      pass(9 * MINUTE);
+      await desk.grant(holder);
+      // Pushes go in order, so once a later one has arrived elsewhere these have had their chance.
+      const elsewhere = service.newBrowser();
+      await subscribe(desk, elsewhere);
+      await desk.post("/me/test-alert");
+      await expect.poll(elsewhere.received).toHaveLength(1);
+      expect(browser.requests).toHaveLength(1);
+      pass(MINUTE);
+      await expect.poll(browser.received, SLOW).toHaveLength(2);
     },
   );
+
+  it("stops once its sign-in has lapsed", async () => {
+    const { browser, holder, store, pass, allSent } = await withSubscriber();
+    pass(200 * DAY);
+    await store.write(null, (tx) =>
+      notify(tx, holder.id, { type: "test", body: "Hello" }),
+    );
+    await allSent();
+    expect([
+      browser.requests,
+      (await membersWithAlerts(await store.read(), [holder.id])).size,
+    ]).toEqual([[], 0]);
+  });
 
   it("is given up once its class has started", async () => {
     const { browser, cancelClass, setClock, gymClass, allSent } =

@@ -3,23 +3,33 @@ import type { Sql } from "../db/engine";
 import type { Row } from "../db/tables";
 import { ROWS_A_STATEMENT } from "./notices";
 
-type ReachableDevice = Pick<Row<"deviceToken">, "id" | "memberId" | "signInId">;
+export type PushableDevice = Pick<
+  Row<"deviceToken">,
+  "id" | "memberId" | "signInId"
+> &
+  Pick<Row<"signIn">, "platform" | "createdAt" | "lastUsedAt"> &
+  Pick<Row<"member">, "role">;
 
-/** The devices that a push can reach: browsers that have subscribed, and phones where there is a relay. */
-export async function reachableDevices(
+/** Browsers that have subscribed, and phones where there is a relay, each with the age of its sign-in. */
+export async function pushableDevices(
   { db }: Sql,
   memberIds: string[],
   relaying: boolean,
-): Promise<ReachableDevice[]> {
+): Promise<PushableDevice[]> {
   const devices = [];
   for (const chunk of chunksOf(memberIds, ROWS_A_STATEMENT)) {
     const found = await db
       .selectFrom("deviceToken")
-      .select(["id", "memberId", "signInId"])
-      .where("memberId", "in", chunk)
+      .innerJoin("signIn", "signIn.id", "signInId")
+      .innerJoin("member", "member.id", "deviceToken.memberId")
+      .select(["deviceToken.id", "deviceToken.memberId", "signInId", "role"])
+      .select(["signIn.platform", "signIn.createdAt", "lastUsedAt"])
+      .where("deviceToken.memberId", "in", chunk)
       .where((eb) => {
         const subscribed = eb("p256dh", "is not", null);
-        return relaying ? subscribed.or("platform", "<>", "web") : subscribed;
+        return relaying
+          ? subscribed.or("deviceToken.platform", "<>", "web")
+          : subscribed;
       })
       .execute();
     devices.push(...found);

@@ -1,7 +1,8 @@
-import type { AppPlatform, Language } from "@gym/contract";
+import { DAY_MS, type AppPlatform, type Language } from "@gym/contract";
 import type { Sql } from "../db/engine";
 import { prepared, type Slots } from "../db/prepared";
 import type { Row } from "../db/tables";
+import { isoOf } from "../utils/clock";
 
 export type DuePush = Row<"pushJob"> &
   Pick<
@@ -11,7 +12,12 @@ export type DuePush = Row<"pushJob"> &
     language: Language | null;
   };
 
-type DueSlots = { now: string; platform: AppPlatform; limit: number };
+type DueSlots = {
+  now: string;
+  latestPause: string;
+  platform: AppPlatform;
+  limit: number;
+};
 
 const dueQuery = prepared((db, p: Slots<DueSlots>) =>
   db
@@ -22,27 +28,29 @@ const dueQuery = prepared((db, p: Slots<DueSlots>) =>
     .select(["token", "platform", "p256dh", "auth", "site", "language"])
     .where("dueAt", "<=", p.now)
     .where("platform", "=", p.platform)
+    .where((eb) =>
+      eb.or([
+        eb("pausedUntil", "is", null),
+        eb("pausedUntil", "<=", p.now),
+        eb("pausedUntil", ">", p.latestPause),
+      ]),
+    )
     .orderBy("dueAt")
     .orderBy("pushJob.id")
     .limit(p.limit),
 );
 
-export function duePushes(on: Sql, wanted: DueSlots): Promise<DuePush[]> {
-  return dueQuery.all(on, wanted);
-}
+/** A push service cannot ask for longer. A pause that reaches further was set by a wrong clock, and is passed over. */
+export const LONGEST_PAUSE_MS = DAY_MS;
 
-/** Holds back everything that is waiting for one device. */
-export async function postponePushes(
-  { db }: Sql,
-  deviceTokenId: string,
-  until: string,
-): Promise<void> {
-  await db
-    .updateTable("pushJob")
-    .set({ dueAt: until })
-    .where("deviceTokenId", "=", deviceTokenId)
-    .where("dueAt", "<", until)
-    .execute();
+export function duePushes(
+  on: Sql,
+  nowMs: number,
+  platform: AppPlatform,
+  limit: number,
+): Promise<DuePush[]> {
+  const [now, latestPause] = [isoOf(nowMs), isoOf(nowMs + LONGEST_PAUSE_MS)];
+  return dueQuery.all(on, { now, latestPause, platform, limit });
 }
 
 /** Records nothing if the job has gone meanwhile, as it does with its notice or its device. */

@@ -35,6 +35,8 @@ export interface NoticesTables {
     auth: string | null;
     /** The https site that a browser subscribed from, which its push service is given as the sender. */
     site: string | null;
+    /** Its push service has asked for nothing more until then. */
+    pausedUntil: string | null;
     updatedAt: string;
   };
   pushJob: PushContent & {

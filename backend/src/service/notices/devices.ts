@@ -6,14 +6,15 @@ import {
   type PushDevice,
   type WebSubscription,
 } from "@gym/contract";
-import type { Tx } from "../../db/store";
+import type { Scope, Tx } from "../../db/store";
 import type { Row } from "../../db/tables";
 import {
   devicesWithTokenOrSignIn,
-  reachableDevices,
+  pushableDevices,
+  type PushableDevice,
 } from "../../repository/pushDevices";
 import { deleteRow, insertRow, newId, updateRow } from "../../repository/rows";
-import type { Caller } from "../../security/tokens";
+import { hasLapsed, type Caller } from "../../security/tokens";
 import { isoOf } from "../../utils/clock";
 import { invalidField } from "../../utils/refusal";
 import { queuePushes } from "./pushQueue";
@@ -85,6 +86,7 @@ export async function claimDevice(
       memberId,
       signInId,
       ...claim,
+      pausedUntil: null,
     });
   } else if (
     Object.entries(device).some(
@@ -95,12 +97,22 @@ export async function claimDevice(
   return { relayed: device.platform === "web" ? !!device.p256dh : tx.relaying };
 }
 
+/** The devices that a push can reach. One whose sign-in has lapsed is signed out, though its rows may still be there. */
+export async function reachableDevices(
+  scope: Scope,
+  memberIds: string[],
+  withPhones = scope.relaying,
+): Promise<PushableDevice[]> {
+  const devices = await pushableDevices(scope, memberIds, withPhones);
+  return devices.filter((device) => !hasLapsed(device, scope.nowMs));
+}
+
 /** Goes only to the calling device, and is not listed in Alerts. */
 export async function queueTest(
   tx: Tx,
   { memberId, signInId }: Caller,
 ): Promise<{ sent: boolean }> {
-  const devices = await reachableDevices(tx, [memberId], tx.relaying);
+  const devices = await reachableDevices(tx, [memberId]);
   const device = devices.find((each) => each.signInId === signInId);
   if (!device) return { sent: false };
   await queuePushes(tx, [

@@ -15,10 +15,10 @@ import {
   noticesOfMember,
 } from "../../repository/notices";
 import { mapPage } from "../../repository/paging";
-import { reachableDevices } from "../../repository/pushDevices";
 import { newId } from "../../repository/rows";
 import type { Caller } from "../../security/tokens";
 import { momentAt } from "../../utils/zone";
+import { reachableDevices } from "./devices";
 import { contentOf, queuePushes, type PushDraft } from "./pushQueue";
 
 export interface NoticeDraft extends PushDraft {
@@ -46,11 +46,9 @@ export async function notifyMany(
     })),
   );
   const devices = groupedBy(
-    await reachableDevices(
-      tx,
-      [...new Set(drafts.map(({ memberId }) => memberId))],
-      tx.relaying,
-    ),
+    await reachableDevices(tx, [
+      ...new Set(drafts.map(({ memberId }) => memberId)),
+    ]),
     ({ memberId }) => memberId,
   );
   await queuePushes(
@@ -78,7 +76,7 @@ export async function membersWithAlerts(
   scope: Scope,
   memberIds: string[],
 ): Promise<Set<string>> {
-  const devices = await reachableDevices(scope, memberIds, scope.relaying);
+  const devices = await reachableDevices(scope, memberIds);
   return new Set(devices.map(({ memberId }) => memberId));
 }
 

@@ -14,7 +14,6 @@ import type { Store, Tx } from "../../db/store";
 import {
   duePushes,
   insertReceipt,
-  postponePushes,
   type DuePush,
 } from "../../repository/pushJobs";
 import { stillBooked } from "../../repository/reminders";
@@ -74,7 +73,7 @@ async function claimDue(
   limit: number,
 ): Promise<ClaimedPush[]> {
   const claimed = [];
-  for (const push of await duePushes(tx, { now: tx.now, platform, limit })) {
+  for (const push of await duePushes(tx, tx.nowMs, platform, limit)) {
     if (!(await isWorthSending(tx, push))) {
       await deleteRow(tx, "pushJob", push.id);
       continue;
@@ -99,7 +98,9 @@ async function record(
     return deleteRow(tx, "deviceToken", push.deviceTokenId);
   if (delivery.outcome === "tryLater") {
     if (delivery.notBeforeMs)
-      await postponePushes(tx, push.deviceTokenId, isoOf(delivery.notBeforeMs));
+      await updateRow(tx, "deviceToken", push.deviceTokenId, {
+        pausedUntil: isoOf(delivery.notBeforeMs),
+      });
     return;
   }
   if (delivery.outcome === "accepted" && push.platform !== "web")
@@ -147,8 +148,7 @@ function startSender(
     // Claiming is a write, so it waits until there is room for many and something to claim.
     const room = MAX_UNDER_WAY - underWay.size;
     if (room < MAX_UNDER_WAY / 2) return;
-    const now = isoOf(store.clock());
-    const [first] = await duePushes(store.engine, { now, platform, limit: 1 });
+    const [first] = await duePushes(store.engine, store.clock(), platform, 1);
     if (!first) return;
     for (const push of await store.write(null, (tx) =>
       claimDue(tx, platform, room),

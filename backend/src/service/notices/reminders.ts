@@ -9,7 +9,6 @@ import {
 } from "@gym/contract";
 import { insertRows } from "../../db/bulk";
 import type { Tx } from "../../db/store";
-import { reachableDevices } from "../../repository/pushDevices";
 import {
   forgetRemindersBefore,
   leadsOfSubscribers,
@@ -17,6 +16,7 @@ import {
   type UnremindedPlace,
 } from "../../repository/reminders";
 import { isoOf } from "../../utils/clock";
+import { reachableDevices } from "./devices";
 import { queuePushes, type PushDraft } from "./pushQueue";
 
 /** Timed work runs once a minute, so a reminder this close to its moment is on time. */

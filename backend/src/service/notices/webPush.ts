@@ -1,12 +1,13 @@
 // Standard Web Push (RFC 8030, 8291 and 8292), to whichever push service a browser names.
 import { setImmediate as nextTurn } from "node:timers/promises";
-import { DAY_MS, HOUR_MS } from "@gym/contract";
+import { HOUR_MS } from "@gym/contract";
 import { LRUCache } from "lru-cache";
 import pLimit from "p-limit";
 import { encrypt, generateVAPIDKeys, getVapidHeaders } from "web-push";
 import type { Store } from "../../db/store";
 import type { Row } from "../../db/tables";
 import { findPushKeys } from "../../repository/pushDevices";
+import { LONGEST_PAUSE_MS } from "../../repository/pushJobs";
 import { insertRow } from "../../repository/rows";
 import type { Carrier, Delivery } from "./carrier";
 
@@ -16,7 +17,6 @@ const BROWSER_SERVICES =
 
 /** RFC 8292 wants a contact. A page on localhost has no address to give. */
 const NO_SITE = "mailto:gym-booking@example.com";
-const LONGEST_PAUSE_MS = DAY_MS;
 const ENCODING = "aes128gcm";
 
 /** A member chooses the endpoint, so without this the server would post wherever it was told to. */

@@ -7,6 +7,7 @@ alter table notice add column seen integer not null default 1;
 alter table "deviceToken" add column p256dh text;
 alter table "deviceToken" add column auth text;
 alter table "deviceToken" add column site text;
+alter table "deviceToken" add column "pausedUntil" text;
 
 create table "oldPushJob" as select * from "pushJob";
 drop table "pushJob";
