@@ -1,7 +1,7 @@
 import {
   can,
   isUnlimited,
-  pauseOn,
+  rangeOn,
   t,
   type Member,
   type Role,
@@ -20,7 +20,7 @@ export function sayExceptions(member: Member, today: string): string {
     sayRole(role),
     !active && t("members.status.deactivated"),
     active &&
-      !!pauseOn(membership?.pauses ?? [], today) &&
+      !!rangeOn(membership?.pauses ?? [], today) &&
       t("members.show.paused"),
     !!member.deletionAsked && t("members.asksDeletion"),
   );
