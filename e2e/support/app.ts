@@ -19,14 +19,11 @@ export class App {
   /** Waits until the app has stopped calling the server, for a check that it did nothing more. */
   async quiet(forMs = 600) {
     const since = Date.now();
-    await expect
-      .poll(
-        () =>
-          this.calls.size === 0 &&
-          Date.now() - Math.max(this.lastCallAt, since) > forMs,
-        { intervals: [50] },
-      )
-      .toBe(true);
+    const busyWith = () =>
+      Date.now() - Math.max(this.lastCallAt, since) > forMs
+        ? [...this.calls].map((request) => request.url())
+        : "a recent call";
+    await expect.poll(busyWith, { intervals: [50] }).toEqual([]);
   }
 
   /** The open sheet, or else the page. */

@@ -8,7 +8,7 @@ export const SHEETS = {
     ["bookings", "booking.cancel.short"],
     ["profile", "renewal.ask"],
     ["profile", "password.change"],
-    ["profile", "factor.setUp"],
+    ["profile", "factor.title"],
     ["profile", "settings.language"],
   ],
   staff: [
