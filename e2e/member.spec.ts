@@ -212,12 +212,15 @@ test("a screen that crashes is reported anonymously, and has a way back", async 
   const gymClass = await gym.desk.gymClass();
   const app = await open(gym, await gym.desk.member(), { expectsErrors: true });
   await app.keptForOffline(gymClass);
-  await app.page.addInitScript(
-    () =>
-      (localStorage["personal:cache"] = localStorage[
-        "personal:cache"
-      ].replaceAll(/"name":"Spin"/g, '"name":{}')),
-  );
+  // Only for the next load, so that the way back must get rid of the damaged copy.
+  await app.page.addInitScript(() => {
+    if (sessionStorage.damaged) return;
+    sessionStorage.damaged = true;
+    localStorage["personal:cache"] = localStorage["personal:cache"].replaceAll(
+      '"name":"Spin"',
+      '"name":{}',
+    );
+  });
   const [report] = await Promise.all([
     app.page.waitForRequest("**/diagnostics"),
     app.page.reload(),

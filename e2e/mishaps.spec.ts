@@ -6,7 +6,7 @@ test("the second half of a double tap confirms nothing, and books nothing twice"
   open,
 }) => {
   const { holder } = await gym.desk.fullClass();
-  await gym.desk.gymClass({ name: "Yoga" });
+  await gym.desk.gymClass({ name: "Yoga", localTime: "20:00" });
   const app = await open(gym, holder);
   await app
     .button(/^Book Yoga/)
@@ -19,6 +19,15 @@ test("the second half of a double tap confirms nothing, and books nothing twice"
   await app.button(/^Cancel Spin/).waitFor();
   await app.page.clock.pauseAt(Date.now() + 10_000);
   await app.tap(/^Cancel Spin/);
+  // The sheet gets its facts and slides in, in less time than a double tap takes.
+  await expect
+    .poll(async () => {
+      await app.page.clock.runFor(1);
+      return app.button("Cancel booking").count();
+    })
+    .toBe(1);
+  await app.page.clock.runFor(320);
+  await expect(app.button("Cancel booking")).toBeInViewport();
   const { x, y } = await app.button("Cancel booking").boundingBox();
   await app.page.mouse.click(x + 20, y + 10);
   await app.page.clock.resume();
@@ -45,11 +54,11 @@ test("a long form scrolls to its first error", async ({ gym, open }) => {
   });
   await staff.tab("Members");
   await staff.tap("New member");
+  await staff.fill("E-mail", "maya@example.com");
   await staff.fill("Temporary password", "short");
   await staff.tap("Create and show password");
   await expect(staff.text("Fill this in")).toBeInViewport({ ratio: 1 });
   await staff.fill("Full name", "Maya Test");
-  await staff.fill("E-mail", "maya@example.com");
   await staff.tap("Create and show password");
   await expect(staff.text("Use at least 10 characters")).toBeInViewport({
     ratio: 1,

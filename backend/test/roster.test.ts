@@ -166,6 +166,16 @@ describe("attendance", () => {
     expect((await holder.balance()).attended).toBe(1);
   });
 
+  it("keeps someone who is marked Here from cancelling, until the mark is cleared", async () => {
+    const { desk, gymClass, booking, holder, mark, setClock } = await busy();
+    const cancel = () => holder.outcome("DELETE", `/bookings/${booking.id}`);
+    setClock(new Date(Date.parse(gymClass.startsAt) - HOUR).toISOString());
+    await mark(desk, "here");
+    expect(await cancel()).toBe("409 ALREADY_HERE");
+    await mark(desk, null);
+    expect(await cancel()).toBe("200");
+  });
+
   it("gives a no-show's place to someone who was waiting, and never two people one place", async () => {
     const { desk, gymClass, waiter, path, mark, setClock, runJob } =
       await busy();

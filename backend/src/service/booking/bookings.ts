@@ -116,6 +116,7 @@ async function giveUpPlace(
   const booking = ownedBy(memberId, await findRow(tx, "booking", bookingId));
   if (booking.cancelledAt) throw new Refusal("ALREADY_CANCELLED");
   const session = await bookableClass(tx, booking.sessionId);
+  if (booking.status === "attended") throw new Refusal("ALREADY_HERE");
   const late = pastCancelCutoff(tx, session.startsAt);
   const as = booking.freeCancel ? "excused" : late ? "late" : "early";
   const answer = await cancelPlace(tx, booking, { as });

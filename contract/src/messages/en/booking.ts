@@ -1,6 +1,8 @@
 export const booking = {
   "refusal.ALREADY_BOOKED": "Already booked in this class",
   "refusal.ALREADY_CANCELLED": "That booking is already cancelled",
+  "refusal.ALREADY_HERE":
+    "You are marked as here for this class. Ask at the desk if you cannot stay",
   "refusal.ALREADY_WAITLISTED": "Already on the waitlist for this class",
   "refusal.CLASS_CANCELLED": "The gym has cancelled this class",
   "refusal.CLASS_ENDED": "This class is over",

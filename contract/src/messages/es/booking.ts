@@ -4,6 +4,8 @@ import type { Translation } from "../types";
 export const booking: Translation<typeof english> = {
   "refusal.ALREADY_BOOKED": "Ya hay una reserva en esta clase",
   "refusal.ALREADY_CANCELLED": "Esa reserva ya está cancelada",
+  "refusal.ALREADY_HERE":
+    "Ya constas como presente en esta clase. Avisa en recepción si no puedes quedarte",
   "refusal.ALREADY_WAITLISTED": "Ya está en la lista de espera de esta clase",
   "refusal.CLASS_CANCELLED": "El gimnasio ha cancelado esta clase",
   "refusal.CLASS_ENDED": "Esta clase ya ha terminado",

@@ -4,6 +4,8 @@ import type { Translation } from "../types";
 export const booking: Translation<typeof english> = {
   "refusal.ALREADY_BOOKED": "C'è già una prenotazione per questa lezione",
   "refusal.ALREADY_CANCELLED": "Quella prenotazione è già stata disdetta",
+  "refusal.ALREADY_HERE":
+    "Risulti già presente a questa lezione. Chiedi in reception se non puoi restare",
   "refusal.ALREADY_WAITLISTED": "Già in lista d'attesa per questa lezione",
   "refusal.CLASS_CANCELLED": "La palestra ha annullato questa lezione",
   "refusal.CLASS_ENDED": "Questa lezione è finita",
