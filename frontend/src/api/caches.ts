@@ -102,8 +102,22 @@ async function keepOnDevice(
 export const keepPublicCache = (): Promise<() => void> =>
   keepOnDevice(publicCache, "public-cache", "");
 
-export const keepPersonalCache = (memberId: string): Promise<() => void> =>
-  keepOnDevice(personalCache, personalKey("cache"), memberId);
+let stopSavingPersonal = (): void => {};
+
+export const keepPersonalCache = async (
+  memberId: string,
+): Promise<() => void> =>
+  (stopSavingPersonal = await keepOnDevice(
+    personalCache,
+    personalKey("cache"),
+    memberId,
+  ));
+
+/** For just before the page is loaded again. Saving stops first, or a delayed save would put part of the copy back. */
+export function dropSavedPersonalCache(): Promise<void> {
+  stopSavingPersonal();
+  return AsyncStorage.removeItem(personalKey("cache"));
+}
 
 /** Reads again whatever is in view, and marks the rest to be read when it next is. */
 export async function refreshScreens(): Promise<void> {
@@ -117,7 +131,12 @@ export async function refreshWhere(
     const chosen = new Set(cache.getQueryCache().findAll({ predicate }));
     const filter = { predicate: (query: Query) => chosen.has(query) };
     // A read that is under way may predate the change. A first one would not be started again by itself.
+    const prefetches = [...chosen].filter(
+      (query) => query.state.fetchStatus === "fetching" && !query.isActive(),
+    );
     await cache.cancelQueries(filter);
+    // No screen is waiting for these, so invalidating them would leave the offline copy without them.
+    for (const query of prefetches) query.fetch().catch(() => {});
     await cache.invalidateQueries(filter);
   };
   await Promise.all([refresh(personalCache), refresh(publicCache)]);

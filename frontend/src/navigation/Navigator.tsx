@@ -9,7 +9,7 @@ import { closeAllSheets } from "../context/sheets";
 import { useGymName } from "../hooks/useGymName";
 import { useLanguage } from "../hooks/useLanguage";
 import { useColors } from "../theme/colors";
-import { personalCache } from "../api/caches";
+import { dropSavedPersonalCache, personalCache } from "../api/caches";
 import { Navigation } from ".";
 
 const WEB_ROOT = "/app";
@@ -22,6 +22,7 @@ const LINKING = {
 /** Leaves behind whatever may have caused a crash: the screen, its sheets and its cached data. */
 function startAfresh(): void {
   closeAllSheets();
+  if (Platform.OS === "web") void dropSavedPersonalCache();
   personalCache.clear();
   // A browser loads the page again, since the cause may be a part of an earlier build that the server no longer has.
   if (Platform.OS === "web") location.replace(`${WEB_ROOT}/`);
