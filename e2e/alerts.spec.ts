@@ -236,6 +236,24 @@ test("the web app has a manifest with the gym's name, and keeps only the files t
   ).toEqual(["en"]);
 });
 
+test("with no worker in control, each file is kept once and the page goes quiet", async ({
+  demo,
+  open,
+}) => {
+  const app = await open(demo, undefined, { serviceWorkers: "block" });
+  await expect.poll(() => keptBy(app.page)).not.toEqual([]);
+  await app.quiet();
+  const loads = await app.page.evaluate(() =>
+    performance.getEntriesByType("resource").map(({ name }) => name),
+  );
+  const repeated = loads.filter(
+    (name) =>
+      name.endsWith(".js") &&
+      loads.filter((other) => other === name).length > 2,
+  );
+  expect(repeated).toEqual([]);
+});
+
 test("a new build's worker fetches the language in use, and no other, before it takes over", async ({
   open,
 }) => {

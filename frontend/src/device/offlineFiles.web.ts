@@ -6,11 +6,16 @@ export const workers =
     ? navigator.serviceWorker
     : undefined;
 
+/** Keeping a file counts as loading it, so without this list each would be kept again for ever. */
+const alreadyKept = new Set<string>();
+
 /** The worker never saw what the page loaded without it, such as its language. These come from the browser's own cache. */
 async function keepLoaded(entries: PerformanceEntryList): Promise<void> {
   const missed = (entries as PerformanceResourceTiming[])
     .filter(({ name, workerStart }) => workerStart === 0 && isHashedFile(name))
-    .map(({ name }) => name);
+    .map(({ name }) => name)
+    .filter((address) => !alreadyKept.has(address));
+  for (const address of missed) alreadyKept.add(address);
   const cache = await caches.open(CACHE_NAME);
   await Promise.allSettled(missed.map((address) => cache.add(address)));
 }
