@@ -56,7 +56,6 @@ export * from "./rules/recovery";
 export * from "./rules/reminders";
 export * from "./rules/scrubbing";
 export * from "./rules/versions";
-export * from "./rules/wording";
 
 /** Every route of the server, by name. */
 export const api = {

@@ -8,11 +8,6 @@ import {
   type GymMoment,
 } from "@gym/contract";
 
-/** Passes over a title or an initial, and the "Lee," of "Lee, Sam". */
-export function firstName(fullName: string): string {
-  return fullName.split(" ").find((word) => !/[.,]$/.test(word)) ?? fullName;
-}
-
 export function joined(
   ...parts: (string | false | null | undefined)[]
 ): string {
