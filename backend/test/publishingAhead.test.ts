@@ -28,6 +28,9 @@ describe("publishing by itself", () => {
     await Promise.all([gym.runJob(), runUpkeep(second.store)]);
     expect(await gym.weeks()).toHaveLength(3);
     expect(await member.remaining()).toBe(7);
+    expect(await member.notices()).toMatchObject([
+      { body: "You are booked in 3 coming classes." },
+    ]);
     expect(await gym.staffAlerts("weeks_published")).toMatchObject([
       { body: expect.stringContaining("enrolled: 1") },
     ]);

@@ -21,14 +21,14 @@ import {
   weeksStarting,
 } from "../../repository/planning";
 import { insertRow } from "../../repository/rows";
+import { DAY_STARTS } from "../../utils/daytime";
 import { momentAt } from "../../utils/zone";
 import { notifyThoseWhoCan } from "../notices/notices";
 import { activeMemberIds } from "./alerts";
-import { countOf, publishWeek } from "./publishing";
+import { countOf, openWeek, tellOfWeeks, type Published } from "./publishing";
 import { buildDays, insertDraft } from "./weeks";
 
-/** Publishing alerts the regulars, so it waits for the daytime. */
-const DAY_STARTS = "08:00";
+/** Publishing alerts the regulars, so after this hour it waits for the morning. */
 const DAY_ENDS = "21:00";
 /** Staff are alerted to a missing next week from this weekday, Thursday, on. */
 const WARNING_DAY = 4;
@@ -87,7 +87,9 @@ async function dueWeeks(scope: Scope): Promise<string[]> {
   return due;
 }
 
-async function publishByItself(tx: Tx, monday: string): Promise<Wording> {
+type Result = Published & { report: Wording };
+
+async function publishByItself(tx: Tx, monday: string): Promise<Result> {
   let week: Week | undefined = (await weeksStarting(tx, monday, monday))[0];
   let leftOut: Wording[] = [];
   if (!week) {
@@ -95,8 +97,9 @@ async function publishByItself(tx: Tx, monday: string): Promise<Wording> {
     const days = daysOfWeek(monday).filter((day) => day >= tx.today);
     leftOut = await buildDays(tx, week, days);
   }
-  const { outcomes } = await publishWeek(tx, week.id);
-  return [
+  const published = await openWeek(tx, week.id);
+  const { outcomes } = published;
+  const report = [
     msg("planning.alert.published", {
       range: weekRange(monday),
       enrolled: countOf(outcomes, "enrolled"),
@@ -105,6 +108,7 @@ async function publishByItself(tx: Tx, monday: string): Promise<Wording> {
     }),
     ...leftOut.map((why) => msg("planning.week.leftOut", { why })),
   ];
+  return { ...published, report };
 }
 
 async function warnOfMissingWeek(tx: Tx): Promise<void> {
@@ -130,10 +134,11 @@ async function warnOfMissingWeek(tx: Tx): Promise<void> {
 export async function keepWeeksAhead(tx: Tx): Promise<void> {
   const time = timeOfDay(tx);
   if (time < DAY_STARTS || time >= DAY_ENDS) return;
-  const results: Wording[] = [];
+  const results: Result[] = [];
   for (const monday of await dueWeeks(tx))
     results.push(await publishByItself(tx, monday));
-  const [first, ...others] = results;
+  if (results.length > 0) await tellOfWeeks(tx, results);
+  const [first, ...others] = results.map(({ report }) => report);
   if (first)
     await notifyThoseWhoCan(tx, "planClasses", {
       type: "weeks_published",

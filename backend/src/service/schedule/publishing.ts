@@ -24,20 +24,38 @@ export const countOf = (
   wanted: SlotOutcome["outcome"],
 ): number => outcomes.filter(({ outcome }) => outcome === wanted).length;
 
-/** Publishing again changes nothing. */
-export async function publishWeek(tx: Tx, weekId: string): Promise<Published> {
+/** Publishes a week and enrols its regulars, who have still to be told. Publishing again changes nothing. */
+export async function openWeek(tx: Tx, weekId: string): Promise<Published> {
   const draft = found(await findRow(tx, "week", weekId));
   if (draft.status === "published") return { week: draft, outcomes: [] };
   const changes = { status: "published", publishedAt: tx.now } as const;
   await updateRow(tx, "week", weekId, changes);
   const week = { ...draft, ...changes };
   const outcomes = await enrolSlots(tx, week, await findRegulars(tx));
-  const range = weekRange(week.startDate);
-  await tellRegulars(tx, outcomes, (count) =>
-    msg("planning.alert.bookedInWeek", { count, range }),
-  );
   await tellCreditHolders(tx, week);
   return { week, outcomes };
+}
+
+/** One alert for each regular, however many weeks went out together. */
+export function tellOfWeeks(tx: Tx, weeks: Published[]): Promise<void> {
+  const only = weeks.length === 1 ? weeks[0]?.week : undefined;
+  return tellRegulars(
+    tx,
+    weeks.flatMap(({ outcomes }) => outcomes),
+    (count) =>
+      only
+        ? msg("planning.alert.bookedInWeek", {
+            count,
+            range: weekRange(only.startDate),
+          })
+        : msg("planning.alert.bookedAhead", { count }),
+  );
+}
+
+export async function publishWeek(tx: Tx, weekId: string): Promise<Published> {
+  const published = await openWeek(tx, weekId);
+  await tellOfWeeks(tx, [published]);
+  return published;
 }
 
 /** Publishes, and returns what staff confirm beforehand and are told afterwards. */

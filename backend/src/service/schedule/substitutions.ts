@@ -14,7 +14,7 @@ import { substitutionsFrom } from "../../repository/planning";
 import { deleteRow, findRow, insertRow, newId } from "../../repository/rows";
 import { found, invalidField } from "../../utils/refusal";
 import { alertEachOnce, type News } from "./alerts";
-import { mayYetRun, saveClass } from "./classes";
+import { mayYetRun, saveClass } from "./classEdits";
 import { refusePastDay } from "./timing";
 
 export async function listSubstitutions(

@@ -33,7 +33,12 @@ import {
 import { found } from "../../utils/refusal";
 import { followClassChange } from "../booking/promotion";
 import { alertEachOnce, type News } from "./alerts";
-import { editedClass, mayYetRun, saveClass, type ClassEdits } from "./classes";
+import {
+  editedClass,
+  mayYetRun,
+  saveClass,
+  type ClassEdits,
+} from "./classEdits";
 import { offeredClassType } from "./classTypes";
 import { plannedKey, slotKey } from "./enrolment";
 import { moveSlots, removeFixedSlot } from "./fixedSlots";
