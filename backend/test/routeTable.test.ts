@@ -11,6 +11,7 @@ const OPEN = [
   "GET /gym",
   "GET /health",
   "GET /openapi.json",
+  "GET /push-key",
   "GET /privacy",
   "POST /auth/login",
   "POST /auth/logout",
@@ -25,7 +26,7 @@ const FOR_MEMBERS = Object.values(api)
 
 it("opens to members only the schedule and what is their own", () => {
   const theirs =
-    /^\w+ \/me\b|^GET \/(weeks(\/:id\/sessions)?|sessions\/:id|announcements|closures|push-key)$|^(POST|GET|DELETE) \/(bookings|waitlist|recovery-requests|renewal-requests)(\/(:id|:id\/move|repeat))?(\/preview)?$/;
+    /^\w+ \/me\b|^GET \/(weeks(\/:id\/sessions)?|sessions\/:id|announcements|closures)$|^(POST|GET|DELETE) \/(bookings|waitlist|recovery-requests|renewal-requests)(\/(:id|:id\/move|repeat))?(\/preview)?$/;
   expect(FOR_MEMBERS.filter((name) => !theirs.test(name))).toEqual([]);
 });
 
