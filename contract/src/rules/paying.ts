@@ -54,5 +54,3 @@ export function isUnlimited(
 /** A member is warned when this many sessions are left, and when this many days are. */
 export const LOW_SESSIONS = 2;
 export const ENDING_WARNING_DAYS = 14;
-
-export { rangeOn as pauseOn } from "./classChanges";
