@@ -1,8 +1,9 @@
 import { fingerprintOf, isOlderVersion } from "@gym/contract";
-import { describe, expect, it } from "vitest";
+import { describe, expect, it, onTestFinished } from "vitest";
 import manifest from "../../package.json";
 import { PASSWORD } from "../../testkit/desk";
 import { DAY, openGym } from "./support/gym";
+import { mockRelay } from "./support/pushServices";
 
 const release = (latest, minimum, more) => ({
   latest,
@@ -294,4 +295,30 @@ describe("changing the notice", () => {
       await desk.outcome("PATCH", "/app-version/ios", { latest: "0.5" }),
     ).toBe("400 INVALID_INPUT");
   });
+});
+
+it("the notice reaches a phone whose app is closed, and its preview sends nothing", async () => {
+  const relay = await mockRelay();
+  const { desk } = await openGym({
+    PUSH_RELAY_URL: relay.url,
+    APP_ID: "org.example.gym",
+  });
+  onTestFinished(relay.close);
+  const phone = await (
+    await desk.member()
+  ).onAnotherDevice({ headers: running("1.0") });
+  await phone.put("/me/device-token", { token: "phone-1", platform: "ios" });
+  await desk.put("/app-version/ios/preview", release("9.0", "9.0"));
+  await desk.put(
+    "/app-version/ios",
+    release("2.0", "2.0", { requiredFrom: "2027-03-10" }),
+  );
+  await expect
+    .poll(() => relay.accepted)
+    .toMatchObject([
+      {
+        title: "Update the app soon",
+        message: "From 10 March, your version will no longer book classes.",
+      },
+    ]);
 });
