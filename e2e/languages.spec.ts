@@ -20,6 +20,7 @@ test("the device's language comes before sign-in, then the gym's, then the perso
   await app.tab("Perfil");
   await app.tap(/^Idioma/);
   await app.tap("Italiano");
+  await app.sees("Lingua");
   await app.tab("Orario");
   await app.sees("mercoledì 3");
   await app.keptForOffline(gymClass);

@@ -3,6 +3,7 @@ import { Suspense, type ReactElement, type ReactNode } from "react";
 import { Loading } from "../components/States";
 import { useLocaleKey } from "../context/language";
 import { InViewContext, useInView } from "../hooks/useInView";
+import { SCREENS } from "./paths";
 import { useOwnPanes } from "./useOwnPanes";
 
 /** Around each screen: says whether it is in view, waits for its code, and draws it again in a new language. */
@@ -11,7 +12,8 @@ export function ScreenFrame({
 }: {
   children: ReactNode;
 }): ReactElement {
-  const { key } = useRoute();
+  const { key, name } = useRoute();
+  const locale = useLocaleKey();
   const chosen = useNavigationState(
     ({ routes, index }) => routes[index]?.key === key,
   );
@@ -20,7 +22,11 @@ export function ScreenFrame({
   const shown = (useOwnPanes() && !inTabs) || chosen;
   return (
     <InViewContext value={useInView() && shown}>
-      <Suspense key={useLocaleKey()} fallback={<Loading />}>
+      {/* The tabs' navigator is no screen, and would forget its tab. */}
+      <Suspense
+        key={name in SCREENS ? locale : undefined}
+        fallback={<Loading />}
+      >
         {children}
       </Suspense>
     </InViewContext>

@@ -8,6 +8,7 @@ import { Icon } from "../components/Icon";
 import { Tappable } from "../components/Tappable";
 import { UnreadDot } from "../components/UnreadDot";
 import { COLUMN_WIDTH } from "../constants/layout";
+import { useLocaleKey } from "../context/language";
 import { feelSelection } from "../device/haptics";
 import { useColors } from "../theme/colors";
 import { useUnreadAlerts } from "./screens/notices/useUnreadAlerts";
@@ -22,6 +23,7 @@ export function TabBar({
   const colors = useColors();
   const pending = usePendingRequests();
   const alerts = useUnreadAlerts(state.routeNames.includes("MyBookings"));
+  const locale = useLocaleKey();
   if (useDeskLayout()) return null;
   return (
     <View
@@ -34,7 +36,7 @@ export function TabBar({
         },
       ]}
     >
-      <View role="tablist" style={styles.tabs}>
+      <View key={locale} role="tablist" style={styles.tabs}>
         {state.routes.map(({ key, name, params }, index) => {
           const tab = TABS[name as TabName];
           const label = t(tab.label);
