@@ -34,7 +34,7 @@ const MEMBER_PATHS = [
   "/renewal-requests",
 ];
 
-async function useTheGym(desk, member, format) {
+async function liveInGym(desk, member, format) {
   const person = (name) => ({
     fullName: `${name} Ñandú`,
     email: `${name}${format}@example.com`.toLowerCase(),
@@ -103,7 +103,7 @@ async function main(cli) {
       email: `${name}@demo.test`,
       password: DEMO_PASSWORD,
     });
-    const recorded = await useTheGym(
+    const recorded = await liveInGym(
       await new Desk(url, account("staff")).signIn(),
       await new Person(url, account("member")).signIn(),
       format,
