@@ -1,7 +1,7 @@
-// Installs the package outside the checkout, from its tarball and from git, then signs in and books through each.
+// Installs the package outside the checkout, from its tarball, globally and from git, then signs in and books through each.
 import { equal, match } from "node:assert";
 import { execFileSync } from "node:child_process";
-import { rmSync, writeFileSync } from "node:fs";
+import { readdirSync, rmSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { pathToFileURL } from "node:url";
 import { startNewGym } from "./gyms";
@@ -21,21 +21,50 @@ const npm = (cwd, ...args) =>
     stdio: ["ignore", "pipe", "inherit"],
   });
 
-async function check(label, sourceIn) {
-  const folder = scratchFolder();
+function packInto(folder) {
+  const output = npm(ROOT, "pack", "--silent", "--pack-destination", folder);
+  return join(folder, output.trim().split("\n").at(-1));
+}
+
+// Each way of installing returns the installed command.
+function intoProject(folder, source) {
   writeFileSync(join(folder, "package.json"), "{}");
-  npm(folder, "install", sourceIn(folder));
+  npm(folder, "install", source);
+  return join(folder, "node_modules/.bin/gym-booking");
+}
+
+/** The command in docs/hosting.md, with a prefix of its own. */
+function globally(folder, source) {
+  npm(
+    folder,
+    "install",
+    "--global",
+    "--allow-scripts=better-sqlite3",
+    "--prefix",
+    folder,
+    source,
+  );
+  return join(folder, "bin/gym-booking");
+}
+
+async function check(label, install) {
+  const folder = scratchFolder();
   const { desk, stop } = await startNewGym(
     { DATA_DIR: join(folder, "data") },
-    join(folder, "node_modules/.bin/gym-booking"),
+    install(folder),
   );
   try {
     const member = await desk.member();
     equal((await member.book(await desk.gymClass())).status, "booked");
     const [, script] = /<script src="([^"]+)"/.exec(await member.get("/app/"));
-    match(await member.get(script), /Sign in to book your classes/);
+    await member.get(script);
+    const { en } = await member.get("/app/languages.json");
+    match(await member.get(en), /Sign in to book your classes/);
+    // Stopping waits for the first backup, which needs the package's second script.
+    await stop();
+    match(readdirSync(join(folder, "data/backups")).join(), /daily-[\d-]+\.db/);
     console.log(
-      `Installed from ${label}: served the web app, signed in and booked.`,
+      `Installed ${label}: served the web app, signed in, booked and backed up.`,
     );
   } finally {
     await stop();
@@ -44,16 +73,13 @@ async function check(label, sourceIn) {
 }
 
 async function main() {
-  await check("the tarball", (folder) =>
-    join(
-      folder,
-      npm(ROOT, "pack", "--silent", "--pack-destination", folder)
-        .trim()
-        .split("\n")
-        .at(-1),
-    ),
+  await check("from the tarball", (folder) =>
+    intoProject(folder, packInto(folder)),
   );
-  await check("git", () => `git+${pathToFileURL(ROOT)}`);
+  await check("globally", (folder) => globally(folder, packInto(folder)));
+  await check("from git", (folder) =>
+    intoProject(folder, `git+${pathToFileURL(ROOT)}`),
+  );
 }
 
 void main();

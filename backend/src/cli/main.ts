@@ -7,12 +7,14 @@ import { backUp } from "./backups";
 import { listCrashReports } from "./diagnostics";
 import { release } from "./release";
 import { restore } from "./restore";
-import { serve, serveDemo } from "./serving";
 import { addStaff, resetStaff } from "./staff";
 
 // The build puts these beside this file.
 const webDir = join(import.meta.dirname, "web");
 const backupScript = join(import.meta.dirname, "backupWorker.mjs");
+
+// Loading the HTTP server takes longer than most other commands run.
+const serving = () => import("./serving");
 
 const program = new Command("gym-booking")
   .description("Class booking for the members of one gym")
@@ -21,13 +23,15 @@ const program = new Command("gym-booking")
 program
   .command("serve")
   .description("serve the API and the web app")
-  .action(() => serve(webDir, backupScript));
+  .action(async () => (await serving()).serve(webDir, backupScript));
 
 program
   .command("demo")
   .description("serve a sample gym from memory")
   .option("--empty", "leave only the staff account", false)
-  .action((options: { empty: boolean }) => serveDemo(webDir, options.empty));
+  .action(async (options: { empty: boolean }) =>
+    (await serving()).serveDemo(webDir, options.empty),
+  );
 
 const staff = program.command("staff").description("rescue access to the gym");
 staff
