@@ -210,6 +210,28 @@ test("a double tap in Signed-in devices signs out one device", async ({
   await expect(app.button("Sign out Unnamed device")).toHaveCount(1);
 });
 
+test("a member signs out all their other devices, and staff sign everyone out", async ({
+  gym,
+  open,
+}) => {
+  const member = await gym.desk.member();
+  const other = await member.onAnotherDevice();
+  const [app, staff] = [await open(gym, member), await open(gym, gym.desk)];
+  await app.goto("devices");
+  await app.tap("Sign out all the others");
+  await app.sees("Only this one stays signed in");
+  await app.tap("Sign out all the others");
+  await app.seesNoSheet();
+  expect(await other.outcome("GET", "/me")).toBe("401 SIGNED_OUT");
+
+  await staff.goto("settings");
+  await staff.tap("Sign everyone out");
+  await staff.sees("2 people must sign in again");
+  await staff.tap("Sign everyone out");
+  await app.sees("The gym signed you out");
+  await staff.seesToast("2 devices signed out");
+});
+
 test("a sign-out made offline reaches the server once it is back", async ({
   gym,
   open,
@@ -250,7 +272,7 @@ test("privacy opens signed out, and a request for deletion reaches the desk", as
   await staff.sees("Deactivate it, then erase");
 });
 
-for (const { label, options } of windowsOf(["dark", 320], ["light", 1280])) {
+for (const { label, options } of windowsOf(["dark", 320], ["light", 1366])) {
   test(`the sheets of access pass the screen checks, ${label}`, async ({
     demo,
     open,

@@ -1,3 +1,4 @@
+import { readFileSync } from "node:fs";
 import jsQR from "jsqr";
 import { PNG } from "pngjs";
 import { PASSWORD } from "../testkit/desk";
@@ -69,6 +70,35 @@ test("a printed slip carries the same code", async ({ gym, open }) => {
   const paper = staff.page.locator("#printed");
   await expect(paper).toContainText("access for Ann <b>");
   expect(await scan(paper.locator("svg"))).toBe(onScreen);
+});
+
+test("an import's slips save as CSV, each with a link that signs its member in", async ({
+  gym,
+  open,
+}) => {
+  const staff = await open(gym, gym.desk);
+  await staff.goto("import");
+  const choosing = staff.page.waitForEvent("filechooser");
+  await staff.tap(/^Choose/);
+  await (
+    await choosing
+  ).setFiles({
+    name: "members.csv",
+    mimeType: "text/csv",
+    buffer: Buffer.from("Full name,Email\nAnn Lee,ann@example.com\nHer Son,\n"),
+  });
+  await staff.tap(/^Import 2/);
+  const saving = staff.page.waitForEvent("download");
+  await staff.tap("Save as CSV");
+  const [headings, ...rows] = readFileSync(await (await saving).path(), "utf8")
+    .trim()
+    .split("\r\n");
+  expect(headings).toBe("Full name,E-mail,Temporary password,Sign-in link");
+  expect(rows).toHaveLength(1);
+
+  const phone = await open(gym);
+  await phone.page.goto(rows[0].split(",")[3]);
+  await phone.sees("You will sign in with it and ann@example.com");
 });
 
 test("a link never replaces a signed-in account unasked, and a dead one costs nothing", async ({
