@@ -111,7 +111,7 @@ test("a pause says what it refunds first, and can be shortened and deleted", asy
   await member.book(await demo.desk.gymClass());
   const staff = await atPageOf(demo, open, member);
   await staff.tap(/^Pause/);
-  await staff.sees("1 session back");
+  await staff.sees("Cancels 1 booking · 1 session back");
   await staff.sees("15 June 2027");
   await staff.tap("Pause 1 – 14 March");
   await staff.sees("Paused until 14 March");

@@ -241,6 +241,8 @@ export const membership = {
 
   "lost.title": "Will be cancelled",
   "lost.refunded": "{{back:list}} back",
+  "lost.cancels_one": "Cancels {{count}} booking",
+  "lost.cancels_other": "Cancels {{count}} bookings",
   "lost.waitlist": "Waitlist",
   "lost.nothing": "No booking is affected.",
 

@@ -241,6 +241,8 @@ export const membership: Translation<typeof english> = {
 
   "lost.title": "Se cancelará",
   "lost.refunded": "Devolución: {{back:list}}",
+  "lost.cancels_one": "Cancela {{count}} reserva",
+  "lost.cancels_other": "Cancela {{count}} reservas",
   "lost.waitlist": "Lista de espera",
   "lost.nothing": "No afecta a ninguna reserva.",
 

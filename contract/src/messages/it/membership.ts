@@ -253,6 +253,8 @@ export const membership: Translation<typeof english> = {
 
   "lost.title": "Da annullare",
   "lost.refunded": "Rimborso: {{back:list}}",
+  "lost.cancels_one": "Annulla {{count}} prenotazione",
+  "lost.cancels_other": "Annulla {{count}} prenotazioni",
   "lost.waitlist": "Lista d'attesa",
   "lost.nothing": "Nessuna prenotazione è coinvolta.",
 

@@ -13,6 +13,14 @@ function sayRefund({ sessionsBack, creditsBack }: LostPlaces): string {
   return back.length > 0 ? t("lost.refunded", { back }) : "";
 }
 
+/** One line, for a sheet whose list of lost places may be out of view. Nothing where no booking is lost. */
+export function sayLost(lost: LostPlaces): string | undefined {
+  const count = lost.bookings.length;
+  return count > 0
+    ? joined(t("lost.cancels", { count }), sayRefund(lost))
+    : undefined;
+}
+
 /** What a pause or a suspension will cancel and refund. */
 export function LostPlacesList({ lost }: { lost: LostPlaces }): ReactElement {
   const rows = [

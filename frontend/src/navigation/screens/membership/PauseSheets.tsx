@@ -22,7 +22,7 @@ import { useFacts } from "../../../hooks/useFacts";
 import { useForm } from "../../../hooks/useForm";
 import { useGymClock } from "../../../hooks/useGymClock";
 import { awaitingFacts } from "./awaitingFacts";
-import { LostPlacesList } from "./LostPlacesList";
+import { LostPlacesList, sayLost } from "./LostPlacesList";
 
 function sayConsequences(facts: PauseFacts): string {
   const counts = [
@@ -92,13 +92,15 @@ export function NewPauseSheet({
     params: { id: membership.memberId },
     body: form.values,
   });
+  const { blocked, warning } = awaitingFacts(facts);
   return (
     <FormSheet
       form={form}
       title={t("pause.title")}
       intro={t("pause.intro")}
       action={t("pause.action", { range: { fromDate, toDate } })}
-      {...awaitingFacts(facts)}
+      blocked={blocked}
+      warning={warning ?? (facts.data && sayLost(facts.data.lost))}
     >
       <DayField
         label={t("membership.firstDay")}
