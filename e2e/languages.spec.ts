@@ -75,7 +75,9 @@ test("no text on any screen bypasses the catalogue", async ({
   await sample.desk.patch("/settings", { language: "es" });
   // What people typed, and what the server worded in Spanish.
   let fromServer = UNTRANSLATED;
+  const pages = [];
   const before = async (page) => {
+    pages.push(page);
     await page.route(/\/(everyone|desk)-\w+\.js$/, async (route) => {
       const response = await route.fetch();
       const script = await response.text();
@@ -84,9 +86,11 @@ test("no text on any screen bypasses the catalogue", async ({
         body: pseudoTranslated(script),
       });
     });
-    page.on("response", async (response) => {
-      if (response.headers()["content-type"]?.includes("json"))
-        fromServer += ` ${valuesIn(await response.json().catch(() => "")).toLowerCase()}`;
+    const isCall = ({ pathname }) => !/^\/(app\/|me\/stream)/.test(pathname);
+    await page.route(isCall, async (route) => {
+      const response = await route.fetch();
+      fromServer += ` ${valuesIn(await response.json()).toLowerCase()}`;
+      await route.fulfill({ response });
     });
   };
   await tour(
@@ -104,4 +108,5 @@ test("no text on any screen bypasses the catalogue", async ({
       expect.soft([...new Set(bypassing)], name).toEqual([]);
     },
   );
+  for (const page of pages) await page.unrouteAll({ behavior: "ignoreErrors" });
 });

@@ -1,7 +1,7 @@
 // Every screen and the main sheets, as they usually are, with long names, with large text and in each language.
 import { test } from "./support/fixtures";
 import { lookingAt, windowsOf } from "./support/looking";
-import { SHEETS, startingWith } from "./support/sheets";
+import { MORE, SHEETS, startingWith } from "./support/sheets";
 import { MAYA, settled, tour } from "./support/tour";
 
 async function lengthenNames({ desk }) {
@@ -58,6 +58,7 @@ for (const [
       // The 12-hour clock has the longer times.
       if (language !== "en")
         await sample.desk.patch("/settings", { language, clock: 12 });
+      const narrow = window.options.viewport.width < 1000;
       const named = (key) => startingWith(key, language);
       const options = { ...window.options, before, locale: `${language}-GB` };
       const look = lookingAt(`${state}/${window.label}`, {
@@ -87,7 +88,7 @@ for (const [
             await toured[who].goto(
               path.replace(/:(\w+)/, (_, name) => toured.ids[name]),
             );
-            for (const key of taps)
+            for (const key of taps.filter((each) => narrow || each !== MORE))
               await toured[who].button(named(key)).first().click();
             await toured[who].part("sheet").waitFor();
             await show(toured[who], `sheet-${taps.at(-1)}`);

@@ -1,6 +1,9 @@
 // The sheets that the screen checks open: where each is, and the messages on what is tapped to reach it.
 import { CATALOGUES } from "@gym/contract/catalogues";
 
+/** A wide window shows what is behind this button by itself. */
+export const MORE = "planning.week.more";
+
 export const SHEETS = {
   member: [
     ["sessions", "recovery.ask"],
@@ -14,9 +17,9 @@ export const SHEETS = {
   staff: [
     ["members", "members.newSpoken"],
     ["week", "planning.class.add"],
-    ["week", "planning.closure.title"],
-    ["week", "planning.substitute.title"],
-    ["week", "planning.announce.title"],
+    ["week", MORE, "planning.closure.title"],
+    ["week", MORE, "planning.substitute.title"],
+    ["week", MORE, "planning.announce.title"],
     ["template", "planning.template.add"],
     ["roster/:Roster", "planning.class.cancelThis"],
     ["settings", "settings.timeZone"],

@@ -123,7 +123,7 @@ describe("tokens", () => {
     await AsyncStorage.clear();
     openApp();
     await sees("Ask the gym for access");
-    expect(phone.keychain.size).toBe(0);
+    expect([...phone.keychain.keys()]).toEqual(["device-key"]);
     await eventually(async () =>
       expect((await member.get("/me/devices")).items).toHaveLength(1),
     );
