@@ -4,7 +4,7 @@ import type { Translation } from "../types";
 export const members: Translation<typeof english> = {
   "members.title": "Socios",
   "members.everyone": "Todos",
-  "members.current": "{{current}} con abono vigente",
+  "members.current": "Vigentes: {{current}}",
   "members.search": "Buscar socios",
   "members.searchHint": "Nombre, correo o teléfono",
   "members.new": "Nuevo",

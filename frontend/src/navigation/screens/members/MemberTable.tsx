@@ -9,7 +9,7 @@ import {
   type MemberSort,
 } from "@gym/contract";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { AppText } from "../../../components/AppText";
 import { Icon } from "../../../components/Icon";
 import { HStack } from "../../../components/Stacks";
@@ -24,13 +24,26 @@ import type { Sorting } from "./views";
 export const TABLE_ROW_HEIGHT = 48;
 const DAYS_COUNTED = 60;
 
+/** In a window narrower than this, an open member leaves too little room for the whole table. */
+const ROOM_FOR_BOTH = 1280;
+
+export function useIsSqueezed(): boolean {
+  const { width } = useWindowDimensions();
+  return !!useOpenItemId() && width < ROOM_FOR_BOTH;
+}
+
+function useColumns(): readonly MemberSort[] {
+  return useIsSqueezed() ? ["name", "left", "ends"] : MEMBER_SORTS;
+}
+
 type HeadProps = Sorting & { onSort: (sorting: Sorting) => void };
 
 export function TableHead({ sort, order, onSort }: HeadProps): ReactElement {
+  const shown = useColumns();
   const flipped = order === "asc" ? "desc" : "asc";
   return (
     <HStack gap={12} style={styles.head}>
-      {MEMBER_SORTS.map((key) => {
+      {shown.map((key) => {
         const column = t(`members.column.${key}`);
         const sorted = key === sort;
         return (
@@ -121,7 +134,10 @@ export function TableRow({
 }: RowProps): ReactElement {
   const colors = useColors();
   const isOpen = useOpenItemId() === member.id;
-  const cells = Object.entries(cellsOf(member, today)) as [MemberSort, Cell][];
+  const values = cellsOf(member, today);
+  const cells = useColumns().flatMap((key) =>
+    key === "name" ? [] : [[key, values[key]] as const],
+  );
   const status = member.membership?.status ?? "active";
   const remark = joined(
     sayExceptions(member, today),
@@ -145,20 +161,13 @@ export function TableRow({
       ]}
     >
       <View style={columns.name}>
-        <AppText kind="strong" numberOfLines={1}>
-          {member.fullName}
-        </AppText>
-        {!!remark && (
-          <AppText kind="small" numberOfLines={1}>
-            {remark}
-          </AppText>
-        )}
+        <AppText kind="strong">{member.fullName}</AppText>
+        {!!remark && <AppText kind="small">{remark}</AppText>}
       </View>
       {cells.map(([key, [text, needsAttention]]) => (
         <AppText
           key={key}
           kind="detail"
-          numberOfLines={1}
           color={needsAttention ? "danger" : "text"}
           style={columns[key]}
         >
@@ -186,6 +195,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: 12,
     paddingHorizontal: 12,
+    paddingVertical: 4,
     borderTopWidth: 1,
   },
 });

@@ -18,7 +18,7 @@ import { NewMemberSheet } from "../access/NewMemberSheet";
 import { SettingsButton } from "../settings/SettingsButton";
 import { MemberFilters } from "./MemberFilters";
 import { MemberList } from "./MemberList";
-import { TableHead } from "./MemberTable";
+import { TableHead, useIsSqueezed } from "./MemberTable";
 import { useFirstPage, type MemberPage } from "./useMemberPages";
 import { useSearchBox } from "./useSearchBox";
 import { filterOf, readParams, type MembersParams } from "./views";
@@ -49,6 +49,7 @@ export function Members({
   const { setParams } =
     useNavigation<NavigationProp<{ Members: MembersParams }, "Members">>();
   const { wide, cramped } = useBreakpoints();
+  const toolsFitBesideTitle = !useIsSqueezed() && wide;
   const { view, ...sorting } = readParams(params);
   const open = ({ id }: Member): void =>
     navigation.navigate("MemberPage", { id });
@@ -71,7 +72,10 @@ export function Members({
   );
   const tools = (
     <HStack>
-      <VStack grow={!wide} style={wide && styles.search}>
+      <VStack
+        grow={!toolsFitBesideTitle}
+        style={toolsFitBesideTitle && styles.search}
+      >
         {drawBox(onlyMatch && (() => open(onlyMatch)))}
       </VStack>
       {cramped && importButton}
@@ -92,14 +96,14 @@ export function Members({
       title={t("members.title")}
       actions={
         <>
-          {wide && tools}
+          {toolsFitBesideTitle && tools}
           {!cramped && importButton}
           <SettingsButton />
         </>
       }
       pinned={
         <>
-          {!wide && tools}
+          {!toolsFitBesideTitle && tools}
           <MemberFilters
             view={view}
             counts={counts}
