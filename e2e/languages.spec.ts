@@ -14,7 +14,7 @@ test("the device's language comes before sign-in, then the gym's, then the perso
 
   await demo.desk.patch("/settings", { language: "es", clock: 12 });
   await app.sees("miércoles 3");
-  await expect(app.card(gymClass)).toContainText(/6:00\sp\.\sm\./);
+  await expect(app.card(gymClass)).toContainText(/6:00\spm/);
   await expect(app.page.locator("html")).toHaveAttribute("lang", "es");
 
   await app.tab("Perfil");

@@ -10,7 +10,7 @@ import { Tappable } from "./Tappable";
 import { AppText } from "./AppText";
 
 /** A longer value goes under its label. */
-const LONGEST_BESIDE = 26;
+const LONGEST_BESIDE = { usual: 26, cramped: 15 };
 
 /** Rows in one rounded group, with a line between them. */
 export function RowGroup({ children }: { children: ReactNode }): ReactElement {
@@ -54,8 +54,10 @@ export function Row({
   onPress,
   ...text
 }: Props): ReactElement {
+  const space = useBreakpoints();
   const stacked =
-    useBreakpoints().stacked || (value?.length ?? 0) > LONGEST_BESIDE;
+    space.stacked ||
+    (value?.length ?? 0) > LONGEST_BESIDE[space.cramped ? "cramped" : "usual"];
   const content = (
     <>
       <RowText {...text} value={stacked ? value : undefined} />

@@ -18,6 +18,6 @@ export const dates: Translation<typeof english> = {
   "date.weekday": "{{shortWeekday}}",
   "date.month": "{{month}} de {{year}}",
   "date.day": "{{date}}",
-  "date.am": "{{time}}\u00a0a.\u00a0m.",
-  "date.pm": "{{time}}\u00a0p.\u00a0m.",
+  "date.am": "{{time}}\u00a0am",
+  "date.pm": "{{time}}\u00a0pm",
 };
