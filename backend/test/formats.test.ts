@@ -144,6 +144,24 @@ describe.each(FORMATS)("format %i", (format) => {
   });
 });
 
+it("an upgrade that fails changes nothing, and leaves no backup to pile up", async () => {
+  const place = await databaseFrom(join(FIXTURES, "format-4.db"), 4);
+  const engine = await connect(place);
+  onTestFinished(() => engine.db.destroy());
+  await engine.db.schema
+    .createIndex("pause_by_member")
+    .on("member")
+    .column("role")
+    .execute();
+  expect((await runCommand(["serve"], place)).stderr).toContain(
+    "already exists",
+  );
+  expect([
+    await schemaVersion(engine),
+    readdirSync(join(place.DATA_DIR, "backups")),
+  ]).toEqual([4, []]);
+});
+
 it("a database from a newer version is refused", async () => {
   const place = await emptyPlace();
   const { db } = (await storeAt(place)).engine;

@@ -1,3 +1,4 @@
+import { rm } from "node:fs/promises";
 import type { Environment } from "../config/environment";
 import { isoOf, type Clock } from "../utils/clock";
 import { newBackupFile } from "./backups/folder";
@@ -9,6 +10,21 @@ import { outageOf } from "./outages";
 import { IN_MEMORY, openSqlite } from "./sqlite";
 import { Store } from "./store";
 
+async function backUpAndUpgrade(
+  place: Place,
+  engine: Engine,
+  clock: Clock,
+): Promise<void> {
+  const why = `before-format-${SCHEMA_VERSION}`;
+  const file = await newBackupFile(place, why, isoOf(clock()));
+  await writeBackup(place, file);
+  await upgrade(engine).catch(async (error: unknown) => {
+    // The database is unchanged, and a service that keeps restarting would fill the disk with these.
+    await rm(file);
+    throw error;
+  });
+}
+
 /** Opens the gym's database and brings it up to date, after a backup. */
 export async function openStore(
   place: Place & Pick<Environment, "PUSH_RELAY_URL">,
@@ -18,15 +34,9 @@ export async function openStore(
   try {
     engine = await connect(place);
     const version = await schemaVersion(engine);
-    if (version < SCHEMA_VERSION) {
-      const why = `before-format-${SCHEMA_VERSION}`;
-      if (version > 0)
-        await writeBackup(
-          place,
-          await newBackupFile(place, why, isoOf(clock())),
-        );
-      await upgrade(engine);
-    }
+    if (version === 0) await upgrade(engine);
+    else if (version < SCHEMA_VERSION)
+      await backUpAndUpgrade(place, engine, clock);
     return new Store(engine, clock, Boolean(place.PUSH_RELAY_URL));
   } catch (error) {
     await engine?.db.destroy();
