@@ -388,7 +388,11 @@ it("an alert is new until its own reader has seen it", async () => {
   const [{ id, seen }] = await member.notices();
   await other.put("/me/notices/seen", { ids: [id] });
   expect([seen, (await member.notices())[0].seen]).toEqual([false, false]);
-  await member.put("/me/notices/seen", { ids: [id] });
+  const markSeen = () => member.put("/me/notices/seen", { ids: [id] });
+  expect([await markSeen(), await markSeen()]).toEqual([
+    { ids: [id] },
+    { ids: [] },
+  ]);
   expect((await member.notices())[0].seen).toBe(true);
 });
 

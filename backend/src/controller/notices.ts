@@ -19,8 +19,10 @@ declare module "fastify" {
 
 export const noticeEndpoints = endpoints(noticeRoutes, {
   notices: ({ scope, caller, query }) => listNotices(scope, caller, query),
-  markNoticesSeen: ({ perform, caller, body }) =>
-    perform((tx) => markSeen(tx, caller.memberId, body.ids)),
+  markNoticesSeen: ({ write, caller, body }) =>
+    write(async (tx) => ({
+      ids: await markSeen(tx, caller.memberId, body.ids),
+    })),
   pushKey: async ({ resources }) => ({
     publicKey: (await pushKeys(resources.store)).publicKey,
   }),

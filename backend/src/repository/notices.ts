@@ -45,19 +45,22 @@ export async function insertNotices(
     await db.insertInto("notice").values(chunk).execute();
 }
 
+/** Returns those that had not been seen before. */
 export async function markSeen(
   { db }: Sql,
   memberId: string,
   ids: string[],
-): Promise<void> {
-  if (ids.length === 0) return;
-  await db
+): Promise<string[]> {
+  if (ids.length === 0) return [];
+  const marked = await db
     .updateTable("notice")
     .set({ seen: 1 })
     .where("memberId", "=", memberId)
     .where("id", "in", ids)
     .where("seen", "=", 0)
+    .returning("id")
     .execute();
+  return marked.map(({ id }) => id);
 }
 
 export function activeAccounts(

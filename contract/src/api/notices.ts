@@ -86,9 +86,10 @@ export const noticeRoutes = defineRoutes({
     url: "/me/notices/seen",
     access: "ownAccount",
     whenOutdated: true,
-    summary: "Mark some of the caller's notices as seen",
+    summary:
+      "Mark some of the caller's notices as seen. Answers with those that were new",
     body: z.object({ ids: z.array(id).max(200) }),
-    reply: nothing,
+    reply: z.object({ ids: z.array(z.string()) }),
   },
   pushKey: {
     method: "GET",

@@ -32,9 +32,12 @@ export async function takeNewNotices(newestFirst: Notice[]): Promise<Notice[]> {
   return (await takeUnshown(newestFirst)).filter(({ seen }) => !seen).reverse();
 }
 
-/** A failure only leaves them marked as new. */
-export function markSeen(ids: string[]): void {
-  call(api.markNoticesSeen, { body: { ids } }).catch(() => {});
+/** Resolves to those that were new until now. A failure only leaves them marked as new. */
+export function markSeen(ids: string[]): Promise<string[]> {
+  return call(api.markNoticesSeen, { body: { ids } }).then(
+    (reply) => reply.ids,
+    () => [],
+  );
 }
 
 function onNewNotices(handler: (notice: PushedNotice) => void): () => void {

@@ -9,17 +9,19 @@ import { useInView } from "../../../hooks/useInView";
 import { useOnline, useServer } from "../../../hooks/useServer";
 import { AlertCard } from "./AlertCard";
 
-/** Tells the server that these have been seen, and returns those that were new during this visit. */
+/** Tells the server that these have been seen, and returns those that are new or were when this visit began. */
 function useNewIds(notices: Notice[] = []): string[] {
-  const [newIds, setNewIds] = useState<string[]>([]);
+  // The server says which, because a list kept on this device may predate a visit on another.
+  const [firstSeenHere, setFirstSeenHere] = useState<string[]>([]);
   const unseen = notices.filter(({ seen }) => !seen).map(({ id }) => id);
-  if (unseen.some((id) => !newIds.includes(id)))
-    setNewIds([...newIds, ...unseen]);
   const [inView, online, toMark] = [useInView(), useOnline(), unseen.join()];
   useEffect(() => {
-    if (toMark && inView && online) markSeen(toMark.split(","));
+    if (!toMark || !inView || !online) return;
+    void markSeen(toMark.split(",")).then((ids) =>
+      setFirstSeenHere((earlier) => [...earlier, ...ids]),
+    );
   }, [toMark, inView, online]);
-  return newIds;
+  return [...unseen, ...firstSeenHere];
 }
 
 /** One page of alerts, and after it the next, once that is asked for. */

@@ -49,7 +49,7 @@ export function useAlerts(): void {
   const open = useEffectEvent((notice: PushedNotice) => {
     if (!canOpen) return;
     // A reminder is no stored notice, and has an id of another shape.
-    if (idSchema.safeParse(notice.id).success) markSeen([notice.id]);
+    if (idSchema.safeParse(notice.id).success) void markSeen([notice.id]);
     openNotice(notice);
   });
 
