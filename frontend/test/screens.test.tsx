@@ -109,6 +109,23 @@ it("staff add a class with the phone's time picker, and issue access", async () 
   expect(await control("Share")).toBeEnabled();
 });
 
+it("tells a screen reader of a field's error and of a refusal", async () => {
+  const announce = jest.spyOn(AccessibilityInfo, "announceForAccessibility");
+  openApp();
+  await tap("Sign in");
+  await eventually(() =>
+    expect(announce).toHaveBeenCalledWith("Password: Enter your password"),
+  );
+  await type("E-mail", "nobody@example.com");
+  await type("Password", "not-the-password");
+  await tap("Sign in");
+  await eventually(() =>
+    expect(announce).toHaveBeenCalledWith(
+      "That e-mail and password do not match",
+    ),
+  );
+});
+
 describe("tokens", () => {
   it("live in the keychain only, and are dropped if they outlive a reinstall", async () => {
     const member = await gym.desk.member();
