@@ -7,6 +7,7 @@ const OPEN = [
   "GET /",
   "GET /app",
   "GET /app/*",
+  "GET /app/manifest.webmanifest",
   "GET /app-version",
   "GET /gym",
   "GET /health",
@@ -74,6 +75,7 @@ it("lets nobody, a member, another member and staff reach only what is theirs, o
     fullName: "Intruder",
     password: "violet-kettle-window",
     active: false,
+    status: "pending",
     months: 3,
   };
   const attempt = (who, { method, url }, id) =>
