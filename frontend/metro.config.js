@@ -5,8 +5,8 @@ const config = getDefaultConfig(__dirname);
 
 const serverUrl = process.env.EXPO_PUBLIC_API_URL ?? "";
 
-// The address is written into the code, so code that was compiled with another must not be reused.
-config.cacheVersion += serverUrl;
+// The address and the version are written into the code, so code that was compiled with others must not be reused.
+config.cacheVersion += `${serverUrl} ${require("../package.json").version}`;
 
 function refuseReleaseWithoutServer({ dev }, platform) {
   if (dev || !["ios", "android"].includes(platform)) return;
