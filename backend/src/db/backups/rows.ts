@@ -47,6 +47,8 @@ export async function copyRowsOut(engine: Engine, file: string): Promise<void> {
     await upgrade(copy, await schemaVersion(from));
     // PostgreSQL has already checked them, and the tables can then come in any order.
     await sql`pragma foreign_keys = off`.execute(copy.db);
+    // Each insert of many rows keeps a journal of its own, which is small and slow to write to disk.
+    await sql`pragma temp_store = memory`.execute(copy.db);
     await inTransaction(copy, copy, async (to) => {
       for (const { name } of await tablesOf(to))
         await dumpTable(from, to, name);
