@@ -35,7 +35,8 @@ export const access = {
   "signedOut.reset":
     "The gym reset your password. Sign in with the temporary one that they gave you",
   "signedOut.staff": "The gym signed you out of all your devices",
-  "signedOut.deactivated": "Your access was paused. Sign in again",
+  "signedOut.deactivated":
+    "Your access was turned off for a time. Sign in again",
   "signedOut.access_removed": "The gym removed your sign-in. Ask at the desk",
   "signedOut.slip_used":
     "Your temporary password was used on another device. If that was not you, ask the gym for a new one",

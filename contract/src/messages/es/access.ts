@@ -311,9 +311,9 @@ export const access: Translation<typeof english> = {
   "devices.lastUsed": "Último uso: {{when:when}}",
   "devices.since": "Desde: {{when:when}}",
   "devices.signOutThis": "Salir de este dispositivo",
-  "devices.signOutNamed": "Salir de {{name}}",
-  "devices.signedOut": "Fuera",
-  "devices.isSignedOut": "{{name}}: acceso cerrado",
+  "devices.signOutNamed": "Desconectar {{name}}",
+  "devices.signedOut": "Desconectado",
+  "devices.isSignedOut": "{{name}}: dispositivo desconectado",
   "devices.others": "Desconectar los demás",
   "devices.othersTitle": "¿Desconectar tus otros dispositivos?",
   "devices.othersIntro":

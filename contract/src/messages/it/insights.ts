@@ -73,7 +73,7 @@ export const insights: Translation<typeof english> = {
   "insights.cancelled.excused": "Disdetta",
   "insights.cancelled.late": "Disdetta tardiva",
   "insights.cancelled.class": "Lezione annullata",
-  "insights.cancelled.staff": "Disdetta dallo staff",
+  "insights.cancelled.staff": "Annullata dallo staff",
   "insights.paidWith.session": "Ingresso",
   "insights.paidWith.credit": "Buono",
   "insights.paidWith.plan": "Piano",

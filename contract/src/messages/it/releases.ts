@@ -48,7 +48,7 @@ export const releases: Translation<typeof english> = {
   "browser.unknown": "Browser",
   "whatsNew.title": "Le novità della {{version}}",
   "whatsNew.builtIn":
-    "Indica la lezione che preferisci quando chiedi un recupero\nCambia lezione, o prenotala per le prossime quattro settimane, in tre tocchi\nUsa l'app in italiano, inglese o spagnolo",
+    "Indica la lezione che preferisci quando chiedi una lezione di recupero\nCambia lezione, o prenotala per le prossime quattro settimane, in tre tocchi\nUsa l'app in italiano, inglese o spagnolo",
   "versions.label": "Avvisa i soci di un aggiornamento",
   "versions.title": "Versioni dell'app",
   "versions.platform": "Piattaforma",

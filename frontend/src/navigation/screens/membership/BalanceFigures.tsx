@@ -5,7 +5,7 @@ import { Figures } from "../../../components/Figures";
 import { VStack } from "../../../components/Stacks";
 import { useGymClock } from "../../../hooks/useGymClock";
 import { joined } from "../../../utils/phrases";
-import { sayWeekUse } from "./phrases";
+import { hasEnded, remainingFigure, sayWeekUse } from "./phrases";
 
 type Props = {
   balance: Balance;
@@ -19,7 +19,8 @@ export function BalanceFigures({ balance, middle }: Props): ReactElement {
   const unlimited = isUnlimited(membership);
   const other = middle === "attended" ? "booked" : "attended";
   const more = joined(
-    sayWeekUse(balance, today) ?? (unlimited && t("membership.unlimited")),
+    sayWeekUse(balance, today) ??
+      (unlimited && !hasEnded(membership, today) && t("membership.unlimited")),
     balance[other] > 0 && t(`balance.${other}Count`, { count: balance[other] }),
     unlimited && remaining > 0 && t("membership.kept", { count: remaining }),
   );
@@ -27,7 +28,7 @@ export function BalanceFigures({ balance, middle }: Props): ReactElement {
     <VStack gap={6}>
       <Figures
         figures={{
-          [t("balance.remaining")]: unlimited ? "∞" : remaining,
+          [t("balance.remaining")]: remainingFigure(membership, today),
           [t(`balance.${middle}`)]: balance[middle],
           [t("balance.makeUps")]: stillUsable(credits, today).length,
         }}

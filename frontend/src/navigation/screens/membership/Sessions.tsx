@@ -32,9 +32,10 @@ function sayRunningOut(
   if (day < today) return t("balance.ended");
   if (daysApart(today, day) <= ENDING_WARNING_DAYS)
     return t("balance.ending", { day });
-  return remaining <= LOW_SESSIONS && !isUnlimited(membership)
-    ? t("membership.alert.left", { count: remaining })
-    : undefined;
+  if (remaining > LOW_SESSIONS || isUnlimited(membership)) return undefined;
+  return remaining === 0
+    ? t("booking.obstacle.NO_SESSIONS")
+    : t("membership.alert.left", { count: remaining });
 }
 
 export function Sessions(): ReactElement {

@@ -24,7 +24,23 @@ export function sayLeft(membership: Membership | null): string {
     : t("membership.left", { count: sessionsLeft(membership) });
 }
 
-/** "1 of 2 this week", for the week of `day`. Nothing on a plan with no weekly limit, or for a week that is over. */
+export function hasEnded(
+  membership: Membership | null,
+  today: string,
+): boolean {
+  return !!membership && membership.endDate < today;
+}
+
+/** The figure under Remaining. An unlimited plan gives nothing once it has ended. */
+export function remainingFigure(
+  membership: Membership | null,
+  today: string,
+): number | string {
+  if (!isUnlimited(membership)) return sessionsLeft(membership);
+  return hasEnded(membership, today) ? 0 : "∞";
+}
+
+/** "1 of 2 this week", for the week of `day`. Nothing on a plan with no weekly limit, or for a week or a membership that is over. */
 export function sayWeekUse(
   { membership, usedByWeek }: Pick<Balance, "membership" | "usedByWeek">,
   today: string,
@@ -32,19 +48,21 @@ export function sayWeekUse(
 ): string | undefined {
   const limit = membership?.plan.perWeek;
   const monday = mondayOf(day);
-  if (!limit || monday < mondayOf(today)) return undefined;
+  if (!limit || monday < mondayOf(today) || hasEnded(membership, today))
+    return undefined;
   return t(monday <= today ? "membership.thisWeek" : "membership.thatWeek", {
     used: usedByWeek[monday] ?? 0,
     limit,
   });
 }
 
-/** What a member can still book in the week of `day`: "Unlimited", "1 of 2 this week" or "14 sessions left". */
+/** What a member can still book in the week of `day`: "Unlimited", "1 of 2 this week" or "14 sessions left". Nothing once the membership has ended. */
 export function sayAllowance(
   balance: Pick<Balance, "membership" | "usedByWeek">,
   today: string,
   day = today,
-): string {
+): string | undefined {
+  if (hasEnded(balance.membership, today)) return undefined;
   const weekUse = sayWeekUse(balance, today, day);
   return weekUse && isUnlimited(balance.membership)
     ? weekUse
@@ -67,7 +85,7 @@ export function sayMembership(
   const end = sayDate(membership.endDate, today);
   if (membership.status === "suspended")
     return t("membership.suspendedUntil", { end });
-  if (membership.endDate < today) return t("membership.endedOn", { end });
+  if (hasEnded(membership, today)) return t("membership.endedOn", { end });
   const pause = rangeOn(membership.pauses, today);
   if (pause)
     return t("membership.pausedUntil", { end: sayDate(pause.toDate, today) });

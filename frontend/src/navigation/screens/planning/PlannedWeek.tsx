@@ -61,7 +61,8 @@ type ClassesProps = { monday: string; classes: GymClass[] };
 
 /** A coach's own classes come first, and then everyone else's. */
 function CoachClasses({ monday, classes }: ClassesProps): ReactElement {
-  const me = useMe().instructorName ?? "";
+  const { instructorName, fullName } = useMe();
+  const me = instructorName ?? fullName;
   const own = classes.filter(({ instructor }) => sameName(instructor, me));
   const others = classes.filter((gymClass) => !own.includes(gymClass));
   if (own.length === 0) return <WeekClasses {...{ monday, classes }} />;

@@ -1,9 +1,7 @@
 import {
   GRANTS_COUNTED_DAYS,
-  isUnlimited,
   MISSES_COUNTED_DAYS,
   sayList,
-  sessionsLeft,
   t,
   type MemberRecord as RecordOfMember,
 } from "@gym/contract";
@@ -12,7 +10,7 @@ import { Figures } from "../../../components/Figures";
 import { Row, RowGroup } from "../../../components/Rows";
 import { useGymClock } from "../../../hooks/useGymClock";
 import { joined } from "../../../utils/phrases";
-import { sayMembership } from "../membership/phrases";
+import { remainingFigure, sayMembership } from "../membership/phrases";
 
 /** What staff weigh before they grant a recovery. */
 export function MemberRecord({
@@ -28,9 +26,7 @@ export function MemberRecord({
     <>
       <Figures
         figures={{
-          [t("record.remaining")]: isUnlimited(membership)
-            ? "∞"
-            : sessionsLeft(membership),
+          [t("record.remaining")]: remainingFigure(membership, today),
           [t("record.missed", { days })]: lateCancels + noShows,
           [t("record.granted", { days: GRANTS_COUNTED_DAYS })]:
             recoveriesGranted,
