@@ -101,10 +101,9 @@ test("no text on any screen bypasses the catalogue", async ({
       expect(await page.evaluate(() => document.body.innerText), name).toMatch(
         /[а-я]/i,
       );
+      const words = await page.evaluate(wordsOnScreen);
       const known = new Set(fromServer.match(/[a-z]{3,}/g));
-      const bypassing = (await page.evaluate(wordsOnScreen)).filter(
-        (word) => !known.has(word),
-      );
+      const bypassing = words.filter((word) => !known.has(word));
       expect.soft([...new Set(bypassing)], name).toEqual([]);
     },
   );

@@ -155,3 +155,13 @@ it.each([
       await nobody.outcome(method, path, { email: "new@example.com" }),
     ).toBe("404 NOT_FOUND");
 });
+
+it("takes an empty query value as one that was left out", async () => {
+  const { desk } = await openGym();
+  for (const path of [
+    "/app-version?platform=",
+    "/requests?status=&kind=",
+    "/members?membership=&limit=",
+  ])
+    expect(await desk.get(path)).toEqual(await desk.get(path.split("?")[0]));
+});

@@ -6,7 +6,6 @@ import {
   control,
   eventually,
   gym,
-  idle,
   openApp,
   openAs,
   sees,
@@ -188,8 +187,7 @@ describe("a newer version", () => {
     await announce("2.0", "2.0");
     await sees("Update to continue");
     await tap("Update");
-    await idle(300);
-    expect(phone.opened).toEqual([STORES[Platform.OS]]);
+    await eventually(() => expect(phone.opened).toEqual([STORES[Platform.OS]]));
     phone.storeOpens = false;
     await tap("Update");
     await sees(STORES[Platform.OS]);

@@ -57,6 +57,9 @@ function schemaOf(spec: RouteSpec): FastifySchema {
   };
 }
 
+const withoutEmpty = (query: object): object =>
+  Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ""));
+
 export function addEndpoints(
   app: FastifyInstance,
   resources: Resources,
@@ -71,9 +74,10 @@ export function addEndpoints(
       config: { spec, ...config },
       exposeHeadRoute: !spec.produces,
       ...(spec.consumes && { bodyLimit: MAX_IMPORT_BYTES }),
-      // A body whose fields are all optional may be left out.
+      // A body whose fields are all optional may be left out, and `?status=` means no status.
       preValidation: (request, _reply, done) => {
         if (spec.body) request.body ??= {};
+        if (spec.query) request.query = withoutEmpty(request.query as object);
         done();
       },
       handler: (request, reply) =>

@@ -1,6 +1,6 @@
 import { t } from "@gym/contract";
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfig } from "react-native-toast-message";
 import { COLUMN_WIDTH } from "../constants/layout";
@@ -17,7 +17,7 @@ const ICONS = {
   news: "notifications",
   danger: "alert-circle",
 } as const;
-const ABOVE_TAB_BAR = 72;
+const TAB_BAR_HEIGHT = 62;
 
 function ToastCard({
   title,
@@ -39,7 +39,11 @@ function ToastCard({
       <Icon name={ICONS[tone]} size={22} color={tone} />
       <VStack grow gap={1}>
         <AppText kind="strong">{title}</AppText>
-        {!!body && <AppText kind="small">{body}</AppText>}
+        {!!body && (
+          <AppText kind="small" numberOfLines={4}>
+            {body}
+          </AppText>
+        )}
       </VStack>
       {action && (
         <Tappable
@@ -69,20 +73,32 @@ const CONFIG: ToastConfig = {
     isVisible && <ToastCard {...(props as ToastMessage)} />,
 };
 
+/** It ends above the tab bar, so that a toast sliding in cannot take a tap that was meant for a tab. */
 export function ToastHost(): ReactElement {
+  const bottom = useSafeAreaInsets().bottom + TAB_BAR_HEIGHT;
   return (
-    <Toast
-      config={CONFIG}
-      type="message"
-      position="bottom"
-      // The shell keeps it above the keyboard. The library would do that on iOS only.
-      avoidKeyboard={false}
-      bottomOffset={useSafeAreaInsets().bottom + ABOVE_TAB_BAR}
-    />
+    <View style={[styles.stage, { bottom }]}>
+      <Toast
+        config={CONFIG}
+        type="message"
+        position="bottom"
+        // The shell keeps it above the keyboard. The library would do that on iOS only.
+        avoidKeyboard={false}
+        bottomOffset={10}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  stage: {
+    position: "absolute",
+    top: 0,
+    left: 0,
+    right: 0,
+    overflow: "hidden",
+    pointerEvents: "box-none",
+  },
   card: {
     width: "92%",
     maxWidth: COLUMN_WIDTH - 24,

@@ -23,7 +23,6 @@ export const gym = {};
 export const source = (path) => require(`../../src/${path}`);
 
 const pause = (ms) => new Promise((done) => setTimeout(done, ms));
-export const idle = (ms) => act(() => pause(ms));
 
 export function withRealServer(settings = {}) {
   let [port, folder] = ["0", undefined];
@@ -61,6 +60,7 @@ export function withRealServer(settings = {}) {
     cleanup();
     source("api/caches").publicCache.clear();
     source("api/connection").setReachable(true);
+    // Longer than the caches put off a save, so that none lands in the next test.
     await pause(400);
     const { useDeviceMemory } = source("device/deviceMemory");
     useDeviceMemory.setState(useDeviceMemory.getInitialState());
@@ -88,7 +88,20 @@ export function openApp(gateway) {
 
 /** Lets the cache be saved, then closes the app. */
 export async function closeApp() {
-  await idle(600);
+  const { personalCache } = source("api/caches");
+  const readAt = (queries) =>
+    queries
+      .filter(({ state }) => state.data !== undefined)
+      .map(({ state }) => state.dataUpdatedAt);
+  await eventually(async () => {
+    const saved = JSON.parse(await AsyncStorage.getItem("personal:cache"));
+    expect(personalCache.isFetching()).toBe(0);
+    // Nothing is saved for someone who is signed out.
+    if (source("context/account").useAccount.getState().member)
+      expect(readAt(saved.clientState.queries)).toEqual(
+        readAt(personalCache.getQueryCache().getAll()),
+      );
+  });
   screen.unmount();
 }
 
@@ -102,12 +115,11 @@ const takesTaps = (node) =>
 
 /** Waits, as a finger would, for a sheet to settle. */
 export async function tap(name, role) {
-  for (
-    let tries = 0;
-    tries < 50 && !takesTaps(await control(name, role));
-    tries++
-  )
-    await idle(100);
+  await eventually(() =>
+    expect(
+      takesTaps(screen.getAllByRole(role ?? "button", { name }).at(-1)),
+    ).toBe(true),
+  );
   fireEvent.press(await control(name, role));
 }
 
