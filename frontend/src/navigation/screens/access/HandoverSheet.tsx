@@ -9,6 +9,7 @@ import { Sheet } from "../../../components/Sheet";
 import { HStack, VStack } from "../../../components/Stacks";
 import { useCloseSheet } from "../../../context/sheets";
 import { files } from "../../../device/files";
+import { useBreakpoints } from "../../../hooks/useBreakpoints";
 import { useServer } from "../../../hooks/useServer";
 import { useWrite } from "../../../hooks/useWrite";
 import { QrCode } from "./QrCode";
@@ -31,10 +32,12 @@ function SendButtons({ issuer, slip }: SlipProps): ReactElement {
   const text = slipText(issuer, slip);
   const print = useWrite(() => printSlips(issuer, [slip]));
   const { shareText } = files;
+  const { stacked } = useBreakpoints();
+  const Stack = stacked ? VStack : HStack;
   return (
-    <HStack>
+    <Stack>
       <Button
-        grow
+        grow={!stacked}
         compact
         look="outline"
         label={t("handover.print")}
@@ -42,7 +45,7 @@ function SendButtons({ issuer, slip }: SlipProps): ReactElement {
       />
       {shareText ? (
         <Button
-          grow
+          grow={!stacked}
           compact
           look="outline"
           label={t("handover.share")}
@@ -51,14 +54,14 @@ function SendButtons({ issuer, slip }: SlipProps): ReactElement {
         />
       ) : (
         <Button
-          grow
+          grow={!stacked}
           compact
           look="outline"
           label={t(copied ? "handover.copied" : "handover.copy")}
           onPress={() => void setStringAsync(text).then(setCopied)}
         />
       )}
-    </HStack>
+    </Stack>
   );
 }
 
