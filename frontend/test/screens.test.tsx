@@ -1,5 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { AccessibilityInfo, Platform } from "react-native";
 import {
   closeApp,
@@ -16,6 +16,7 @@ import {
   withRealServer,
 } from "./support/app";
 import { phone } from "./support/phone";
+import { timePickers } from "./support/timePickers";
 
 withRealServer();
 
@@ -84,11 +85,8 @@ it("staff add a class with the phone's time picker, and issue access", async () 
   await tap("Add class");
   await tap("Spin", "radio");
   await tap("Time: 18:00");
-  fireEvent(
-    screen.UNSAFE_getByType("DateTimePicker"),
-    "valueChange",
-    {},
-    new Date("2000-01-01T07:45:00Z"),
+  act(() =>
+    timePickers()[0].onValueChange({}, new Date("2000-01-01T07:45:00Z")),
   );
   await tap("Add class");
   await sees("60 min");

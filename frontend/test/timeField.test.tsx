@@ -4,6 +4,7 @@ import { Platform } from "react-native";
 import { TimeField } from "../src/components/TimeField";
 import "../src/device/catalogues";
 import { phone } from "./support/phone";
+import { timePickers } from "./support/timePickers";
 
 // The real icon loads its font after the test has ended.
 jest.mock("../src/components/Icon", () => ({ Icon: () => null }));
@@ -31,12 +32,7 @@ it.each([
     render(field());
     fireEvent.press(screen.getByText(shown));
     screen.rerender(field());
-    const pickers =
-      Platform.OS === "android"
-        ? phone.timeDialogs
-        : screen
-            .UNSAFE_getAllByType("DateTimePicker")
-            .map(({ props }) => props);
+    const pickers = timePickers();
     expect(pickers).toMatchObject([
       { timeZoneName: "UTC", ...expected[Platform.OS] },
     ]);

@@ -20,6 +20,7 @@ import {
 } from "../service/booking/rosters";
 import { findWalkIns, readRoster } from "../service/booking/rosterViews";
 import { readWeekClasses } from "../service/booking/weekClasses";
+import { classesJson } from "./classesJson";
 import { endpoints } from "./routing";
 
 export const bookingEndpoints = endpoints(bookingRoutes, {
@@ -67,9 +68,10 @@ export const bookingEndpoints = endpoints(bookingRoutes, {
   bookingDays: async ({ scope, caller, query }) => ({
     items: await readBookingDays(scope, caller.memberId, query.weekOf),
   }),
-  weekClasses: async ({ scope, caller, params }) => ({
-    items: await readWeekClasses(scope, caller, params.id),
-  }),
+  weekClasses: async ({ scope, caller, params, reply }) =>
+    reply
+      .type("application/json")
+      .send(classesJson(await readWeekClasses(scope, caller, params.id))),
   gymClass: ({ scope, caller, params }) =>
     readMyClass(scope, caller, params.id),
 
