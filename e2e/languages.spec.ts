@@ -89,7 +89,8 @@ test("no text on any screen bypasses the catalogue", async ({
     const isCall = ({ pathname }) => !/^\/(app\/|me\/stream)/.test(pathname);
     await page.route(isCall, async (route) => {
       const response = await route.fetch();
-      fromServer += ` ${valuesIn(await response.json()).toLowerCase()}`;
+      const values = valuesIn(await response.json());
+      fromServer += ` ${values.toLowerCase()}`;
       await route.fulfill({ response });
     });
   };
