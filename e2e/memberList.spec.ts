@@ -240,6 +240,13 @@ test("Members draws and refetches only what is near the screen, and a search sta
   const PAGES_READ = 12;
   expect(offsets.size).toBeLessThanOrEqual(PAGES_READ / 2);
 
+  await staff.tab("Requests");
+  await staff.isOn("Requests");
+  await staff.page.waitForTimeout(1000);
+  expect(await staff.page.getByText(/^Listed/).count()).toBeLessThan(60);
+  await staff.tab("Members");
+  await expect(staff.text("Listed Last")).toBeInViewport();
+
   await staff.fill("Search members", "listed");
   await expect(staff.text("Listed 1000")).toBeInViewport();
 });

@@ -22,10 +22,14 @@ test("a member opens beside the list, by keyboard alone, and every step has an a
 
   await keyboard.press("/");
   await expect(app.field("Search members")).toBeFocused();
+  await app.sees("Bo Late");
   await keyboard.type("ann");
   await expect(app.text("Bo Late")).toHaveCount(0);
-  await keyboard.press("Enter");
-  await app.isOn("MemberPage");
+  // Enter opens the only match once the last letter's answer is in.
+  await expect(async () => {
+    if (await hasFocus(app.part("Members"))) await keyboard.press("Enter");
+    await expect(app.part("MemberPage")).toBeVisible({ timeout: 3000 });
+  }).toPass();
   await app.isOn("Members");
   expect(await hasFocus(app.part("MemberPage"))).toBe(true);
   await expect(app.page).toHaveURL(new RegExp(`/app/member/${ann.id}$`));

@@ -1,8 +1,9 @@
 import { FlashList, type FlashListProps } from "@shopify/flash-list";
-import type { ReactElement } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { Activity, type ReactElement } from "react";
+import { Platform, StyleSheet, useWindowDimensions, View } from "react-native";
 import { COLUMN_WIDTH, GUTTER } from "../constants/layout";
 import { useBreakpoints } from "../hooks/useBreakpoints";
+import { useInView } from "../hooks/useInView";
 
 type Props<T> = FlashListProps<T> & {
   /** The list goes back to its top when this changes, as after a new search. */
@@ -19,18 +20,22 @@ export function WindowedList<T>({
 }: Props<T>): ReactElement {
   const fills = useBreakpoints().wide && wide;
   const { height } = useWindowDimensions();
+  // In a browser, a hidden screen's rows measure nothing, so the list would draw them all to fill its height.
+  const asleep = !useInView() && Platform.OS === "web";
   return (
     <View style={[styles.frame, !fills && styles.column]}>
-      <FlashList
-        key={resetKey}
-        tabIndex={0}
-        keyboardShouldPersistTaps="handled"
-        drawDistance={height / 2}
-        onEndReachedThreshold={2}
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={styles.content}
-        {...props}
-      />
+      <Activity mode={asleep ? "hidden" : "visible"}>
+        <FlashList
+          key={resetKey}
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          drawDistance={height / 2}
+          onEndReachedThreshold={2}
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={styles.content}
+          {...props}
+        />
+      </Activity>
     </View>
   );
 }
