@@ -1,5 +1,4 @@
 // A week's classes are the same objects for every reader without a place in them, so each is written as JSON once.
-// docs/performance.md gives the gain.
 import { myClassSchema, type MyClass } from "@gym/contract";
 
 const written = new WeakMap<MyClass, string>();
