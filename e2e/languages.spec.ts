@@ -29,6 +29,38 @@ test("the device's language comes before sign-in, then the gym's, then the perso
   await app.sees("mercoledì 3");
 });
 
+test("what is being typed lasts through a change of language or clock", async ({
+  demo,
+  open,
+}) => {
+  await demo.desk.patch("/settings", { language: "es", clock: 12 });
+  let answer;
+  const held = new Promise((resolve) => (answer = resolve));
+  const app = await open(demo, undefined, {
+    locale: "de-DE",
+    before: (page) =>
+      page.route(`${demo.url}/gym`, (route) =>
+        held.then(() => route.continue()),
+      ),
+  });
+  await app.fill("E-mail", "maya@example.com");
+  await app.fill("Password", "half typed");
+  answer();
+  await expect(app.field("Contraseña")).toHaveValue("half typed");
+  await expect(app.field("Contraseña")).toBeFocused();
+
+  const { id } = await demo.desk.member();
+  await demo.desk.patch("/settings", { language: "en" });
+  const desk = await open(demo, demo.desk);
+  await desk.goto(`member/${id}/recovery`);
+  const note = desk.top.getByRole("textbox");
+  await note.fill("Knee");
+  await demo.desk.patch("/settings", { language: "it", clock: 24 });
+  await expect(desk.page.locator("html")).toHaveAttribute("lang", "it");
+  await expect(desk.button("Indietro")).toBeVisible();
+  await expect(note).toHaveValue("Knee");
+});
+
 /** Swaps every letter of every message for a Cyrillic one, so that a Latin word on screen came from somewhere else. */
 function pseudoTranslated(script) {
   const swap = (letter) =>

@@ -104,7 +104,10 @@ test("an answer to an older request stays in view until it has been seen", async
     toDate: "2027-03-12",
   });
   await demo.desk.post(`/requests/${id}/decision`, { decision: "reject" });
-  const app = await open(demo, member);
+  // With no live stream, the list still calls the answer unseen on the way back.
+  const app = await open(demo, member, {
+    before: (page) => page.route("**/me/stream", () => {}),
+  });
   await app.tab("Sessions");
   await expect
     .poll(async () => (await member.get(`/recovery-requests/${id}`)).unseen)

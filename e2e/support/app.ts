@@ -66,6 +66,8 @@ export class App {
 
   /** In any language. */
   async signIn({ email, password }) {
+    // A sheet holds the focus until it has slid away.
+    await this.seesNoSheet();
     const box = (kind) => this.part("SignIn").locator(`[autocomplete=${kind}]`);
     await box("username").fill(email);
     await box("current-password").fill(password);

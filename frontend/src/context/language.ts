@@ -14,7 +14,7 @@ const KEY = "locale";
 
 const keyOf = ({ language, clock }: Locale): string => `${language} ${clock}`;
 
-/** Changes when the app's words do, so that whatever is keyed by it is drawn again. */
+/** Changes when the app's words do, so that whatever reads it is drawn again. Each screen does, and so must a memoized part of one. */
 export const useLocaleKey = create<string>(() => keyOf(DEFAULT_LOCALE));
 
 export function deviceLanguage(): Language | undefined {

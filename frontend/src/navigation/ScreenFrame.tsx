@@ -1,19 +1,16 @@
 import { useNavigationState, useRoute } from "@react-navigation/native";
 import { Suspense, type ReactElement, type ReactNode } from "react";
 import { Loading } from "../components/States";
-import { useLocaleKey } from "../context/language";
 import { InViewContext, useInView } from "../hooks/useInView";
-import { SCREENS } from "./paths";
 import { useOwnPanes } from "./useOwnPanes";
 
-/** Around each screen: says whether it is in view, waits for its code, and draws it again in a new language. */
+/** Around each screen: says whether it is in view, and waits for its code. */
 export function ScreenFrame({
   children,
 }: {
   children: ReactNode;
 }): ReactElement {
-  const { key, name } = useRoute();
-  const locale = useLocaleKey();
+  const { key } = useRoute();
   const chosen = useNavigationState(
     ({ routes, index }) => routes[index]?.key === key,
   );
@@ -22,13 +19,7 @@ export function ScreenFrame({
   const shown = (useOwnPanes() && !inTabs) || chosen;
   return (
     <InViewContext value={useInView() && shown}>
-      {/* The tabs' navigator is no screen, and would forget its tab. */}
-      <Suspense
-        key={name in SCREENS ? locale : undefined}
-        fallback={<Loading />}
-      >
-        {children}
-      </Suspense>
+      <Suspense fallback={<Loading />}>{children}</Suspense>
     </InViewContext>
   );
 }

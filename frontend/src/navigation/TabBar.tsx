@@ -23,7 +23,7 @@ export function TabBar({
   const colors = useColors();
   const pending = usePendingRequests();
   const alerts = useUnreadAlerts(state.routeNames.includes("MyBookings"));
-  const locale = useLocaleKey();
+  useLocaleKey();
   if (useDeskLayout()) return null;
   return (
     <View
@@ -36,7 +36,7 @@ export function TabBar({
         },
       ]}
     >
-      <View key={locale} role="tablist" style={styles.tabs}>
+      <View role="tablist" style={styles.tabs}>
         {state.routes.map(({ key, name, params }, index) => {
           const tab = TABS[name as TabName];
           const label = t(tab.label);

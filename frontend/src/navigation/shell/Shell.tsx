@@ -46,7 +46,7 @@ export function Shell({ state, descriptors, children }: Props): ReactElement {
   const mode = useAppMode();
   const online = useOnline();
   const [deskLayout, ownPanes] = [useDeskLayout(), useOwnPanes()];
-  const locale = useLocaleKey();
+  useLocaleKey();
   useStackKeys(state, deskLayout);
   useEffect(() => closeAllSheets, [mode, member?.id]);
   // A browser's Back button changes the screen under a sheet.
@@ -72,11 +72,9 @@ export function Shell({ state, descriptors, children }: Props): ReactElement {
       ]}
     >
       <View style={styles.row}>
-        <Suspense>
-          {deskLayout && <SideRail key={locale} state={state} />}
-        </Suspense>
+        <Suspense>{deskLayout && <SideRail state={state} />}</Suspense>
         <View style={styles.fill}>
-          <View key={locale} style={styles.banners}>
+          <View style={styles.banners}>
             <VersionWatch atRest={state.index === 0 && !!member} />
             {!online && (
               <Banner

@@ -4,6 +4,7 @@ import { memo, type ReactElement } from "react";
 import { Button } from "../../../components/Button";
 import { ClassCard } from "../../../components/ClassCard";
 import { Tag } from "../../../components/Tag";
+import { useLocaleKey } from "../../../context/language";
 import { hasStarted } from "../../../utils/classTimes";
 import { placeTag } from "./placeTags";
 import { useTakePlace } from "./useTakePlace";
@@ -26,6 +27,7 @@ export const BookableCard = memo(function BookableCard({
   namesCredit,
   onTaken,
 }: Props): ReactElement {
+  useLocaleKey();
   const navigation = useNavigation();
   const take = useTakePlace(gymClass, onTaken);
   const { id, status, freePlaces, waitlistEntry } = gymClass;
