@@ -118,7 +118,8 @@ test("the benchmark's app makes the real app's requests", async ({
   expect({
     published: await readsAfter(
       () => desk.publish(draft),
-      () => expect(app.button("Later week")).toBeEnabled(),
+      () =>
+        expect.poll(() => real).toContain(`/weeks/${draft.weekId}/sessions`),
     ),
     anotherBooks: await readsAfter(
       () => other.book(gymClass),
@@ -129,6 +130,6 @@ test("the benchmark's app makes the real app's requests", async ({
       shows("Nora"),
     ),
     books: await readsAfter(() => app.tap(/^Book /), shows("Booked")),
-  }).toMatchObject({ anotherBooks: 0, edited: 1 });
+  }).toMatchObject({ published: 2, anotherBooks: 0, edited: 1 });
   standIn.stream.close();
 });

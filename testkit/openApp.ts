@@ -1,10 +1,13 @@
 // A member's open app, without its screens: it holds the live stream and makes the reads that the real one makes
 // on Schedule. The benchmark runs a thousand of them, and e2e/live.spec.ts holds its requests to the real app's.
+import { setTimeout as sleep } from "node:timers/promises";
 import {
   api,
   concernsRead,
   mondayOf,
+  offlineCopyDelayMs,
   SEQ_HEADER,
+  WEEKS_KEPT_OFFLINE,
   type GymClass,
   type Listing,
   type LiveUpdate,
@@ -12,8 +15,6 @@ import {
   type Week,
 } from "@gym/contract";
 import { openStream, send, type OpenStream } from "./http";
-
-const WEEKS_KEPT_OFFLINE = 3;
 
 interface Read {
   spec: RouteSpec;
@@ -99,8 +100,9 @@ export class OpenApp {
     if (read.spec === api.weekClasses)
       for (const { id, freePlaces } of (body as Listing<GymClass>).items)
         this.onPlaces(id, freePlaces);
-    if (read.spec === api.weeks)
-      await this.keepForOffline(body as Listing<Week>);
+    if (read.spec !== api.weeks) return;
+    if (this.stream) await sleep(offlineCopyDelayMs());
+    await this.keepForOffline(body as Listing<Week>);
   }
 
   private async keepForOffline({ items }: Listing<Week>): Promise<void> {

@@ -2,6 +2,7 @@
 export type Topic =
   | "gym"
   | "weeks"
+  | "closures"
   | "classes"
   /** Class types and the weekly template. */
   | "planning"
@@ -52,6 +53,11 @@ export function concernsRead(
 }
 
 export const HEARTBEAT_MS = 20_000;
+
+export const WEEKS_KEPT_OFFLINE = 3;
+
+/** Every open app hears of a new week at once, so each waits a while of its own before it reads its offline copy. */
+export const offlineCopyDelayMs = (): number => Math.random() * 8000;
 
 /** On a read's reply: the commit that it reaches up to. */
 export const SEQ_HEADER = "x-seq";

@@ -1,5 +1,6 @@
 import type { Flag } from "../db/columns";
 import type { Db, Sql } from "../db/engine";
+import { prepared, type Slots } from "../db/prepared";
 import type { Row } from "../db/tables";
 
 export type CreditRow = Row<"makeupCredit">;
@@ -36,15 +37,19 @@ export function findCredit(
   return credits(db).where("makeupCredit.id", "=", id).executeTakeFirst();
 }
 
+const memberQuery = prepared(
+  (db, p: Slots<{ memberId: string; endingFrom: string }>) =>
+    credits(db)
+      .where("makeupCredit.memberId", "=", p.memberId)
+      .where("expiresOn", ">=", p.endingFrom),
+);
+
 export function creditsOfMember(
-  { db }: Sql,
+  on: Sql,
   memberId: string,
   endingFrom: string,
 ): Promise<ListedCredit[]> {
-  return credits(db)
-    .where("makeupCredit.memberId", "=", memberId)
-    .where("expiresOn", ">=", endingFrom)
-    .execute();
+  return memberQuery.all(on, { memberId, endingFrom });
 }
 
 export async function creditsOfRequests(

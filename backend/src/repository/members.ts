@@ -1,6 +1,7 @@
 import type { AccessState, Listing, PageQuery, Role } from "@gym/contract";
 import { sql, type SelectQueryBuilder } from "kysely";
 import type { Sql } from "../db/engine";
+import { prepared, type Slots } from "../db/prepared";
 import type { Row, Tables } from "../db/tables";
 import { pageOf } from "./paging";
 
@@ -17,14 +18,18 @@ export type ListedMember = MemberRow & { access: AccessState };
 
 export const listed = ({
   db,
-}: Sql): SelectQueryBuilder<Tables, "member", ListedMember> =>
+}: Pick<Sql, "db">): SelectQueryBuilder<Tables, "member", ListedMember> =>
   db.selectFrom("member").selectAll().select(accessState.as("access"));
+
+const memberQuery = prepared((db, p: Slots<{ id: string }>) =>
+  listed({ db }).where("id", "=", p.id),
+);
 
 export function findMember(
   on: Sql,
   id: string,
 ): Promise<ListedMember | undefined> {
-  return listed(on).where("id", "=", id).executeTakeFirst();
+  return memberQuery.one(on, { id });
 }
 
 export function findMemberByEmail(

@@ -50,7 +50,7 @@ const upcomingQuery = prepared(
           .select(({ fn }) => fn.max("pastUpcomingLimit").as("flag"))
           .whereRef("entry.sessionId", "=", "booking.sessionId")
           .whereRef("entry.memberId", "=", "booking.memberId")
-          .where("entry.status", "=", "promoted")
+          .where("entry.status", "=", sql.lit("promoted" as const))
           .as("waitedForSlot"),
       )
       .where("memberId", "=", p.memberId)

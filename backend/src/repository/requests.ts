@@ -4,8 +4,9 @@ import type {
   PageQuery,
   RequestStatus,
 } from "@gym/contract";
-import { sql } from "kysely";
+import { sql, type Expression } from "kysely";
 import type { Db, Sql } from "../db/engine";
+import { prepared, type Slots } from "../db/prepared";
 import type { Row } from "../db/tables";
 import { pageOf } from "./paging";
 
@@ -18,10 +19,12 @@ export function isRecovery(row: RequestRow): row is RecoveryRow {
   return row.kind === "recovery";
 }
 
-const statusOn = (today: string) =>
+type Today = string | Expression<string>;
+
+const statusOn = (today: Today) =>
   sql<RequestStatus>`case when request.status = 'pending' and "answerBy" < ${today} then 'expired' else request.status end`;
 
-const requests = (db: Db, today: string) =>
+const requests = (db: Db, today: Today) =>
   db
     .selectFrom("request")
     .innerJoin("member", "member.id", "request.memberId")
@@ -46,9 +49,9 @@ const requests = (db: Db, today: string) =>
     ])
     .select(["fullName as memberName", statusOn(today).as("status")]);
 
-const storedPending = (db: Db, today: string) =>
-  requests(db, today).where("request.status", "=", "pending");
-const pending = (db: Db, today: string) =>
+const storedPending = (db: Db, today: Today) =>
+  requests(db, today).where("request.status", "=", sql.lit("pending" as const));
+const pending = (db: Db, today: Today) =>
   storedPending(db, today).where(statusOn(today), "=", "pending");
 
 export function findRequest(
@@ -59,16 +62,20 @@ export function findRequest(
   return requests(db, today).where("request.id", "=", id).executeTakeFirst();
 }
 
+const pendingQuery = prepared(
+  (db, p: Slots<{ memberId: string; today: string }>) =>
+    pending(db, p.today)
+      .where("memberId", "=", p.memberId)
+      .orderBy("request.id"),
+);
+
 /** Oldest first. */
 export function pendingRequestsOf(
-  { db }: Sql,
+  on: Sql,
   memberId: string,
   today: string,
 ): Promise<RequestRow[]> {
-  return pending(db, today)
-    .where("memberId", "=", memberId)
-    .orderBy("request.id")
-    .execute();
+  return pendingQuery.all(on, { memberId, today });
 }
 
 export async function pendingRecoveries(

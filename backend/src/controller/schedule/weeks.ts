@@ -8,7 +8,9 @@ export const weekEndpoints = endpoints(weekRoutes, {
   weeks: ({ scope, caller, query }) =>
     listWeeks(
       scope,
-      can(caller.role, "planClasses") && query.include === "drafts",
+      can(caller.role, "planClasses") && query.include === "drafts"
+        ? "all"
+        : "published",
     ),
   outlook: ({ scope }) => readOutlook(scope),
   createWeek: ({ write, body }) => write((tx) => createWeek(tx, body)),

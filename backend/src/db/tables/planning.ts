@@ -51,7 +51,7 @@ export const planningTables: Signals<PlanningTables> = {
   classType: { topic: ["planning", "classes"], everyone: true },
   templateClass: { topic: "planning" },
   week: { topic: "weeks", everyone: true },
-  closure: { topic: "weeks", everyone: true },
+  closure: { topic: ["weeks", "closures"], everyone: true },
   classSession: { topic: "classes", class: "id" },
   fixedSlot: { topic: "slots", member: "memberId" },
   substitution: { topic: "planning" },

@@ -38,6 +38,20 @@ const timetable = perTopic(
   },
 );
 
+/** A class stays the same object until its own counts change, and so keeps its JSON. */
+const lastCounted = new WeakMap<MyClass, MyClass>();
+
+function counted(
+  gymClass: MyClass,
+  { freePlaces, waiting }: Pick<MyClass, "freePlaces" | "waiting">,
+): MyClass {
+  const last = lastCounted.get(gymClass) ?? gymClass;
+  if (last.freePlaces === freePlaces && last.waiting === waiting) return last;
+  const current = { ...gymClass, freePlaces, waiting };
+  lastCounted.set(gymClass, current);
+  return current;
+}
+
 const withCounts = perTopic(
   [...TIMETABLE_TOPICS, "bookings"],
   async (scope, key: string): Promise<SharedWeek> => {
@@ -48,7 +62,9 @@ const withCounts = perTopic(
     );
     return {
       week,
-      classes: classes.map((each) => ({ ...each, ...counts.get(each.id) })),
+      classes: classes.map((each) =>
+        counted(each, counts.get(each.id) ?? each),
+      ),
     };
   },
 );

@@ -16,7 +16,8 @@ import {
   type Wording,
 } from "@gym/contract";
 import { flagOf } from "../../db/columns";
-import type { Scope, Tx } from "../../db/store";
+import { perTopic } from "../../db/perTopic";
+import type { Tx } from "../../db/store";
 import { classRowsOfWeek } from "../../repository/classes";
 import {
   recentWeeks,
@@ -29,12 +30,13 @@ import { found, invalidField, Refusal } from "../../utils/refusal";
 import { insertClass } from "./classes";
 import { leftOutBecause } from "./timing";
 
-export async function listWeeks(
-  scope: Scope,
-  withDrafts: boolean,
-): Promise<Listing<Week>> {
-  return { items: await recentWeeks(scope, withDrafts) };
-}
+/** Cached, since every open app reads it as a week is published. */
+export const listWeeks = perTopic(
+  ["weeks"],
+  async (scope, which: "all" | "published"): Promise<Listing<Week>> => ({
+    items: await recentWeeks(scope, which === "all"),
+  }),
+);
 
 function teacherOn(
   day: string,

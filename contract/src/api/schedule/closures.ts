@@ -32,7 +32,7 @@ export const closureRoutes = defineRoutes({
     method: "GET",
     url: "/closures",
     access: "viewSchedule",
-    follows: ["weeks"],
+    follows: ["closures"],
     summary: "The gym's closures, from two years ago on, earliest first",
     reply: listOf(closureSchema),
   },

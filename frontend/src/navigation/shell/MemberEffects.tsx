@@ -1,5 +1,11 @@
-import { api, MINUTE_MS, mondayOf } from "@gym/contract";
-import { useEffect } from "react";
+import {
+  api,
+  MINUTE_MS,
+  mondayOf,
+  offlineCopyDelayMs,
+  WEEKS_KEPT_OFFLINE,
+} from "@gym/contract";
+import { useEffect, useEffectEvent } from "react";
 import { personalCache, routeQuery } from "../../api/caches";
 import { bookedClasses, syncDevice, UPCOMING } from "../../context/deviceSync";
 import { useLocaleKey } from "../../context/language";
@@ -10,25 +16,30 @@ import { pagesQuery, useOnline, useServer } from "../../hooks/useServer";
 import { useAlerts } from "../screens/notices/useAlerts";
 import { useNotifyPermission } from "../screens/notices/useNotifyPermission";
 
-const WEEKS_KEPT_OFFLINE = 3;
-
 /** Reads what must be there offline, whether or not its screen has been opened. Live changes alone do not read it again. */
 function useOfflineCopy(): void {
   const thisMonday = mondayOf(useGymClock().today);
   const [online, foreground] = [useOnline(), useForeground()];
-  const weekIds = (useServer(api.weeks, { query: {} }).data?.items ?? [])
+  const weeks = useServer(api.weeks, { query: {} }).data?.items;
+  const weekIds = (weeks ?? [])
     .filter(({ startDate }) => startDate >= thisMonday)
     .slice(0, WEEKS_KEPT_OFFLINE)
-    .map(({ id }) => id)
-    .join();
+    .map(({ id }) => id);
+  const keepWeeks = useEffectEvent((options?: { staleTime: "static" }) => {
+    for (const id of online ? weekIds : [])
+      void personalCache.prefetchQuery({
+        ...routeQuery(api.weekClasses, { params: { id } }),
+        ...options,
+      });
+  });
+  const [listed, list] = [!!weeks, weekIds.join()];
   // Also as the app leaves the foreground, so that the copy is as new as it can be.
+  useEffect(() => keepWeeks(), [listed, online, foreground]);
   useEffect(() => {
-    if (!online) return;
-    for (const id of weekIds.split(",").filter(Boolean))
-      void personalCache.prefetchQuery(
-        routeQuery(api.weekClasses, { params: { id } }),
-      );
-  }, [weekIds, online, foreground]);
+    const onlyMissing = () => keepWeeks({ staleTime: "static" });
+    const timer = setTimeout(onlyMissing, offlineCopyDelayMs());
+    return () => clearTimeout(timer);
+  }, [list]);
   useEffect(() => {
     if (!online) return;
     void personalCache.prefetchQuery(routeQuery(api.balance, {}));
