@@ -1,6 +1,7 @@
 import "./src/utils/zodSetup";
 import "@expo/metro-runtime";
 import { registerRootComponent } from "expo";
+import "./src/context/earlyLanguage";
 import { App } from "./src/App";
 import { checkInBackground } from "./src/context/backgroundCheck";
 import { defineBackgroundCheck } from "./src/device/backgroundTask";

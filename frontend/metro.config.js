@@ -1,5 +1,5 @@
 const { getDefaultConfig } = require("expo/metro-config");
-const { slimmed } = require("./metro.slimming");
+const { slimmed, writeIcons } = require("./metro.slimming");
 
 const config = getDefaultConfig(__dirname);
 
@@ -24,4 +24,4 @@ config.resolver.resolveRequest = (context, name, platform) => {
   );
 };
 
-module.exports = config;
+module.exports = writeIcons().then(() => config);

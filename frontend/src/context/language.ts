@@ -21,6 +21,9 @@ export function deviceLanguage(): Language | undefined {
   return firstKnownLanguage(getLocales().map(({ languageTag }) => languageTag));
 }
 
+export const firstLanguage = (): Language =>
+  deviceLanguage() ?? DEFAULT_LOCALE.language;
+
 let wanted = DEFAULT_LOCALE;
 
 /** Resolves to whether the app's words changed. Rejects where the language cannot be downloaded. */
@@ -40,10 +43,5 @@ export async function resumeLanguage(): Promise<void> {
   const last = JSON.parse(
     (await AsyncStorage.getItem(KEY)) ?? "null",
   ) as Locale | null;
-  await speak(
-    last ?? {
-      ...DEFAULT_LOCALE,
-      language: deviceLanguage() ?? DEFAULT_LOCALE.language,
-    },
-  );
+  await speak(last ?? { ...DEFAULT_LOCALE, language: firstLanguage() });
 }
