@@ -94,6 +94,14 @@ test("Acceptance check 6: auto-enrolment", async ({ demo, open }) => {
   await staff.tap("Publish week");
   await expect(app.card(tuesday)).toContainText("Booked");
   expect((await member.sees(tuesday)).booking.source).toBe("fixed");
+  await app.tab("Profile");
+  await app.sees("Tuesdays, 18:00");
+
+  await staff.openMember(member.fullName);
+  await staff.tap("Remove Spin, Tuesdays, 18:00");
+  await staff.tap("Remove slot");
+  await expect(app.text("Tuesdays, 18:00")).toHaveCount(0);
+  expect((await member.sees(tuesday)).booking.status).toBe("booked");
 });
 
 test("Acceptance check 7: gym cancellation", async ({ gym, open }) => {
@@ -146,7 +154,7 @@ test("Acceptance check 9: recovery request", async ({ gym, open }) => {
 
   await staff.tab("Requests, 1 waiting");
   await staff.tap(new RegExp(`^${member.fullName}`));
-  await staff.sees("Grants one extra session");
+  await staff.sees("Grants one make-up");
   await staff.tap("Approve");
   await app.seesToast("Recovery session approved");
   await expect(app.part("request")).toContainText("Approved");

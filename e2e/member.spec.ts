@@ -29,6 +29,35 @@ test("one tap queues for a class that filled since the screen was drawn", async 
   await expect(app.button("Join waitlist")).toBeVisible();
 });
 
+test("a class's page says what it is, and once it is over it counts as attended", async ({
+  demo,
+  open,
+}) => {
+  const { gymClass, holder } = await demo.desk.fullClass({ durationMin: 45 });
+  const app = await open(demo, holder);
+  await app.tap(/^18:00/);
+  await expect(app.part("ClassDetail")).toContainText(
+    /All about Spin.*InstructorLeo.*RoomStudio 1/,
+  );
+  await app.seesFigure("Minutes", 45);
+
+  await demo.setClock(`${gymClass.localDate}T21:00:00Z`);
+  await app.goto("sessions");
+  await app.seesFigure("Attended", 1);
+  await app.tab("My Bookings");
+  await expect(app.card(gymClass)).toContainText("Attended");
+});
+
+test("the app follows the system from light to dark", async ({ gym, open }) => {
+  const app = await open(gym, await gym.desk.member(), {
+    colorScheme: "light",
+  });
+  const title = app.top.getByRole("heading", { name: "Schedule", exact: true });
+  await expect(title).toHaveCSS("color", "rgb(0, 0, 0)");
+  await app.page.emulateMedia({ colorScheme: "dark" });
+  await expect(title).toHaveCSS("color", "rgb(255, 255, 255)");
+});
+
 test("a refusal is plain text", async ({ gym, open }) => {
   await gym.desk.gymClass();
   const app = await open(gym, await gym.desk.member({ sessions: 0 }));
@@ -143,6 +172,8 @@ test("with the server down, a cold start days later shows the saved copy; missed
   await app.tap(/^18:00/);
   await expect(app.button("Cancel booking")).toBeDisabled();
   await app.tap("Back");
+  await app.tab("My Bookings");
+  await expect(app.button(/^Cancel Spin/)).toBeDisabled();
   await app.tab("Sessions");
   await app.sees("Kept offline");
 

@@ -24,12 +24,9 @@ test("a member opens beside the list, by keyboard alone, and every step has an a
   await expect(app.field("Search members")).toBeFocused();
   await app.sees("Bo Late");
   await keyboard.type("ann");
+  await keyboard.press("Enter");
+  await app.isOn("MemberPage");
   await expect(app.text("Bo Late")).toHaveCount(0);
-  // Enter opens the only match once the last letter's answer is in.
-  await expect(async () => {
-    if (await hasFocus(app.part("Members"))) await keyboard.press("Enter");
-    await expect(app.part("MemberPage")).toBeVisible({ timeout: 3000 });
-  }).toPass();
   await app.isOn("Members");
   expect(await hasFocus(app.part("MemberPage"))).toBe(true);
   await expect(app.page).toHaveURL(new RegExp(`/app/member/${ann.id}$`));
@@ -38,6 +35,22 @@ test("a member opens beside the list, by keyboard alone, and every step has an a
   await expect(app.part("MemberPage")).toHaveCount(0);
   await expect(app.field("Search members")).toBeFocused();
   await expect(app.page).toHaveURL(/\/app\/members/);
+});
+
+test("an address opened while signed out is shown after signing in, and not to the next person", async ({
+  demo,
+  open,
+}) => {
+  const ann = await demo.desk.member();
+  const app = await open(demo, undefined, WIDE);
+  await app.goto(`member/${ann.id}`);
+  await app.signIn(demo.desk);
+  await app.isOn("MemberPage");
+  await app.isOn("Members");
+  await app.tap("Settings");
+  await app.tap("Sign out");
+  await app.signIn(demo.desk);
+  await app.isOn("Week");
 });
 
 test("a link to an item opens it beside its list, another takes its place, and Back closes it", async ({

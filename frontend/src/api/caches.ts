@@ -1,4 +1,10 @@
-import { DAY_MS, MINUTE_MS, type ReplyOf, type RouteSpec } from "@gym/contract";
+import {
+  DAY_MS,
+  MINUTE_MS,
+  type ReplyOf,
+  type RouteInput,
+  type RouteSpec,
+} from "@gym/contract";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
 import { QueryClient, type Query } from "@tanstack/react-query";
@@ -53,6 +59,20 @@ export function routeQuery<R extends RouteSpec>(
     queryFn: (context) => read(spec, args[0] ?? {}, context),
     meta: { follows: spec.follows },
   };
+}
+
+/** Reads what no screen shows yet, unless a fresh copy is kept. A failure is left for that screen to show. */
+export function readAhead<R extends RouteSpec>(
+  spec: R,
+  input: RouteInput<R>,
+  options?: { gcTime?: number; staleTime?: "static" },
+): Promise<ReplyOf<R> | undefined> {
+  return cacheFor(spec)
+    .fetchQuery({
+      ...routeQuery(spec, ...([input] as CallArgs<R>)),
+      ...options,
+    })
+    .catch(() => undefined);
 }
 
 /** Restores a cache from the device and keeps saving it there. Returns how to stop saving. */

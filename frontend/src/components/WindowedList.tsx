@@ -5,6 +5,9 @@ import { COLUMN_WIDTH, GUTTER } from "../constants/layout";
 import { useBreakpoints } from "../hooks/useBreakpoints";
 import { useInView } from "../hooks/useInView";
 
+/** By default the first screenful is drawn two rows at a time, with a layout after each. */
+const FIRST_ROWS = 16;
+
 type Props<T> = FlashListProps<T> & {
   /** The list goes back to its top when this changes, as after a new search. */
   resetKey?: string;
@@ -30,6 +33,7 @@ export function WindowedList<T>({
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
           drawDistance={height / 2}
+          overrideProps={{ initialDrawBatchSize: FIRST_ROWS }}
           onEndReachedThreshold={2}
           maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={styles.content}

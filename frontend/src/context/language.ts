@@ -6,9 +6,9 @@ import {
   type Locale,
 } from "@gym/contract";
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { getLocales } from "expo-localization";
 import { create } from "zustand";
 import { loadCatalogue } from "../device/catalogues";
+import { preferredLanguages } from "../device/preferredLanguages";
 
 const KEY = "locale";
 
@@ -18,7 +18,7 @@ const keyOf = ({ language, clock }: Locale): string => `${language} ${clock}`;
 export const useLocaleKey = create<string>(() => keyOf(DEFAULT_LOCALE));
 
 export function deviceLanguage(): Language | undefined {
-  return firstKnownLanguage(getLocales().map(({ languageTag }) => languageTag));
+  return firstKnownLanguage(preferredLanguages());
 }
 
 export const firstLanguage = (): Language =>

@@ -83,6 +83,8 @@ const OWN_ACCOUNT = linked({
 const RootStack = createNativeStackNavigator({
   layout: (stack) => <Shell {...stack} />,
   UNSTABLE_router: oneItemAtATime,
+  // An address that was opened while signed out is shown after signing in.
+  UNSTABLE_routeNamesChangeBehavior: "lastUnhandled",
   screenLayout,
   screenOptions: { headerShown: false },
   groups: {

@@ -6,7 +6,7 @@ import {
   WEEKS_KEPT_OFFLINE,
 } from "@gym/contract";
 import { useEffect, useEffectEvent } from "react";
-import { personalCache, routeQuery } from "../../api/caches";
+import { personalCache, readAhead } from "../../api/caches";
 import { bookedClasses, syncDevice, UPCOMING } from "../../context/deviceSync";
 import { useLocaleKey } from "../../context/language";
 import { useGymClock } from "../../hooks/useGymClock";
@@ -27,10 +27,7 @@ function useOfflineCopy(): void {
     .map(({ id }) => id);
   const keepWeeks = useEffectEvent((options?: { staleTime: "static" }) => {
     for (const id of online ? weekIds : [])
-      void personalCache.prefetchQuery({
-        ...routeQuery(api.weekClasses, { params: { id } }),
-        ...options,
-      });
+      void readAhead(api.weekClasses, { params: { id } }, options);
   });
   const [listed, list] = [!!weeks, weekIds.join()];
   // Also as the app leaves the foreground, so that the copy is as new as it can be.
@@ -42,7 +39,7 @@ function useOfflineCopy(): void {
   }, [list]);
   useEffect(() => {
     if (!online) return;
-    void personalCache.prefetchQuery(routeQuery(api.balance, {}));
+    void readAhead(api.balance, {});
     void personalCache.prefetchInfiniteQuery(
       pagesQuery(api.myRecoveries, { query: {} }),
     );

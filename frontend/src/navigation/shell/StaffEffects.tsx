@@ -7,6 +7,8 @@ import { useAppMode } from "../../hooks/useAppMode";
 import { useCan } from "../../hooks/useCan";
 import { useServer } from "../../hooks/useServer";
 import { useWhenQuiet } from "../../hooks/useWhenQuiet";
+import { readFirstPage } from "../screens/members/useMemberPages";
+import { USUAL_SORTING } from "../screens/members/views";
 import { useAlerts } from "../screens/notices/useAlerts";
 import { GymIdentitySheet } from "../screens/planning/GymIdentitySheet";
 
@@ -16,7 +18,13 @@ export function StaffEffects(): null {
     {},
     { enabled: useCan("manageSettings") },
   ).data;
-  const unconfirmed = useAppMode() === "desk" && settings?.confirmed === false;
+  const atDesk = useAppMode() === "desk";
+  const listsMembers = useCan("manageMembers") && atDesk;
+  // So that Members opens with its rows.
+  useEffect(() => {
+    if (listsMembers) void readFirstPage(USUAL_SORTING);
+  }, [listsMembers]);
+  const unconfirmed = atDesk && settings?.confirmed === false;
   useWhenQuiet(
     unconfirmed && "gym",
     250,

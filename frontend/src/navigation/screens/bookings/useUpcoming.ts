@@ -14,10 +14,10 @@ export function useUpcoming(): Loadable<Upcoming> {
   return useServer(api.myBookings, UPCOMING);
 }
 
-/** The other classes that the member has booked for the same time as this one. */
-export function useOverlapping(gymClass: GymClass): GymClass[] {
-  return (useUpcoming().data?.items ?? [])
+/** Finds another class that the member has booked for the same time as the one given. */
+export function useOverlap(): (gymClass: GymClass) => GymClass | undefined {
+  const booked = (useUpcoming().data?.items ?? [])
     .filter(({ status }) => status === "booked")
-    .map(({ session }) => session)
-    .filter((other) => classesOverlap(other, gymClass));
+    .map(({ session }) => session);
+  return (gymClass) => booked.find((other) => classesOverlap(other, gymClass));
 }

@@ -84,7 +84,7 @@ export function MemberList({
       renderItem={({ item }) => (
         <MemberRow {...props} position={item} today={today} wide={wide} />
       )}
-      ListHeaderComponent={DeletionRequests}
+      ListHeaderComponent={<DeletionRequests />}
       ListFooterComponent={footer}
     />
   );

@@ -19,7 +19,7 @@ import { SettingsButton } from "../settings/SettingsButton";
 import { MemberFilters } from "./MemberFilters";
 import { MemberList } from "./MemberList";
 import { TableHead, useIsSqueezed } from "./MemberTable";
-import { useFirstPage, type MemberPage } from "./useMemberPages";
+import { readFirstPage, useFirstPage, type MemberPage } from "./useMemberPages";
 import { useSearchBox } from "./useSearchBox";
 import { filterOf, readParams, type MembersParams } from "./views";
 
@@ -58,10 +58,11 @@ export function Members({
   );
   const query = { ...filterOf(view), ...sorting, search };
   const members = useFirstPage(query);
-  const onlyMatch =
-    members.data?.total === 1 && !members.isPlaceholderData
-      ? members.data.items[0]
-      : undefined;
+  const openOnlyMatch = async (typed: string): Promise<void> => {
+    const found = await readFirstPage({ ...query, search: typed });
+    const [match, another] = found?.items ?? [];
+    if (match && !another) open(match);
+  };
   const counts = useServer(api.memberCounts, {}).data;
   const importButton = (
     <IconButton
@@ -76,7 +77,7 @@ export function Members({
         grow={!toolsFitBesideTitle}
         style={toolsFitBesideTitle && styles.search}
       >
-        {drawBox(onlyMatch && (() => open(onlyMatch)))}
+        {drawBox(openOnlyMatch)}
       </VStack>
       {cramped && importButton}
       <Button

@@ -2,6 +2,7 @@
 // those near the screen, however far the list has been scrolled.
 import { api, MINUTE_MS, type MemberEntry, type ReplyOf } from "@gym/contract";
 import { keepPreviousData, type UseQueryResult } from "@tanstack/react-query";
+import { readAhead } from "../../../api/caches";
 import { useServer, type Loadable } from "../../../hooks/useServer";
 import type { MemberFilter } from "./views";
 
@@ -13,19 +14,27 @@ const keeping = ({ search }: MemberFilter): { gcTime?: number } =>
 
 export type MemberPage = ReplyOf<typeof api.members>;
 
+const firstPage = (filter: MemberFilter): { query: MemberFilter } => ({
+  query: { limit: PAGE_SIZE, ...filter },
+});
+
+export const readFirstPage = (
+  filter: MemberFilter,
+): Promise<MemberPage | undefined> =>
+  readAhead(api.members, firstPage(filter), keeping(filter));
+
 /** The last results stay while the next ones load. */
 export function useFirstPage(filter: MemberFilter): UseQueryResult<MemberPage> {
-  return useServer(
-    api.members,
-    { query: { limit: PAGE_SIZE, ...filter } },
-    { placeholderData: keepPreviousData, ...keeping(filter) },
-  );
+  return useServer(api.members, firstPage(filter), {
+    placeholderData: keepPreviousData,
+    ...keeping(filter),
+  });
 }
 
 export function useMemberAt(
   position: number,
   filter: MemberFilter,
-  firstPage: MemberPage,
+  first: MemberPage,
 ): Loadable<MemberEntry> {
   const offset = position - (position % PAGE_SIZE);
   const later = useServer(
@@ -33,7 +42,7 @@ export function useMemberAt(
     { query: { ...filter, limit: PAGE_SIZE, offset } },
     { enabled: offset > 0, ...keeping(filter) },
   );
-  const page = offset > 0 ? later.data : firstPage;
+  const page = offset > 0 ? later.data : first;
   return {
     data: page?.items[position - offset],
     error: later.error,

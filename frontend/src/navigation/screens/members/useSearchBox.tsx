@@ -1,5 +1,6 @@
 import { t } from "@gym/contract";
 import { useDeferredValue, useState, type ReactElement } from "react";
+import { Platform } from "react-native";
 import { Field, VERBATIM } from "../../../components/Field";
 
 const MAX_SEARCH_LENGTH = 100;
@@ -7,8 +8,8 @@ const MAX_SEARCH_LENGTH = 100;
 interface SearchBox {
   /** What to ask the server for. */
   search: string | undefined;
-  /** `onEnter` is ignored while `search` lags behind the typing. */
-  drawBox: (onEnter?: () => void) => ReactElement;
+  /** `onEnter` gets all that is typed, which `search` can lag behind. */
+  drawBox: (onEnter?: (search: string) => void) => ReactElement;
 }
 
 /** `kept` and `onChange` are for a search that is also kept elsewhere, such as in the address. */
@@ -34,8 +35,8 @@ export function useSearchBox(
         {...VERBATIM}
         maxLength={MAX_SEARCH_LENGTH}
         returnKeyType="search"
-        blurOnSubmit={search === wanted && !!onEnter}
-        onSubmitEditing={() => search === wanted && onEnter?.()}
+        blurOnSubmit={Platform.OS !== "web"}
+        onSubmitEditing={() => wanted && onEnter?.(wanted)}
         value={typed}
         onChange={(text) => {
           setTyped(text);

@@ -39,6 +39,8 @@ export interface Sorting {
   order: "asc" | "desc";
 }
 
+export const USUAL_SORTING: Sorting = { sort: "name", order: "asc" };
+
 export type MembersParams = Partial<
   Record<"search" | "show" | "sort" | "order", string>
 >;
@@ -53,7 +55,7 @@ export function readParams({
     view: isAccessView(show)
       ? show
       : (MEMBERSHIP_VIEWS.find((view) => view === show) ?? "all"),
-    sort: MEMBER_SORTS.find((known) => known === sort) ?? "name",
-    order: order === "desc" ? order : "asc",
+    sort: MEMBER_SORTS.find((known) => known === sort) ?? USUAL_SORTING.sort,
+    order: order === "desc" ? order : USUAL_SORTING.order,
   };
 }

@@ -13,8 +13,9 @@ import {
   useNavigation,
   type StaticScreenProps,
 } from "@react-navigation/native";
-import { useState, type ReactElement } from "react";
+import { useEffect, useState, type ReactElement } from "react";
 import { useWindowDimensions } from "react-native";
+import { readAhead } from "../../../api/caches";
 import { Callout } from "../../../components/Callout";
 import { IconButton } from "../../../components/IconButton";
 import { Page } from "../../../components/Page";
@@ -56,6 +57,13 @@ export function Week({
   // In the address, so that a reload keeps it.
   const monday = mondayOf(day.safeParse(route.params?.from).data ?? today);
   const week = weeks.data?.items.find(({ startDate }) => startDate === monday);
+  const nextId = weeks.data?.items.find(
+    ({ startDate }) => startDate > monday,
+  )?.id;
+  // So that the arrow answers at once.
+  useEffect(() => {
+    if (nextId) void readAhead(api.weekClasses, { params: { id: nextId } });
+  }, [nextId]);
   const closed = daysOfWeek(monday).some(useClosureOn());
   const show = (from: string): void => {
     navigation.dispatch(CommonActions.setParams({ from }));

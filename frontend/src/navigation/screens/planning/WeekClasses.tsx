@@ -8,12 +8,13 @@ import {
   type GymClass,
 } from "@gym/contract";
 import { useNavigation } from "@react-navigation/native";
-import { useState, type ReactElement } from "react";
+import { memo, useState, type ReactElement } from "react";
 import { useWindowDimensions } from "react-native";
 import { Button } from "../../../components/Button";
 import { ClassCard } from "../../../components/ClassCard";
 import { Section } from "../../../components/Section";
 import { Tag } from "../../../components/Tag";
+import { useLocaleKey } from "../../../context/language";
 import { useBreakpoints } from "../../../hooks/useBreakpoints";
 import { useOpenItemId } from "../../../hooks/useOpenItemId";
 import { useGymClock } from "../../../hooks/useGymClock";
@@ -31,9 +32,31 @@ function classTag({ status, waiting }: GymClass): ReactElement | false {
   return waiting > 0 && <Tag label={t("planning.week.waiting", { waiting })} />;
 }
 
-type TileProps = { gymClass: GymClass; selected: boolean; onPress: () => void };
+function useOpenRoster({ id }: GymClass): () => void {
+  const navigation = useNavigation();
+  return () => navigation.navigate("Roster", { id });
+}
 
-function ClassTile({ gymClass, ...props }: TileProps): ReactElement {
+type ClassProps = { gymClass: GymClass };
+
+const ClassRow = memo(function ClassRow({
+  gymClass,
+}: ClassProps): ReactElement {
+  useLocaleKey();
+  return (
+    <ClassCard
+      gymClass={gymClass}
+      trailing={classTag(gymClass)}
+      onPress={useOpenRoster(gymClass)}
+    />
+  );
+});
+
+const ClassTile = memo(function ClassTile({
+  gymClass,
+  selected,
+}: ClassProps & { selected: boolean }): ReactElement {
+  useLocaleKey();
   const { name, instructor, localDate, localTime, capacity, waiting } =
     gymClass;
   const cancelled = gymClass.status === "cancelled";
@@ -43,8 +66,8 @@ function ClassTile({ gymClass, ...props }: TileProps): ReactElement {
     : ({ text: `+${waiting}`, color: "news" } as const);
   return (
     <Tile
-      {...props}
-      {...{ name, instructor, taken, capacity, cancelled }}
+      {...{ name, instructor, taken, capacity, cancelled, selected }}
+      onPress={useOpenRoster(gymClass)}
       time={localTime}
       note={cancelled || waiting > 0 ? note : undefined}
       testID={`${name} ${localDate} ${localTime}`}
@@ -56,12 +79,11 @@ function ClassTile({ gymClass, ...props }: TileProps): ReactElement {
       )}
     />
   );
-}
+});
 
 type Props = { monday: string; classes: GymClass[] };
 
 export function WeekClasses({ monday, classes }: Props): ReactElement {
-  const navigation = useNavigation();
   const openId = useOpenItemId();
   const { width } = useWindowDimensions();
   const wide =
@@ -69,7 +91,6 @@ export function WeekClasses({ monday, classes }: Props): ReactElement {
   const { today } = useGymClock();
   const closureOn = useClosureOn();
   const [showsEarlier, setShowsEarlier] = useState(false);
-  const open = (id: string) => () => navigation.navigate("Roster", { id });
 
   const byDay = groupedBy(classes, ({ localDate }) => localDate);
   const days = daysOfWeek(monday).map((day) => {
@@ -93,11 +114,7 @@ export function WeekClasses({ monday, classes }: Props): ReactElement {
     return (
       <WeekGrid days={days} timeOf={({ localTime }) => localTime}>
         {(gymClass) => (
-          <ClassTile
-            gymClass={gymClass}
-            selected={gymClass.id === openId}
-            onPress={open(gymClass.id)}
-          />
+          <ClassTile gymClass={gymClass} selected={gymClass.id === openId} />
         )}
       </WeekGrid>
     );
@@ -119,12 +136,7 @@ export function WeekClasses({ monday, classes }: Props): ReactElement {
       {shown.map(({ day, items, rest }) => (
         <Section key={day} label={sayDay(day, "weekdayDay")}>
           {items.map((gymClass) => (
-            <ClassCard
-              key={gymClass.id}
-              gymClass={gymClass}
-              trailing={classTag(gymClass)}
-              onPress={open(gymClass.id)}
-            />
+            <ClassRow key={gymClass.id} gymClass={gymClass} />
           ))}
           {rest}
         </Section>

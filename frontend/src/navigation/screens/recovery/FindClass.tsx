@@ -21,6 +21,7 @@ import { useGoBack } from "../../../hooks/useGoBack";
 import { useGymClock } from "../../../hooks/useGymClock";
 import { useServer } from "../../../hooks/useServer";
 import { BookableCard } from "../schedule/BookableCard";
+import { useProspect } from "../schedule/useProspect";
 import { sayCreditOrigin, sayUseBy } from "./phrases";
 import { RecoverySheet } from "./RecoverySheet";
 import { isCuredByRenewal, RenewalOffer } from "./RenewalOffer";
@@ -70,7 +71,7 @@ function Classes({
   creditId: string;
 }): ReactElement {
   const goBack = useGoBack();
-  const { nowMs } = useGymClock();
+  const prospectOf = useProspect();
   if (found.items.length === 0) return <NoClasses {...found} />;
   return (
     <>
@@ -78,7 +79,7 @@ function Classes({
         {(gymClass) => (
           <BookableCard
             gymClass={gymClass}
-            nowMs={nowMs}
+            prospect={prospectOf(gymClass)}
             creditId={creditId}
             onTaken={goBack}
           />

@@ -1,18 +1,17 @@
 import { t, type MyClass } from "@gym/contract";
 import { useNavigation } from "@react-navigation/native";
+import isEqual from "fast-deep-equal";
 import { memo, type ReactElement } from "react";
 import { Button } from "../../../components/Button";
 import { ClassCard } from "../../../components/ClassCard";
 import { Tag } from "../../../components/Tag";
 import { useLocaleKey } from "../../../context/language";
-import { hasStarted } from "../../../utils/classTimes";
-import { placeTag } from "./placeTags";
+import type { Prospect } from "./useProspect";
 import { useTakePlace } from "./useTakePlace";
-import { useWaitlistTerms } from "./useWaitlistTerms";
 
 type Props = {
   gymClass: MyClass;
-  nowMs: number;
+  prospect: Prospect;
   /** The make-up that pays, both for the tap and on the class's own page. */
   creditId?: string;
   /** Says on the button that it spends a make-up, where the screen does not. */
@@ -20,21 +19,19 @@ type Props = {
   onTaken?: () => void;
 };
 
+/** A week has dozens of these, so each is drawn again only when what it shows has changed. */
 export const BookableCard = memo(function BookableCard({
   gymClass,
-  nowMs,
+  prospect,
   creditId,
   namesCredit,
   onTaken,
 }: Props): ReactElement {
   useLocaleKey();
   const navigation = useNavigation();
-  const take = useTakePlace(gymClass, onTaken);
-  const { id, status, freePlaces, waitlistEntry } = gymClass;
-  const open = status !== "cancelled" && !hasStarted(gymClass, nowMs);
-  const offered =
-    useWaitlistTerms().placeOffered(gymClass) && open && !!waitlistEntry;
-  const tag = offered ? undefined : placeTag(gymClass, nowMs);
+  const take = useTakePlace(gymClass, prospect, onTaken);
+  const { id, freePlaces } = gymClass;
+  const { tag, offered, overlapped } = prospect;
   const full = freePlaces <= 0;
   const label = t(
     full
@@ -46,12 +43,12 @@ export const BookableCard = memo(function BookableCard({
   return (
     <ClassCard
       gymClass={gymClass}
-      remark={open && take.overlapped && t("booking.overlaps", take.overlapped)}
+      remark={overlapped && t("booking.overlaps", overlapped)}
       onPress={() =>
         navigation.navigate("ClassDetail", creditId ? { id, creditId } : { id })
       }
       trailing={
-        tag ? (
+        tag && !offered ? (
           <Tag {...tag} />
         ) : (
           <Button
@@ -67,4 +64,4 @@ export const BookableCard = memo(function BookableCard({
       }
     />
   );
-});
+}, isEqual);

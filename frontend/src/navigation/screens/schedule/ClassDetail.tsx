@@ -9,16 +9,14 @@ import { Row, RowGroup } from "../../../components/Rows";
 import { HStack } from "../../../components/Stacks";
 import { Loaded } from "../../../components/States";
 import { Tag } from "../../../components/Tag";
-import { useGymClock } from "../../../hooks/useGymClock";
-import { hasStarted } from "../../../utils/classTimes";
 import { sayPlaces } from "../../../utils/phrases";
 import { sayWouldPay } from "../bookings/phrases";
-import { useOverlapping, useUpcoming } from "../bookings/useUpcoming";
+import { useUpcoming } from "../bookings/useUpcoming";
 import { AddToCalendar } from "../notices/CalendarControls";
 import { AskRecoveryButton } from "../recovery/AskRecoveryButton";
 import { FurtherActions, TakeActions } from "./PlaceActions";
-import { placeTag } from "./placeTags";
 import { useMyClass } from "./useMyClass";
+import { useProspect } from "./useProspect";
 
 function ClassRows({ gymClass }: { gymClass: MyClass }): ReactElement {
   const { id, instructor, room, status, waiting, booking } = gymClass;
@@ -57,12 +55,8 @@ function ClassRows({ gymClass }: { gymClass: MyClass }): ReactElement {
 type ContentProps = { gymClass: MyClass; creditId: string | undefined };
 
 function Content({ gymClass, creditId }: ContentProps): ReactElement {
-  const { nowMs } = useGymClock();
-  const [overlapped] = useOverlapping(gymClass);
-  const tag = placeTag(gymClass, nowMs);
+  const { open, tag, overlapped: clash } = useProspect()(gymClass);
   const cancelled = gymClass.status === "cancelled";
-  const open = !cancelled && !hasStarted(gymClass, nowMs);
-  const clash = open && overlapped;
   return (
     <>
       {(tag ?? clash) && (

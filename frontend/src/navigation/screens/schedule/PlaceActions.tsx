@@ -23,6 +23,7 @@ import { BookingObstacle } from "./BookingObstacle";
 import { confirmRepeat } from "./confirmRepeat";
 import { SwapSheet } from "./SwapSheet";
 import { useBookingDays } from "./useBookingDays";
+import { useProspect } from "./useProspect";
 import { useTakePlace } from "./useTakePlace";
 import { useWaitlistTerms } from "./useWaitlistTerms";
 
@@ -45,7 +46,7 @@ function TakeButton({
   main,
   credit,
 }: TakeProps): ReactElement {
-  const take = useTakePlace(gymClass);
+  const take = useTakePlace(gymClass, useProspect()(gymClass));
   return (
     <>
       <Button

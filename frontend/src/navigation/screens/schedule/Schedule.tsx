@@ -41,7 +41,7 @@ function firstDayShown(
 }
 
 export function Schedule(): ReactElement {
-  const { nowMs, today } = useGymClock();
+  const { today } = useGymClock();
   const weeks = useServer(api.weeks, { query: {} });
   const balance = useServer(api.balance, {}).data;
   const { week, earlier, later } = useWeekChoice(weeks.data?.items, today);
@@ -94,7 +94,7 @@ export function Schedule(): ReactElement {
       <>
         <ClassFilter classes={items} choice={choice} onChange={setChoice} />
         <ScheduleDays
-          {...{ days, nowMs, bookingDay }}
+          {...{ days, bookingDay }}
           classes={shown}
           said={obstacle}
           aside={balance && sayAllowance(balance, today, monday)}

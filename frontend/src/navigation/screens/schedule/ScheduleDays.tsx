@@ -10,6 +10,7 @@ import { Section } from "../../../components/Section";
 import { ClosedDay, useClosureOn } from "../planning/ClosedDay";
 import { BookableCard } from "./BookableCard";
 import { BookingObstacle } from "./BookingObstacle";
+import { useProspect } from "./useProspect";
 
 /** A day that a make-up can pay for has nothing in the way. */
 export function obstacleOn(day: BookingDay | undefined): Obstacle | undefined {
@@ -19,7 +20,6 @@ export function obstacleOn(day: BookingDay | undefined): Obstacle | undefined {
 type Props = {
   days: string[];
   classes: MyClass[];
-  nowMs: number;
   bookingDay: (day: string) => BookingDay | undefined;
   /** The obstacle that the top of the screen already shows. */
   said: Obstacle | undefined;
@@ -31,12 +31,12 @@ type Props = {
 export function ScheduleDays({
   days,
   classes,
-  nowMs,
   bookingDay,
   said,
   aside,
 }: Props): ReactElement[] {
   const closureOn = useClosureOn();
+  const prospectOf = useProspect();
   const byDay = groupedBy(classes, ({ localDate }) => localDate);
   const shown = days.filter((day) => byDay.has(day) || closureOn(day));
   const obstacles = shown.map((day) =>
@@ -67,7 +67,8 @@ export function ScheduleDays({
             <BookableCard
               key={gymClass.id}
               namesCredit
-              {...{ gymClass, nowMs, creditId }}
+              {...{ gymClass, creditId }}
+              prospect={prospectOf(gymClass)}
             />
           ))}
       </Section>

@@ -10,8 +10,7 @@ import type { Send } from "../../../api/intent";
 import { confirm } from "../../../components/Confirmation";
 import type { ToastMessage } from "../../../context/toasts";
 import { useWrite } from "../../../hooks/useWrite";
-import { useOverlapping } from "../bookings/useUpcoming";
-import { useWaitlistTerms } from "./useWaitlistTerms";
+import type { Prospect } from "./useProspect";
 
 /** Resolves to the waitlist entry, or to nothing if the member is booked. */
 async function bookOrQueue(
@@ -36,18 +35,14 @@ export interface TakePlace {
   /** Takes the make-up to pay with, if any. */
   run: (creditId: string | undefined) => void;
   pending: boolean;
-  /** A class that the member has booked for the same time. */
-  overlapped: GymClass | undefined;
 }
 
 /** The one tap: books the class, or queues if it is full. It asks first only where the class overlaps a booking. */
 export function useTakePlace(
   gymClass: GymClass,
+  { overlapped, waitlistTerms }: Prospect,
   onTaken?: () => void,
 ): TakePlace {
-  const [overlapped] = useOverlapping(gymClass);
-  const terms = useWaitlistTerms();
-
   async function take(
     creditId: string | undefined,
     send: Send,
@@ -62,7 +57,7 @@ export function useTakePlace(
     const turn = t("booking.queuedAt", { position: entry.position, gymClass });
     return {
       title: t("booking.queued"),
-      body: `${turn} ${terms.say(gymClass)}`,
+      body: `${turn} ${waitlistTerms}`,
       tone: "news",
     };
   }
@@ -88,6 +83,5 @@ export function useTakePlace(
     run: (creditId) =>
       overlapped ? askFirst(creditId, overlapped) : write.run(creditId),
     pending: write.pending,
-    overlapped,
   };
 }
