@@ -16,7 +16,8 @@ const env = Object.fromEntries(
 const npm = (cwd, ...args) =>
   execFileSync("npm", args, {
     cwd,
-    env,
+    // Where better-sqlite3 must be compiled, optimizing it would take minutes for each install.
+    env: { ...env, CFLAGS: "-O0", CXXFLAGS: "-O0" },
     encoding: "utf8",
     stdio: ["ignore", "pipe", "inherit"],
   });
