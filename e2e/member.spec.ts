@@ -33,19 +33,35 @@ test("a class's page says what it is, and once it is over it counts as attended"
   demo,
   open,
 }) => {
-  const { gymClass, holder } = await demo.desk.fullClass({ durationMin: 45 });
+  const { gymClass, holder } = await demo.desk.fullClass();
   const app = await open(demo, holder);
   await app.tap(/^18:00/);
   await expect(app.part("ClassDetail")).toContainText(
     /All about Spin.*InstructorLeo.*RoomStudio 1/,
   );
-  await app.seesFigure("Minutes", 45);
+  await app.seesFigure("Minutes", 60);
 
   await demo.setClock(`${gymClass.localDate}T21:00:00Z`);
   await app.goto("sessions");
   await app.seesFigure("Attended", 1);
   await app.tab("My Bookings");
   await expect(app.card(gymClass)).toContainText("Attended");
+});
+
+test("in the evening, Schedule opens on what is still to come", async ({
+  demo,
+  open,
+}) => {
+  const [noon, evening] = [
+    await demo.desk.gymClass({ inDays: 0, localTime: "12:00" }),
+    await demo.desk.gymClass({ inDays: 0 }),
+  ];
+  await demo.setClock(`${noon.localDate}T17:00:00Z`);
+  const app = await open(demo, await demo.desk.member());
+  await expect(app.card(evening)).toBeVisible();
+  await expect(app.card(noon)).toHaveCount(0);
+  await app.choose(/^Monday/);
+  await expect(app.card(noon)).toContainText("Ended");
 });
 
 test("the app follows the system from light to dark", async ({ gym, open }) => {

@@ -18,6 +18,7 @@ import { Page } from "../../../components/Page";
 import { EmptyState, Loaded } from "../../../components/States";
 import { useGymClock } from "../../../hooks/useGymClock";
 import { useServer } from "../../../hooks/useServer";
+import { hasEnded } from "../../../utils/classTimes";
 import { sayAllowance } from "../membership/phrases";
 import { Announcements } from "../planning/Announcements";
 import { useClosureOn } from "../planning/ClosedDay";
@@ -41,7 +42,9 @@ function firstDayShown(
 }
 
 export function Schedule(): ReactElement {
-  const { today } = useGymClock();
+  const { nowMs, today } = useGymClock();
+  // A class that ends while the list is open stays, so that nothing moves under a finger.
+  const [openedAtMs] = useState(nowMs);
   const weeks = useServer(api.weeks, { query: {} });
   const balance = useServer(api.balance, {}).data;
   const { week, earlier, later } = useWeekChoice(weeks.data?.items, today);
@@ -87,8 +90,16 @@ export function Schedule(): ReactElement {
     </EmptyState>
   );
 
+  /** Today's earlier classes show once the member taps a day. */
+  const passedOver = (gymClass: MyClass): boolean =>
+    !chosenDay &&
+    gymClass.localDate === today &&
+    hasEnded(gymClass, Math.min(openedAtMs, nowMs));
+
   const list = ({ items }: { items: MyClass[] }): ReactElement => {
-    const coming = items.filter(({ localDate }) => localDate >= fromDay);
+    const coming = items.filter(
+      (gymClass) => gymClass.localDate >= fromDay && !passedOver(gymClass),
+    );
     const shown = coming.filter((gymClass) => fitsChoice(gymClass, choice));
     return (
       <>
