@@ -65,6 +65,8 @@ export default defineConfig(
       "import/ignore": ["node_modules"],
     },
     rules: {
+      // tsc checks this, in a fraction of the time.
+      "import/namespace": "off",
       "import/no-cycle": ["error", { ignoreExternal: true }],
       "import/no-restricted-paths": ["error", { zones }],
       "@typescript-eslint/array-type": "off",

@@ -1,9 +1,10 @@
 import { defineConfig } from "@playwright/test";
 import { launchOptions } from "../testkit/chromium";
+import { WORKERS } from "../testkit/workers";
 
 export default defineConfig({
   fullyParallel: true,
-  workers: "75%",
+  workers: WORKERS,
   timeout: 180_000,
   expect: { timeout: 30_000 },
   reporter: "list",

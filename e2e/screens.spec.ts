@@ -85,7 +85,7 @@ for (const [
       await tour(sample, open, options, look, async (toured) => {
         for (const [who, sheets] of Object.entries(SHEETS)) {
           for (const [path, ...taps] of sheets) {
-            await toured[who].goto(
+            await toured[who].jumpTo(
               path.replace(/:(\w+)/, (_, name) => toured.ids[name]),
             );
             for (const key of taps.filter((each) => narrow || each !== MORE))

@@ -18,5 +18,5 @@ const project = (platform) => ({
 module.exports = {
   projects: ["ios", "android"].map(project),
   testTimeout: 300_000,
-  maxWorkers: "75%",
+  maxWorkers: require("../testkit/workers").WORKERS,
 };

@@ -32,11 +32,36 @@ function chromiumPath(): string {
   return path;
 }
 
+/** This list replaces Playwright's own, since Chromium reads only the last. */
+const FEATURES_OFF = [
+  // Each of these starts a process for every window.
+  "WebUIOmniboxPopup",
+  "WebUIOmniboxAimPopup",
+  "SpareRendererForSitePerProcess",
+  // These call outside services.
+  "AimEnabled",
+  "LensOverlay",
+  "MediaRouter",
+  "NetworkTimeServiceQuerying",
+  "OptimizationHints",
+  "PreconnectToSearch",
+  // These get in the way of driving a page.
+  "AvoidCorsURLLoaderRestartOnRedirect",
+  "AvoidUnnecessaryBeforeUnloadCheckSync",
+  "DestroyProfileOnBrowserClose",
+  "HttpsFirstBalancedModeAutoEnable",
+  "HttpsUpgrades",
+  "PaintHolding",
+  "ThirdPartyStoragePartitioning",
+];
+
 export const launchOptions = (): LaunchOptions => ({
   executablePath: chromiumPath(),
   args: [
     "--disable-background-networking",
     "--disable-component-update",
+    "--disable-gpu",
     "--disable-quic",
+    `--disable-features=${FEATURES_OFF.join()}`,
   ],
 });

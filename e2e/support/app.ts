@@ -58,6 +58,22 @@ export class App {
     expect(this.part(label)).toHaveText(`${label}${value}`);
   seesNoSheet = () => expect(this.page.getByRole("dialog")).toHaveCount(0);
 
+  /** Closes any sheets, and changes the address as the browser's history does, which is quicker than a load. */
+  async jumpTo(path) {
+    await expect(async () => {
+      if (await this.page.getByRole("dialog").count())
+        await this.page.keyboard.press("Escape");
+      await expect(this.page.getByRole("dialog")).toHaveCount(0, {
+        timeout: 600,
+      });
+    }).toPass({ intervals: [0], timeout: 30_000 });
+    await this.page.evaluate((address) => {
+      history.replaceState(null, "", address);
+      dispatchEvent(new PopStateEvent("popstate"));
+      return new Promise(requestAnimationFrame);
+    }, `/app/${path}`);
+  }
+
   async enter({ email, password }) {
     await this.fill("E-mail", email);
     await this.fill("Password", password);

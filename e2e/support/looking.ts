@@ -77,7 +77,11 @@ export const lookingAt =
       });
     const { violations } = onlyFit
       ? { violations: [] }
-      : await new AxeBuilder({ page }).analyze();
+      : // The app has no frames, so axe needs no second page in which to gather their results.
+        await new AxeBuilder({ page })
+          .setLegacyMode()
+          .options({ resultTypes: ["violations"] })
+          .analyze();
     const grave = violations
       .filter(({ impact }) => impact === "serious" || impact === "critical")
       .map(({ id, nodes }) => `${id}: ${nodes[0].html}`);

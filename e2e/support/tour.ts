@@ -72,7 +72,7 @@ export async function tour(sample, open, options, look, meanwhile) {
   const staff = await open(sample, sample.desk, options);
   for (const { name, who, path } of stopsOf(ids)) {
     const app = { member, staff }[who];
-    await app.goto(path);
+    await app.jumpTo(path);
     await visit(app, name);
   }
   await meanwhile?.({ member, staff, ids });
