@@ -154,7 +154,7 @@ test("Acceptance check 9: recovery request", async ({ gym, open }) => {
 
   await staff.tab("Requests, 1 waiting");
   await staff.tap(new RegExp(`^${member.fullName}`));
-  await staff.sees("Grants one make-up");
+  await staff.sees("Grants one extra session");
   await staff.tap("Approve");
   await app.seesToast("Recovery session approved");
   await expect(app.part("request")).toContainText("Approved");

@@ -14,7 +14,7 @@ async function sideBySide(demo, open) {
   await app.tab("Sessions");
   await staff.tab("Requests");
   await staff.tap(new RegExp(`^${member.fullName}`));
-  await staff.sees("Grants one make-up");
+  await staff.sees("Grants one extra session");
   return { member, request, app, staff };
 }
 
@@ -90,7 +90,7 @@ test("approve for other dates, then revoke", async ({ demo, open }) => {
   await staff.tap("Monday 8 March");
   await staff.tap("Sunday 14 March");
   await staff.tap("Use 8 – 14 March");
-  await staff.sees("Grants one make-up, for 8 – 14 March");
+  await staff.sees("Grants one extra session, for 8 – 14 March");
   await staff.tap("Approve");
   await expect(app.part("request")).toContainText(
     /8 – 14 March.*Asked for 2 – 5 March.*Book it by 14 March/,
@@ -99,7 +99,7 @@ test("approve for other dates, then revoke", async ({ demo, open }) => {
   await staff.tap(new RegExp(`^${member.fullName}.*Recovery, 8`, "s"));
   await expect(staff.part("request")).toContainText("Asked for 2 – 5 March");
   await staff.tap("Revoke approval");
-  await staff.sees("loses the make-up for 8 – 14 March");
+  await staff.sees("loses the extra session for 8 – 14 March");
   await staff.fill("Reason", "Granted by mistake");
   await staff.tap("Revoke");
   await expect(app.part("request")).toContainText(

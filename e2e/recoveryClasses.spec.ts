@@ -26,7 +26,7 @@ test("a member asks from a class's page, and Approve books them, beside the list
   const staff = await open(demo, demo.desk, WIDE);
   await staff.goto("requests");
   await staff.tap(new RegExp(`^${other.fullName}`));
-  await staff.sees("Grants one make-up, for 2 – 5 March.");
+  await staff.sees("Grants one extra session, for 2 – 5 March.");
   await staff.tap(new RegExp(`^${member.fullName}.*Would like Spin`, "s"));
   await staff.sees("and books Spin, Wed 3 Mar, 18:00");
   await staff.isOn("Requests");

@@ -28,14 +28,14 @@ export const requests = {
     "A recovery request has no answer yet. Its last day is {{day:dayMonth}}.",
   "request.alert.expired":
     "The gym did not answer in time for {{range:range}}. You can ask again.",
-  "request.alert.granted": "You have a make-up for {{range:range}}.",
+  "request.alert.granted": "You have one extra session for {{range:range}}.",
   "request.alert.notBooked":
     "You are not booked in the class that you named. Choose one in the app.",
   "request.alert.stillWaiting":
     "You are still on the waitlist for {{gymClass:class}}, where a place would use another make-up or a session.",
   "request.alert.booked": "You are booked in {{gymClass:class}}.",
   "request.alert.queued":
-    "You are on the waitlist for {{gymClass:class}}, with a make-up.",
+    "You are on the waitlist for {{gymClass:class}}, with one extra session.",
   "request.alert.recoveryRejected": "Recovery session not approved",
   "request.alert.renewalRejected": "Renewal not approved",
   "request.alert.seeAnswer": "Open the request to see the gym's answer.",
@@ -74,9 +74,9 @@ export const requests = {
   "revoke.open": "Revoke approval",
   "revoke.title": "Revoke this approval?",
   "revoke.intro":
-    "The member loses the make-up for {{range:range}}, and is told.",
+    "The member loses the extra session for {{range:range}}, and is told.",
   "revoke.introQueued":
-    "The member loses the make-up for {{range:range}}, leaves the waitlist for {{classes:list}}, and is told.",
+    "The member loses the extra session for {{range:range}}, leaves the waitlist for {{classes:list}}, and is told.",
   "revoke.action": "Revoke",
   "revoke.done": "Approval revoked",
   "withdraw.open": "Withdraw",
@@ -102,11 +102,11 @@ export const requests = {
   "grant.classGone": "{{gymClass:class}} can no longer be picked.",
   "grant.queue": "Put them on its waitlist",
   "grant.leaveChoice": "Leave the choice to them",
-  "grant.summary": "Grants one make-up, for {{range:range}}.",
+  "grant.summary": "Grants one extra session, for {{range:range}}.",
   "grant.andBooks":
-    "Grants one make-up, for {{range:range}}, and books {{gymClass:class}}.",
+    "Grants one extra session, for {{range:range}}, and books {{gymClass:class}}.",
   "grant.andQueues":
-    "Grants one make-up, for {{range:range}}, and puts them on the waitlist for {{gymClass:class}}.",
+    "Grants one extra session, for {{range:range}}, and puts them on the waitlist for {{gymClass:class}}.",
   "record.remaining": "Remaining",
   "record.missed": "Missed, {{days}}\u00a0d",
   "record.granted": "Granted, {{days}}\u00a0d",
@@ -167,14 +167,14 @@ export const requests = {
   "request.stage.revoked": "Revoked",
   "request.step.pending": "Requested",
   "request.step.approved": "Approved",
-  "request.step.granted": "Approved: one make-up",
+  "request.step.granted": "Approved: one extra session",
   "request.step.rejected": "Rejected",
   "request.step.withdrawn": "Withdrawn",
   "request.step.expired": "Expired with no decision",
   "request.step.revoked": "Revoked",
   "request.stepBy.pending": "Requested by {{by}}",
   "request.stepBy.approved": "Approved by {{by}}",
-  "request.stepBy.granted": "Approved by {{by}}: one make-up",
+  "request.stepBy.granted": "Approved by {{by}}: one extra session",
   "request.stepBy.rejected": "Rejected by {{by}}",
   "request.stepBy.withdrawn": "Withdrawn by {{by}}",
   "request.stepBy.revoked": "Revoked by {{by}}",
