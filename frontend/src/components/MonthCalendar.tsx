@@ -6,10 +6,10 @@ import {
   type DayRange,
 } from "@gym/contract";
 import { useState, type ReactElement } from "react";
-import { StyleSheet, useColorScheme } from "react-native";
+import { StyleSheet } from "react-native";
 import Calendar from "react-native-calendars/src/calendar";
 import { feelSelection } from "../device/haptics";
-import { useColors } from "../theme/colors";
+import { useColors, useIsDark } from "../theme/colors";
 import { HStack, VStack } from "./Stacks";
 import { IconButton } from "./IconButton";
 import { Tappable } from "./Tappable";
@@ -58,7 +58,7 @@ function DayCell({
 
 export default function MonthCalendar(props: MonthGridProps): ReactElement {
   const colors = useColors();
-  const scheme = useColorScheme();
+  const dark = useIsDark();
   const [month, setMonth] = useState(props.selected.fromDate);
   const step = (months: number, limit?: string): (() => void) | undefined =>
     limit?.slice(0, 7) === month.slice(0, 7)
@@ -95,7 +95,7 @@ export default function MonthCalendar(props: MonthGridProps): ReactElement {
       </HStack>
       {/* It reads its month and its theme only when it mounts. */}
       <Calendar
-        key={`${scheme} ${month}`}
+        key={`${dark} ${month}`}
         initialDate={month}
         firstDay={1}
         hideExtraDays

@@ -3,12 +3,12 @@ import { createURL } from "expo-linking";
 import { StatusBar } from "expo-status-bar";
 import { setBackgroundColorAsync } from "expo-system-ui";
 import { useEffect, type ReactElement } from "react";
-import { Platform, StyleSheet, useColorScheme, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import { CrashGuard } from "../components/CrashGuard";
 import { closeAllSheets } from "../context/sheets";
 import { useGymName } from "../hooks/useGymName";
 import { useLanguage } from "../hooks/useLanguage";
-import { useColors } from "../theme/colors";
+import { useColors, useIsDark } from "../theme/colors";
 import { dropSavedPersonalCache, personalCache } from "../api/caches";
 import { Navigation } from ".";
 
@@ -30,7 +30,7 @@ function startAfresh(): void {
 
 export function Navigator(): ReactElement {
   const colors = useColors();
-  const dark = useColorScheme() === "dark";
+  const dark = useIsDark();
   const gymName = useGymName();
   useLanguage();
   useEffect(() => void setBackgroundColorAsync(colors.screen), [colors]);
@@ -43,7 +43,7 @@ export function Navigator(): ReactElement {
   };
   return (
     <View style={[styles.app, { backgroundColor: colors.screen }]}>
-      <StatusBar style="auto" />
+      {Platform.OS !== "web" && <StatusBar style="auto" />}
       <CrashGuard onRetry={startAfresh}>
         <Navigation
           theme={{ ...DefaultTheme, dark, colors: navigationColors }}

@@ -1,4 +1,5 @@
-import { useColorScheme } from "react-native";
+import { Appearance } from "react-native";
+import { create } from "zustand";
 
 // The only colours in the app. Each text colour keeps a contrast of 4.5 on every ground that it is used on.
 const LIGHT = {
@@ -45,8 +46,16 @@ const DARK: Colors = {
 export type Colors = typeof LIGHT;
 export type ColorName = keyof Colors;
 
+// Not useColorScheme, which asks the browser at each drawing. Asked just as the scheme changes, Chromium never reports the change.
+export const useIsDark = create<boolean>(
+  () => Appearance.getColorScheme() === "dark",
+);
+Appearance.addChangeListener(({ colorScheme }) =>
+  useIsDark.setState(colorScheme === "dark"),
+);
+
 export function useColors(): Colors {
-  return useColorScheme() === "dark" ? DARK : LIGHT;
+  return useIsDark() ? DARK : LIGHT;
 }
 
 export type Tone = "neutral" | "news" | "good" | "danger";
