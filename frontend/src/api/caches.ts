@@ -66,13 +66,11 @@ export function readAhead<R extends RouteSpec>(
   spec: R,
   input: RouteInput<R>,
   options?: { gcTime?: number; staleTime?: "static" },
-): Promise<ReplyOf<R> | undefined> {
-  return cacheFor(spec)
-    .fetchQuery({
-      ...routeQuery(spec, ...([input] as CallArgs<R>)),
-      ...options,
-    })
-    .catch(() => undefined);
+): Promise<void> {
+  return cacheFor(spec).prefetchQuery({
+    ...routeQuery(spec, ...([input] as CallArgs<R>)),
+    ...options,
+  });
 }
 
 /** Restores a cache from the device and keeps saving it there. Returns how to stop saving. */

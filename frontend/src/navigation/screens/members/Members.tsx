@@ -19,7 +19,7 @@ import { SettingsButton } from "../settings/SettingsButton";
 import { MemberFilters } from "./MemberFilters";
 import { MemberList } from "./MemberList";
 import { TableHead, useIsSqueezed } from "./MemberTable";
-import { readFirstPage, useFirstPage, type MemberPage } from "./useMemberPages";
+import { findOnlyMatch, useFirstPage, type MemberPage } from "./useMemberPages";
 import { useSearchBox } from "./useSearchBox";
 import { filterOf, readParams, type MembersParams } from "./views";
 
@@ -59,9 +59,8 @@ export function Members({
   const query = { ...filterOf(view), ...sorting, search };
   const members = useFirstPage(query);
   const openOnlyMatch = async (typed: string): Promise<void> => {
-    const found = await readFirstPage({ ...query, search: typed });
-    const [match, another] = found?.items ?? [];
-    if (match && !another) open(match);
+    const match = await findOnlyMatch({ ...query, search: typed });
+    if (match) open(match);
   };
   const counts = useServer(api.memberCounts, {}).data;
   const importButton = (

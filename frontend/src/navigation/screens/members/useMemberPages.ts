@@ -3,6 +3,7 @@
 import { api, MINUTE_MS, type MemberEntry, type ReplyOf } from "@gym/contract";
 import { keepPreviousData, type UseQueryResult } from "@tanstack/react-query";
 import { readAhead } from "../../../api/caches";
+import { call } from "../../../api/call";
 import { useServer, type Loadable } from "../../../hooks/useServer";
 import type { MemberFilter } from "./views";
 
@@ -18,10 +19,17 @@ const firstPage = (filter: MemberFilter): { query: MemberFilter } => ({
   query: { limit: PAGE_SIZE, ...filter },
 });
 
-export const readFirstPage = (
+export const readFirstPage = (filter: MemberFilter): Promise<void> =>
+  readAhead(api.members, firstPage(filter));
+
+/** Not through the cache, where a live change can cancel a read. Offline, nobody is found. */
+export const findOnlyMatch = (
   filter: MemberFilter,
-): Promise<MemberPage | undefined> =>
-  readAhead(api.members, firstPage(filter), keeping(filter));
+): Promise<MemberEntry | undefined> =>
+  call(api.members, { query: { ...filter, limit: 1 } }).then(
+    ({ total, items }) => (total === 1 ? items[0] : undefined),
+    () => undefined,
+  );
 
 /** The last results stay while the next ones load. */
 export function useFirstPage(filter: MemberFilter): UseQueryResult<MemberPage> {
