@@ -2,7 +2,7 @@
 import { spawnSync } from "node:child_process";
 import { startCluster } from "../testkit/postgres";
 
-void startCluster().then(({ url, remove }) => {
+void startCluster({ sync: false }).then(({ url, remove }) => {
   const env = { ...process.env, TEST_DATABASE_URL: url };
   process.exitCode =
     spawnSync(
