@@ -15,7 +15,7 @@ export interface Cluster {
   remove: () => void;
 }
 
-/** Without `sync` it never waits for the disk, which is most of the time of tests that each make a database. */
+/** Without `sync` it never waits for the disk, which suits tests that each make a database. */
 export async function startCluster({ sync = true } = {}): Promise<Cluster> {
   const [folder, port] = [scratchFolder(), await freePort()];
   // PostgreSQL will not run as root.
