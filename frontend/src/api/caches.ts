@@ -65,7 +65,7 @@ export function routeQuery<R extends RouteSpec>(
 export function readAhead<R extends RouteSpec>(
   spec: R,
   input: RouteInput<R>,
-  options?: { gcTime?: number; staleTime?: "static" },
+  options?: { staleTime: "static" },
 ): Promise<void> {
   return cacheFor(spec).prefetchQuery({
     ...routeQuery(spec, ...([input] as CallArgs<R>)),
