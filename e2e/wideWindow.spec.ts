@@ -124,3 +124,30 @@ test("a member's browser downloads no staff screen, calendar or other language",
     /desk|MonthCalendar/,
   );
 });
+
+test("the tab chosen on the rail follows changes, and the one left behind reads nothing", async ({
+  demo,
+  open,
+}) => {
+  const [ann, bo, cy] = await demo.desk.members(3);
+  const ask = (member) => member.post("/renewal-requests", { months: 3 });
+  const app = await open(demo, demo.desk, WIDE);
+  await app.tab("Requests");
+  await app.sees("0 waiting");
+  await app.tab("Week");
+  await app.quiet();
+  const reads = [];
+  app.page.on("request", (request) => reads.push(request.url()));
+  await ask(ann);
+  await expect(app.page.getByRole("tab", { name: "1 waiting" })).toBeVisible();
+  await app.quiet();
+  expect(reads.join()).not.toContain("status=closed");
+
+  await app.tap("Settings");
+  await app.tab("Week");
+  await ask(bo);
+  await app.tab("Requests");
+  await app.sees(bo.fullName);
+  await ask(cy);
+  await app.sees(cy.fullName);
+});

@@ -7,7 +7,7 @@ import {
   type StaticParamList,
 } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import type { ReactElement, ReactNode } from "react";
+import type { ComponentProps, ReactElement, ReactNode } from "react";
 import { Platform } from "react-native";
 import { enableScreens } from "react-native-screens";
 import { useAccount } from "../context/account";
@@ -15,7 +15,7 @@ import { useAppMode } from "../hooks/useAppMode";
 import { linked } from "./linked";
 import { fromDesk } from "./onDemand";
 import { oneItemAtATime } from "./oneItemAtATime";
-import { ScreenFrame } from "./ScreenFrame";
+import { NavigatorFrame, ScreenFrame } from "./ScreenFrame";
 import { Devices } from "./screens/access/Devices";
 import { SecureAccount } from "./screens/access/SecureAccount";
 import { Privacy } from "./screens/access/Privacy";
@@ -42,6 +42,9 @@ const screenLayout = ({ children }: { children: ReactNode }): ReactElement => (
 );
 
 const TABS = {
+  layout: (tabs: ComponentProps<typeof NavigatorFrame>) => (
+    <NavigatorFrame {...tabs} />
+  ),
   screenLayout,
   screenOptions: { headerShown: false },
   tabBar: (props: BottomTabBarProps) => <TabBar {...props} />,

@@ -23,6 +23,7 @@ import { useOnline } from "../../hooks/useServer";
 import { AccountEffects } from "../screens/access/AccountEffects";
 import { fromDesk } from "../onDemand";
 import { Panes } from "../Panes";
+import { NavigatorFrame } from "../ScreenFrame";
 import { useDeskLayout, useOwnPanes } from "../useOwnPanes";
 import { MemberEffects } from "./MemberEffects";
 import { NotificationHint } from "../screens/notices/NotificationHint";
@@ -93,7 +94,7 @@ export function Shell({ state, descriptors, children }: Props): ReactElement {
                 split={deskLayout}
               />
             ) : (
-              children
+              <NavigatorFrame state={state}>{children}</NavigatorFrame>
             )}
           </View>
           <ToastHost />
