@@ -55,6 +55,37 @@ describe("a closure", () => {
     expect((await idle.get("/closures")).items).toMatchObject([REPAIRS]);
   });
 
+  it("extends, once, those who renew or join after it was entered, by the days still to come", async () => {
+    const { desk, runJob, setClock } = await openTimetable();
+    const [renewer, returner, leaver] = await desk.members(3, {
+      endDate: "2027-03-05",
+    });
+    await desk.post("/closures", REPAIRS);
+    const renew = ({ id }) => desk.post(`/members/${id}/renew`, { months: 3 });
+    await renew(renewer);
+    const joiner = await desk.member({ endDate: "2027-06-30" });
+    const [alerts] = await alertsDuring([renewer], async () => {
+      await runJob();
+      await runJob();
+    });
+    expect(alerts).toMatchObject([
+      {
+        body: expect.stringMatching(/8 – 21 March.*19 June/),
+        detail: "Floor repairs",
+      },
+    ]);
+
+    setClock("2027-03-19T09:00Z");
+    await renew(returner);
+    await runJob();
+    setClock("2027-03-22T09:00Z");
+    await renew(leaver);
+    await runJob();
+    expect(
+      await Promise.all([renewer, joiner, returner, leaver].map(endDateOf)),
+    ).toEqual(["2027-06-19", "2027-07-14", "2027-06-22", "2027-06-22"]);
+  });
+
   it("is not made if someone has booked since its preview", async () => {
     const gym = await openTimetable();
     const member = await gym.desk.member();

@@ -131,14 +131,22 @@ function termsOfActiveMembers(db: Db) {
     .where("role", "in", rolesThatCan("holdPlaces"));
 }
 
-/** The memberships of active members that cover at least one of these days. */
-export function termsOverlapping(
+function extendedBy(db: Db, causeId: string) {
+  return db
+    .selectFrom("extension")
+    .select("extension.memberId")
+    .where("causeId", "=", causeId);
+}
+
+/** The memberships of active members that cover a day of a closure, and that it has not extended yet. */
+export function termsOwedBy(
   { db }: Sql,
-  { fromDate, toDate }: DayRange,
+  { id, fromDate, toDate }: DayRange & { id: string },
 ): Promise<Term[]> {
   return termsOfActiveMembers(db)
     .where("startDate", "<=", toDate)
     .where("endDate", ">=", fromDate)
+    .where("memberId", "not in", extendedBy(db, id))
     .execute();
 }
 
@@ -155,12 +163,7 @@ export function termsEnding(
 
 export function termsExtendedBy({ db }: Sql, causeId: string): Promise<Term[]> {
   return termsQuery(db)
-    .where("memberId", "in", (eb) =>
-      eb
-        .selectFrom("extension")
-        .select("extension.memberId")
-        .where("causeId", "=", causeId),
-    )
+    .where("memberId", "in", extendedBy(db, causeId))
     .execute();
 }
 

@@ -12,12 +12,14 @@ import { remindOfEndingCredits } from "../requests/creditAlerts";
 import { expireCredits } from "../requests/credits";
 import { remindOfEndingRequests } from "../requests/requestReminders";
 import { expireRequests } from "../requests/requestStates";
+import { extendForComingClosures } from "../schedule/closures";
 import { keepWeeksAhead } from "../schedule/outlook";
 
 type TimedWork = (tx: Tx) => Promise<void>;
 
 /** Runs by the clock as it is. Each must leave nothing lost if that clock turns out to have been ahead. */
 const PROMPT_WORK: TimedWork[] = [
+  extendForComingClosures,
   (tx) => markEndedMemberships(tx, tx.today),
   expireRequests,
   expireCredits,

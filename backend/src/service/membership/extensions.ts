@@ -18,7 +18,7 @@ import {
 import {
   setEndDates,
   termsExtendedBy,
-  termsOverlapping,
+  termsOwedBy,
   type Term,
 } from "../../repository/memberships";
 import { recordAccountEvents } from "../accounts/history";
@@ -127,7 +127,7 @@ function recordChanges(
 }
 
 /**
- * Extends every active member whose membership covers a day of the closure. One that would have ended during
+ * Extends, once, every active member whose membership covers a day of the closure. One that would have ended during
  * the closure gets its whole length too, so that its remaining days fall after it.
  * The caller alerts the members, and offers them places.
  */
@@ -135,7 +135,7 @@ export async function extendForClosure(
   tx: Tx,
   closure: Cause,
 ): Promise<EndDateChange[]> {
-  const terms = await termsOverlapping(tx, closure);
+  const terms = await termsOwedBy(tx, closure);
   const changes = await extendTerms(tx, terms, closure);
   await recordChanges(tx, "extended", changes);
   return changes;

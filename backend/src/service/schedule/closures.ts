@@ -2,6 +2,7 @@
 import {
   groupedBy,
   indexedBy,
+  laterDay,
   msg,
   plusDays,
   plusMonths,
@@ -117,4 +118,23 @@ export async function closeDates(
     },
     answer: closureOf(closure),
   };
+}
+
+/** Timed work. A membership can come to cover a closure after it was entered, as by a renewal. It gains the closed days still to come. */
+export async function extendForComingClosures(tx: Tx): Promise<void> {
+  for (const closure of await closuresWithin(tx, { fromDate: tx.today })) {
+    if (!closure.extendMemberships) continue;
+    const fromDate = laterDay(closure.fromDate, tx.today);
+    const extended = await extendForClosure(tx, { ...closure, fromDate });
+    await notifyMany(
+      tx,
+      extended.map(({ memberId, sentence }) => ({
+        memberId,
+        type: "membership_changed",
+        body: [msg("planning.alert.closed", { range: closure }), sentence],
+        detail: closure.reason,
+      })),
+    );
+    for (const { memberId } of extended) await offerPlacesTo(tx, memberId);
+  }
 }
