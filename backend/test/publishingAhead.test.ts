@@ -29,7 +29,7 @@ describe("publishing by itself", () => {
     expect(await gym.weeks()).toHaveLength(3);
     expect(await member.remaining()).toBe(7);
     expect(await member.notices()).toMatchObject([
-      { body: "You are booked in 3 coming classes." },
+      { body: "Your fixed slots have booked 3 more classes." },
     ]);
     expect(await gym.staffAlerts("weeks_published")).toMatchObject([
       { body: expect.stringContaining("enrolled: 1") },
@@ -65,6 +65,7 @@ describe("publishing by itself", () => {
   it("catches up after downtime by day, without the weeks and days that have gone", async () => {
     const gym = await openPublisher({ weeksAhead: 1 });
     await gym.weekly({ weekday: 6 });
+    const member = await gym.regular();
     expect(await gym.runAt("2027-04-01T23:00Z")).toEqual([]);
     expect(await gym.runAt("2027-04-02T10:00Z")).toEqual([
       "2027-03-29",
@@ -72,6 +73,32 @@ describe("publishing by itself", () => {
     ]);
     expect(await gym.classesOf((await gym.weeks())[0])).toMatchObject([
       { localDate: "2027-04-03" },
+    ]);
+    expect(await member.noticeTypes()).toEqual(["fixed_slots_booked"]);
+    expect(await gym.staffAlerts("weeks_published")).toMatchObject([
+      { body: expect.stringContaining("With no class: 0") },
+    ]);
+  });
+
+  it("leaves the weeks before a gym's first to staff, and charges nobody for them", async () => {
+    const gym = await openPublisher({ weeksAhead: 2 });
+    const member = await gym.regular();
+    await gym.published(NEXT_MONDAY);
+    expect(await gym.runAt("2027-03-02T10:00Z")).toEqual([
+      NEXT_MONDAY,
+      "2027-03-15",
+    ]);
+    expect(await member.remaining()).toBe(8);
+    expect((await gym.desk.get("/outlook")).missingWeek).toBe("2027-03-01");
+  });
+
+  it("warns a regular who runs low of the balance that all its bookings leave", async () => {
+    const gym = await openPublisher({ weeksAhead: 1 });
+    const member = await gym.regular({ sessions: 3 });
+    await gym.runJob();
+    expect(await member.notices()).toMatchObject([
+      { type: "sessions_low", body: "You have 1 session left." },
+      { type: "fixed_slots_booked" },
     ]);
   });
 

@@ -246,7 +246,7 @@ describe("a fixed slot", () => {
       }),
     );
     expect(alerts).toMatchObject([
-      { body: "You are booked in 2 coming classes." },
+      { body: "Your fixed slots have booked 2 more classes." },
     ]);
     expect(await member.remaining()).toBe(7);
   });

@@ -37,6 +37,8 @@ export interface Tx extends Scope {
   actorId: string | null;
   /** What this write has changed so far. */
   changes: Changes;
+  /** Steps that run at the end of this write and as part of it, for what depends on its whole result. */
+  lastSteps: (() => Promise<void>)[];
 }
 
 interface GymState {
@@ -180,7 +182,9 @@ export class Store extends EventEmitter<{ commit: [] }> {
       (batch.state ??= await readGym(batch.open)),
     );
     try {
-      const result = await work({ ...scope, actorId, changes });
+      const tx: Tx = { ...scope, actorId, changes, lastSteps: [] };
+      const result = await work(tx);
+      for (const step of tx.lastSteps) await step();
       batch.kept.add(changes);
       return result;
     } catch (error) {

@@ -21,14 +21,7 @@ const sessionsQuery = prepared((db, p: Slots<SessionChange>) =>
       sessionsUsed: eb("sessionsUsed", "+", p.used),
     }))
     .where("memberId", "=", p.memberId)
-    .returning([
-      "id",
-      "memberId",
-      "planId",
-      "sessionsTotal",
-      "sessionsUsed",
-      "warnedOfLow",
-    ]),
+    .returning(["id", "sessionsTotal", "sessionsUsed", "warnedOfLow"]),
 );
 
 export type SessionCounts = Awaited<

@@ -9,10 +9,23 @@ import {
 import type { Tx } from "../../db/store";
 import type { SessionCounts } from "../../repository/ledger";
 import { termsEnding, type Term } from "../../repository/memberships";
-import { updateRow } from "../../repository/rows";
+import { findRow, updateRow } from "../../repository/rows";
+import { found } from "../../utils/refusal";
 import { momentAt } from "../../utils/zone";
 import { notify, notifyMany } from "../notices/notices";
 import { readPlan } from "./plans";
+
+async function warnOfFinalBalance(tx: Tx, id: string): Promise<void> {
+  const membership = found(await findRow(tx, "membership", id));
+  const count = sessionsLeft(membership);
+  if (membership.warnedOfLow || count > LOW_SESSIONS) return;
+  if (!(await readPlan(tx, membership.planId)).sessions) return;
+  await updateRow(tx, "membership", id, { warnedOfLow: 1 });
+  await notify(tx, membership.memberId, {
+    type: "sessions_low",
+    body: msg("membership.alert.left", { count }),
+  });
+}
 
 /** Call after a balance has moved by `change`. Only added sessions allow another warning: a refund does not. */
 export async function warnIfLow(
@@ -20,21 +33,16 @@ export async function warnIfLow(
   counts: SessionCounts,
   change: { total: number; used: number },
 ): Promise<void> {
-  const { id, memberId, planId, warnedOfLow } = counts;
-  const left = sessionsLeft(counts);
+  const { id, warnedOfLow } = counts;
   if (warnedOfLow) {
     if (change.total > 0)
       await updateRow(tx, "membership", id, { warnedOfLow: 0 });
     return;
   }
   const fell = change.used > change.total;
-  if (!fell || left > LOW_SESSIONS) return;
-  if (!(await readPlan(tx, planId)).sessions) return;
-  await updateRow(tx, "membership", id, { warnedOfLow: 1 });
-  await notify(tx, memberId, {
-    type: "sessions_low",
-    body: msg("membership.alert.left", { count: left }),
-  });
+  // One write can move a balance several times, as when it books a regular's slots.
+  if (fell && sessionsLeft(counts) <= LOW_SESSIONS)
+    tx.lastSteps.push(() => warnOfFinalBalance(tx, id));
 }
 
 const WARNINGS_FROM = "08:00";

@@ -77,13 +77,19 @@ async function hasClassesToPublish(
   );
 }
 
-/** A week that is wholly closed goes out too, so that members see why it has no classes. */
+/**
+ * A week that is wholly closed goes out too, so that members see why it has no classes. One before the gym's first
+ * published week does not, since its regulars would be charged before the gym has begun to use the app.
+ */
 async function dueWeeks(scope: Scope): Promise<string[]> {
   const { weeksAhead } = scope.gym;
   if (!weeksAhead) return [];
+  const [first] = await recentWeeks(scope, false);
   const due: string[] = [];
-  for (const { monday, opens } of await unpublished(scope, weeksAhead))
+  for (const { monday, opens } of await unpublished(scope, weeksAhead)) {
+    if (first && monday < first.startDate) continue;
     if (!opens || (await hasClassesToPublish(scope, monday))) due.push(monday);
+  }
   return due;
 }
 

@@ -24,9 +24,9 @@ export const membership = {
     "The membership ends on {{day:dayMonth}}. Later dates need a renewal",
   "membership.pausedFor": "The membership is paused for {{range:range}}",
   "membership.weeklyLimit_one":
-    "The plan allows {{count}} class a week, and that week has it",
+    "The plan allows {{count}} class a week, and that week is at its limit",
   "membership.weeklyLimit_other":
-    "The plan allows {{count}} classes a week, and that week has them",
+    "The plan allows {{count}} classes a week, and that week is at its limit",
   "membership.upcomingLimit_one":
     "Only {{count}} class can be booked ahead at a time",
   "membership.upcomingLimit_other":

@@ -51,9 +51,10 @@ export const planning = {
     "You are booked in {{count}} class in the week of {{range:range}}.",
   "planning.alert.bookedInWeek_other":
     "You are booked in {{count}} classes in the week of {{range:range}}.",
-  "planning.alert.bookedAhead_one": "You are booked in {{count}} coming class.",
+  "planning.alert.bookedAhead_one":
+    "Your fixed slot has booked {{count}} more class.",
   "planning.alert.bookedAhead_other":
-    "You are booked in {{count}} coming classes.",
+    "Your fixed slots have booked {{count}} more classes.",
   "planning.alert.slotMoved":
     "Your fixed slot in {{name}} ({{from:slot}}) is now in {{newName}} ({{to:slot}}).",
   "planning.alert.publishedStay":

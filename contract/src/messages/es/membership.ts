@@ -26,9 +26,9 @@ export const membership: Translation<typeof english> = {
     "El abono termina el {{day:dayMonth}}. Para fechas posteriores hay que renovarlo",
   "membership.pausedFor": "El abono está en pausa: {{range:range}}",
   "membership.weeklyLimit_one":
-    "El plan permite {{count}} clase a la semana, y esa semana ya la tiene",
+    "El plan permite {{count}} clase a la semana, y esa semana está en el límite",
   "membership.weeklyLimit_other":
-    "El plan permite {{count}} clases a la semana, y esa semana ya las tiene",
+    "El plan permite {{count}} clases a la semana, y esa semana está en el límite",
   "membership.upcomingLimit_one":
     "Solo se puede tener {{count}} clase reservada a la vez",
   "membership.upcomingLimit_other":

@@ -50,9 +50,8 @@ export const planning: Translation<typeof english> = {
     "Tienes plaza en {{count}} clase de la semana del {{range:range}}.",
   "planning.alert.bookedInWeek_other":
     "Tienes plaza en {{count}} clases de la semana del {{range:range}}.",
-  "planning.alert.bookedAhead_one": "Tienes plaza en {{count}} próxima clase.",
-  "planning.alert.bookedAhead_other":
-    "Tienes plaza en {{count}} próximas clases.",
+  "planning.alert.bookedAhead_one": "Tienes plaza en {{count}} clase más.",
+  "planning.alert.bookedAhead_other": "Tienes plaza en {{count}} clases más.",
   "planning.alert.slotMoved":
     "Tu plaza fija en {{name}} ({{from:slot}}) pasa a {{newName}} ({{to:slot}}).",
   "planning.alert.publishedStay":

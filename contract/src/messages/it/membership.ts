@@ -28,9 +28,9 @@ export const membership: Translation<typeof english> = {
     "L'abbonamento scade il giorno {{day:dayMonth}}. Per le date successive serve un rinnovo",
   "membership.pausedFor": "L'abbonamento è in pausa: {{range:range}}",
   "membership.weeklyLimit_one":
-    "Il piano consente {{count}} lezione a settimana, e quella settimana c'è già",
+    "Il piano consente {{count}} lezione a settimana, e quella settimana è al limite",
   "membership.weeklyLimit_other":
-    "Il piano consente {{count}} lezioni a settimana, e quella settimana ci sono già",
+    "Il piano consente {{count}} lezioni a settimana, e quella settimana è al limite",
   "membership.upcomingLimit_one":
     "Si può avere solo {{count}} lezione prenotata alla volta",
   "membership.upcomingLimit_other":

@@ -51,10 +51,9 @@ export const planning: Translation<typeof english> = {
     "Hai il posto in {{count}} lezione della settimana {{range:range}}.",
   "planning.alert.bookedInWeek_other":
     "Hai il posto in {{count}} lezioni della settimana {{range:range}}.",
-  "planning.alert.bookedAhead_one":
-    "Hai il posto in {{count}} prossima lezione.",
+  "planning.alert.bookedAhead_one": "Hai il posto in {{count}} lezione in più.",
   "planning.alert.bookedAhead_other":
-    "Hai il posto in {{count}} prossime lezioni.",
+    "Hai il posto in altre {{count}} lezioni.",
   "planning.alert.slotMoved":
     "Il tuo posto fisso per {{name}} ({{from:slot}}) passa a {{newName}} ({{to:slot}}).",
   "planning.alert.publishedStay": "Le lezioni già in orario restano come sono.",
