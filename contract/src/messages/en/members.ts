@@ -156,6 +156,8 @@ export const members = {
     "{{count}} member's record differs from the file",
   "members.import.differing_other":
     "{{count}} members' records differ from the file",
+  "members.import.localAddress":
+    "The slips will lead to {{address}}, which only this computer can open. To get slips that work on a phone, import at the gym's own address.",
   "members.import.reissue": "Replace unused passwords",
   "members.import.reissueHint": "For slips that were lost or have expired",
   "members.import.rows": "Rows",

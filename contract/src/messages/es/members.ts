@@ -154,6 +154,8 @@ export const members: Translation<typeof english> = {
     "La ficha de {{count}} socio no coincide con el archivo",
   "members.import.differing_other":
     "Las fichas de {{count}} socios no coinciden con el archivo",
+  "members.import.localAddress":
+    "Las hojas de acceso llevarán a {{address}}, que solo se abre en este ordenador. Para que sirvan en un móvil, importa desde la dirección del gimnasio.",
   "members.import.reissue": "Cambiar contraseñas sin usar",
   "members.import.reissueHint": "Para hojas de acceso perdidas o caducadas",
   "members.import.rows": "Filas",

@@ -153,6 +153,8 @@ export const members: Translation<typeof english> = {
     "La scheda di {{count}} socio è diversa dal file",
   "members.import.differing_other":
     "Le schede di {{count}} soci sono diverse dal file",
+  "members.import.localAddress":
+    "I fogli di accesso porteranno a {{address}}, che si apre solo su questo computer. Perché funzionino su un telefono, importa dall'indirizzo della palestra.",
   "members.import.reissue": "Sostituisci le password mai usate",
   "members.import.reissueHint": "Per fogli di accesso persi o scaduti",
   "members.import.rows": "Righe",

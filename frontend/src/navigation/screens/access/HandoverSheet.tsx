@@ -14,6 +14,7 @@ import { useServer } from "../../../hooks/useServer";
 import { useWrite } from "../../../hooks/useWrite";
 import { QrCode } from "./QrCode";
 import {
+  isLocalOnly,
   printSlips,
   slipLink,
   slipText,
@@ -22,8 +23,6 @@ import {
 } from "./slips";
 import { useShownOnce } from "./useShownOnce";
 import { useSlipIssuer } from "./useSlipIssuer";
-
-const ONLY_THIS_COMPUTER = /\/\/(localhost|127\.[\d.]+|\[::1\])(:|$)/;
 
 type SlipProps = { issuer: Issuer; slip: Slip };
 
@@ -71,7 +70,7 @@ function Credential({ issuer, slip }: SlipProps): ReactElement {
       <VStack gap={6}>
         <QrCode text={slipLink(issuer, slip)} label={t("handover.qr")} />
         <AppText kind="small" centered>
-          {ONLY_THIS_COMPUTER.test(issuer.address)
+          {isLocalOnly(issuer)
             ? t("handover.localAddress", { address: issuer.address })
             : t("handover.scan")}
         </AppText>

@@ -16,6 +16,10 @@ export interface Issuer {
   address: string;
 }
 
+/** Whether its address leads nowhere from a phone. */
+export const isLocalOnly = ({ address }: Issuer): boolean =>
+  /\/\/(localhost|127\.[\d.]+|\[::1\])(:|$)/.test(address);
+
 export function slipLink({ address }: Issuer, slip: Slip): string {
   return signInLink(address, {
     email: slip.email ?? "",

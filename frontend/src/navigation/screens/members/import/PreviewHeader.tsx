@@ -6,6 +6,8 @@ import { Callout } from "../../../../components/Callout";
 import { Figures } from "../../../../components/Figures";
 import { Row, RowGroup, SwitchRow } from "../../../../components/Rows";
 import { Section } from "../../../../components/Section";
+import { isLocalOnly } from "../../access/slips";
+import { useSlipIssuer } from "../../access/useSlipIssuer";
 import { useCsvExport } from "../useCsvExport";
 import { Columns } from "./Columns";
 import { Questions } from "./Questions";
@@ -31,8 +33,16 @@ function Summary({
   locked,
 }: MemberImport & { report: ImportReport }): ReactElement {
   const differing = rows.filter(({ differs }) => differs).length;
+  const issuer = useSlipIssuer();
   return (
     <>
+      <Callout
+        tone="news"
+        text={
+          isLocalOnly(issuer) &&
+          t("members.import.localAddress", { address: issuer.address })
+        }
+      />
       <Figures
         figures={{
           [t("members.import.created")]: facts.created,
