@@ -1,12 +1,14 @@
 import { t } from "@gym/contract";
 import type { ReactElement, ReactNode } from "react";
 import { useCloseSheet } from "../context/sheets";
+import { useBreakpoints } from "../hooks/useBreakpoints";
 import type { FormState } from "../hooks/useForm";
 import { useSheetGuard } from "../hooks/useSheetGuard";
 import { Button, type ButtonLook } from "./Button";
 import { Callout } from "./Callout";
 import { confirmDiscard } from "./Confirmation";
 import { Sheet } from "./Sheet";
+import { WideColumns } from "./Stacks";
 
 type Props = {
   form: FormState;
@@ -19,7 +21,7 @@ type Props = {
   cancel?: string;
   /** Shown above the main button, until a failure takes its place. */
   warning?: string;
-  /** Under the main button, where it stays in view. */
+  /** A compact button after the main one, where it stays in view. */
   extra?: ReactNode;
   children: ReactNode;
 };
@@ -37,6 +39,7 @@ export function FormSheet({
   children,
 }: Props): ReactElement {
   const close = useCloseSheet();
+  const { wide } = useBreakpoints();
   // A write cannot be called back, so the sheet stays until it has an answer.
   useSheetGuard(form.dirty || form.submitting, () => {
     if (!form.submitting) confirmDiscard(close);
@@ -47,20 +50,23 @@ export function FormSheet({
         tone={form.failure ? "danger" : "news"}
         text={form.failure?.message ?? warning}
       />
-      <Button
-        label={action}
-        look={look}
-        disabled={blocked}
-        pending={form.submitting}
-        onPress={form.submit}
-      />
-      {extra}
-      <Button
-        look="quiet"
-        label={cancel}
-        disabled={form.submitting}
-        onPress={form.dirty ? () => confirmDiscard(close) : close}
-      />
+      <WideColumns>
+        <Button
+          compact={wide}
+          label={action}
+          look={look}
+          disabled={blocked}
+          pending={form.submitting}
+          onPress={form.submit}
+        />
+        {extra}
+        <Button
+          look="quiet"
+          label={cancel}
+          disabled={form.submitting}
+          onPress={form.dirty ? () => confirmDiscard(close) : close}
+        />
+      </WideColumns>
     </>
   );
   return (

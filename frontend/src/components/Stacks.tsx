@@ -1,5 +1,6 @@
-import type { ReactElement } from "react";
+import { Children, type ReactElement } from "react";
 import { StyleSheet, View, type ViewProps } from "react-native";
+import { useBreakpoints } from "../hooks/useBreakpoints";
 
 type Props = ViewProps & { gap?: number; grow?: boolean };
 
@@ -25,6 +26,19 @@ export function HStack({
       style={[styles.across, top && styles.top, wrap && styles.wrap, style]}
       {...props}
     />
+  );
+}
+
+/** Equal columns in a wide window, which has width to spare and little height. Otherwise one under another. */
+export function WideColumns({ gap, children }: Props): ReactElement {
+  const { wide } = useBreakpoints();
+  return (
+    <VStack gap={gap} style={wide && [styles.across, styles.top]}>
+      {Children.map(
+        children,
+        (child) => child && <VStack grow={wide}>{child}</VStack>,
+      )}
+    </VStack>
   );
 }
 

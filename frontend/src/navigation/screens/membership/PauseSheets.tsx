@@ -169,6 +169,7 @@ export function PauseSheet({ pause }: { pause: Pause }): ReactElement {
       {...awaitingFacts(facts, changed)}
       extra={
         <Button
+          compact
           look="caution"
           label={t(begun ? "pause.end" : "pause.delete")}
           disabled={form.submitting}

@@ -81,6 +81,7 @@ function PlanSheet({ id }: { id?: string }): ReactElement {
         plan &&
         !isDefault && (
           <Button
+            compact
             look="caution"
             label={t("plan.delete")}
             disabled={form.submitting}

@@ -12,6 +12,7 @@ import { Button } from "../../../components/Button";
 import { Field, Labelled } from "../../../components/Field";
 import { FormSheet } from "../../../components/FormSheet";
 import { Pills } from "../../../components/Pills";
+import { WideColumns } from "../../../components/Stacks";
 import { TimeField } from "../../../components/TimeField";
 import { openSheet, useCloseSheet } from "../../../context/sheets";
 import {
@@ -80,8 +81,14 @@ type Like = Partial<
   ReturnType<typeof detailsOf> & { classTypeId: string; time: string }
 >;
 
-/** `like` fills it in from another class, all but the days. */
-export function AddToTemplateSheet({ like }: { like?: Like }): ReactElement {
+type Props = {
+  /** Fills it in from another class, all but the days. */
+  like?: Like;
+  /** What the sheet before it added, since this one would cover a toast. */
+  intro?: string;
+};
+
+export function AddToTemplateSheet({ like, intro }: Props): ReactElement {
   const close = useCloseSheet();
   const template = useServer(api.template, {}).data?.items ?? [];
   const types = useClassTypes();
@@ -117,11 +124,15 @@ export function AddToTemplateSheet({ like }: { like?: Like }): ReactElement {
       });
       close();
       const { time, instructor, room } = input;
-      if (addsAnother.current)
-        openSheet(
-          <AddToTemplateSheet like={{ classTypeId, time, instructor, room }} />,
-        );
-      return t("planning.template.added", { count: items.length });
+      const added = t("planning.template.added", { count: items.length });
+      if (!addsAnother.current) return added;
+      openSheet(
+        <AddToTemplateSheet
+          like={{ classTypeId, time, instructor, room }}
+          intro={added}
+        />,
+      );
+      return undefined;
     },
   });
   const { values } = form;
@@ -150,6 +161,7 @@ export function AddToTemplateSheet({ like }: { like?: Like }): ReactElement {
     <FormSheet
       form={{ ...form, submit: () => save(false) }}
       title={t("planning.template.add")}
+      intro={intro}
       action={t("common.save")}
       warning={form.submitting ? undefined : sayClashes(wanted, template)}
       extra={
@@ -165,19 +177,21 @@ export function AddToTemplateSheet({ like }: { like?: Like }): ReactElement {
       {types.length > 0 && (
         <ClassTypePills value={values.classTypeId} onChange={chooseType} />
       )}
-      <Field
-        label={t("planning.type.new")}
-        autoCapitalize="words"
-        {...form.field("name")}
-        onChange={(name) => form.set({ name, classTypeId: "" })}
-      />
-      {values.name !== "" && (
+      <WideColumns gap={16}>
         <Field
-          label={t("planning.type.length")}
-          inputMode="numeric"
-          {...form.field("durationMin")}
+          label={t("planning.type.new")}
+          autoCapitalize="words"
+          {...form.field("name")}
+          onChange={(name) => form.set({ name, classTypeId: "" })}
         />
-      )}
+        {values.name !== "" && (
+          <Field
+            label={t("planning.type.length")}
+            inputMode="numeric"
+            {...form.field("durationMin")}
+          />
+        )}
+      </WideColumns>
       <WeekdaysField {...form.field("weekdays")} />
       <TimeField label={t("planning.field.time")} {...form.field("time")} />
       <ClassDetailFields classTypeId={values.classTypeId} field={form.field} />

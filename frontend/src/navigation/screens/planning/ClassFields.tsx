@@ -4,11 +4,11 @@ import type { ReactElement } from "react";
 import { Button } from "../../../components/Button";
 import { Field } from "../../../components/Field";
 import { Pills } from "../../../components/Pills";
-import { VStack } from "../../../components/Stacks";
+import { VStack, WideColumns } from "../../../components/Stacks";
 import { openSheet } from "../../../context/sheets";
 import { typedNumber, type FieldControl } from "../../../hooks/useForm";
 import { useServer } from "../../../hooks/useServer";
-import { ClassTypeSheet } from "./ClassTypeSheet";
+import { ClassTypeSheet, USUAL_TYPE } from "./ClassTypeSheet";
 
 const MOST_SUGGESTIONS = 8;
 
@@ -119,7 +119,7 @@ export function ClassDetailFields({
   const type = useClassTypes().find(({ id }) => id === classTypeId);
   const known = [...(useServer(api.template, {}).data?.items ?? []), ...others];
   return (
-    <>
+    <WideColumns gap={16}>
       <NameField
         label={t("planning.field.instructor")}
         known={known.map(({ instructor }) => instructor)}
@@ -133,9 +133,9 @@ export function ClassDetailFields({
       <Field
         label={t("planning.field.capacity")}
         inputMode="numeric"
-        placeholder={type && String(type.defaultCapacity)}
+        placeholder={String((type ?? USUAL_TYPE).defaultCapacity)}
         {...field("capacity")}
       />
-    </>
+    </WideColumns>
   );
 }

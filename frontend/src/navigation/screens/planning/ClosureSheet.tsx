@@ -114,7 +114,7 @@ export function ClosureSheet({ day }: { day: string }): ReactElement {
       warning={sayConsequences(
         facts,
         ({ classes, refunds, extended, alerted }) => [
-          t("planning.closure.classes", { count: classes }),
+          classes > 0 && t("planning.closure.classes", { count: classes }),
           refunds > 0 && t("planning.closure.refunds", { count: refunds }),
           extended > 0 && t("planning.closure.extended", { count: extended }),
           t("planning.alerted", { count: alerted }),

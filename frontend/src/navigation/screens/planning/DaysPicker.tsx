@@ -18,10 +18,11 @@ export function DaysPicker({ value, error, onChange }: Props): ReactElement {
     onChange({ fromDate: stretches ? first : day, toDate: day });
     setFirst(stretches ? undefined : day);
   };
+  const hint = t(first ? "planning.days.tapLast" : "planning.days.tapFirst");
   return (
     <Labelled
       label={sayRange(value)}
-      hint={t(first ? "planning.days.tapLast" : "planning.days.tapFirst")}
+      hint={value.fromDate === value.toDate ? hint : undefined}
       error={error}
     >
       <MonthGrid
