@@ -63,6 +63,7 @@ test("import: problems, questions, a column mapped, slips, and an export", async
   await staff.sees("Read as Western: Inés <b>Muñoz</b>");
   await expect(staff.button("Import 1 member")).toBeDisabled();
   await staff.choose("Western");
+  await staff.sees(`The slips will lead to ${gym.url}, which only`);
   await staff.tap(/^Pts/);
   await staff.choose("Sessions left");
   await staff.sees("Until 3 April 2098 · 12 sessions");

@@ -151,3 +151,17 @@ test("the tab chosen on the rail follows changes, and the one left behind reads 
   await ask(cy);
   await app.sees(cy.fullName);
 });
+
+test("a template class is entered with no scrolling, and the next sheet says that it was", async ({
+  demo,
+  open,
+}) => {
+  const app = await open(demo, demo.desk, WIDE);
+  await app.tap("Template");
+  await app.tap("Add to the template");
+  await app.fill("New class type", "Spin");
+  await app.choose("Mon – Fri");
+  await expect(app.field("Capacity")).toBeInViewport({ ratio: 1 });
+  await app.tap("Save and add another");
+  await expect(app.page.getByRole("dialog")).toContainText("5 classes added");
+});

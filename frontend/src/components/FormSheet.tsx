@@ -50,7 +50,7 @@ export function FormSheet({
         tone={form.failure ? "danger" : "news"}
         text={form.failure?.message ?? warning}
       />
-      <WideColumns>
+      <WideColumns fitted>
         <Button
           compact={wide}
           label={action}

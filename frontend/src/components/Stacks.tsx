@@ -29,14 +29,19 @@ export function HStack({
   );
 }
 
-/** Equal columns in a wide window, which has width to spare and little height. Otherwise one under another. */
-export function WideColumns({ gap, children }: Props): ReactElement {
+/** Columns in a wide window, which has width to spare and little height: equal ones, unless `fitted` to their contents. */
+export function WideColumns({
+  gap,
+  fitted,
+  children,
+}: Props & { fitted?: boolean }): ReactElement {
   const { wide } = useBreakpoints();
+  const column = wide && (fitted ? styles.fitted : styles.grow);
   return (
     <VStack gap={gap} style={wide && [styles.across, styles.top]}>
       {Children.map(
         children,
-        (child) => child && <VStack grow={wide}>{child}</VStack>,
+        (child) => child && <View style={column}>{child}</View>,
       )}
     </VStack>
   );
@@ -44,6 +49,7 @@ export function WideColumns({ gap, children }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   grow: { flex: 1, minWidth: 0 },
+  fitted: { flexGrow: 1, flexShrink: 1 },
   across: { flexDirection: "row", alignItems: "center" },
   top: { alignItems: "flex-start" },
   wrap: { flexWrap: "wrap" },

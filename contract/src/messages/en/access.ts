@@ -357,8 +357,8 @@ export const access = {
 
   "commitments.bookings_one": "{{count}} booking cancelled and refunded",
   "commitments.bookings_other": "{{count}} bookings cancelled and refunded",
-  "commitments.waitlistEntries_one": "{{count}} waitlist left",
-  "commitments.waitlistEntries_other": "{{count}} waitlists left",
+  "commitments.waitlistEntries_one": "Taken off {{count}} waitlist",
+  "commitments.waitlistEntries_other": "Taken off {{count}} waitlists",
   "commitments.requests_one": "{{count}} request closed",
   "commitments.requests_other": "{{count}} requests closed",
   "commitments.devices_one": "{{count}} device signed out",

@@ -174,12 +174,12 @@ export function TemplateClassSheet({
         {...form.field("weekday")}
       />
       <TimeField label={t("planning.field.time")} {...form.field("time")} />
-      <Regulars planned={planned} />
       <ClassDetailFields
         classTypeId={form.values.classTypeId}
         field={form.field}
       />
       <ClassTypePills {...form.field("classTypeId")} />
+      <Regulars planned={planned} />
       <RowGroup>
         {!form.dirty && (
           <Row label={t("planning.template.copy")} onPress={copy} />

@@ -35,7 +35,8 @@ function ClassRows({ gymClass }: { gymClass: MyClass }): ReactElement {
           status === "cancelled" ? t("booking.noPlaces") : sayPlaces(gymClass)
         }
       />
-      {waiting > 0 && (
+      {/* Those who wait beside a free place cannot pay for it, so they are not ahead of anyone. */}
+      {waiting > 0 && (gymClass.freePlaces === 0 || entry) && (
         <Row
           label={t("booking.waiting")}
           value={String(waiting)}
