@@ -41,8 +41,21 @@ const test = base.extend({
   },
 });
 
-/** Hands a push to the service worker from a blank tab, as Chromium's push service would. */
+/**
+ * Hands a push to the service worker from a blank tab, as Chromium's push service would, and waits until it is shown.
+ * Chromium forgets a notification if it is asked to list them before that.
+ */
 async function deliver(context, origin, data) {
+  const [worker] = context.serviceWorkers();
+  await worker.evaluate(() => {
+    const { registration } = self;
+    self.shown = new Promise((resolve) => {
+      registration.showNotification = (...args) => {
+        delete registration.showNotification;
+        return registration.showNotification(...args).finally(resolve);
+      };
+    });
+  });
   const cdp = await context.newCDPSession(await context.newPage());
   const registered = new Promise((resolve) =>
     cdp.on(
@@ -57,6 +70,7 @@ async function deliver(context, origin, data) {
     registrationId,
     data,
   });
+  await worker.evaluate(() => self.shown);
 }
 
 const shownBy = (context) => () =>
