@@ -74,7 +74,9 @@ describe("publishing by itself", () => {
     expect(await gym.classesOf((await gym.weeks())[0])).toMatchObject([
       { localDate: "2027-04-03" },
     ]);
-    expect(await member.noticeTypes()).toEqual(["fixed_slots_booked"]);
+    expect(await member.notices()).toMatchObject([
+      { body: expect.stringMatching(/31 Mar.*published after that day/) },
+    ]);
     expect(await gym.staffAlerts("weeks_published")).toMatchObject([
       { body: expect.stringContaining("With no class: 0") },
     ]);

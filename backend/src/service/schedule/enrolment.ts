@@ -136,16 +136,13 @@ async function enrol(
   return { slot, gymClass, outcome: "waitlisted", why };
 }
 
-const dayOf = (slot: Regular, week: Week): string =>
-  plusDays(week.startDate, slot.weekday - 1);
-
 async function withoutClass(
   tx: Tx,
   slot: Regular,
   week: Week,
   closures: DayRange[],
 ): Promise<SlotOutcome> {
-  const localDate = dayOf(slot, week);
+  const localDate = plusDays(week.startDate, slot.weekday - 1);
   const gymClass = { name: slot.name, localDate, localTime: slot.time };
   if (rangeOn(closures, localDate)) {
     const why = msg("refusal.GYM_CLOSED");
@@ -153,6 +150,10 @@ async function withoutClass(
   }
   const { objection } = await judgeClaim(tx, claimOf(slot), localDate);
   const expected = objection?.code === "MEMBERSHIP_PAUSED";
+  if (localDate < tx.today) {
+    const why = msg("planning.slot.dayGone");
+    return { slot, gymClass, outcome: "skipped", why, expected };
+  }
   return { slot, gymClass, outcome: "unmatched", expected };
 }
 
@@ -188,8 +189,6 @@ export async function enrolSlots(
       const order = first ? classes.indexOf(first) : classes.length;
       return { slot, first, twins, order };
     })
-    // A week that goes out late has no classes on the days that have gone.
-    .filter(({ slot, first }) => first || dayOf(slot, week) >= tx.today)
     .filter(({ slot, first }) => wanted(slot, first))
     .sort((a, b) => a.order - b.order);
 

@@ -96,6 +96,7 @@ export const planning = {
   "planning.class.inHistory":
     "Someone has booked or waited for this class, so it stays in their history",
   "planning.slot.alreadyIn": "Already booked or waiting",
+  "planning.slot.dayGone": "The week was published after that day",
   "planning.slot.cancelled": "The class is cancelled",
   "planning.substitute.same": "Choose someone else",
   "planning.type.existsRetired":

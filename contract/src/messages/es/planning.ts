@@ -93,6 +93,7 @@ export const planning: Translation<typeof english> = {
   "planning.class.inHistory":
     "Alguien reservó o esperó esta clase, así que se queda en su historial",
   "planning.slot.alreadyIn": "Ya tiene reserva o está en espera",
+  "planning.slot.dayGone": "La semana se publicó después de ese día",
   "planning.slot.cancelled": "La clase está cancelada",
   "planning.substitute.same": "Elige a otra persona",
   "planning.type.existsRetired":

@@ -93,6 +93,7 @@ export const planning: Translation<typeof english> = {
   "planning.class.inHistory":
     "Qualcuno ha prenotato o atteso questa lezione, quindi resta nel suo storico",
   "planning.slot.alreadyIn": "Ha già il posto o è in attesa",
+  "planning.slot.dayGone": "La settimana è stata pubblicata dopo quel giorno",
   "planning.slot.cancelled": "La lezione è annullata",
   "planning.substitute.same": "Scegli un'altra persona",
   "planning.type.existsRetired":
