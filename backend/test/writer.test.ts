@@ -97,3 +97,12 @@ it("fails at once where a write reads through the request's scope", async () => 
   ).rejects.toThrow("through `tx`");
   expect(await namesIn({ engine: scope })).toEqual([]);
 });
+
+it("undoes a write that is refused with no neighbours, and takes the next", async () => {
+  const store = await storeAt(await emptyPlace());
+  await expect(
+    store.write(null, (tx) => addType(tx, "lost").then(refuse)),
+  ).rejects.toBeInstanceOf(Refusal);
+  await store.write(null, (tx) => addType(tx, "kept"));
+  expect(await namesIn(store)).toEqual(["kept"]);
+});

@@ -42,6 +42,15 @@ async function runUnit<B>(
   return answer;
 }
 
+/**
+ * A write with no neighbours fails with its transaction. A savepoint would slow a long one more and more,
+ * since SQLite walks all that the savepoint has saved after most statements.
+ */
+async function runAlone<B>(batch: B, unit: Unit<B>): Promise<() => void> {
+  const value = await unit.work(batch);
+  return () => unit.resolve(value);
+}
+
 /** Wraps each transaction. `runWrites` gives its argument to every write in it. */
 export type AroundBatch<B> = (
   open: Sql,
@@ -98,7 +107,11 @@ export class Writer<B = Sql> {
       await inTransaction(this.engine, this.engine, (open) =>
         this.around(open, async (batch) => {
           for (const unit of units)
-            answers.push(await runUnit(open, batch, unit));
+            answers.push(
+              await (units.length > 1
+                ? runUnit(open, batch, unit)
+                : runAlone(batch, unit)),
+            );
         }),
       );
     } catch (error) {
