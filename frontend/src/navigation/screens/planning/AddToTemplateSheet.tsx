@@ -13,7 +13,6 @@ import { Field, Labelled } from "../../../components/Field";
 import { FormSheet } from "../../../components/FormSheet";
 import { Pills } from "../../../components/Pills";
 import { WideColumns } from "../../../components/Stacks";
-import { TimeField } from "../../../components/TimeField";
 import { openSheet, useCloseSheet } from "../../../context/sheets";
 import {
   typedNumber,
@@ -193,8 +192,11 @@ export function AddToTemplateSheet({ like, intro }: Props): ReactElement {
         )}
       </WideColumns>
       <WeekdaysField {...form.field("weekdays")} />
-      <TimeField label={t("planning.field.time")} {...form.field("time")} />
-      <ClassDetailFields classTypeId={values.classTypeId} field={form.field} />
+      <ClassDetailFields
+        time={form.field("time")}
+        classTypeId={values.classTypeId}
+        field={form.field}
+      />
     </FormSheet>
   );
 }

@@ -5,6 +5,7 @@ import { Button } from "../../../components/Button";
 import { Field } from "../../../components/Field";
 import { Pills } from "../../../components/Pills";
 import { VStack, WideColumns } from "../../../components/Stacks";
+import { TimeField } from "../../../components/TimeField";
 import { openSheet } from "../../../context/sheets";
 import { typedNumber, type FieldControl } from "../../../hooks/useForm";
 import { useServer } from "../../../hooks/useServer";
@@ -108,34 +109,41 @@ type Props = {
   classTypeId: string;
   /** Classes whose instructors and rooms are suggested, beside the template's. */
   others?: Staffing[];
+  time: FieldControl<string>;
   field: (name: keyof Details) => FieldControl<string>;
 };
 
 export function ClassDetailFields({
   classTypeId,
   others = [],
+  time,
   field,
 }: Props): ReactElement {
   const type = useClassTypes().find(({ id }) => id === classTypeId);
   const known = [...(useServer(api.template, {}).data?.items ?? []), ...others];
   return (
-    <WideColumns gap={16}>
-      <NameField
-        label={t("planning.field.instructor")}
-        known={known.map(({ instructor }) => instructor)}
-        {...field("instructor")}
-      />
-      <NameField
-        label={t("planning.field.room")}
-        known={known.map(({ room }) => room)}
-        {...field("room")}
-      />
-      <Field
-        label={t("planning.field.capacity")}
-        inputMode="numeric"
-        placeholder={String((type ?? USUAL_TYPE).defaultCapacity)}
-        {...field("capacity")}
-      />
-    </WideColumns>
+    <>
+      <WideColumns gap={16}>
+        <TimeField label={t("planning.field.time")} {...time} />
+        <Field
+          label={t("planning.field.capacity")}
+          inputMode="numeric"
+          placeholder={String((type ?? USUAL_TYPE).defaultCapacity)}
+          {...field("capacity")}
+        />
+      </WideColumns>
+      <WideColumns gap={16}>
+        <NameField
+          label={t("planning.field.instructor")}
+          known={known.map(({ instructor }) => instructor)}
+          {...field("instructor")}
+        />
+        <NameField
+          label={t("planning.field.room")}
+          known={known.map(({ room }) => room)}
+          {...field("room")}
+        />
+      </WideColumns>
+    </>
   );
 }

@@ -19,7 +19,6 @@ import { Callout } from "../../../components/Callout";
 import { confirmFacts } from "../../../components/ConfirmFacts";
 import { FormSheet } from "../../../components/FormSheet";
 import { Pills } from "../../../components/Pills";
-import { TimeField } from "../../../components/TimeField";
 import { useCloseSheet } from "../../../context/sheets";
 import { useForm, type Form } from "../../../hooks/useForm";
 import { useGymClock } from "../../../hooks/useGymClock";
@@ -86,11 +85,8 @@ function PlacingFields({ form, others }: FieldsProps): ReactElement {
         options={days}
         {...form.field("localDate")}
       />
-      <TimeField
-        label={t("planning.field.time")}
-        {...form.field("localTime")}
-      />
       <ClassDetailFields
+        time={form.field("localTime")}
         classTypeId={form.values.classTypeId}
         others={others}
         field={form.field}

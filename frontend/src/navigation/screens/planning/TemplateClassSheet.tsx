@@ -14,7 +14,6 @@ import { DayField } from "../../../components/DayPickers";
 import { FormSheet } from "../../../components/FormSheet";
 import { Pills } from "../../../components/Pills";
 import { Row, RowGroup, SwitchRow } from "../../../components/Rows";
-import { TimeField } from "../../../components/TimeField";
 import { openSheet, useCloseSheet } from "../../../context/sheets";
 import { useForm } from "../../../hooks/useForm";
 import { useGymClock } from "../../../hooks/useGymClock";
@@ -173,8 +172,8 @@ export function TemplateClassSheet({
         options={weekdayOptions()}
         {...form.field("weekday")}
       />
-      <TimeField label={t("planning.field.time")} {...form.field("time")} />
       <ClassDetailFields
+        time={form.field("time")}
         classTypeId={form.values.classTypeId}
         field={form.field}
       />
