@@ -35,7 +35,7 @@ function ClassRows({ gymClass }: { gymClass: MyClass }): ReactElement {
           status === "cancelled" ? t("booking.noPlaces") : sayPlaces(gymClass)
         }
       />
-      {/* Those who wait beside a free place cannot pay for it, so they are not ahead of anyone. */}
+      {/* A free place goes to whoever books first, so those who wait beside it are not ahead of anyone. */}
       {waiting > 0 && (gymClass.freePlaces === 0 || entry) && (
         <Row
           label={t("booking.waiting")}
